@@ -3,7 +3,11 @@ import type { SourceRange } from './syntax/nodes.ts';
 /** The app translates each code; the comment names its `parameters`. */
 export const DIAGNOSTIC_CODES = [
   'syntax_error', // text
+  'unexpected_end',
+  'unclosed_parenthesis',
+  'unclosed_string',
   'formula_too_long', // maxLength
+  'nesting_too_deep', // maxDepth
   'unsupported_function', // functionName, program
   'untranslatable_function', // functionName, program
   'untranslatable_syntax', // text, program

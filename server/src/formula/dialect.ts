@@ -21,3 +21,10 @@ export const TARGET_NAMES: Record<Target, string> = {
 };
 
 export const MAX_FORMULA_LENGTH = 2000;
+
+/** The highest one-based indexes. Sheets limits the cell count, so one column can hold them all. */
+export const GRID_LIMITS: Record<Target, { lastRow: number; lastColumn: number }> = {
+  excel: { lastRow: 1_048_576, lastColumn: 16_384 },
+  sheets: { lastRow: 10_000_000, lastColumn: 18_278 },
+  numbers: { lastRow: 1_000_000, lastColumn: 1000 },
+};

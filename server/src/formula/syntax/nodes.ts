@@ -13,6 +13,8 @@ export interface NumberNode extends BaseNode {
   type: 'number';
   /** Never negative: a sign is a unary node. */
   value: number;
+  /** The spelling of a parsed number with more than 15 significant digits, which `value` may lose. */
+  exactText?: string;
 }
 
 export interface StringNode extends BaseNode {
@@ -76,6 +78,8 @@ export interface NameNode extends BaseNode {
   name: string;
   /** Numbers' `$fruit`. */
   isAbsolute?: boolean;
+  /** Numbers' `'Column X & Y'`. The printer adds quotes that a name needs. */
+  isQuoted?: boolean;
 }
 
 export type TableSpecifier = 'all' | 'data' | 'headers' | 'totals' | 'thisRow';
