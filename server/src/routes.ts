@@ -1,0 +1,16 @@
+import { accountRoutes } from './account/routes.ts';
+import { authRoutes } from './auth/routes.ts';
+import { billingRoutes } from './billing/routes.ts';
+import { conversionRoutes } from './conversions/routes.ts';
+import type { Route } from './http/defineRoute.ts';
+import { healthRoute } from './http/healthRoute.ts';
+import { sharingRoutes } from './sharing/routes.ts';
+
+export const API_ROUTES: Route[] = [
+  healthRoute,
+  ...accountRoutes,
+  ...sharingRoutes,
+  ...conversionRoutes,
+  ...authRoutes,
+  ...billingRoutes,
+];
