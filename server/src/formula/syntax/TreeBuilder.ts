@@ -15,7 +15,7 @@ import type {
 } from './nodes.ts';
 import { readNumber } from './numberText.ts';
 import { createUnexpectedError, ParseError } from './ParseError.ts';
-import { getOperatorPrecedence } from './precedence.ts';
+import { getOperatorPrecedence, isReferenceOperator } from './precedence.ts';
 import type { Punctuation } from './punctuation.ts';
 import { readSheetQualifier } from './qualifierText.ts';
 
@@ -236,7 +236,7 @@ export class TreeBuilder {
 function canBeReference(node: FormulaNode): boolean {
   switch (node.type) {
     case 'binary':
-      return node.operator === ':' || node.operator === ' ' || node.operator === ',';
+      return isReferenceOperator(node.operator);
     case 'postfix':
       return node.operator === '#';
     default:

@@ -1,4 +1,9 @@
-import type { BinaryOperator, ComparisonOperator, FormulaNode } from './nodes.ts';
+import type {
+  BinaryOperator,
+  ComparisonOperator,
+  FormulaNode,
+  ReferenceOperator,
+} from './nodes.ts';
 
 const COMPARISON_OPERATORS: readonly string[] = ['=', '<>', '<', '>', '<=', '>='];
 
@@ -18,6 +23,10 @@ export const PRECEDENCE = {
 
 export function isComparisonOperator(operator: string): operator is ComparisonOperator {
   return COMPARISON_OPERATORS.includes(operator);
+}
+
+export function isReferenceOperator(operator: string): operator is ReferenceOperator {
+  return operator === ':' || operator === ' ' || operator === ',';
 }
 
 export function getOperatorPrecedence(operator: BinaryOperator): number {

@@ -1,0 +1,94 @@
+import type { Diagnostic, DiagnosticCode } from '../diagnostic.ts';
+import { TARGET_NAMES, type Dialect, type Target } from '../dialect.ts';
+import type { Notation } from '../notation.ts';
+import type { CallNode, FormulaNode } from '../syntax/nodes.ts';
+import { printExpression } from '../syntax/printFormula.ts';
+import { resolveVariables } from '../syntax/scopes.ts';
+import { listNodes } from '../syntax/traverse.ts';
+import { inferShapes, type ShapeGetter } from './shape.ts';
+
+const MAX_EXCERPT_LENGTH = 60;
+
+export interface CheckOptions {
+  dialect: Dialect;
+  origin: 'generated' | 'pasted';
+  /** The user's text, which is the only trusted source of URLs and defined names. */
+  description: string;
+  notation?: Notation;
+}
+
+interface Finding {
+  code: DiagnosticCode;
+  message: string;
+  /** Added to `text`, `program` and, for a call, `functionName`. */
+  parameters?: Record<string, string>;
+  /** "error" by default. A "hazard" is valid but rarely meant: an error only if generated. */
+  severity?: Diagnostic['severity'] | 'hazard';
+}
+
+export interface RuleContext extends CheckOptions {
+  tree: FormulaNode;
+  target: Target;
+  nodes: FormulaNode[];
+  calls: CallNode[];
+  variables: ReadonlyMap<FormulaNode, FormulaNode | null>;
+  getShape: ShapeGetter;
+  findCalls(...functionNames: string[]): CallNode[];
+  /** Follows LET variables to their value; returns any other node unchanged. */
+  resolveValue(node: FormulaNode): FormulaNode;
+  /** Returns the text of `node`, shortened for a message. */
+  printExcerpt(node: FormulaNode): string;
+  createDiagnostic(node: FormulaNode, finding: Finding): Diagnostic;
+}
+
+export type Rule = (context: RuleContext) => Diagnostic[];
+
+export function createRuleContext(tree: FormulaNode, options: CheckOptions): RuleContext {
+  const { target } = options.dialect;
+  const nodes = listNodes(tree);
+  const calls = nodes.filter((node) => node.type === 'call');
+  const variables = resolveVariables(tree);
+
+  function resolveValue(node: FormulaNode): FormulaNode {
+    const value = variables.get(node);
+    return value ? resolveValue(value) : node;
+  }
+
+  function printExcerpt(node: FormulaNode): string {
+    const characters = [...printExpression(node, target)];
+    const suffix = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
+    return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + suffix;
+  }
+
+  function createDiagnostic(node: FormulaNode, finding: Finding): Diagnostic {
+    const { code, message, parameters, severity = 'error' } = finding;
+    const hazardSeverity = options.origin === 'generated' ? 'error' : 'warning';
+    const text = printExcerpt(node);
+    return {
+      code,
+      severity: severity === 'hazard' ? hazardSeverity : severity,
+      message: `${text}: ${message}`,
+      parameters: {
+        text,
+        program: TARGET_NAMES[target],
+        ...(node.type === 'call' && { functionName: node.name }),
+        ...parameters,
+      },
+      sourceRange: node.sourceRange,
+    };
+  }
+
+  return {
+    ...options,
+    tree,
+    target,
+    nodes,
+    calls,
+    variables,
+    getShape: inferShapes(tree, target),
+    findCalls: (...functionNames) => calls.filter((call) => functionNames.includes(call.name)),
+    resolveValue,
+    printExcerpt,
+    createDiagnostic,
+  };
+}
