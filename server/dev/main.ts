@@ -12,8 +12,12 @@ import { readGeneratorSettings } from '../src/generation/generatorSettings.ts';
 import { runProcess } from '../src/runProcess.ts';
 import { startServer } from '../src/startServer.ts';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases.ts';
+import { fakeGoogleProvider, fakeGoogleRouter } from './fakeGoogle.ts';
 import { fakePurchaseVerifier } from './fakePurchaseVerifier.ts';
+import { printingMailer } from './printingMailer.ts';
 import { RELAXED_RATE_LIMITS } from './rateLimits.ts';
+import { seedAccounts } from './seedAccounts.ts';
+import { createDevSiteSettings } from './siteSettings.ts';
 
 await runProcess(async () => {
   if (process.env.NODE_ENV === 'production') {
@@ -30,6 +34,9 @@ await runProcess(async () => {
     generator: createGenerator(generatorSettings),
     evaluator: createFormulaEvaluator(),
     purchaseVerifier: fakePurchaseVerifier,
+    mailer: printingMailer,
+    googleProvider: fakeGoogleProvider,
+    site: createDevSiteSettings(generatorSettings),
     rateLimits: RELAXED_RATE_LIMITS,
     generationTimeoutMs: GENERATION_TIMEOUT_MS,
     trustedProxyCount: 0,
@@ -37,9 +44,10 @@ await runProcess(async () => {
     getPublicUrl: (request) => `http://${request.host}`,
   };
   await dependencies.evaluator.waitUntilReady();
+  await seedAccounts(dependencies);
 
   // The app's browser preview is served from another origin.
-  const app = createApp(dependencies, [cors()]);
+  const app = createApp(dependencies, [cors(), fakeGoogleRouter]);
   const server = await startServer(app, portSchema.parse(process.env.PORT), dependencies);
   logger.info({ port: server.port }, 'server listening');
   return server;

@@ -1,5 +1,6 @@
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
+import { createGoogleBrowserRouter } from './auth/google/browserRouter.ts';
 import type { ServerDependencies } from './dependencies.ts';
 import { ApiError } from './http/ApiError.ts';
 import { createErrorHandler } from './http/errorHandler.ts';
@@ -23,6 +24,7 @@ export function createApp(
   app.use(...leadingMiddleware, createRequestLogger(dependencies.logger), helmet(), forbidCaching);
 
   for (const route of API_ROUTES) mountRoute(app, route, dependencies);
+  app.use(createGoogleBrowserRouter(dependencies));
 
   app.use(() => {
     throw new ApiError('not_found', 'No route matches the method and path');

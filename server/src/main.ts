@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { createGoogleProvider } from './auth/google/createGoogleProvider.ts';
 import { rejectingPurchaseVerifier } from './billing/PurchaseVerifier.ts';
 import { readConfiguration } from './configuration.ts';
 import { GENERATION_TIMEOUT_MS } from './conversions/aiCallContext.ts';
@@ -8,6 +9,7 @@ import { createPool } from './database/pool.ts';
 import type { ServerDependencies } from './dependencies.ts';
 import { createFormulaEvaluator } from './formula/evaluation/createFormulaEvaluator.ts';
 import { createGenerator } from './generation/createGenerator.ts';
+import { createSmtpMailer } from './mail/createSmtpMailer.ts';
 import { runProcess } from './runProcess.ts';
 import { startServer } from './startServer.ts';
 
@@ -22,6 +24,9 @@ await runProcess(async () => {
     generator: createGenerator(configuration.generator),
     evaluator: createFormulaEvaluator(),
     purchaseVerifier: rejectingPurchaseVerifier,
+    mailer: createSmtpMailer(configuration.smtp),
+    googleProvider: configuration.google && createGoogleProvider(configuration.google),
+    site: configuration.site,
     rateLimits: configuration.rateLimits,
     generationTimeoutMs: GENERATION_TIMEOUT_MS,
     trustedProxyCount: configuration.trustedProxyCount,

@@ -3,6 +3,10 @@ import type { Target } from '../formula/dialect.ts';
 import type { Language } from '../formula/notation.ts';
 import { ApiError } from '../http/ApiError.ts';
 
+export function createDeletedAccountError(): ApiError {
+  return new ApiError('unauthorized', 'The account of the bearer token was deleted');
+}
+
 export async function insertGuestProfile(
   database: Database,
   profile: { id: string; locale: Language },
@@ -33,5 +37,5 @@ export async function lockProfile(database: Database, userId: string): Promise<v
   const { rowCount } = await database.query('SELECT FROM profiles WHERE id = $1 FOR KEY SHARE', [
     userId,
   ]);
-  if (!rowCount) throw new ApiError('unauthorized', 'The account of the bearer token was deleted');
+  if (!rowCount) throw createDeletedAccountError();
 }

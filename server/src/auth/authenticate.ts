@@ -10,6 +10,7 @@ export interface AuthenticatedUser {
   id: string;
   email: string | null;
   isGuest: boolean;
+  hasPassword: boolean;
   locale: Language;
   lastTarget: Target;
   /** True while an unexpired premium entitlement exists. */
@@ -37,6 +38,7 @@ export async function authenticateBearer(
     // A named statement is planned once for each connection.
     name: 'authenticate',
     text: `SELECT profiles.id, email, is_guest AS "isGuest", locale, last_target AS "lastTarget",
+             password_hash IS NOT NULL AS "hasPassword",
              coalesce(tier = 'premium' AND entitlements.expires_at > now(), false) AS "isPremium",
              entitlements.expires_at AS "entitlementExpiresAt", source AS "entitlementSource",
              coalesce(daily_usage.count, 0) AS "usageCount",

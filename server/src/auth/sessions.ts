@@ -43,3 +43,18 @@ export async function extendSession(
     newExpiry,
   ]);
 }
+
+export async function revokeSession(database: Database, tokenHash: Buffer): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+}
+
+export async function revokeUserSessions(
+  database: Database,
+  userId: string,
+  keptTokenHash: Buffer | null = null,
+): Promise<void> {
+  await database.query(
+    'DELETE FROM sessions WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2',
+    [userId, keptTokenHash],
+  );
+}

@@ -8,6 +8,7 @@ export const ERROR_STATUSES = {
   invalid_receipt: 400,
   weak_password: 400,
   already_registered: 400,
+  unverified_email: 400,
   rephrase: 400,
   unauthorized: 401,
   premium_required: 403,

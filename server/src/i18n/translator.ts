@@ -1,0 +1,24 @@
+import { createInstance, type TFunction } from 'i18next';
+import type { Language } from '../formula/notation.ts';
+import de from './locales/de.json' with { type: 'json' };
+import en from './locales/en.json' with { type: 'json' };
+import es from './locales/es.json' with { type: 'json' };
+import fr from './locales/fr.json' with { type: 'json' };
+import pl from './locales/pl.json' with { type: 'json' };
+
+// The annotation makes a key that a language lacks a type error.
+const RESOURCES: Record<Language, { translation: typeof en }> = {
+  en: { translation: en },
+  de: { translation: de },
+  es: { translation: es },
+  fr: { translation: fr },
+  pl: { translation: pl },
+};
+
+const i18n = createInstance();
+// Mail is plain text, and the page templates escape every value that they print.
+await i18n.init({ resources: RESOURCES, fallbackLng: 'en', interpolation: { escapeValue: false } });
+
+export function getTranslator(language: Language): TFunction {
+  return i18n.getFixedT(language);
+}
