@@ -1,0 +1,90 @@
+import { createBinary, createEmpty } from '../../syntax/builders.ts';
+import { getNumberValue, isOmitted, listOperands } from '../../syntax/literals.ts';
+import type {
+  BinaryNode,
+  BinaryOperator,
+  CallNode,
+  ComparisonOperator,
+  FormulaNode,
+} from '../../syntax/nodes.ts';
+import { isComparisonOperator } from '../../syntax/precedence.ts';
+import { printFormula } from '../../syntax/printFormula.ts';
+
+type Node = FormulaNode;
+
+/** The first six arguments of a call, with an empty node for each omitted one. */
+export type Arguments = [Node, Node, Node, Node, Node, Node];
+
+const PREDICATE_PATTERN = /^(IS(?!OWEEKNUM|O\.CEILING|PMT).+|NOT|EXACT|REGEXTEST|REGEXMATCH)$/;
+
+export function getArguments({ args }: CallNode): Arguments {
+  const getArgument = (index: number): FormulaNode => args[index] ?? createEmpty();
+  return [0, 1, 2, 3, 4, 5].map(getArgument) as Arguments;
+}
+
+/** Returns the arguments of `node` if it is a call of `functionName`. */
+export function matchCall(node: FormulaNode, functionName: string): Arguments | null {
+  return node.type === 'call' && node.name === functionName ? getArguments(node) : null;
+}
+
+export function applyDefault(node: FormulaNode, defaultNode: FormulaNode): FormulaNode {
+  return isOmitted(node) ? defaultNode : node;
+}
+
+/** Returns the value of a literal, `defaultValue` if `node` is omitted, and null if it is computed. */
+export function readNumber(node: FormulaNode, defaultValue: number | null = null): number | null {
+  if (node.type === 'empty') return defaultValue;
+  return node.type === 'boolean' ? Number(node.value) : getNumberValue(node);
+}
+
+/** As `readNumber`, for a switch: every number but 0 is true. */
+export function readFlag(node: FormulaNode, defaultValue: boolean): boolean | null {
+  const value = readNumber(node, Number(defaultValue));
+  return value === null ? null : value !== 0;
+}
+
+export function isEmptyString(node: FormulaNode): boolean {
+  return node.type === 'string' && node.value === '';
+}
+
+export function isSameTree(first: FormulaNode, second: FormulaNode): boolean {
+  return first === second || printFormula(first, 'excel') === printFormula(second, 'excel');
+}
+
+export function isComparison(
+  node: FormulaNode,
+): node is BinaryNode & { operator: ComparisonOperator } {
+  return node.type === 'binary' && isComparisonOperator(node.operator);
+}
+
+/** `operands` must not be empty. */
+export function joinChain(operands: FormulaNode[], operator: BinaryOperator): FormulaNode {
+  return operands
+    .flatMap((operand) => listOperands(operand, operator))
+    .reduce((left, right) => createBinary(operator, left, right));
+}
+
+/** True if each element of `node` is TRUE, FALSE, 1 or 0. */
+export function isCondition(node: FormulaNode): boolean {
+  return listOperands(node, '*').every(
+    (factor) =>
+      isComparison(factor) || (factor.type === 'call' && PREDICATE_PATTERN.test(factor.name)),
+  );
+}
+
+/** Returns null if `nodes` has an odd length. */
+export function splitPairs(nodes: FormulaNode[]): [FormulaNode, FormulaNode][] | null {
+  const [first, second, ...remainingNodes] = nodes;
+  if (!first) return [];
+  const remainingPairs = splitPairs(remainingNodes);
+  return second && remainingPairs ? [[first, second], ...remainingPairs] : null;
+}
+
+/** Returns null unless `convert` succeeds for every item. */
+export function convertAll<Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item) => Result | null,
+): Result[] | null {
+  const results = items.map((item) => convert(item)).filter((result) => result !== null);
+  return results.length === items.length ? results : null;
+}

@@ -1,0 +1,86 @@
+import type { Diagnostic } from '../diagnostic.ts';
+import {
+  CANONICAL_DIALECT,
+  MAX_FORMULA_LENGTH,
+  TARGET_NAMES,
+  type Dialect,
+  type Target,
+} from '../dialect.ts';
+import { isSpilling } from '../rules/arrayEvaluation.ts';
+import { checkFormula } from '../rules/checkFormula.ts';
+import type { FormulaNode } from '../syntax/nodes.ts';
+import { printExpression, printFormula } from '../syntax/printFormula.ts';
+import { TranslationError } from './engine/TranslationError.ts';
+import { translateToNumbers } from './numbers/fromCanonical.ts';
+import { translateFromNumbers } from './numbers/toCanonical.ts';
+import { translateToExcel } from './olderExcel/fromCanonical.ts';
+import { translateToSheets } from './sheets/fromCanonical.ts';
+import { translateFromSheets } from './sheets/toCanonical.ts';
+
+export type TranslationResult =
+  | {
+      tree: FormulaNode;
+      /** True if a formula to fill down replaces one that spills. */
+      isFillDown?: boolean;
+    }
+  | { diagnostic: Diagnostic };
+
+const TRANSLATORS_FROM_CANONICAL = {
+  excel: translateToExcel,
+  sheets: translateToSheets,
+  numbers: translateToNumbers,
+};
+
+const TRANSLATORS_TO_CANONICAL = { sheets: translateFromSheets, numbers: translateFromNumbers };
+
+function describeFailure({ reason, node }: TranslationError, target: Target): Diagnostic {
+  const program = TARGET_NAMES[target];
+  if (reason === 'too_long') {
+    return {
+      code: 'formula_too_long',
+      severity: 'error',
+      message: `The translation for ${program} exceeds ${MAX_FORMULA_LENGTH} characters`,
+      parameters: { maxLength: String(MAX_FORMULA_LENGTH) },
+    };
+  }
+  const text = printExpression(node, 'excel');
+  return {
+    code: node.type === 'call' ? 'untranslatable_function' : 'untranslatable_syntax',
+    severity: 'error',
+    message: `${text} has no form with equal meaning in ${program}`,
+    parameters: node.type === 'call' ? { functionName: node.name, program } : { text, program },
+    sourceRange: node.sourceRange,
+  };
+}
+
+/** What no rewrite covers stays in the tree, and the rules of `dialect` name it. */
+function runTranslation(translate: () => FormulaNode, dialect: Dialect): TranslationResult {
+  try {
+    const tree = translate();
+    const description = printFormula(tree, dialect.target);
+    if (description.length > MAX_FORMULA_LENGTH) throw new TranslationError('too_long', tree);
+
+    const diagnostics = checkFormula(tree, { dialect, origin: 'pasted', description });
+    const diagnostic = diagnostics.find(({ severity }) => severity === 'error');
+    return diagnostic ? { diagnostic } : { tree };
+  } catch (error) {
+    if (!(error instanceof TranslationError)) throw error;
+    return { diagnostic: describeFailure(error, dialect.target) };
+  }
+}
+
+/** Rewrites an Excel 365 formula for `dialect`. Functions that only `dialect` has pass through. */
+export function translateFromCanonical(tree: FormulaNode, dialect: Dialect): TranslationResult {
+  const translate = TRANSLATORS_FROM_CANONICAL[dialect.target];
+  const result = runTranslation(() => translate(tree, dialect), dialect);
+  if ('diagnostic' in result) return result;
+
+  const losesSpill = isSpilling(tree, 'excel') && !isSpilling(result.tree, dialect.target);
+  return losesSpill && dialect.target !== 'sheets' ? { ...result, isFillDown: true } : result;
+}
+
+/** Rewrites a formula of `target` so that Excel 365 computes the same values. */
+export function translateToCanonical(tree: FormulaNode, target: Target): TranslationResult {
+  if (target === 'excel') return { tree };
+  return runTranslation(() => TRANSLATORS_TO_CANONICAL[target](tree), CANONICAL_DIALECT);
+}
