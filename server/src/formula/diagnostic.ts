@@ -28,6 +28,7 @@ export const DIAGNOSTIC_CODES = [
   'too_many_arguments', // functionName, program, maxCount
   'unpaired_argument', // functionName
   'invalid_argument', // functionName, text, program
+  'date_parts_swapped', // text
   'array_literal_not_constant', // text, program
   'array_literal_ragged', // text
   'string_too_long', // maxLength
@@ -44,7 +45,7 @@ export const DIAGNOSTIC_CODES = [
   'range_size_mismatch', // text, otherText
   'index_out_of_range', // functionName, text
   'lookup_mode_missing', // functionName
-  'sort_direction', // text, program
+  'sort_direction', // text, program, ascending, descending
   'filter_condition_as_fallback', // text, program
   'filter_condition_expected', // text, program
   'condition_not_per_row', // functionName
@@ -66,11 +67,13 @@ export const DIAGNOSTIC_CODES = [
   'regex_unsupported', // text, program
   'duration_as_number', // text
   'time_as_duration', // text
+  'range_arithmetic',
   'import_range_not_text', // text
   'query_syntax', // text
   'query_clause_order', // text
   'query_unknown_column', // text
   'query_grouping', // text
+  'query_not_selected', // text
   'query_date_literal', // text
   'query_headers_missing',
   'regional_criterion', // text

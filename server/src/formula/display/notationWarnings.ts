@@ -2,14 +2,17 @@ import { getLocalizedName } from '../catalog/localizedNames.ts';
 import { removeDuplicates, type Diagnostic, type DiagnosticCode } from '../diagnostic.ts';
 import type { Target } from '../dialect.ts';
 import type { Notation } from '../notation.ts';
-import { getRegionalValueKind, getTextCriteria } from '../rules/regionalText.ts';
+import {
+  getFormatCodes,
+  getRegionalValueKind,
+  getTextCriteria,
+  hasRegionalArraySeparator,
+  hasTranslatedFormatCode,
+} from '../rules/regionalText.ts';
 import type { CallNode, FormulaNode } from '../syntax/nodes.ts';
 import { printFormula } from '../syntax/printFormula.ts';
 import { getPunctuation, type Punctuation } from '../syntax/punctuation.ts';
 import { listNodes } from '../syntax/traverse.ts';
-
-/** The English date and time codes that each language's Excel spells differently. */
-const TRANSLATED_FORMAT_CODES = { en: null, de: /[dym]/i, es: /y/i, fr: /[dy]/i, pl: /[yh]/i };
 
 /** Finds what `notation` cannot convert, since text inside a string is never rewritten. */
 export function findNotationWarnings(
@@ -45,11 +48,6 @@ export function findNotationWarnings(
   return removeDuplicates(warnings);
 }
 
-function hasRegionalArraySeparator(node: FormulaNode, target: Target, notation: Notation): boolean {
-  if (node.type !== 'array' || target === 'sheets') return false;
-  return notation.separator === 'semicolon' && node.rows.flat().length > 1;
-}
-
 function isMisread(criterion: string, { decimalMark, language }: Punctuation): boolean {
   const kind = getRegionalValueKind(criterion);
   return kind === 'boolean' ? language !== 'en' : kind !== null && decimalMark === ',';
@@ -59,8 +57,8 @@ function getRegionalFormat(call: CallNode, punctuation: Punctuation): FormulaNod
   const format = call.args[1];
   if (call.name !== 'TEXT' || format?.type !== 'string') return null;
 
-  const codes = format.value.replace(/"[^"]*"|\\./g, '');
-  const hasTranslatedCode = TRANSLATED_FORMAT_CODES[punctuation.language]?.test(codes);
+  const codes = getFormatCodes(format.value);
+  const hasTranslatedCode = hasTranslatedFormatCode(format.value, punctuation.language);
   const hasNumberMark = punctuation.decimalMark === ',' && /[0#][.,]|[.,][0#]/.test(codes);
   return hasTranslatedCode || hasNumberMark ? format : null;
 }

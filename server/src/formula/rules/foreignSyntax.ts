@@ -32,8 +32,8 @@ const CONSTRUCTS: Construct[] = [
   },
   {
     targets: ['numbers'],
-    message: 'only Numbers has header names; text takes double quotes',
-    isUsedBy: (node) => node.type === 'name' && !!(node.isQuoted ?? node.isAbsolute),
+    message: 'only Numbers has header names',
+    isUsedBy: (node) => node.type === 'name' && node.isAbsolute === true,
   },
   {
     targets: ['excel', 'sheets'],

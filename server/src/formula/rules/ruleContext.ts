@@ -17,7 +17,7 @@ export interface CheckOptions {
   notation?: Notation;
 }
 
-interface Finding {
+export interface Finding {
   code: DiagnosticCode;
   message: string;
   /** Added to `text`, `program` and, for a call, `functionName`. */
@@ -36,6 +36,8 @@ export interface RuleContext extends CheckOptions {
   findCalls(...functionNames: string[]): CallNode[];
   /** Follows LET variables to their value; returns any other node unchanged. */
   resolveValue(node: FormulaNode): FormulaNode;
+  /** True if a generated formula repeats `text`, which the description has in quotes. */
+  isQuotedByUser(text: string): boolean;
   /** Returns the text of `node`, shortened for a message. */
   printExcerpt(node: FormulaNode): string;
   createDiagnostic(node: FormulaNode, finding: Finding): Diagnostic;
@@ -52,6 +54,11 @@ export function createRuleContext(tree: FormulaNode, options: CheckOptions): Rul
   function resolveValue(node: FormulaNode): FormulaNode {
     const value = variables.get(node);
     return value ? resolveValue(value) : node;
+  }
+
+  function isQuotedByUser(text: string): boolean {
+    const description = options.description.replace(/['“”„‘’]/g, '"');
+    return options.origin === 'generated' && description.includes(`"${text}"`);
   }
 
   function printExcerpt(node: FormulaNode): string {
@@ -88,6 +95,7 @@ export function createRuleContext(tree: FormulaNode, options: CheckOptions): Rul
     getShape: inferShapes(tree, target),
     findCalls: (...functionNames) => calls.filter((call) => functionNames.includes(call.name)),
     resolveValue,
+    isQuotedByUser,
     printExcerpt,
     createDiagnostic,
   };

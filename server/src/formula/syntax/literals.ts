@@ -21,3 +21,8 @@ export function listOperands(node: FormulaNode, operator: BinaryOperator): Formu
   if (node.type !== 'binary' || node.operator !== operator) return [node];
   return [...listOperands(node.left, operator), ...listOperands(node.right, operator)];
 }
+
+/** Returns the elements of an array literal; otherwise only `node`. */
+export function listElements(node: FormulaNode): FormulaNode[] {
+  return node.type === 'array' ? node.rows.flat() : [node];
+}

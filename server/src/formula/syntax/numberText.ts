@@ -7,12 +7,15 @@ const MAX_SIGNIFICANT_DIGITS = 15;
 export function readNumber(text: string): NumberNode | null {
   const value = Number(text);
   if (!Number.isFinite(value)) return null;
-  const isExact = countSignificantDigits(text) <= MAX_SIGNIFICANT_DIGITS;
-  return isExact ? { type: 'number', value } : { type: 'number', value, exactText: text };
+  return hasExcessDigits(text)
+    ? { type: 'number', value, exactText: text }
+    : { type: 'number', value };
 }
 
-function countSignificantDigits(text: string): number {
-  return text.replace(/e.*|\./gi, '').replace(/^0+|0+$/g, '').length;
+export function hasExcessDigits(text: string): boolean {
+  if (text.length <= MAX_SIGNIFICANT_DIGITS) return false;
+  const significantDigits = text.replace(/e.*|\./gi, '').replace(/^0+|0+$/g, '');
+  return significantDigits.length > MAX_SIGNIFICANT_DIGITS;
 }
 
 export function printNumber({ value, exactText }: NumberNode): string {

@@ -1,4 +1,5 @@
 import type {
+  BinaryNode,
   BinaryOperator,
   ComparisonOperator,
   FormulaNode,
@@ -23,6 +24,12 @@ export const PRECEDENCE = {
 
 export function isComparisonOperator(operator: string): operator is ComparisonOperator {
   return COMPARISON_OPERATORS.includes(operator);
+}
+
+export function isComparison(
+  node: FormulaNode,
+): node is BinaryNode & { operator: ComparisonOperator } {
+  return node.type === 'binary' && isComparisonOperator(node.operator);
 }
 
 export function isReferenceOperator(operator: string): operator is ReferenceOperator {

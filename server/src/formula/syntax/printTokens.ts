@@ -6,7 +6,7 @@ import type { Notation } from '../notation.ts';
 import { getFunctionValues } from './functionValues.ts';
 import type { BinaryNode, CallNode, FormulaNode } from './nodes.ts';
 import { printNumber } from './numberText.ts';
-import { getNodePrecedence, PRECEDENCE, startsWithPrefix } from './precedence.ts';
+import { getNodePrecedence, isComparison, PRECEDENCE, startsWithPrefix } from './precedence.ts';
 import { printName, printReference, printTableReference } from './printReference.ts';
 import { getPunctuation, type Punctuation } from './punctuation.ts';
 import { getDeclaredNames } from './scopes.ts';
@@ -142,6 +142,7 @@ function needsParentheses(parent: BinaryNode, side: 'left' | 'right', target: Ta
     );
   }
   if (parent.operator === ':' && mergesWithColon(parent, side, target)) return true;
+  if (isComparison(parent) && isComparison(operand)) return true;
   return side === 'left' ? difference < 0 : difference <= 0;
 }
 
