@@ -15,6 +15,7 @@ type Node = FormulaNode;
 /** The first six arguments of a call, with an empty node for each omitted one. */
 export type Arguments = [Node, Node, Node, Node, Node, Node];
 
+const DATE_FUNCTIONS = ['TODAY', 'NOW', 'DATE', 'EDATE', 'EOMONTH', 'WORKDAY', 'DATEVALUE'];
 const PREDICATE_PATTERN = /^(IS(?!OWEEKNUM|O\.CEILING|PMT).+|NOT|EXACT|REGEXTEST|REGEXMATCH)$/;
 
 export function getArguments({ args }: CallNode): Arguments {
@@ -70,6 +71,13 @@ export function isCondition(node: FormulaNode): boolean {
     (factor) =>
       isComparison(factor) || (factor.type === 'call' && PREDICATE_PATTERN.test(factor.name)),
   );
+}
+
+/** True if `node` is certainly a date; the content of a cell is unknown. */
+export function isDate(node: FormulaNode): boolean {
+  if (node.type === 'call') return DATE_FUNCTIONS.includes(node.name);
+  const isOffset = node.type === 'binary' && ['+', '-'].includes(node.operator);
+  return isOffset && isDate(node.left) && readNumber(node.right) !== null;
 }
 
 /** Returns null if `nodes` has an odd length. */

@@ -1,7 +1,7 @@
 import { createBinary, createNumber } from '../../syntax/builders.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
 import { mapChildren } from '../../syntax/traverse.ts';
-import { isComparison, joinChain, matchCall, readNumber } from '../engine/operands.ts';
+import { isComparison, isDate, joinChain, matchCall, readNumber } from '../engine/operands.ts';
 import { compilePatterns } from '../engine/pattern.ts';
 import { compileCallRewrites, type Rewrite } from '../engine/rewrite.ts';
 import { buildTree } from '../engine/template.ts';
@@ -9,19 +9,12 @@ import { rejectNode } from '../engine/TranslationError.ts';
 
 // In Numbers a date minus a date is a duration, and TIME is a date. In Excel both are day counts.
 
-const DATE_FUNCTIONS = ['TODAY', 'NOW', 'DATE', 'EDATE', 'EOMONTH', 'WORKDAY', 'DATEVALUE'];
 const NUMERIC_FUNCTIONS = ['INT', 'ROUND', 'ROUNDUP', 'ROUNDDOWN', 'TRUNC', 'ABS', 'MOD'];
 
 /** The units of DURATION's arguments, in their order. */
 const DURATION_UNITS = ['w', 'd', 'h', 'm', 's', 'ms'];
 const UNITS_PER_DAY = [1 / 7, 1, 24, 1440, 86_400, 86_400_000];
 const DURATION_TEXT_PATTERN = /^(\d+(\.\d+)?(ms|[wdhms]) ?)+$/;
-
-function isDate(node: FormulaNode): boolean {
-  if (node.type === 'call') return DATE_FUNCTIONS.includes(node.name);
-  const isOffset = node.type === 'binary' && ['+', '-'].includes(node.operator);
-  return isOffset && isDate(node.left) && readNumber(node.right) !== null;
-}
 
 /** `TODAY()-A2` is a date if A2 is a number, so it counts only where a number is expected. */
 function isDateDifference(node: FormulaNode, isNumberExpected: boolean): boolean {

@@ -1,0 +1,98 @@
+import { isKnownFunction } from '../../formula/catalog/catalog.ts';
+import { getEnglishName } from '../../formula/catalog/localizedNames.ts';
+import type { Diagnostic } from '../../formula/diagnostic.ts';
+import { CANONICAL_DIALECT, TARGET_NAMES, TARGETS, type Dialect } from '../../formula/dialect.ts';
+import { LANGUAGES } from '../../formula/notation.ts';
+import { printFormula } from '../../formula/syntax/printFormula.ts';
+import {
+  translateFromCanonical,
+  translateToCanonical,
+  type TranslationResult,
+} from '../../formula/translation/translateFormula.ts';
+import type { Candidate, GenerationRequest } from '../types.ts';
+import { diagnoseFormula } from './diagnoseFormula.ts';
+import { listFormulaSpellings } from './formulaText.ts';
+import { inferPlacementKind } from './inferPlacementKind.ts';
+import { findFreeNames } from './prose.ts';
+import { listReadingNotes } from './readingNotes.ts';
+import { isValidReading, listReadings, type Reading } from './readings.ts';
+
+export type PastedFormula =
+  | Candidate
+  /** The description contains a formula, but it has errors or a request around it. */
+  | { status: 'broken'; diagnostics: Diagnostic[] }
+  | { status: 'absent' };
+
+const LEADING_CALL_PATTERN = /^([\p{L}\d.]+)\(/u;
+
+/** "sum(B2:B9)" is a call, whereas "sum (B)" and "price(E) times 2" are English. */
+function startsWithFunctionCall(text: string): boolean {
+  const name = LEADING_CALL_PATTERN.exec(text)?.[1];
+  if (!name) return false;
+  return (
+    isKnownFunction(name.toUpperCase()) ||
+    LANGUAGES.some((language) => getEnglishName(name, language))
+  );
+}
+
+/** The user's dialect, then the newest version of each other program. */
+function listSourceDialects(dialect: Dialect): Dialect[] {
+  const isOlderExcel = dialect.target === 'excel' && dialect.excelVersion !== '365';
+  const targets = TARGETS.filter((target) => isOlderExcel || target !== dialect.target);
+  return [dialect, ...targets.map((target) => ({ ...CANONICAL_DIALECT, target }))];
+}
+
+function findValidReading(spellings: string[], request: GenerationRequest): Reading | null {
+  const hasEqualsSign = spellings.some((text) => /^\{?=/.test(text));
+
+  for (const dialect of listSourceDialects(request.dialect)) {
+    // A bare name is a header in Numbers and a defined name elsewhere; neither becomes the other.
+    const crossesNumbers =
+      (dialect.target === 'numbers') !== (request.dialect.target === 'numbers');
+    const allowsNames = hasEqualsSign && !crossesNumbers;
+    const reading = listReadings(spellings, dialect, request)
+      .filter(isValidReading)
+      .find(({ tree }) => allowsNames || findFreeNames(tree).length === 0);
+    if (reading) return reading;
+  }
+  return null;
+}
+
+function translateReading({ tree, dialect }: Reading, destination: Dialect): TranslationResult {
+  if (dialect === destination) return { tree };
+  const canonical = translateToCanonical(tree, dialect.target);
+  return 'tree' in canonical ? translateFromCanonical(canonical.tree, destination) : canonical;
+}
+
+function convertReading(reading: Reading, request: GenerationRequest): PastedFormula {
+  const { target } = request.dialect;
+  const result = translateReading(reading, request.dialect);
+  if ('diagnostic' in result) {
+    // The failure may be in the first half of the translation, which names Excel as the program.
+    const parameters = { ...result.diagnostic.parameters, program: TARGET_NAMES[target] };
+    return { status: 'broken', diagnostics: [{ ...result.diagnostic, parameters }] };
+  }
+  return {
+    status: 'answered',
+    formula: printFormula(result.tree, target),
+    placementKind: result.isFillDown ? 'fillDown' : inferPlacementKind(result.tree, target),
+    columns: [],
+    notes: listReadingNotes(reading, request),
+    example: null,
+  };
+}
+
+/** Reads a description that is a whole formula, in any program and notation, without an AI call. */
+export function readPastedFormula(request: GenerationRequest): PastedFormula {
+  const spellings = listFormulaSpellings(request.description);
+  const [text = ''] = spellings;
+  const isBareCall = startsWithFunctionCall(text);
+
+  const reading = (isBareCall || /^\{?=/.test(text)) && findValidReading(spellings, request);
+  if (reading) return convertReading(reading, request);
+
+  const formulaText = isBareCall ? `=${text}` : text.replace(/^\{(=.*)\}$/s, '$1');
+  const diagnostics = diagnoseFormula(formulaText, request);
+  const isEnglish = diagnostics === null || (isBareCall && diagnostics.length === 0);
+  return isEnglish ? { status: 'absent' } : { status: 'broken', diagnostics };
+}
