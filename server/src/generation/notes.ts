@@ -7,6 +7,17 @@ export const NOTE_CODES = [
   'read_with_decimal_comma', // text
   'read_with_decimal_point', // text
   'read_function_language', // language (a Language code)
+  'assumed_header_row',
+  'counts_filled_rows', // column
+  'fixed_cell', // cell
+  'read_as_text', // text
+  'includes_both_ends',
+  'period_includes_both_ends',
+  'week_starts_on_monday',
+  'and_before_or',
+  'blank_otherwise',
+  'first_match',
+  'needs_ascending_keys',
 ] as const;
 
 /** A fact about a conversion that the user did not state. */

@@ -1,0 +1,194 @@
+import { createBinary, createCall } from '../../../formula/syntax/builders.ts';
+import type { ArithmeticOperator } from '../../../formula/syntax/nodes.ts';
+import { chain, choice } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase, phraseTable } from '../parser/phrase.ts';
+import { allowArrays, applyOperator, calculate } from '../semantics/compileValue.ts';
+import { getValueType } from '../semantics/resolveField.ts';
+import {
+  type Calculation,
+  createImplicitField,
+  createNumberLiteral,
+  type Step,
+  type Value,
+} from '../semantics/values.ts';
+import { dateLiteral, timeLiteral } from './dates.ts';
+import { field } from './fields.ts';
+import { freeLabel } from './labels.ts';
+import { type Category, operand, value } from './nonterminals.ts';
+import { number, percentage } from './numbers.ts';
+
+const PRECEDENCES: Record<ArithmeticOperator, number> = { '+': 1, '-': 1, '*': 2, '/': 2, '^': 3 };
+
+interface Operation {
+  operator: ArithmeticOperator;
+  isWord: boolean;
+  right: Value;
+}
+
+interface Expression {
+  first: Value;
+  operations: Operation[];
+}
+
+/** Numbers has no DAYS in older versions and gives a duration for "-"; translation handles DAYS. */
+function subtract(left: Value, right: Value): Calculation {
+  return allowArrays(
+    calculate('number', [left, right], (nodes, scope) => {
+      const isDayCount =
+        [left, right].some((side) => getValueType(side, scope) === 'date') &&
+        right.kind !== 'number';
+      const needsConversion = isDayCount && scope.reading.dialect.target === 'numbers';
+      return needsConversion ? createCall('DAYS', nodes) : createBinary('-', ...nodes);
+    }),
+  );
+}
+
+/** "B2 plus 10%" adds 10% of B2, unless B2 is itself a percentage. */
+function changeByPercentage(operator: '+' | '-', base: Value, rate: Value): Calculation {
+  return allowArrays(
+    calculate(
+      'number',
+      [base, applyOperator('number', operator, createNumberLiteral(1), rate), rate],
+      ([baseNode, factor, rateNode], scope) =>
+        getValueType(base, scope) === 'percent'
+          ? createBinary(operator, baseNode, rateNode)
+          : createBinary('*', baseNode, factor),
+    ),
+  );
+}
+
+export function applyArithmetic(
+  operator: ArithmeticOperator,
+  left: Value,
+  right: Value,
+): Calculation {
+  if (operator !== '+' && operator !== '-') return applyOperator('number', operator, left, right);
+  if (right.kind === 'number' && right.isPercent && left.kind !== 'number')
+    return changeByPercentage(operator, left, right);
+
+  const isShiftedDate =
+    left.kind === 'calculation' && left.type === 'date' && right.kind === 'number';
+  if (isShiftedDate) return applyOperator('date', operator, left, right);
+  return operator === '-' ? subtract(left, right) : applyOperator('number', operator, left, right);
+}
+
+/** Splits at the last operator of the lowest precedence. */
+function toValue({ first, operations }: Expression): Value {
+  const lowest = Math.min(...operations.map(({ operator }) => PRECEDENCES[operator]));
+  const index = operations.findLastIndex(({ operator }) => PRECEDENCES[operator] === lowest);
+  const split = operations[index];
+  if (!split) return first;
+
+  const left = toValue({ first, operations: operations.slice(0, index) });
+  const right = toValue({ first: split.right, operations: operations.slice(index + 1) });
+  return applyArithmetic(split.operator, left, right);
+}
+
+/** People read "B2 minus C2 divided by C2" from left to right, and a spreadsheet does not. */
+function isAmbiguous({ operations }: Expression): boolean {
+  const precedences = operations.map(({ operator }) => PRECEDENCES[operator]);
+  const isSumOfProducts =
+    precedences.length > 1 &&
+    precedences.every((precedence, index) => precedence === (index % 2 === 0 ? 2 : 1)) &&
+    precedences.length % 2 === 1;
+  return (
+    !isSumOfProducts &&
+    operations.some(
+      ({ isWord }, index) =>
+        isWord &&
+        precedences.slice(0, index).some((earlier) => earlier < (precedences[index] ?? 0)),
+    )
+  );
+}
+
+const symbolOperator = phraseTable({ '+': '+', '-': '-', '*': '*|x', '/': '/', '^': '^' });
+
+const wordOperator = phraseTable({
+  '+': 'plus|added to',
+  '-': 'minus|less|take away|subtract',
+  '*': 'times [by]|multiplied (by|with)',
+  '/': 'divided by',
+  '^': '[raised] to power [of]',
+});
+
+const operation = choice<Operation>(
+  pattern`${symbolOperator} ${operand}`.map(([operator, right]) => ({
+    operator,
+    right,
+    isWord: false,
+  })),
+  pattern`${wordOperator} ${operand}`.map(([operator, right]) => ({
+    operator,
+    right,
+    isWord: true,
+  })),
+);
+
+function isArithmeticOperand(found: Value): boolean {
+  return found.kind !== 'calculation' || found.type !== 'text';
+}
+
+export const expression = chain(
+  operand.map((first): Expression => ({ first, operations: [] })),
+  operation.filter(({ right }) => isArithmeticOperand(right)),
+  ({ first, operations }, next) =>
+    isArithmeticOperand(first) ? { first, operations: [...operations, next] } : null,
+).map((found) => (isAmbiguous(found) ? null : toValue(found)));
+
+export function takePercentage(rate: Value, base: Value): Value {
+  return { ...applyOperator('number', '*', base, rate), percentageBase: base };
+}
+
+/** "it" is the value that the request has named before. */
+export const pronoun = phrase('it|that|that (value|number|amount)').map(() =>
+  createImplicitField('unknown'),
+);
+
+const base = choice<Value>(operand, pronoun);
+
+function toStep(operator: ArithmeticOperator): (right: Value) => Step {
+  return (right) => (input) =>
+    isArithmeticOperand(input) ? applyArithmetic(operator, input, right) : null;
+}
+
+const IT = '[it|that|this|result|total|answer]';
+
+export const arithmetic: Category = {
+  operands: [
+    field,
+    number,
+    dateLiteral,
+    timeLiteral,
+    wrapped`\( ${value} \)`.withCost(1),
+    pattern`[a] ${percentage} of ${base}`.map(([rate, found]) => takePercentage(rate, found)),
+    pattern`[a] ${percentage} ${freeLabel.filter(({ words }) => /^(commission|bonus|fee|tip|tax|vat|gst|deposit|interest|penalty)$/.test(words.at(-1) ?? ''))} (on|of) ${base}`.map(
+      ([rate, , found]) => takePercentage(rate, found),
+    ),
+    wrapped`half [of] ${base}`.map((found) => applyArithmetic('/', found, createNumberLiteral(2))),
+    wrapped`(double|twice) ${base}`.map((found) =>
+      applyArithmetic('*', found, createNumberLiteral(2)),
+    ),
+  ],
+  requests: [
+    pattern`multiply ${value} (by|and|with|times) ${operand}`.map(([left, right]) =>
+      applyArithmetic('*', left, right),
+    ),
+    pattern`divide ${value} by ${operand}`.map(([left, right]) =>
+      applyArithmetic('/', left, right),
+    ),
+    pattern`(subtract|take [away]|deduct) ${value} [away] from ${value}`.map(([right, left]) =>
+      applyArithmetic('-', left, right),
+    ),
+    pattern`add ${value} (to|onto) ${value}`.map(([right, left]) =>
+      applyArithmetic('+', left, right),
+    ),
+  ],
+  steps: [
+    wrapped`(multiply|multiplied|times) ${IT} by ${operand}`.map(toStep('*')),
+    wrapped`(times|x|*) ${operand}`.map(toStep('*')),
+    wrapped`[all] (divide|divided) ${IT} by ${operand}`.map(toStep('/')),
+    wrapped`(add [on]|plus) ${value} [to (it|that)]`.map(toStep('+')),
+    wrapped`(subtract|minus|less|deduct|take away) ${value} [from (it|that)]`.map(toStep('-')),
+  ].map((parser) => parser.withCost(2)),
+};

@@ -1,0 +1,277 @@
+import { createBinary, createNumber } from '../../../formula/syntax/builders.ts';
+import { choice, list, optional } from '../parser/combinators.ts';
+import type { Parser } from '../parser/Parser.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase, phraseTable } from '../parser/phrase.ts';
+import { type Area, isCell } from '../semantics/areas.ts';
+import { compileCount } from '../semantics/compileCount.ts';
+import {
+  type Condition,
+  join,
+  negate,
+  negatePredicate,
+  type Predicate,
+} from '../semantics/conditions.ts';
+import { createNoteFact } from '../semantics/facts.ts';
+import {
+  createImplicitField,
+  createScalar,
+  type Field,
+  type Label,
+  type Value,
+} from '../semantics/values.ts';
+import { IS_BLANK, IS_FILLED, listField } from './complements.ts';
+import { bareEquality, createList, equalityAfterSays, textEquality } from './equalities.ts';
+import { field, withMention } from './fields.ts';
+import { freeLabel, label } from './labels.ts';
+import { complement, condition, value } from './nonterminals.ts';
+import { containsAny, predicate, verbalPredicate, withMorePredicates } from './predicates.ts';
+import { area } from './references.ts';
+
+/** Verbs that link a row to the value in one of its columns: "scored over 60 in C". */
+export const HAVE = `has|have|had|having|with|has got|have got|got|get|gets|scored|score|scores|scoring
+  |earn|earns|earned|earning|sold|spent|worked|cost|costs|costing|priced|rated|aged|worth|weigh|weighing`;
+
+function applyTo([subject, found]: readonly [Value, Predicate]): Condition {
+  return found.apply(subject);
+}
+
+export function applyToImplicit(found: Predicate): Condition {
+  return found.apply(createImplicitField(found.type));
+}
+
+const subject = value.filter(({ kind }) => kind === 'field' || kind === 'calculation');
+
+interface Location {
+  name?: Label;
+  location?: Area;
+  found: Predicate;
+}
+
+/** For word orders in which the predicate stands between a noun and its column. */
+function locate(parser: Parser<Location>): Parser<Condition> {
+  const toField = ({ name, location }: Location): Field => ({
+    kind: 'field',
+    label: name ?? null,
+    area: location ?? null,
+  });
+  return parser
+    .withFacts(({ name, location }) => ({
+      kind: 'mention',
+      label: name ?? null,
+      area: location ?? null,
+    }))
+    .map((located) => located.found.apply(toField(located)));
+}
+
+const location = choice(wrapped`(in|under|on) ${area}`, wrapped`\( [in] ${area} \)`);
+
+const content = withMorePredicates(
+  choice(complement, wrapped`not ${complement}`.map(negatePredicate)),
+);
+
+/** "North in A", "client Acme in B", "the Sales department (C)", "over 60 in C". */
+const invertedTest = choice(
+  pattern`${choice(bareEquality, content)} (in|under|as|for) ${field}`
+    .map(([found, column]) => found.apply(column))
+    .withCost(1),
+  pattern`word ${containsAny} [anywhere|somewhere] in ${field}`.map(([found, column]) =>
+    found.apply(column),
+  ),
+  pattern`${containsAny} (anywhere|somewhere|mentioned|appears [anywhere|somewhere]) in ${field}`.map(
+    ([found, column]) => found.apply(column),
+  ),
+  locate(
+    pattern`${choice(textEquality, content)} ${location}`.map(([found, place]) => ({
+      location: place,
+      found,
+    })),
+  ).withCost(2),
+  locate(
+    pattern`${label} [of] ${choice(bareEquality, content)} ${location}`.map(
+      ([name, found, place]) => ({ name, location: place, found }),
+    ),
+  ),
+  locate(
+    pattern`${label} ${verbalPredicate} ${location}`.map(([name, found, place]) => ({
+      name,
+      location: place,
+      found,
+    })),
+  ),
+  locate(
+    pattern`${choice(textEquality, content)} ${label} ${optional(location)}`.map(
+      ([found, name, place]) => ({ name, location: place, found }),
+    ),
+  ).withCost(1),
+  pattern`${field} ${bareEquality.filter(({ type }) => type !== 'unknown')}`
+    .map(applyTo)
+    .withCost(2),
+);
+
+const anyField = choice(
+  field,
+  withMention(
+    pattern`${freeLabel} [entered|yet] in ${area}`.map(([name, place]): Field => ({
+      kind: 'field',
+      label: name,
+      area: place,
+    })),
+  ).withCost(2),
+);
+
+/** "no date in G", "something in C2". */
+const presenceTest = choice(
+  wrapped`(no|without [a|an|any]|not (a|an|any)|missing [a|an]|(a|an) (blank|empty|missing)|blank|empty) ${anyField.filter((found) => found.label !== null)} [yet]`
+    .map(IS_BLANK.apply)
+    .withCost(1),
+  wrapped`(nothing|not anything) [is] [entered|typed|written] in ${field} [yet]`.map(
+    IS_BLANK.apply,
+  ),
+  wrapped`(something|anything) [is] [entered|typed|written] in ${field}`.map(IS_FILLED.apply),
+);
+
+const presentValue =
+  wrapped`(a|an|any) ${anyField.filter((found) => found.label !== null && !/^(number|text|space)$/.test(found.label.text))} [entered|filled in]`
+    .map(IS_FILLED.apply)
+    .withCost(1);
+
+const fieldList = createList(subject, 'and').filter((fields) => fields.length > 1);
+const fieldAlternatives = createList(subject, 'or').filter((fields) => fields.length > 1);
+
+const sharedPredicate = choice(
+  predicate,
+  wrapped`are (both|all) ${choice(content, equalityAfterSays)}`,
+);
+
+/** "C2 and D2 are both over 50". */
+const sharedTest = choice(
+  pattern`[both|all [of]] ${fieldList} [both|all] ${sharedPredicate}`.map(([fields, found]) =>
+    join('and', fields.map(found.apply)),
+  ),
+  pattern`[either|(any|either|one|at least one) of] ${fieldAlternatives} ${predicate}`.map(
+    ([fields, found]) => join('or', fields.map(found.apply)),
+  ),
+  pattern`(any|either|at least one) of ${fieldList} ${predicate}`.map(([fields, found]) =>
+    join('or', fields.map(found.apply)),
+  ),
+  pattern`neither ${subject} nor ${subject} ${predicate}`.map(([first, second, found]) =>
+    negate(join('or', [found.apply(first), found.apply(second)])),
+  ),
+  pattern`${subject} and ${subject} (match|are [exactly] (same|equal|identical))`.map(
+    ([first, second]): Condition => ({
+      kind: 'comparison',
+      subject: first,
+      operator: '=',
+      operand: second,
+    }),
+  ),
+  pattern`${subject} and ${subject} (differ|do not match|are (different|not (same|equal)))`.map(
+    ([first, second]): Condition => ({
+      kind: 'comparison',
+      subject: first,
+      operator: '<>',
+      operand: second,
+    }),
+  ),
+).withCost(1);
+
+const quantifier = phraseTable({
+  any: '(any|at least one) [of|cell in|value in|one of]|anything in',
+  all: 'all [of]|every (cell|value|one) (in|of)|everything in',
+  none: 'none of|nothing in|no (cell|value) in',
+});
+
+function testRange([kind, range, found]: readonly [
+  'any' | 'all' | 'none',
+  Field,
+  Predicate,
+]): Condition {
+  const query = { values: [range], condition: found.apply(range) };
+  const matchCount = createScalar('number', (scope) => compileCount(query, scope));
+  const { firstColumn = 0, lastColumn = 0, firstRow, lastRow } = range.area ?? {};
+  const cellCount = (lastColumn - firstColumn + 1) * ((lastRow ?? 0) - (firstRow ?? 0) + 1);
+
+  return {
+    kind: 'function',
+    subject: matchCount,
+    needsBlankGuard: false,
+    compile: (count) =>
+      createBinary(kind === 'any' ? '>' : '=', count, createNumber(kind === 'all' ? cellCount : 0)),
+  };
+}
+
+const boundedField = listField.filter(
+  (found) => found.area !== null && found.area.lastRow !== null && !isCell(found.area),
+);
+
+/** "any of B2:F2 is blank". */
+const quantifiedTest = choice(
+  pattern`${quantifier} ${boundedField} ${predicate}`.map(testRange),
+  pattern`${quantifier.filter((kind) => kind !== 'all')} ${listField} ${predicate}`.map(testRange),
+  pattern`${boundedField} (are all|all) ${choice(content, equalityAfterSays, verbalPredicate)}`.map(
+    ([range, found]) => testRange(['all', range, found]),
+  ),
+).withCost(-1);
+
+/** One test with its subject. */
+export const explicitTest = choice(
+  pattern`[its|their|a|an] ${subject} ${predicate}`.map(applyTo),
+  wrapped`[${HAVE}|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to] [a|an] ${choice(invertedTest, presenceTest)}`,
+  wrapped`(has|have|having|with|there is|it has|they have) ${presentValue}`,
+  wrapped`((does|do|did) not (have|say)|(has|have) not got|(is|are) not [marked]|not) ${choice(invertedTest, presentValue)}`.map(
+    negate,
+  ),
+  wrapped`${HAVE} [a|an] ${pattern`${subject} ${predicate}`.map(applyTo)}`,
+  sharedTest,
+  quantifiedTest,
+  wrapped`\( ${condition} \)`,
+);
+
+const implicitTest = choice(
+  wrapped`(it|they|that|this) ${predicate}`.map(applyToImplicit),
+  wrapped`its ${choice(content, textEquality)}`.map(applyToImplicit),
+  wrapped`${HAVE} ${content}`.map(applyToImplicit).withCost(2),
+  predicate.map(applyToImplicit).withCost(3),
+);
+
+const test = choice(explicitTest, implicitTest);
+
+const AND = 'and [also]|but [also|only]|while|&|as well as';
+const REPEATED_IF = '[if|when|where|whose]';
+
+function joinList(
+  item: Parser<Condition>,
+  kind: 'and' | 'or',
+  conjunction: string,
+): Parser<Condition> {
+  return createList(item, `(${conjunction}) ${REPEATED_IF}`).map((members) => join(kind, members));
+}
+
+const conjunction = joinList(test, 'and', AND);
+
+const disjunction = pattern`${phrase('[either]')} ${createList(conjunction, `or ${REPEATED_IF}`)}`
+  .map(([, members]) => members)
+  .filter((members) => members.length > 1)
+  .withFacts((members) =>
+    members.some(({ kind }) => kind === 'and') ? createNoteFact('and_before_or') : [],
+  )
+  .map((members) => join('or', members))
+  .withCost(1);
+
+const simpleDisjunction = list(test, wrapped`or ${REPEATED_IF} ${test}`)
+  .filter((members) => members.length > 1)
+  .map((members) => join('or', members));
+
+/** "and" binds more tightly than "or", unless "either" or a comma groups the alternatives. */
+export const conditionRules = [
+  wrapped`[both] ${conjunction}`,
+  disjunction,
+  pattern`${conjunction} [,] ${AND} either ${simpleDisjunction}`.map((members) =>
+    join('and', members),
+  ),
+  pattern`either ${simpleDisjunction} [,] ${AND} ${conjunction}`.map((members) =>
+    join('and', members),
+  ),
+  pattern`${simpleDisjunction} , ${AND} ${conjunction}`.map((members) => join('and', members)),
+];

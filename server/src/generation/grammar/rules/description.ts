@@ -1,0 +1,91 @@
+import { chain, choice, lookahead } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase } from '../parser/phrase.ts';
+import type { Fact } from '../semantics/facts.ts';
+import type { Label, Step, Value } from '../semantics/values.ts';
+import { freeLabel } from './labels.ts';
+import { remark, request, step } from './nonterminals.ts';
+
+const GREETING =
+  'hi [there]|hey [there]|hello|thanks [a lot|so much|in advance]|thank you|thx|ty|cheers|ok|okay|so|help|quick (one|question)|sorry|if possible';
+
+const ASK = `(can|could|would|will) you [help me [to]]|help me [to]|how (do|can|would|should) (i|you|we)|how to|is there a way to
+  |[i|we] [only] (need|want|would like) [it] [to]|[i am] (trying|looking) (to|for)|(can|could) i (get|have)`;
+
+const FORMULA =
+  '[write|make|create|give|build] [me] [a|an|one] [excel|sheets|numbers] (formula|function) [to|that|which|for|:] [will|can]';
+
+const OBTAIN = `what (is|are|was|were|would be)|calculate|calculates|compute|work out|works out|figure out|find [out]|finds|get|gets|give|gives
+  |show|shows|display|tell|tells|return|returns|know|see|do`;
+
+/** What comes before a request and adds nothing to it. */
+const OPENING = `[${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;
+
+function isComputed(found: Value): boolean {
+  return found.kind === 'calculation';
+}
+
+function createTitleFact([title]: [Label, Value]): Fact {
+  return { kind: 'title', label: title };
+}
+
+/** "commission = ...": a name for the result. */
+const titledRequest = choice(
+  pattern`${OPENING} ${freeLabel} [column|formula|per row|for each row] (:|=|-) ${OPENING} ${request}`,
+  pattern`${freeLabel} (is|should be|equals) ${request}`.withCost(2),
+)
+  .withFacts(createTitleFact)
+  .map(([, found]) => found);
+
+type Clause =
+  { kind: 'remark' } | { kind: 'request'; value: Value } | { kind: 'step'; apply: Step };
+
+const remarkClause = choice(remark, phrase(GREETING)).map((): Clause => ({ kind: 'remark' }));
+
+const clause = choice<Clause>(
+  remarkClause,
+  choice(wrapped`${OPENING} ${request}`, titledRequest.withCost(2)).map((found) => ({
+    kind: 'request',
+    value: found,
+  })),
+  step.map((apply) => ({ kind: 'step', apply })),
+);
+
+const CONJUNCTION = '[and|but|so] [then|also|now]';
+
+const nextClause = choice(
+  wrapped`(,|.|:|-) [.] [.] ${CONJUNCTION} ${clause}`,
+  wrapped`(and|but|so|then|and then) ${clause}`.withCost(1),
+  clause.withCost(2),
+  wrapped`\( ${clause} \)`,
+);
+
+interface Progress {
+  value: Value | undefined;
+}
+
+/** There is one request, and each step applies to what the clauses before it have computed. */
+function addClause({ value }: Progress, next: Clause): Progress | null {
+  if (next.kind === 'remark') return { value };
+  if (next.kind === 'request') return value ? null : { value: next.value };
+
+  const result = value && next.apply(value);
+  return result ? { value: result } : null;
+}
+
+const clauses = chain(
+  clause.map((first) => addClause({ value: undefined }, first)),
+  nextClause,
+  addClause,
+);
+
+const end = pattern`[.|,] [.] [.] ${lookahead((next) => next === undefined)}`;
+
+export const description = pattern`${clauses} ${end}`.map(([{ value }]) =>
+  value && isComputed(value) ? value : null,
+);
+
+const asideClause = clause.filter(({ kind }) => kind !== 'request');
+
+/** The content of brackets that can be moved to the end of the description. */
+export const aside = pattern`${chain(asideClause, wrapped`[,|.|-] ${CONJUNCTION} ${asideClause}`, (first) => first)} ${end}`;

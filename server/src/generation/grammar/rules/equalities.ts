@@ -1,0 +1,221 @@
+import { choice, list, lookahead, token } from '../parser/combinators.ts';
+import type { Parser } from '../parser/Parser.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phraseTable } from '../parser/phrase.ts';
+import { isCell } from '../semantics/areas.ts';
+import {
+  compare,
+  type Condition,
+  join,
+  negatePredicate,
+  type Predicate,
+} from '../semantics/conditions.ts';
+import { createNoteFact } from '../semantics/facts.ts';
+import { assertValid } from '../semantics/Reading.ts';
+import { getFieldType, resolveField, resolveImplicit } from '../semantics/resolveField.ts';
+import type { Scope } from '../semantics/scope.ts';
+import {
+  createTextLiteral,
+  type Field,
+  type TextLiteral,
+  type Value,
+  type ValueType,
+} from '../semantics/values.ts';
+import type { Token } from '../tokens/token.ts';
+import { isCategoryLabel } from '../vocabulary/nouns.ts';
+import { field } from './fields.ts';
+import { value } from './nonterminals.ts';
+import { number, UNIT } from './numbers.ts';
+import { judgementText, letterText, lowerCaseText, markedText } from './texts.ts';
+
+/** Few sheets reach column P or put an input below row 99, but many codes look so: P1, Q3, A100. */
+const FIRST_CODE_COLUMN = 16;
+const FIRST_CODE_ROW = 100;
+
+/** One thing that a subject can equal. */
+export interface Alternative {
+  operand: Value;
+  /** Whether the words are this operand can depend on the subject. */
+  isPlausible?: (subject: Field | null) => boolean;
+}
+
+export function getLiteralType(operand: Value): ValueType {
+  if (operand.kind === 'calculation') return operand.type;
+  return operand.kind === 'field' || operand.kind === 'implicit' ? 'unknown' : operand.kind;
+}
+
+function isCodeLikeCell(current: Token | undefined): boolean {
+  if (current?.kind !== 'reference' || !isCell(current.area) || /[$!:]/.test(current.text))
+    return false;
+  return (
+    current.area.firstColumn >= FIRST_CODE_COLUMN || (current.area.firstRow ?? 0) >= FIRST_CODE_ROW
+  );
+}
+
+function isLetter(current: Token | undefined): boolean {
+  return current?.kind === 'word' && current.text.length === 1 && current.text !== 'a';
+}
+
+function withTextNote(parser: Parser<TextLiteral>): Parser<TextLiteral> {
+  return parser.withFacts((literal) => createNoteFact('read_as_text', { text: literal.value }));
+}
+
+export const codeLikeCell = withTextNote(
+  token((current) => (isCodeLikeCell(current) ? createTextLiteral(current.text) : null)),
+);
+
+export const booleanLiteral = phraseTable({ true: 'true', false: 'false' }).map((name): Value => ({
+  kind: 'boolean',
+  value: name === 'true',
+}));
+
+function isCategory(subject: Field | null): boolean {
+  return subject?.label ? isCategoryLabel(subject.label) : false;
+}
+
+function holdsText(subject: Field | null): boolean {
+  if (!subject) return true;
+  return (
+    !['number', 'percent', 'date'].includes(getFieldType(subject)) ||
+    subject.label?.words.at(-1) === 'payment'
+  );
+}
+
+/** Without "the", a noun after "is" is the content of a cell, even if a column has that name. */
+const comparedValue =
+  pattern`${lookahead((next) => !isLetter(next) && !isCodeLikeCell(next))} ${choice(
+    value.filter((found) => found.kind !== 'field' || found.area !== null),
+    pattern`${lookahead((next) => next?.omittedWord === 'the')} ${field.filter(({ area }) => !area)}`.map(
+      ([, found]) => found,
+    ),
+  )}`.map(([, found]) => found);
+
+const certainAlternative = choice<Value>(
+  markedText,
+  codeLikeCell,
+  booleanLiteral,
+  comparedValue,
+  wrapped`(a|exactly) ${number}`,
+  wrapped`${number} ${UNIT}`,
+).map((operand): Alternative => ({ operand }));
+
+const lowerCaseAlternative = lowerCaseText.map((operand): Alternative => ({
+  operand,
+  isPlausible: holdsText,
+}));
+
+/** After "is". */
+const alternative = choice(
+  certainAlternative,
+  lowerCaseAlternative,
+  wrapped`[a|an] ${withTextNote(letterText)}`
+    .map((operand): Alternative => ({ operand }))
+    .withCost(1),
+  wrapped`(a|an) ${markedText}`.map((operand): Alternative => ({ operand })),
+  judgementText.map((operand): Alternative => ({ operand, isPlausible: isCategory })),
+);
+
+/** After "says", which only text follows. */
+const spokenAlternative = choice(
+  alternative,
+  judgementText.map((operand): Alternative => ({ operand })),
+);
+
+/** After "=" or "equals", where a letter can also be a column. */
+const operatorAlternative = choice(
+  certainAlternative,
+  lowerCaseAlternative,
+  judgementText.map((operand): Alternative => ({ operand })),
+  withTextNote(letterText).map((operand): Alternative => ({
+    operand,
+    isPlausible: (subject) => isLetterText(operand, subject),
+  })),
+  pattern`${lookahead(isLetter)} ${value}`
+    .map(([, operand]): Alternative => ({ operand }))
+    .withCost(2),
+  field
+    .filter(({ area }) => !area)
+    .map((operand): Alternative => ({ operand }))
+    .withCost(4),
+);
+
+function isLetterText(letter: TextLiteral, subject: Field | null): boolean {
+  const isCellSubject = Boolean(subject?.area && isCell(subject.area));
+  const isGrade = ['grade', 'gender', 'class', 'group', 'size', 'band', 'tier'].includes(
+    subject?.label?.words.at(-1) ?? '',
+  );
+  return isCellSubject || isGrade || /[N-Z]/i.test(letter.value);
+}
+
+function compareAlternative(subject: Value, { operand, isPlausible }: Alternative): Condition {
+  if (!isPlausible) return compare(subject, '=', operand);
+
+  const resolve = (scope: Scope): Condition => {
+    const resolved = resolveImplicit(subject, scope);
+    assertValid(
+      isPlausible(resolved.kind === 'field' ? resolveField(resolved, scope) : null),
+      'not text of this subject',
+    );
+    return compare(subject, '=', operand);
+  };
+  return { kind: 'deferred', subject, resolve };
+}
+
+export function equalsAny(alternatives: Alternative[]): Predicate | null {
+  const types = alternatives.map(({ operand }) => getLiteralType(operand));
+  // "North or 100" and "North or B2" start a new condition after the "or".
+  if (new Set(types).size > 1) return null;
+
+  return {
+    type: types[0] ?? 'unknown',
+    apply: (subject) =>
+      join(
+        'or',
+        alternatives.map((found) => compareAlternative(subject, found)),
+      ),
+  };
+}
+
+/** "A", "A or B", "A, B or C"; `conjunction` is the word before the last. */
+export function createList<Item>(item: Parser<Item>, conjunction: string): Parser<Item[]> {
+  const leadingItems = list(item, wrapped`(,|${conjunction}) ${item}`);
+  return choice(
+    item.map((found) => [found]),
+    pattern`${leadingItems} [,] ${conjunction} ${item}`.map(([items, last]) => [...items, last]),
+  );
+}
+
+function createEquality(item: Parser<Alternative>): Parser<Predicate> {
+  return choice(
+    wrapped`[either|exactly] ${createList(item, 'or|/')}`.map(equalsAny),
+    wrapped`(one|any|either) of [these|following] [:] ${list(item, wrapped`(,|[,] (or|and)|/) ${item}`)}`.map(
+      equalsAny,
+    ),
+    wrapped`neither ${createList(item, 'nor|or')}`.map((found) => {
+      const predicate = equalsAny(found);
+      return predicate && negatePredicate(predicate);
+    }),
+  );
+}
+
+export const equalityAfterIs = createEquality(alternative);
+export const equalityAfterSays = createEquality(spokenAlternative);
+export const equalityAfterOperator = createEquality(operatorAlternative);
+
+const literalAlternative = alternative.filter(
+  ({ operand }) => operand.kind !== 'field' || Boolean(operand.area && isCell(operand.area)),
+);
+
+const textAlternative = choice(
+  markedText.map((operand): Alternative => ({ operand })),
+  lowerCaseAlternative,
+);
+
+/** With no verb before it, "North and South" selects the rows of either. */
+export const bareEquality =
+  wrapped`[either|both] ${createList(literalAlternative, 'or|and|/')}`.map(equalsAny);
+
+/** Text only, so that a value can start with it: "North total". */
+export const textEquality = wrapped`[either|both] ${createList(textAlternative, 'or|and|/')}`.map(
+  equalsAny,
+);

@@ -1,0 +1,66 @@
+import { choice } from '../parser/combinators.ts';
+import type { Parser } from '../parser/Parser.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { type Area, isCell } from '../semantics/areas.ts';
+import { createAreaField, type Field, type Label } from '../semantics/values.ts';
+import { freeLabel, label } from './labels.ts';
+import { area } from './references.ts';
+
+const TYPE =
+  'type|typed|put|enter|entered|write|wrote|pick|picked|choose|chose|select|selected|scan';
+
+/** What links a noun to its location. */
+export const LOCATED_IN = `in|at|under|down|across|along|(which|that) (is|are) in
+  |(listed|stored|shown|given|named|written|entered|typed|selected|picked|chosen|held) (in|into)
+  |[that|which] i [have] (${TYPE}) (in|into)`;
+
+/** Words before a reference that add nothing to it. */
+const CONTENT = `(what|whatever|whichever) (is|i [have] (${TYPE})) (in|into)|contents of|value of
+  |(everything|anything|all|stuff|those|ones|any) (in|from)|all [of]|whole of`;
+
+function toField([fieldLabel, fieldArea]: [Label, Area]): Field {
+  return { kind: 'field', label: fieldLabel, area: fieldArea };
+}
+
+function createLabelledField(noun: Parser<Label>, location: Parser<Area>): Parser<Field> {
+  return choice(
+    pattern`${noun} [column|cell] ${LOCATED_IN} ${location}`.map(toField),
+    pattern`${noun} [column|cell] \( [in|it is in|its in|they are in] ${location} \)`.map(toField),
+    pattern`${noun} ${location}`.map(toField).withCost(1),
+    pattern`${location} \( ${noun} [column] \)`.map(([found, name]) => toField([name, found])),
+  );
+}
+
+const cellArea = area.filter(isCell);
+const rangeArea = area.filter((found) => !isCell(found));
+
+/** A field whose location is stated. It attaches no mention. */
+export const locatedField = choice(
+  area.map(createAreaField),
+  wrapped`${CONTENT} ${area}`.map(createAreaField),
+  createLabelledField(wrapped`[all [of]] ${label}`, rangeArea),
+  pattern`${label} from ${area}`.map(toField).withCost(1),
+  pattern`${area} ${label}`.map(([found, name]) => toField([name, found])).withCost(4),
+  createLabelledField(wrapped`[whatever|whichever] ${freeLabel}`, cellArea),
+  // Brackets after a name show that the whole name is the column's.
+  pattern`${freeLabel} \( ${rangeArea} \)`.map(toField).withCost(2),
+  pattern`${rangeArea} \( ${freeLabel} \)`
+    .map(([found, name]) => toField([name, found]))
+    .withCost(2),
+);
+
+const namedField = wrapped`[all [of]] ${label} [column]`.map((name): Field => ({
+  kind: 'field',
+  label: name,
+  area: null,
+}));
+
+export function withMention(parser: Parser<Field>): Parser<Field> {
+  return parser.withFacts((found) => ({ kind: 'mention', label: found.label, area: found.area }));
+}
+
+/** "B2", "the salaries in D", or a noun that a declaration or the header row places. */
+export const field = withMention(choice(locatedField, namedField));
+
+/** A field that is not known to be one cell. */
+export const rangeField = field.filter((found) => !found.area || !isCell(found.area));

@@ -1,0 +1,53 @@
+import { aggregates } from './aggregates.ts';
+import { arithmetic, expression } from './arithmetic.ts';
+import { arrays } from './arrays/index.ts';
+import { coreComplements } from './complements.ts';
+import { conditionRules } from './conditions.ts';
+import { counts } from './counts.ts';
+import { dateCalculations } from './dateCalculations/index.ts';
+import { declarations } from './declarations.ts';
+import { math } from './math/index.ts';
+import { modifiers } from './modifiers.ts';
+import {
+  type Category,
+  complement,
+  condition,
+  operand,
+  remark,
+  request,
+  rowFilter,
+  step,
+  value,
+} from './nonterminals.ts';
+import { rowFilterRules } from './rowFilters.ts';
+import { sheetsFunctions } from './sheetsFunctions/index.ts';
+import { textOperations } from './textOperations/index.ts';
+
+export { aside, description } from './description.ts';
+
+const CATEGORIES: Category[] = [
+  declarations,
+  modifiers,
+  arithmetic,
+  aggregates,
+  counts,
+  textOperations,
+  dateCalculations,
+  math,
+  arrays,
+  sheetsFunctions,
+];
+
+value.define(expression);
+request.define(value);
+complement.define(...coreComplements);
+condition.define(...conditionRules);
+rowFilter.define(...rowFilterRules);
+
+for (const category of CATEGORIES) {
+  operand.define(...(category.operands ?? []));
+  request.define(...(category.requests ?? []));
+  step.define(...(category.steps ?? []));
+  complement.define(...(category.complements ?? []));
+  remark.define(...(category.remarks ?? []));
+}

@@ -1,0 +1,109 @@
+import { choice, type TokenRun, tokenRuns } from '../parser/combinators.ts';
+import type { Parser } from '../parser/Parser.ts';
+import { createLabel } from '../semantics/labels.ts';
+import type { Label } from '../semantics/values.ts';
+import type { Token } from '../tokens/token.ts';
+import { CALENDAR_WORDS } from '../vocabulary/cellTexts.ts';
+import { isKnownLabelWord, isKnownNoun } from '../vocabulary/nouns.ts';
+import { isJudgementWord, isQualifierWord, isReservedWord } from '../vocabulary/reservedWords.ts';
+import { toSingular } from '../vocabulary/wordSet.ts';
+import { quotedText } from './texts.ts';
+
+const MAX_WORD_COUNT = 4;
+const KNOWN_WORD_COST = 1;
+const UNKNOWN_WORD_COST = 3;
+
+/** Names of columns whose words would otherwise be read as a calculation. */
+const COMPOUND_LABELS =
+  /^((first|last|middle) names?|(order|invoice|line|bill) totals?|date of birth|(net|gross) (pay|amounts?|sales|profit|price|salary)|stock on hand|(time|clock|check) (in|out)|money (in|out)|(price|cost|rate|pay) per (unit|item|hour|night|day|kg|mile|km|person)|(look up|search) (value|key|term))$/;
+
+function isKnown({ key }: Token): boolean {
+  return isKnownLabelWord(key) || isKnownLabelWord(toSingular(key));
+}
+
+function isOrdinaryWord({ kind, key }: Token): boolean {
+  return kind === 'word' && key.length > 1 && !isReservedWord(key);
+}
+
+function getWordCost(word: Token): number {
+  const capitalCost =
+    word.isCapitalized && !word.startsSentence && /\p{Ll}/u.test(word.text) ? 1 : 0;
+  return capitalCost + (isKnown(word) ? KNOWN_WORD_COST : UNKNOWN_WORD_COST);
+}
+
+function createLabelParser(isLabel: (words: Token[]) => boolean): Parser<Label> {
+  return tokenRuns(({ tokens, description }, index) => {
+    const runs: TokenRun<Label>[] = [];
+    const maxCount = Math.min(MAX_WORD_COUNT, tokens.length - index);
+
+    for (let tokenCount = 1; tokenCount <= maxCount; tokenCount += 1) {
+      const words = tokens.slice(index, index + tokenCount);
+      const isCompound = COMPOUND_LABELS.test(words.map(({ key }) => key).join(' '));
+      const isInterrupted = words
+        .slice(1)
+        .some((word, offset) => word.omittedWord && words[offset]?.key !== 'of');
+      if (isInterrupted || (!isCompound && !isLabel(words))) continue;
+
+      const cost = isCompound ? 2 : words.reduce((sum, word) => sum + getWordCost(word), 0);
+      const label = createLabel(description.slice(words[0]?.start, words.at(-1)?.end));
+      runs.push({ result: label, tokenCount, cost });
+    }
+    return runs;
+  });
+}
+
+/** A word before the noun could select rows ("the overdue amounts"), so it must be a known one. */
+function isColumnLabel(words: Token[]): boolean {
+  const head = words.at(-1);
+  if (!head || !words.every(isOrdinaryWord) || !words.slice(0, -1).every(isKnown)) return false;
+  if (
+    words
+      .slice(0, -1)
+      .some(
+        ({ key }) =>
+          toSingular(key) !== key &&
+          !/^(sales|maths|hours|units|days|miles|items|points|goals)$/.test(key),
+      )
+  )
+    return false;
+  if (isKnown(head)) return words.some(({ key }) => isKnownNoun(toSingular(key)));
+  if (/^totals?$/.test(head.key)) return true;
+
+  const isAdjective = isJudgementWord(head.key) || /(ed|ing)$/.test(head.key);
+  return (
+    !isAdjective && !isQualifierWord(head.key) && !CALENDAR_WORDS.has(head.key) && words.length < 3
+  );
+}
+
+function isFreeLabel(words: Token[]): boolean {
+  return words.every(
+    (word, index) =>
+      isOrdinaryWord(word) ||
+      (/^(of|per)$/.test(word.key) && index > 0 && index < words.length - 1),
+  );
+}
+
+/** A name from the user's header row, whatever words it has. */
+const headerLabel = tokenRuns(({ tokens, description, headerColumns }, index) => {
+  const start = tokens[index]?.start;
+  if (start === undefined) return [];
+
+  return headerColumns.flatMap(({ name }) => {
+    const end = start + name.length;
+    const tokenCount = tokens.findLastIndex((current) => current.end === end) + 1 - index;
+    const isTyped = description.slice(start, end).toLowerCase() === name.toLowerCase();
+    return isTyped && tokenCount > 0
+      ? [{ result: createLabel(name), tokenCount, cost: KNOWN_WORD_COST }]
+      : [];
+  });
+});
+
+/** A noun that stands for a column inside a request. */
+export const label = choice(createLabelParser(isColumnLabel), headerLabel);
+
+/** Any name. It is safe where nothing can be selected: for a cell, or in a declaration. */
+export const freeLabel = choice(
+  createLabelParser(isFreeLabel),
+  headerLabel,
+  quotedText.map(({ value }) => createLabel(value)).withCost(4),
+);

@@ -1,0 +1,152 @@
+import { isKnownFunction } from '../../../formula/catalog/catalog.ts';
+import { EXCEL_VERSIONS } from '../../../formula/dialect.ts';
+import { choice, token } from '../parser/combinators.ts';
+import type { Parser } from '../parser/Parser.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase } from '../parser/phrase.ts';
+import { createOption, type Fact } from '../semantics/facts.ts';
+import { isEntityLabel, isKnownNoun } from '../vocabulary/nouns.ts';
+import { toSingular } from '../vocabulary/wordSet.ts';
+import { EACH_ROW } from '../vocabulary/phrases.ts';
+import { INCLUSIVE } from './complements.ts';
+import { createList } from './equalities.ts';
+import { label } from './labels.ts';
+import { type Category, condition, rowFilter } from './nonterminals.ts';
+import { area } from './references.ts';
+import { rowNoun } from './rowFilters.ts';
+
+const DRAG =
+  'drag|dragged|dragging|copy|copied|copying|fill|filled|filling|pull|pulled|pulling|autofill';
+const DRAG_DOWN = `(${DRAG}) [it|this|formula] [all way] down [column|list|sheet|rows|afterwards|after]|(drag|autofill) [it]`;
+const WHEN_DRAGGED = `(when|as|if|while|once) [i|it is|its] (${DRAG_DOWN})`;
+const INTENTION = `[it|this|formula] (needs|need|has|must|should) [to] (work|be) [able to]|[i|we] [am] [going|want|need|plan] [to] [be able to]
+  |[i|we|it] will [be]|to [be]|so [that] (i|we|it) can [be]|(that|which) i can|i can|for`;
+
+const fillDown = choice<unknown>(
+  phrase(`[${INTENTION}] (${DRAG_DOWN}|${WHEN_DRAGGED})`),
+  phrase(
+    `[one|formula|result] (for|on|in|next to|beside) (${EACH_ROW}|all rows)|[one] per (row|line)|row by row|each row`,
+  ),
+  wrapped`(for|next to|beside) (each|every) ${label.filter(isEntityLabel)}`.withCost(2),
+).withFacts(() => ({ kind: 'fillDown' }));
+
+const FIXED = 'fixed|locked|anchored|absolute|constant|put|same|in place';
+const FOR_ALL_ROWS = `[for (all|every|each) (row|rows)|for (everyone|everybody|all)|${WHEN_DRAGGED}]`;
+const fixedAreas = createList(area, 'and');
+
+const fixedReference = choice(
+  wrapped`${fixedAreas} [(should|must|has to|needs to|need to|have to)] (stays|stay|is|are|be|remains|remain) (${FIXED}) ${FOR_ALL_ROWS}`,
+  wrapped`${fixedAreas} (fixed|locked|anchored|(does|should|must|do) not (move|change|shift)|never (moves|changes)) ${FOR_ALL_ROWS}`,
+  wrapped`(keep|keeping|with) ${fixedAreas} (${FIXED}) ${FOR_ALL_ROWS}`,
+  wrapped`(lock|anchor|fix|freeze|locking) ${fixedAreas} [in place] ${FOR_ALL_ROWS}`,
+).withFacts((areas) => areas.map((found): Fact => ({ kind: 'fixedCell', area: found })));
+
+/** Ranges are always anchored. */
+const fixedRange = phrase(
+  `((lock|anchor|fix) (table|range|ranges|list|references)|[keep] (table|range|ranges|list) [(should|must|has to)] [stay|stays|be] (${FIXED})
+   |(table|range|ranges|list) (should|must) not (move|shift)) ${FOR_ALL_ROWS}`,
+);
+
+/** Names that are also everyday words, such as SUM or DATE, count only in capitals. */
+const functionName = choice(
+  token(({ kind, key, text }) => {
+    const name = key.toUpperCase();
+    const isDistinctive =
+      /lookup$|ifs?$|^(sumproduct|textjoin|arrayformula|xmatch|iferror|datedif|importrange|query|lambda)$/.test(
+        key,
+      ) && key !== 'if';
+    const isName =
+      kind === 'word' &&
+      (isDistinctive || (text === name && key.length > 1 && !isKnownNoun(toSingular(key))));
+    return isName && isKnownFunction(name) ? [name] : null;
+  }),
+  phrase('index [/|+|and|&|-] match').map(() => ['INDEX', 'MATCH']),
+  phrase('filter (function|formula)').map(() => ['FILTER']),
+);
+
+const functionNames = wrapped`[a|an] ${createList(functionName, 'or|and|/').map((names) => names.flat())} [function|formula]`;
+
+function withFunctionFacts(
+  parser: Parser<string[]>,
+  kind: 'requiredFunction' | 'forbiddenFunction',
+): Parser<unknown> {
+  return parser.withFacts((names) => names.map((name) => ({ kind, name })));
+}
+
+const functionChoice = choice(
+  withFunctionFacts(
+    choice(
+      wrapped`(no|not|without [using]|avoid|avoiding|instead of|rather than|[i|we] (do|can) not (use|have|want [to use])|[it|version|excel] (does not have|has no)) ${functionNames}`,
+      wrapped`${functionNames} (is not (available|allowed|an option)|does not (work|exist) [here|for me])`,
+    ),
+    'forbiddenFunction',
+  ),
+  withFunctionFacts(
+    wrapped`[use|using|with|via|as|[i] (want|need|prefer) [to use]|(has to|must) (be|use)] ${functionNames}`.withCost(
+      3,
+    ),
+    'requiredFunction',
+  ),
+);
+
+const version = token(({ key }) => EXCEL_VERSIONS.find((name) => name === key) ?? null);
+
+const ON =
+  '[i am|we are] [still|stuck] (on|using|in|with|running)|(i|we) [only] (have|use)|for|(needs to|has to|must|should) work (in|on)';
+
+const excelVersion = choice(
+  wrapped`[${ON}] [old] (excel|office) ${version} [here|at work|only]`,
+  phrase(`[${ON}] [an] (old|older) (excel [version]|version [of excel]) [here|at work]`).map(
+    () => EXCEL_VERSIONS[0],
+  ),
+).withFacts((found) => ({ kind: 'excelVersion', version: found }));
+
+const destination =
+  wrapped`((put|show) (it|result|answer) in|(result|answer|formula|it|this) [will|should] (go|goes|going) in|to go in|(result|answer|formula) (in|for)) ${area}`.withFacts(
+    (found) => ({ kind: 'destination', area: found }),
+  );
+
+function createOptionParser(name: string, source: string): Parser<unknown> {
+  return phrase(source).withFacts(() => createOption(name));
+}
+
+const options = [
+  createOptionParser('inclusive', INCLUSIVE),
+  createOptionParser('exclusive', 'exclusive|(not including|excluding) (either|both) [end|ends]'),
+  createOptionParser(
+    'caseSensitive',
+    '[it is|its|make it|must be] case sensitive|case matters|exact case',
+  ),
+];
+
+/** Wishes that every formula of the grammar meets. */
+const alreadyMet = phrase(`
+  [it is|its] (not case sensitive|case insensitive)|(ignore|ignoring|any|regardless of) case|(case|capitals|caps) (does|do) not matter
+  |upper or lower case|[with] no helper (column|columns)|without [a|any] helper (column|columns)|[all] in (one|a single) (cell|formula)
+  |exact (match|matches) [only]|(headers|header|headings) [is|are] (in|on) row 1|row 1 (is|has) (headers|header [row]|headings)
+  |[with|has|there is|it has] [a] header row|(with|has) headers|first row is [a] (header|headers)|(skip|ignore|not|excluding|without|no|do not count|not counting) header [row]
+  |(do not|without) (count|counting) [a|any] (row|rows|anyone|them|one) twice|(no|without|do not) double (count|counting)|count each row [only] once
+  |in (excel|google sheets|sheets|apple numbers)|on (ipad|iphone|phone|mac)|in total|altogether|overall
+`);
+
+const separateFilter = choice(
+  pattern`[i] [only] (want|need) [only] ${rowNoun} ${rowFilter}`.map(([, found]) => found),
+  rowFilter,
+  condition.withCost(2),
+)
+  .withFacts((found) => ({ kind: 'filter', condition: found }))
+  .withCost(3);
+
+export const modifiers: Category = {
+  remarks: [
+    fillDown,
+    fixedReference,
+    fixedRange,
+    functionChoice,
+    excelVersion,
+    destination,
+    ...options,
+    alreadyMet,
+    separateFilter,
+  ],
+};

@@ -1,0 +1,189 @@
+import { chain, choice, optional } from '../parser/combinators.ts';
+import type { Parser } from '../parser/Parser.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase, phraseTable } from '../parser/phrase.ts';
+import { isCell } from '../semantics/areas.ts';
+import {
+  joinPredicates,
+  negatePredicate,
+  type Predicate,
+  type TextMatch,
+} from '../semantics/conditions.ts';
+import { isCompatibleType } from '../semantics/resolveField.ts';
+import { createTextLiteral, type Value } from '../semantics/values.ts';
+import { IS } from '../vocabulary/phrases.ts';
+import {
+  compareWith,
+  IS_BLANK,
+  IS_FILLED,
+  isListedIn,
+  isRepeatedIn,
+  listField,
+  textLength,
+} from './complements.ts';
+import { IS_PAST } from './dateComplements.ts';
+import {
+  createList,
+  equalityAfterIs,
+  equalityAfterOperator,
+  equalityAfterSays,
+} from './equalities.ts';
+import { field } from './fields.ts';
+import { complement, value } from './nonterminals.ts';
+import { cellText, digitsText, judgementText, letterText, symbolText } from './texts.ts';
+
+const SOMETHING = 'something|anything|[a|any] (value|values|entry|date|data|content)';
+
+const fragment = wrapped`[word|text|letter|letters|phrase|string|number|digit|digits|prefix|a|an] ${choice<Value>(
+  cellText,
+  judgementText,
+  letterText,
+  digitsText,
+  symbolText,
+  field.filter(({ area }) => area !== null && isCell(area)),
+  phrase('space').map(() => createTextLiteral(' ')),
+)}`;
+
+function matchText(position: TextMatch['position'], operand: Value): Predicate {
+  return { type: 'text', apply: (subject) => ({ kind: 'textMatch', subject, position, operand }) };
+}
+
+const textPosition = phraseTable({
+  anywhere: 'contains|contain|containing|includes|include|mentions|mention|mentioning',
+  start: '(starts|start|starting|begins|begin|beginning) with',
+  end: '(ends|end|ending) (with|in)',
+});
+
+const ANYWHERE = '(anywhere|somewhere) [in (it|them|text|cell)]|in (it|them) [anywhere|somewhere]';
+
+export const containsAny = createList(fragment, 'or').map((fragments) =>
+  joinPredicates(
+    'or',
+    fragments.map((found) => matchText('anywhere', found)),
+  ),
+);
+
+const textMatch = choice(
+  pattern`${textPosition} [either] ${createList(fragment, 'or')} [${ANYWHERE}]`.map(
+    ([position, fragments]) =>
+      joinPredicates(
+        'or',
+        fragments.map((found) => matchText(position, found)),
+      ),
+  ),
+  pattern`(contains|contain|containing) [both] ${fragment} and ${fragment}`.map((fragments) =>
+    joinPredicates(
+      'and',
+      fragments.map((found) => matchText('anywhere', found)),
+    ),
+  ),
+  wrapped`(has|have|with|having) ${containsAny} ${ANYWHERE}`,
+  wrapped`(has|have) word ${containsAny}`,
+);
+
+const IN_LIST = '[anywhere|somewhere|also|already] (in|on|among|within) [list [in|of|at]]';
+
+const membership = choice(
+  wrapped`[listed|found|present|included] ${IN_LIST} ${listField}`,
+  wrapped`(one|any) of ${listField}`,
+).map(isListedIn);
+
+const inList = optional(wrapped`(in|within) ${listField}`);
+
+const repetition = wrapped`([a] (duplicate|dupe)|duplicated|repeated|duplicates) ${inList}`.map(
+  isRepeatedIn,
+);
+
+/** What can follow "is" or "is not". */
+const description = choice(
+  complement,
+  equalityAfterIs,
+  membership,
+  repetition,
+  wrapped`unique ${inList}`.map((range) => negatePredicate(isRepeatedIn(range))),
+  wrapped`([exactly] equal to|[exactly] same as|identical to) ${equalityAfterOperator}`,
+  wrapped`(set to|marked [as]|listed as|labelled|labeled|tagged [as]|flagged [as]|showing) ${equalityAfterSays}`,
+  wrapped`different (from|to|than) ${equalityAfterOperator}`.map(negatePredicate),
+  wrapped`([anything|something|everything] (other than|except|besides|apart from)|(anything|everything) but) ${choice(equalityAfterIs, complement)}`.map(
+    negatePredicate,
+  ),
+);
+
+/** A verb in any form, so that it also follows "does not". */
+const verbPhrase = choice(
+  textMatch,
+  wrapped`(equals|equal [to]|matches|match) [exactly] ${equalityAfterOperator}`,
+  wrapped`(says|say|saying|reads|shows|show) ${equalityAfterSays}`,
+  wrapped`(has|have) ${equalityAfterIs.filter(({ type }) => type === 'text')}`.withCost(2),
+  wrapped`(matches|match) (one|any|anything|something) (of|in) ${listField}`.map(isListedIn),
+  wrapped`(exceeds|exceed|beats|tops) ${value}`.map((limit) => compareWith('>', limit)),
+  wrapped`(reaches|reach|reached|hits|hit|meets [or (exceeds|beats)]|meet|met|covers|cover) ${value}`.map(
+    (limit) => compareWith('>=', limit),
+  ),
+  wrapped`(falls|fall|drops|drop|goes|go|went|gets|comes [to]|lands|lies) ${complement}`,
+  wrapped`(has|have) ${textLength}`,
+  wrapped`(appears|appear|exists|exist|shows up|show up|occurs|occur) ${membership}`,
+  wrapped`(appears|appear|occurs|occur|shows up|show up|comes up) (more than once|twice or more|multiple times) ${inList}`.map(
+    isRepeatedIn,
+  ),
+  phrase(`(has|have|has got|contains|contain) (${SOMETHING}) [in (it|them)|entered]`).map(
+    () => IS_FILLED,
+  ),
+  phrase(
+    `(has|have|contains) (nothing|no (value|entry|date|data)) [in (it|them)|entered] [yet]`,
+  ).map(() => IS_BLANK),
+  phrase('(has|have) [already] (passed|gone by)').map(() => IS_PAST),
+);
+
+const descriptionOrNegation = choice(
+  description,
+  wrapped`not ${description} [yet]`.map(negatePredicate),
+);
+
+/** A predicate with its verb or operator. */
+export const verbalPredicate = choice(
+  wrapped`${IS} [also|still|currently|already] ${descriptionOrNegation}`,
+  wrapped`(has|have|must|should) not (be|been) ${description} [yet]`.map(negatePredicate),
+  wrapped`[also] ${verbPhrase}`,
+  wrapped`[does|do|did] not ${verbPhrase} [yet]`.map(negatePredicate),
+  wrapped`= ${choice(
+    equalityAfterOperator,
+    phrase('blank|empty').map(() => IS_BLANK),
+  )}`,
+  wrapped`<> ${choice(
+    equalityAfterOperator,
+    phrase('blank|empty').map(() => IS_BLANK),
+  )}`.map(negatePredicate),
+);
+
+const singlePredicate = choice(
+  verbalPredicate,
+  complement,
+  wrapped`not ${description}`.map(negatePredicate),
+  wrapped`of ${choice(
+    complement,
+    equalityAfterIs.filter(({ type }) => type === 'number'),
+  )}`.withCost(1),
+);
+
+function chainPredicates(
+  first: Parser<Predicate>,
+  kind: 'and' | 'or',
+  conjunction: string,
+): Parser<Predicate> {
+  return chain(first, wrapped`${conjunction} [it|its] ${singlePredicate}`, (head, next) =>
+    isCompatibleType(head.type, next.type) ? joinPredicates(kind, [head, next]) : null,
+  );
+}
+
+/** Predicates that share a subject: "is over 5 and under 10", "is blank or 0". */
+export function withMorePredicates(first: Parser<Predicate>): Parser<Predicate> {
+  return choice(
+    chainPredicates(first, 'and', '[,] (and|but)'),
+    pattern`${chainPredicates(first, 'or', 'or')} or [it|its] ${choice(singlePredicate, equalityAfterIs.withCost(1))}`.map(
+      (predicates) => joinPredicates('or', predicates),
+    ),
+  );
+}
+
+export const predicate = withMorePredicates(singlePredicate);

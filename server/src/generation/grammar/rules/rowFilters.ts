@@ -1,0 +1,109 @@
+import { chain, choice } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase } from '../parser/phrase.ts';
+import { isCell } from '../semantics/areas.ts';
+import { inCurrentRow } from '../semantics/compileValue.ts';
+import { compare, type Condition, join, negate } from '../semantics/conditions.ts';
+import { createImplicitField, createNumberLiteral, type Field } from '../semantics/values.ts';
+import { isEntityLabel } from '../vocabulary/nouns.ts';
+import { EXCLUDING, ROWS } from '../vocabulary/phrases.ts';
+import { compareWith, IS_BLANK } from './complements.ts';
+import { applyToImplicit, explicitTest } from './conditions.ts';
+import { createList, textEquality } from './equalities.ts';
+import { field } from './fields.ts';
+import { label } from './labels.ts';
+import { complement, condition } from './nonterminals.ts';
+import { verbalPredicate, withMorePredicates } from './predicates.ts';
+import { rowSpan } from './references.ts';
+
+const WHERE =
+  'where|were|when|whenever|wherever|if|whose|(for|in) which|as long as|provided|that|which|who';
+
+/** A noun for the rows themselves, which needs no column: "the orders that ...". */
+export const rowNoun = choice<unknown>(
+  phrase(`${ROWS}|everyone|everybody|anyone|anybody|everything|anything|values|things`),
+  wrapped`[all|any|every] ${label.filter(isEntityLabel)}`,
+);
+
+const cellField = field.filter(({ area }) => area !== null && isCell(area));
+
+/** "the region in H1": the column with the same name, or else the only one that is left. */
+export const matchesCell = choice(
+  cellField
+    .filter((cell) => cell.label !== null)
+    .map((cell) => compare({ ...cell, area: null }, '=', cell))
+    .withFacts(({ subject }) => ({ kind: 'mention', label: (subject as Field).label, area: null })),
+  cellField.map((cell) => compare(createImplicitField('text'), '=', cell)).withCost(2),
+);
+
+const sameAsCurrentRow = choice(
+  wrapped`(that|this|each|same) (row|line) 's ${field}`,
+  wrapped`(that|same|this) ${field} [(as|in|on) (this|that) row]`,
+).map((column) => compare(column, '=', inCurrentRow(column)));
+
+const bareSelection = choice(
+  withMorePredicates(complement).map(applyToImplicit).withCost(2),
+  verbalPredicate.map(applyToImplicit).withCost(2),
+);
+
+const selection = choice(
+  wrapped`${WHERE} ${condition}`,
+  wrapped`(with|having) ${condition}`.withCost(1),
+  wrapped`(for|from|by|in|on|of|at|to) ${explicitTest}`.withCost(1),
+  explicitTest.withCost(3),
+  bareSelection,
+  wrapped`(for|from|by|in|on|at|marked [as]|labelled|labeled|tagged|(belonging|assigned) to) ${textEquality}`
+    .map(applyToImplicit)
+    .withCost(2),
+  pattern`(for|from|of|on) ${choice(textEquality, complement)} ${rowNoun}`
+    .map(([found]) => applyToImplicit(found))
+    .withCost(3),
+  wrapped`(for|matching) ${matchesCell}`.withCost(1),
+  wrapped`(for|with|in|within) ${sameAsCurrentRow}`,
+);
+
+const excludedKind = choice(
+  phrase("[any|all] (zeros|zeroes|0s|0 's|zero (values|amounts|cells|scores))").map(() =>
+    compareWith('=', createNumberLiteral(0)),
+  ),
+  phrase('[any|all] (negatives|negative (values|numbers|amounts|ones))').map(() =>
+    compareWith('<', createNumberLiteral(0)),
+  ),
+  phrase('[any|all] (blanks|empties|(blank|empty) (cells|ones|rows|values))').map(() => IS_BLANK),
+);
+
+const excluded = choice(
+  createList(excludedKind, 'and|or').map((predicates) =>
+    join('or', predicates.map(applyToImplicit)),
+  ),
+  selection,
+  pattern`${rowNoun} ${selection}`.map(([, found]) => found),
+  textEquality.map(applyToImplicit).withCost(2),
+  pattern`[any|all] ${textEquality} ${rowNoun}`
+    .map(([found]) => applyToImplicit(found))
+    .withCost(2),
+);
+
+const filterItem = choice(
+  selection,
+  pattern`(for|in|on|from|of|across|among) [only|all] ${rowNoun} ${selection}`.map(
+    ([, found]) => found,
+  ),
+  pattern`(only|[only] (counting|including|count|include|use|using) [only]) ${rowNoun} ${selection}`.map(
+    ([, found]) => found,
+  ),
+  wrapped`(${EXCLUDING}|but not|unless) ${excluded}`.map(negate),
+);
+
+/** "in rows 2 to 12" can stand between the conditions. */
+export const statedRows = wrapped`[in|for|on|over|across|of|using] [only] ${rowSpan}`.withFacts(
+  (span) => ({ kind: 'rows', ...span }),
+);
+
+const onlyItem = wrapped`[but] [only] ${filterItem} [only]`;
+
+export const rowFilterRules = [
+  chain(onlyItem, wrapped`[,] [and] ${onlyItem}`.withCost(1), (head, next): Condition =>
+    join('and', [head, next]),
+  ),
+];

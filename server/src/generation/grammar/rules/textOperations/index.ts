@@ -1,0 +1,3 @@
+import type { Category } from '../nonterminals.ts';
+
+export const textOperations: Category = {};

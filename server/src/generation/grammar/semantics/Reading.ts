@@ -1,0 +1,80 @@
+import type { Dialect } from '../../../formula/dialect.ts';
+import type { Note } from '../../notes.ts';
+import type { ColumnMapping, NamedColumn } from '../../types.ts';
+import type { Area } from './areas.ts';
+import type { Fact, FactOfKind } from './facts.ts';
+import type { Label, ValueType } from './values.ts';
+
+/** This reading makes no sense; another reading of the same words may. */
+export class InvalidReadingError extends Error {}
+
+/** The words have two meanings, so no reading of them may be answered. */
+export class AmbiguousReadingError extends Error {}
+
+/** A column or cell that the formula reads. */
+export interface FieldUsage {
+  area: Area;
+  label: Label | null;
+  type: ValueType;
+}
+
+/** The facts of one complete parse, and what compiling it has established so far. */
+export class Reading {
+  readonly notes: Note[] = [];
+  /** The columns that came from the user's header row or were assumed. */
+  readonly columnMappings: ColumnMapping[] = [];
+  readonly usages: FieldUsage[] = [];
+  readonly takenFacts = new Set<Fact>();
+  /** The columns that stand for their cell in the current row. */
+  readonly rowColumns: Area[] = [];
+  /** A rule whose result fills several cells sets this. */
+  isSpill = false;
+  /** The part of the request that took the "filter" facts. */
+  filteredQuery: object | null = null;
+
+  constructor(
+    readonly facts: readonly Fact[],
+    readonly dialect: Dialect,
+    readonly headerColumns: NamedColumn[],
+  ) {}
+
+  getFacts<Kind extends Fact['kind']>(kind: Kind): FactOfKind<Kind>[] {
+    return this.facts.filter((fact): fact is FactOfKind<Kind> => fact.kind === kind);
+  }
+
+  /** Like getFacts, and records that the caller honours them. */
+  takeFacts<Kind extends Fact['kind']>(kind: Kind): FactOfKind<Kind>[] {
+    const facts = this.getFacts(kind);
+    facts.forEach((fact) => this.takenFacts.add(fact));
+    return facts;
+  }
+
+  /** True if the description states the option, which the caller must then honour. */
+  takeOption(name: string): boolean {
+    const options = this.getFacts('option').filter((option) => option.name === name);
+    options.forEach((option) => this.takenFacts.add(option));
+    return options.length > 0;
+  }
+
+  isFunctionRequired(name: string): boolean {
+    return this.getFacts('requiredFunction').some((fact) => fact.name === name);
+  }
+
+  isFunctionForbidden(name: string): boolean {
+    return this.getFacts('forbiddenFunction').some((fact) => fact.name === name);
+  }
+
+  addNote(code: Note['code'], parameters: Note['parameters'] = {}): void {
+    const note = { code, parameters };
+    const isKnown = this.notes.some((known) => JSON.stringify(known) === JSON.stringify(note));
+    if (!isKnown) this.notes.push(note);
+  }
+}
+
+export function assertValid(isValid: unknown, reason: string): asserts isValid {
+  if (!isValid) throw new InvalidReadingError(reason);
+}
+
+export function assertUnambiguous(isUnambiguous: unknown, reason: string): asserts isUnambiguous {
+  if (!isUnambiguous) throw new AmbiguousReadingError(reason);
+}

@@ -1,0 +1,86 @@
+import { type Dialect, EXCEL_VERSIONS } from '../../../formula/dialect.ts';
+import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
+import { findNodes } from '../../../formula/syntax/traverse.ts';
+import type { NamedColumn } from '../../types.ts';
+import { getHeadNoun, getLabelType } from '../vocabulary/nouns.ts';
+import { anchorReferences, type PlacedFormula } from './anchorReferences.ts';
+import { type Area, isCell } from './areas.ts';
+import { compileValue } from './compileValue.ts';
+import { BINDING_FACT_KINDS, type Fact, type FactOfKind } from './facts.ts';
+import { assertValid, Reading } from './Reading.ts';
+import { getValueType } from './resolveField.ts';
+import type { Scope } from './scope.ts';
+import type { Value, ValueType } from './values.ts';
+
+export interface CompiledReading extends PlacedFormula {
+  reading: Reading;
+  resultType: ValueType;
+}
+
+/** "I am on Excel 2016" overrides the version in the user's settings if it is older. */
+function getStatedDialect(facts: readonly Fact[], dialect: Dialect): Dialect {
+  const statedVersions = facts.flatMap((fact) =>
+    fact.kind === 'excelVersion' ? fact.version : [],
+  );
+  const versions = [dialect.excelVersion, ...statedVersions];
+  const excelVersion = EXCEL_VERSIONS.find((version) => versions.includes(version));
+  return { ...dialect, excelVersion: excelVersion ?? dialect.excelVersion };
+}
+
+function isRead(area: Area, reading: Reading): boolean {
+  return reading.usages.some(
+    ({ area: used }) =>
+      used.firstColumn <= area.lastColumn &&
+      used.lastColumn >= area.firstColumn &&
+      (area.sheetName === null || used.sheetName === area.sheetName),
+  );
+}
+
+/** A number or cell that was declared and not read is part of a calculation that was missed. */
+function isHarmlessIfUnread({ label, area }: FactOfKind<'declaration'>, reading: Reading): boolean {
+  if (label === null || isCell(area)) return false;
+  if (area.sheetName !== null) return true;
+
+  // On its own, "B is Service" is more likely a condition than a description of the layout.
+  const isLayout =
+    label.isPlural || getHeadNoun(label) === 'name' || reading.getFacts('declaration').length > 2;
+  return isLayout && ['date', 'text'].includes(getLabelType(label));
+}
+
+function assertNothingDropped(tree: FormulaNode, reading: Reading): void {
+  assertValid(
+    reading.facts.every(
+      (fact) => !BINDING_FACT_KINDS.includes(fact.kind) || reading.takenFacts.has(fact),
+    ),
+    'a clause that no rule honoured',
+  );
+  assertValid(
+    reading
+      .getFacts('declaration')
+      .every((fact) => isRead(fact.area, reading) || isHarmlessIfUnread(fact, reading)),
+    'a declared field that the formula does not read',
+  );
+
+  const assumedCount = reading.columnMappings.filter(({ isAssumed }) => isAssumed).length;
+  const hasLiteral = findNodes(tree, 'string').length + findNodes(tree, 'number').length > 0;
+  assertValid(assumedCount !== 1 || hasLiteral, 'too vague: one noun and nothing else');
+}
+
+/** Throws InvalidReadingError or AmbiguousReadingError. The tree is in the canonical dialect. */
+export function compileReading(
+  request: Value,
+  facts: readonly Fact[],
+  settings: { dialect: Dialect; headerColumns: NamedColumn[] },
+): CompiledReading {
+  const reading = new Reading(
+    facts,
+    getStatedDialect(facts, settings.dialect),
+    settings.headerColumns,
+  );
+  const scope: Scope = { reading, rows: null, subject: null };
+
+  const tree = compileValue(request, scope);
+  assertNothingDropped(tree, reading);
+  reading.getFacts('note').forEach(({ note }) => reading.addNote(note.code, note.parameters));
+  return { ...anchorReferences(tree, reading), reading, resultType: getValueType(request, scope) };
+}

@@ -1,0 +1,85 @@
+import { isSameArea } from './areas.ts';
+import {
+  type Comparison,
+  type Condition,
+  getMembers,
+  isJunction,
+  join,
+  type Negation,
+  type Test,
+} from './conditions.ts';
+import { assertValid } from './Reading.ts';
+import { getValueType, resolveField, resolveImplicit } from './resolveField.ts';
+import type { Scope } from './scope.ts';
+import { isField, type Value } from './values.ts';
+
+/** True if both are the same field, or the very same calculation. */
+export function isSameSubject(first: Value, second: Value, scope: Scope): boolean {
+  if (!isField(first) || !isField(second)) return first === second;
+
+  const [firstValue, secondValue] = [resolveImplicit(first, scope), resolveImplicit(second, scope)];
+  if (firstValue.kind !== 'field' || secondValue.kind !== 'field')
+    return firstValue === secondValue;
+  return isSameArea(resolveField(first, scope).area, resolveField(second, scope).area);
+}
+
+export function isLiteralEquality(condition: Condition): condition is Comparison {
+  return (
+    condition.kind === 'comparison' &&
+    condition.operator === '=' &&
+    (condition.operand.kind === 'text' || condition.operand.kind === 'number')
+  );
+}
+
+/** A text and a second test cannot both hold for one cell, so one of them has another subject. */
+function assertSatisfiable(condition: Condition, scope: Scope): void {
+  const comparisons = getMembers(condition, 'and').filter((member) => member.kind === 'comparison');
+  for (const equality of comparisons.filter(isLiteralEquality)) {
+    const isContradicted = comparisons.some(
+      (other) =>
+        other !== equality &&
+        other.operator !== '<>' &&
+        isSameSubject(other.subject, equality.subject, scope),
+    );
+    assertValid(!isContradicted, 'contradictory conditions');
+  }
+}
+
+function assertComparable({ subject, operator, operand }: Comparison, scope: Scope): void {
+  const subjectType = getValueType(subject, scope);
+  const isOrdering = operator !== '=' && operator !== '<>';
+
+  assertValid(!isSameSubject(subject, operand, scope), 'a field compared with itself');
+  if (operand.kind === 'number') {
+    assertValid(subjectType !== 'date' && subjectType !== 'time', 'a date compared with a number');
+  }
+  if (operand.kind === 'text') assertValid(!isOrdering && subjectType !== 'date', 'text in order');
+}
+
+function resolveTest(test: Test, scope: Scope): Test {
+  const resolved = { ...test, subject: resolveImplicit(test.subject, scope) };
+  assertValid(
+    isField(resolved.subject) || resolved.subject.kind === 'calculation',
+    'a constant subject',
+  );
+  if (resolved.kind === 'comparison') assertComparable(resolved, scope);
+  return resolved;
+}
+
+/** Gives every test its subject and its final form, and rejects tests that make no sense. */
+export function resolveCondition(condition: Condition, scope: Scope): Condition {
+  if (condition.kind === 'deferred') return resolveCondition(condition.resolve(scope), scope);
+
+  if (condition.kind === 'not') {
+    return {
+      kind: 'not',
+      condition: resolveCondition(condition.condition, scope),
+    } satisfies Negation;
+  }
+  if (!isJunction(condition)) return resolveTest(condition, scope);
+
+  const members = condition.conditions.map((member) => resolveCondition(member, scope));
+  const junction = join(condition.kind, members);
+  assertSatisfiable(junction, scope);
+  return junction;
+}

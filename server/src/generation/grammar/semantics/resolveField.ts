@@ -1,0 +1,222 @@
+import { toColumnIndex, toColumnLetter } from '../../../formula/syntax/columnLetters.ts';
+import { getLabelType, isGenericLabel, isKnownLabelWord } from '../vocabulary/nouns.ts';
+import {
+  type Area,
+  createColumnArea,
+  isCell,
+  isSameArea,
+  isSameColumn,
+  isVertical,
+} from './areas.ts';
+import { createLabel, findByLabel } from './labels.ts';
+import { assertValid, type Reading } from './Reading.ts';
+import type { Scope } from './scope.ts';
+import type { Field, ImplicitField, Label, Value, ValueType } from './values.ts';
+
+export interface ResolvedField extends Field {
+  area: Area;
+}
+
+interface Binding extends ResolvedField {
+  label: Label;
+}
+
+function getBindings(reading: Reading, kinds: ('declaration' | 'mention')[]): Binding[] {
+  return kinds
+    .flatMap((kind) => reading.getFacts(kind))
+    .flatMap(({ label, area }) => (label && area ? [{ kind: 'field' as const, label, area }] : []));
+}
+
+function getHeaderBindings(reading: Reading): Binding[] {
+  return reading.headerColumns.map(({ name, letter }) => ({
+    kind: 'field',
+    label: createLabel(name),
+    area: createColumnArea(toColumnIndex(letter)),
+  }));
+}
+
+function mapColumn(reading: Reading, binding: Binding, isAssumed: boolean): Binding {
+  const letter = toColumnLetter(binding.area.firstColumn);
+  if (!reading.columnMappings.some((mapping) => mapping.letter === letter)) {
+    reading.columnMappings.push({ name: binding.label.text, letter, isAssumed });
+  }
+  return binding;
+}
+
+/** Narrows `candidates` by each preference that leaves any, and returns the one that remains. */
+function selectOne<Candidate extends ResolvedField>(
+  candidates: Candidate[],
+  preferences: ((area: Area) => boolean)[] = [],
+): Candidate | null {
+  const remaining = preferences.reduce((current, isPreferred) => {
+    const preferred = current.filter(({ area }) => isPreferred(area));
+    return preferred.length > 0 ? preferred : current;
+  }, candidates);
+
+  const [first] = remaining;
+  const isUnique = first && remaining.every(({ area }) => isSameColumn(area, first.area));
+  return isUnique ? first : null;
+}
+
+/** A range scope reads columns, on another sheet if there is one; a row scope reads its own row. */
+function getPreferences({ rows }: Scope): ((area: Area) => boolean)[] {
+  return rows
+    ? [(area) => !isCell(area), (area) => area.sheetName !== null]
+    : [(area) => area.sheetName === null, isCell];
+}
+
+function assumeColumn(label: Label, { reading, rows }: Scope): Binding {
+  const statedAreas = reading.facts.flatMap((fact) => ('area' in fact && fact.area) || []);
+  // Beside stated columns, an unplaced noun is more likely something that was not understood.
+  const canAssume = rows ? statedAreas.every(isCell) : statedAreas.length === 0;
+  const isColumnName = !isGenericLabel(label) && label.words.every(isKnownLabelWord);
+  assertValid(canAssume && isColumnName && reading.headerColumns.length === 0, 'unplaced noun');
+
+  const assumedBindings = reading.columnMappings.map(({ name, letter }) => ({
+    label: createLabel(name),
+    columnIndex: toColumnIndex(letter),
+  }));
+  let columnIndex = assumedBindings.find(
+    (binding) => binding.label.words.join() === label.words.join(),
+  )?.columnIndex;
+
+  if (columnIndex === undefined) {
+    const usedIndexes = [
+      ...statedAreas.map((area) => area.firstColumn),
+      ...assumedBindings.map((binding) => binding.columnIndex),
+    ];
+    for (columnIndex = 1; usedIndexes.includes(columnIndex);) columnIndex += 1;
+  }
+  return mapColumn(reading, { kind: 'field', label, area: createColumnArea(columnIndex) }, true);
+}
+
+/** "They are in column E" places the noun of a request that has only one. */
+function findUnlabelledDeclaration(label: Label, reading: Reading): Binding | null {
+  const declarations = reading.getFacts('declaration').filter((fact) => fact.label === null);
+  const unplacedMentions = reading.getFacts('mention').filter((fact) => fact.area === null);
+  const [declaration] = declarations;
+  const isUnique = declaration && declarations.length === 1 && unplacedMentions.length === 1;
+  return isUnique ? { kind: 'field', label, area: declaration.area } : null;
+}
+
+/** Returns null if neither the description nor the header row places `label`. */
+export function findField(label: Label, scope: Scope): ResolvedField | null {
+  const { reading } = scope;
+  const matches = findByLabel(label, getBindings(reading, ['declaration', 'mention']));
+  if (matches.length > 0) return selectOne(matches, getPreferences(scope));
+
+  const header = selectOne(findByLabel(label, getHeaderBindings(reading)));
+  return header ? mapColumn(reading, header, false) : findUnlabelledDeclaration(label, reading);
+}
+
+/** Adds the label, and for a whole column the rows, that a declaration gives to `area`. */
+function completeField(label: Label | null, area: Area, reading: Reading): ResolvedField {
+  const bindings = [
+    ...getBindings(reading, ['declaration', 'mention']),
+    ...getHeaderBindings(reading),
+  ];
+  const binding =
+    bindings.find((candidate) => isSameArea(candidate.area, area)) ??
+    bindings.find((candidate) => isSameColumn(candidate.area, area) && isVertical(candidate.area));
+  const hasDeclaredRows = binding && area.firstRow === null;
+
+  return {
+    kind: 'field',
+    label: label ?? binding?.label ?? null,
+    area: hasDeclaredRows ? binding.area : area,
+  };
+}
+
+export function isCompatibleType(first: ValueType, second: ValueType): boolean {
+  const types = [first, second].map((type) => (type === 'percent' ? 'number' : type));
+  return types.includes('unknown') || types[0] === types[1];
+}
+
+/** The declarations that no field of the request refers to. */
+function getUnmentionedDeclarations(reading: Reading): ResolvedField[] {
+  const bindings = getBindings(reading, ['declaration']);
+  const mentionedAreas = reading.getFacts('mention').flatMap(({ label, area }) => {
+    if (area) return [area];
+    return label ? findByLabel(label, bindings).map((binding) => binding.area) : [];
+  });
+
+  return reading
+    .getFacts('declaration')
+    .filter(({ area }) => !mentionedAreas.some((mentioned) => isSameColumn(mentioned, area)))
+    .map(({ label, area }) => ({ kind: 'field', label, area }));
+}
+
+export function getFieldType({ label, type }: Field): ValueType {
+  const labelType = label ? getLabelType(label) : 'unknown';
+  return type && (labelType === 'unknown' || labelType === 'text') ? type : labelType;
+}
+
+/** The only declared field that can hold `type`. */
+function inferField(type: ValueType, scope: Scope): ResolvedField {
+  const { reading, rows } = scope;
+  const isUsable = ({ area }: ResolvedField): boolean =>
+    rows ? !isCell(area) : area.sheetName === null;
+  const hasType = (field: Field): boolean =>
+    getFieldType(field) !== 'unknown' && isCompatibleType(getFieldType(field), type);
+
+  const unmentioned = getUnmentionedDeclarations(reading).filter(isUsable);
+  const mentioned = type === 'date' ? getBindings(reading, ['declaration', 'mention']) : [];
+  const candidateGroups = [
+    type === 'unknown' ? unmentioned : unmentioned.filter(hasType),
+    mentioned.filter(isUsable).filter(hasType),
+    unmentioned.filter((field) => getFieldType(field) === 'unknown'),
+  ];
+
+  const candidates = candidateGroups.find((group) => group.length > 0);
+  const field = selectOne(candidates ?? [], getPreferences(scope));
+  if (field) return field;
+
+  const header = candidates ? null : selectOne(getHeaderBindings(reading).filter(hasType));
+  assertValid(header, `no single field of type ${type}`);
+  return mapColumn(reading, header, false);
+}
+
+/** Replaces an implicit field with the scope's subject or with a declared field. */
+export function resolveImplicit(value: Value, scope: Scope): Exclude<Value, ImplicitField> {
+  if (value.kind !== 'implicit') return value;
+
+  const { subject, reading, rows } = scope;
+  if (!subject || subject.kind === 'implicit') return inferField(value.type, scope);
+
+  // "Count A in March, dates in C": a column that was declared for the purpose comes first.
+  const hasDeclaredField =
+    rows !== null &&
+    (value.type === 'date' ||
+      value.type === 'text' ||
+      getValueType(subject, scope) === 'unknown') &&
+    getUnmentionedDeclarations(reading).some(
+      (field) => !isCell(field.area) && getFieldType(field) === value.type,
+    );
+  const isSubject = !hasDeclaredField && isCompatibleType(getValueType(subject, scope), value.type);
+  return isSubject ? subject : inferField(value.type, scope);
+}
+
+export function resolveField(value: Value, scope: Scope): ResolvedField {
+  const field = resolveImplicit(value, scope);
+  assertValid(field.kind === 'field', 'not a field');
+
+  const { label, area, type } = field;
+  if (area) return { ...completeField(label, area, scope.reading), type };
+
+  assertValid(label, 'a field without label or area');
+  return { ...(findField(label, scope) ?? assumeColumn(label, scope)), type };
+}
+
+export function getValueType(value: Value, scope: Scope): ValueType {
+  const resolved = resolveImplicit(value, scope);
+  switch (resolved.kind) {
+    case 'field':
+      return getFieldType(resolveField(resolved, scope));
+    case 'calculation':
+      return resolved.type;
+    case 'number':
+      return resolved.isPercent ? 'percent' : 'number';
+    default:
+      return resolved.kind;
+  }
+}

@@ -1,0 +1,28 @@
+import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
+import type { RowSpan } from './areas.ts';
+import type { Reading } from './Reading.ts';
+import type { Value } from './values.ts';
+
+/** The rows that the columns of one aggregate, list or lookup share. */
+export interface RowRange extends RowSpan {
+  sheetName: string | null;
+}
+
+export interface Scope {
+  reading: Reading;
+  /** What a column stands for: these rows, or its cell in the current row if null. */
+  rows: RowRange | null;
+  /** What "it" and a condition without a subject refer to. */
+  subject: Value | null;
+  /** After "find X in column A": what a column stands for in a row scope, its cell in that row. */
+  readFoundRow?: (column: Value) => FormulaNode;
+}
+
+export function toRowScope(scope: Scope): Scope {
+  return { ...scope, rows: null };
+}
+
+export function withSubject(scope: Scope, subject: Value | null): Scope {
+  // An implicit subject would resolve to itself.
+  return subject === null || subject.kind === 'implicit' ? scope : { ...scope, subject };
+}

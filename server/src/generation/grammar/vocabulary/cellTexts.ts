@@ -1,0 +1,80 @@
+import { toWordSet } from './wordSet.ts';
+
+function toPhraseSet(phrases: string): ReadonlySet<string> {
+  return new Set(phrases.split(',').map((phrase) => phrase.trim().replace(/\s+/g, ' ')));
+}
+
+/** Common contents of cells and results. They count as text although they hold reserved words. */
+export const STATUS_TEXTS = toPhraseSet(`
+  yes, no, maybe, none, done, paid, unpaid, pending, open, closed, complete, completed, incomplete,
+  active, inactive, cancelled, canceled, approved, rejected, shipped, delivered, refunded, returned,
+  present, absent, won, lost, sold, void, draft, confirmed, declined, available, unavailable, other,
+  pass, fail, passed, failed, submitted, resolved, blocked, attending, accepted, sent, received,
+  in progress, in review, in transit, in stock, out of stock, sold out, on hold, on time, on track,
+  on leave, on order, not started, to do, no show, full time, part time, half day, full day,
+  closed won, closed lost, past due, under review, credit card, debit card, bank transfer
+`);
+
+/** Results that people often type in lower case and without quotes. */
+export const RESULT_TEXTS = toPhraseSet(`
+  ok, okay, good, bad, high, medium, low, late, early, overdue, due, expired, valid, invalid, match,
+  mismatch, no match, same, different, duplicate, dupe, unique, missing, found, not found, unknown,
+  error, check, review, reorder, restock, order, order more, order now, over, under, above, below,
+  over budget, under budget, within budget, on budget, above average, below average, at risk,
+  off track, due soon, due today, not due, not paid, not done, not listed, not ok, too high, too low,
+  too long, too short, low stock, no stock, no data, no result, no results, no bonus, no discount,
+  not eligible, eligible, weekend, weekday, even, odd, positive, negative, profit, loss, adult, minor,
+  child, senior, junior, large, small, big, new, old, free, fine, hit, miss, met, not met, win, lose,
+  draw, tie, up, down, in, out, hot, warm, cold, gold, silver, bronze, merit, distinction, excellent,
+  poor, cheap, expensive, short, long, urgent, normal, follow up, overtime, regular, standard,
+  break even, all good, in range, out of range, not applicable, not available, not in list, tbc, tbd
+`);
+
+/** One name each, although "and" elsewhere joins two. */
+export const COMPOUND_NAMES = toPhraseSet(`
+  research and development, food and drink, food and beverage, health and safety, health and beauty,
+  health and fitness, home and garden, bed and breakfast, arts and crafts, learning and development,
+  profit and loss, shipping and handling, travel and entertainment, repairs and maintenance,
+  fish and chips, black and white, toys and games, trinidad and tobago, bosnia and herzegovina
+`);
+
+/** Have rules of their own in any case, so they are text only inside quotes. */
+export const KEYWORD_TEXTS = toWordSet('blank empty true false today tomorrow yesterday zero');
+
+/** End an unquoted result such as "Call home", because they start the next part of the request. */
+export const RESULT_TERMINATORS = toWordSet(`
+  for with without as by at from into in on to next beside instead only anything everything everyone
+  anyone all any it its them this that these those there here is are was were means gets get plus
+  minus times divided multiplied followed text bold red green yellow colour color using based
+  depending which who whatever nothing blank empty rest per each every column
+`);
+
+export const MONTH_NAMES = [
+  'january|jan',
+  'february|feb|febuary',
+  'march|mar',
+  'april|apr',
+  'may',
+  'june|jun',
+  'july|jul',
+  'august|aug',
+  'september|sep|sept',
+  'october|oct',
+  'november|nov',
+  'december|dec',
+];
+
+/** From Monday, as WEEKDAY numbers them with the type 2. */
+export const WEEKDAY_NAMES = [
+  'monday|mondays|mon',
+  'tuesday|tuesdays|tue|tues',
+  'wednesday|wednesdays|wed',
+  'thursday|thursdays|thu|thur|thurs',
+  'friday|fridays|fri',
+  'saturday|saturdays|sat',
+  'sunday|sundays|sun',
+];
+
+export const CALENDAR_WORDS = new Set(
+  [...MONTH_NAMES, ...WEEKDAY_NAMES].flatMap((names) => names.split('|')),
+);

@@ -1,0 +1,21 @@
+/** Phrase sources that several rules share. See parser/phrase.ts for the notation. */
+
+export const IS =
+  "is|are|was|were|'s|be|(has|have) to be|(must|should) be|(needs|need) to be|has been|have been";
+
+export const IF = '[only] (if|when|whenever|where)|as long as|provided [that]|in case';
+
+export const SHOW = `[it] [should|to|i want [it to]|i need [it to]]
+  (say|says|show|shows|display|displays|write|print|put|return|returns|output|give|gives|enter)
+  [me] [word|text|message|label]`;
+
+export const EACH_ROW = '(each|every) (row|line|one|entry|record)';
+
+export const ROWS =
+  'row|rows|line|lines|entry|entries|record|records|cell|cells|one|ones|those|any';
+
+export const BLANK = 'blank|empty|missing|null';
+
+export const EXCLUDING = `excluding|exclude|except [for]|ignoring|ignore|skipping|skip|omit|omitting
+  |(leave|leaving) out|without [counting|including]|not (counting|including)|apart from|other than
+  |do not (count|include|add)|besides|disregard|disregarding|filter out|filtering out`;
