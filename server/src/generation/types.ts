@@ -54,6 +54,8 @@ export interface Candidate {
   /** In the request's dialect and the default notation. */
   formula: string;
   placementKind: PlacementKind;
+  /** The cell that the formula is written for, such as "D2". Its row is inferred if absent. */
+  cell?: string;
   columns: ColumnMapping[];
   notes: Note[];
   example: ExampleInput | null;

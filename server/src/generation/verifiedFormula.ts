@@ -43,6 +43,8 @@ const placementSchema = z
     kind: z.enum(PLACEMENT_KINDS),
     /** The row to paste into, if the formula depends on it. */
     firstRow: z.int().nullable(),
+    /** The column to paste into, if the formula reads its own results in the rows above. */
+    column: z.string().optional(),
     /** The span of columns in which the formula would refer to itself. */
     excludedColumns: z.object({ first: z.string(), last: z.string() }).nullable(),
   })

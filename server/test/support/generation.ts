@@ -1,0 +1,32 @@
+import { vi } from 'vitest';
+import { evaluateWorkbook } from '../../src/formula/evaluation/evaluateWorkbook.ts';
+import { DEFAULT_NOTATION } from '../../src/formula/notation.ts';
+
+let lastEvaluation = Promise.resolve([]);
+
+/** The real engine without worker processes. It evaluates one workbook at a time. */
+export const inProcessEvaluator = {
+  evaluateFormulas(request) {
+    lastEvaluation = lastEvaluation.then(() => evaluateWorkbook(request));
+    return lastEvaluation;
+  },
+  waitUntilReady: async () => undefined,
+  terminateWorkers: async () => undefined,
+};
+
+export function createGenerationRequest({
+  target = 'excel',
+  excelVersion = '365',
+  ...overrides
+} = {}) {
+  return {
+    description: 'sum B where A is North',
+    dialect: { target, excelVersion },
+    notation: DEFAULT_NOTATION,
+    columns: [],
+    language: 'en',
+    abortSignal: new AbortController().signal,
+    reserveAiCall: vi.fn(async () => undefined),
+    ...overrides,
+  };
+}
