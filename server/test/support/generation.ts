@@ -30,3 +30,25 @@ export function createGenerationRequest({
     ...overrides,
   };
 }
+
+/** A candidate as the grammar makes them: its example, if `sheets` is given, expects no result. */
+export function createCandidate(
+  formula,
+  sheets = null,
+  { filledRowCount = 1, resultTypes = ['number'] } = {},
+) {
+  return {
+    status: 'answered',
+    formula,
+    placementKind: filledRowCount > 1 ? 'fillDown' : 'single',
+    columns: [],
+    notes: [],
+    example: sheets && {
+      sheets,
+      hasHeaderRow: true,
+      resultTypes,
+      filledRowCount,
+      expectedRows: null,
+    },
+  };
+}

@@ -1,3 +1,4 @@
+import type { Target } from '../../formula/dialect.ts';
 import { formatAddress } from '../../formula/evaluation/cellAddress.ts';
 import { toCellValue, toComputedValue } from '../../formula/evaluation/cellValues.ts';
 import type {
@@ -7,6 +8,9 @@ import type {
   FormulaEvaluator,
   SheetData,
 } from '../../formula/evaluation/types.ts';
+import { findUnevaluatedArrayOperations } from '../../formula/rules/arrayEvaluation.ts';
+import { inferShapes, isMultiValue } from '../../formula/rules/shape.ts';
+import { createCall } from '../../formula/syntax/builders.ts';
 import type { FormulaNode, SourceRange } from '../../formula/syntax/nodes.ts';
 import { parseValidFormula } from '../../formula/syntax/parseFormula.ts';
 import { getChildren } from '../../formula/syntax/traverse.ts';
@@ -24,6 +28,13 @@ function findNodeAt(node: FormulaNode, range: SourceRange): FormulaNode | undefi
   return getChildren(node)
     .map((child) => findNodeAt(child, range))
     .find(Boolean);
+}
+
+/** In Sheets, a part can depend on an ARRAYFORMULA or FILTER around it. */
+function restoreArrayContext(part: FormulaNode, target: Target): FormulaNode {
+  const needsContext =
+    target === 'sheets' && findUnevaluatedArrayOperations(part, target).length > 0;
+  return needsContext ? createCall('ARRAYFORMULA', [part]) : part;
 }
 
 function isDateExpression(node: FormulaNode, sheets: SheetData[]): boolean {
@@ -60,8 +71,13 @@ export async function computePartValues(
   if (!example) return [];
 
   const tree = parseValidFormula(formula, target);
-  const parts = sourceRanges.map((range) => findNodeAt(tree, range));
-  const trees = [tree, ...parts.filter((part) => part !== undefined)];
+  const getShape = inferShapes(tree, target);
+  // On its own, an array operation can mean the current row, so its shape is taken in context.
+  const parts = sourceRanges
+    .map((range) => findNodeAt(tree, range))
+    .map((part) => (part && isMultiValue(getShape(part)) ? undefined : part));
+  const nodes = [tree, ...parts.filter((part) => part !== undefined)];
+  const trees = nodes.map((node) => restoreArrayContext(node, target));
   const sheets = example.sheets.map(toSheetData);
   const position = getFormulaPosition(placement);
   const results = await executeFormulas(trees, { target, sheets, position, evaluator });
@@ -74,7 +90,7 @@ export async function computePartValues(
 
   const knownCells = [...storedRow, ...sheets.flatMap((sheet) => Object.values(sheet.cells))];
   return parts.map((part) => {
-    const result = part && results[trees.indexOf(part)];
+    const result = part && results[nodes.indexOf(part)];
     if (!part || result?.status !== 'computed') return null;
     const [value = null, ...otherValues] = result.rows.flat();
     if (otherValues.length > 0) return null;
