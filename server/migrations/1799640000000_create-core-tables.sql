@@ -1,8 +1,5 @@
 -- Up Migration
 
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE EXTENSION IF NOT EXISTS btree_gin;
-
 CREATE TYPE spreadsheet_target AS ENUM ('excel', 'sheets', 'numbers');
 
 CREATE TABLE profiles (
@@ -56,9 +53,10 @@ CREATE TABLE conversions (
   deleted_at timestamptz,
   UNIQUE (user_id, request_id)
 );
+-- A search scans only the user's entries of this index, whatever the term. A trigram index takes
+-- seconds for terms of one or two characters, and for punctuation such as ")(".
 CREATE INDEX conversions_history_index ON conversions (user_id, created_at DESC, id DESC)
-  WHERE deleted_at IS NULL;
-CREATE INDEX conversions_search_index ON conversions USING gin (user_id, search_text gin_trgm_ops);
+  INCLUDE (search_text) WHERE deleted_at IS NULL;
 CREATE INDEX conversions_deleted_at_index ON conversions (deleted_at) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE daily_usage (

@@ -49,8 +49,6 @@ const environmentSchema = z.object({
 
 type Settings = z.infer<typeof environmentSchema>;
 
-export const SETTING_NAMES = Object.keys(environmentSchema.shape);
-
 export interface Configuration {
   port: number;
   databaseUrl: string;

@@ -14,7 +14,7 @@ import { throttleCodeUse, type EmailAttempt } from './throttling.ts';
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 10;
 
-interface CodeRequest extends EmailAttempt {
+export interface CodeRequest extends EmailAttempt {
   purpose: 'passwordReset' | 'accountDeletion';
 }
 

@@ -7,5 +7,11 @@ export interface SmtpSettings {
 }
 
 export function createSmtpMailer({ url, senderAddress }: SmtpSettings): Mailer {
-  return createTransport(url, { from: { name: 'Formulark', address: senderAddress } });
+  const connectionUrl = new URL(url);
+  // By default the library sends in clear text to a server that offers no STARTTLS.
+  if (!connectionUrl.searchParams.has('requireTLS'))
+    connectionUrl.searchParams.set('requireTLS', 'true');
+  return createTransport(connectionUrl.href, {
+    from: { name: 'Formulark', address: senderAddress },
+  });
 }

@@ -1,0 +1,75 @@
+import express, { Router, type RequestHandler } from 'express';
+import { z } from 'zod';
+import { eraseAccount } from '../account/eraseAccount.ts';
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  redeemEmailCode,
+  sendEmailCode,
+  type CodeRequest,
+} from '../auth/emailCodes.ts';
+import { emailCodeSchema, emailSchema } from '../auth/schemas.ts';
+import type { ServerDependencies } from '../dependencies.ts';
+import type { Language } from '../formula/notation.ts';
+import { ApiError, ERROR_STATUSES } from '../http/ApiError.ts';
+import { getRequestLanguage } from '../http/language.ts';
+import { renderPage } from './renderPage.ts';
+
+const parseFormBody = express.urlencoded({ limit: '4kb' });
+const formSchema = z.object({ email: z.string().catch(''), code: emailCodeSchema.catch('') });
+
+interface FormStep {
+  /** Shown again, with the error and the typed email, if the submission is refused. */
+  formTemplate: string;
+  nextTemplate: string;
+  submitForm(request: CodeRequest & { code: string }, language: Language): Promise<void>;
+}
+
+function createFormHandler({ formTemplate, nextTemplate, submitForm }: FormStep): RequestHandler {
+  return async (request, response) => {
+    const form = formSchema.parse(request.body ?? {});
+    const pageData = {
+      email: form.email.trim(),
+      codeLength: CODE_LENGTH,
+      minuteCount: CODE_LIFETIME_MINUTES,
+    };
+    try {
+      const { data: email } = emailSchema.safeParse(form.email);
+      if (!email) throw new ApiError('invalid', 'email is not an email address');
+      await submitForm(
+        { email, code: form.code, clientAddress: request.ip ?? '', purpose: 'accountDeletion' },
+        getRequestLanguage(request),
+      );
+      renderPage(response, nextTemplate, pageData);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const retryMinuteCount = Math.ceil((error.fields.retryAfterSeconds ?? 0) / 60);
+      response.status(ERROR_STATUSES[error.code]);
+      renderPage(response, formTemplate, { ...pageData, errorCode: error.code, retryMinuteCount });
+    }
+  };
+}
+
+/** Deletes an account without the app, for whoever can read its mailbox. */
+export function createDeletionRouter(dependencies: ServerDependencies): Router {
+  const requestCode = createFormHandler({
+    formTemplate: 'deletionRequest',
+    nextTemplate: 'deletionConfirm',
+    submitForm: (request, language) => sendEmailCode(dependencies, request, language),
+  });
+  const confirmDeletion = createFormHandler({
+    formTemplate: 'deletionConfirm',
+    nextTemplate: 'deletionDone',
+    submitForm: (request) =>
+      redeemEmailCode(dependencies, request, (transaction, { id }) =>
+        eraseAccount(transaction, id),
+      ),
+  });
+
+  return Router()
+    .get('/delete-account{/confirm}', (_request, response) => {
+      renderPage(response, 'deletionRequest', { email: '' });
+    })
+    .post('/delete-account', parseFormBody, requestCode)
+    .post('/delete-account/confirm', parseFormBody, confirmDeletion);
+}
