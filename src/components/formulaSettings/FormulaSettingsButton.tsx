@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { useFormulaSettings } from '../../hooks/useFormulaSettings';
+import { useTranslate } from '../../hooks/useTranslate';
+import type { Target } from '../../services/api/schema';
+import { TextButton } from '../ui/TextButton';
+import { FormulaSettingsSheet } from './FormulaSettingsSheet';
+
+interface FormulaSettingsButtonProps {
+  target: Target;
+  hasVersionChoice?: boolean;
+}
+
+/** Summarizes the settings that apply to `target`, and opens the sheet that changes them. */
+export function FormulaSettingsButton({
+  target,
+  hasVersionChoice = true,
+}: FormulaSettingsButtonProps): ReactElement {
+  const translate = useTranslate();
+  const { excelVersion, separatorStyle, functionLanguage } = useFormulaSettings();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const isExcel = target === 'excel';
+  const summary = [
+    isExcel && hasVersionChoice && excelVersion.selectedLabel,
+    separatorStyle.selectedLabel,
+    isExcel && functionLanguage.selectedValue !== 'en' && functionLanguage.selectedLabel,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <>
+      <TextButton
+        label={summary}
+        accessibleName={translate('formulaSettings.open', { summary })}
+        variant="caption"
+        color="textSecondary"
+        trailingIcon="chevron-down"
+        onPress={openSheet}
+        style={{ flexShrink: 1 }}
+      />
+      <FormulaSettingsSheet
+        target={target}
+        hasVersionChoice={hasVersionChoice}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

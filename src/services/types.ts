@@ -1,0 +1,20 @@
+import type { AxiosInstance } from 'axios';
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface LinkSharing {
+  shareLink(url: string): Promise<void>;
+}
+
+/** Everything that an entry point or a test hands to the app. */
+export interface Services {
+  /** The server's URL, without a trailing slash. */
+  apiUrl: string;
+  httpClient: AxiosInstance;
+  tokenStorage: TokenStorage;
+  linkSharing: LinkSharing;
+}
