@@ -35,7 +35,7 @@ export async function insertConversion(
   conversion: NewConversion,
 ): Promise<StoredConversion | null> {
   const { userId, requestId, description, target, excelVersion, formula, details } = conversion;
-  const searchText = toSearchText(`${description} ${formula}`);
+  const searchText = toSearchText(description, formula);
   const { rows } = await database.query<StoredConversion>(
     `INSERT INTO conversions
        (user_id, request_id, description, target, excel_version, formula, search_text, details)

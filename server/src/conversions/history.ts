@@ -61,13 +61,18 @@ export async function listHistoryPage(
 ): Promise<HistoryPage> {
   const firstHidden = await findFirstHiddenPosition(database, user);
   // The statement is unnamed, so it is planned with its values and an unused condition is dropped.
+  // The subquery reads only indexed columns, so a search does not visit rows that do not match.
   const { rows } = await database.query<StoredConversion>(
     `SELECT ${CONVERSION_COLUMNS} FROM conversions
-     WHERE user_id = $1 AND deleted_at IS NULL
-       AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3::uuid))
-       AND ($4::timestamptz IS NULL OR (created_at, id) > ($4, $5::uuid))
-       AND ($6::text IS NULL OR search_text LIKE $6)
-     ORDER BY created_at DESC, id DESC LIMIT $7`,
+     WHERE id = ANY (ARRAY(
+       SELECT id FROM conversions
+       WHERE user_id = $1 AND deleted_at IS NULL
+         AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3::uuid))
+         AND ($4::timestamptz IS NULL OR (created_at, id) > ($4, $5::uuid))
+         AND ($6::text IS NULL OR search_text LIKE $6)
+       ORDER BY created_at DESC, id DESC LIMIT $7
+     ))
+     ORDER BY created_at DESC, id DESC`,
     [
       user.id,
       cursor?.createdAt,
