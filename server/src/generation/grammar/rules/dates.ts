@@ -7,10 +7,11 @@ import {
   type Calculation,
   createNumberLiteral,
   createScalar,
+  createTextLiteral,
   type Value,
 } from '../semantics/values.ts';
 import { isValidDate } from '../tokens/lexers.ts';
-import { MONTH_NAMES, WEEKDAY_NAMES } from '../vocabulary/cellTexts.ts';
+import { CALENDAR_WORDS, MONTH_NAMES, WEEKDAY_NAMES } from '../vocabulary/cellTexts.ts';
 import { integer, ordinal } from './numbers.ts';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -85,6 +86,11 @@ function createNameParser(names: string[]): typeof integer {
 
 /** 1 for January. */
 export const monthName = createNameParser(MONTH_NAMES);
+
+/** A month as the text of a header or key. */
+export const monthText = token(({ key, text }) =>
+  CALENDAR_WORDS.has(key) ? createTextLiteral(text) : null,
+);
 
 /** 1 for Monday. */
 export const weekdayName = createNameParser(WEEKDAY_NAMES);

@@ -1,3 +1,8 @@
+import { chain, choice } from '../parser/combinators.ts';
+import { wrapped } from '../parser/pattern.ts';
+import { conditionals } from './conditionals.ts';
+import { fallbacks } from './fallbacks.ts';
+import { lookups } from './lookups.ts';
 import { aggregates } from './aggregates.ts';
 import { arithmetic, expression } from './arithmetic.ts';
 import { arrays } from './arrays/index.ts';
@@ -9,6 +14,7 @@ import { declarations } from './declarations.ts';
 import { math } from './math/index.ts';
 import { modifiers } from './modifiers.ts';
 import {
+  calculation,
   type Category,
   complement,
   condition,
@@ -31,6 +37,9 @@ const CATEGORIES: Category[] = [
   arithmetic,
   aggregates,
   counts,
+  conditionals,
+  fallbacks,
+  lookups,
   textOperations,
   dateCalculations,
   math,
@@ -39,14 +48,18 @@ const CATEGORIES: Category[] = [
 ];
 
 value.define(expression);
-request.define(value);
+const command = choice(value, ...CATEGORIES.flatMap((category) => category.requests ?? []));
+calculation.define(
+  chain(command, wrapped`[and [then]] ${step}`.withCost(1), (input, apply) => apply(input)),
+);
+request.define(command);
 complement.define(...coreComplements);
 condition.define(...conditionRules);
 rowFilter.define(...rowFilterRules);
 
 for (const category of CATEGORIES) {
   operand.define(...(category.operands ?? []));
-  request.define(...(category.requests ?? []));
+  request.define(...(category.decisions ?? []));
   step.define(...(category.steps ?? []));
   complement.define(...(category.complements ?? []));
   remark.define(...(category.remarks ?? []));

@@ -11,6 +11,9 @@ export const operand = new Nonterminal<Value>();
 /** Operands joined by arithmetic. */
 export const value = new Nonterminal<Value>();
 
+/** A value or a command such as "add B2 to C2", with its steps: the result of a branch. */
+export const calculation = new Nonterminal<Value>();
+
 /** Whatever can be asked for: a value, a conditional, a list. */
 export const request = new Nonterminal<Value>();
 
@@ -33,8 +36,10 @@ export const remark = new Nonterminal<unknown>();
 export interface Category {
   /** Can stand wherever a value can, also inside a condition or a calculation. */
   operands?: Parser<Value>[];
-  /** Can only be the whole request, or the input of steps. */
+  /** Can be the whole request or the result of a branch. */
   requests?: Parser<Value>[];
+  /** Can only be the whole request. */
+  decisions?: Parser<Value>[];
   steps?: Parser<Step>[];
   complements?: Parser<Predicate>[];
   remarks?: Parser<unknown>[];

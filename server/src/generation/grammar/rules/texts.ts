@@ -143,7 +143,13 @@ function getResultCost({ words, keys }: WordRun): number | null {
     !last.isCapitalized &&
     isFunctionWord(last.key) &&
     !/^(up|out|now|yet|more)$/.test(last.key);
-  return isNameWord(first) && rest.every(continuesResult) && !isUnfinished ? words.length : null;
+  return isNameWord(first) && rest.every(continuesResult) && !isUnfinished
+    ? 2 * words.length - 1
+    : null;
+}
+
+function isMarkedResult({ words: [first], keys }: WordRun): boolean {
+  return !first.startsSentence || STATUS_TEXTS.has(keys) || RESULT_TEXTS.has(keys);
 }
 
 export const quotedText = token((current) =>
@@ -171,7 +177,15 @@ export const letterText = token(({ kind, text }) =>
 );
 
 /** Text for a formula to show. */
-export const resultText = choice(quotedText, createTextParser(getResultCost));
+export const resultText = choice(
+  quotedText,
+  createTextParser((run) => (isMarkedResult(run) ? getResultCost(run) : null)),
+);
+
+/** "Call home if ...": at the start of a sentence, a capital does not show that words are text. */
+export const unmarkedResultText = createTextParser((run) =>
+  isMarkedResult(run) ? null : getResultCost(run),
+);
 
 /** A number as it was typed, for searching inside text. */
 export const digitsText = token(({ kind, text }) =>

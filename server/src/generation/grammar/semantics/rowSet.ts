@@ -17,6 +17,8 @@ export interface RowQuery {
   /** The first is the subject of a condition that names none, as in "sum B over 100". */
   values: Value[];
   condition: Condition | undefined;
+  /** Takes the place of the first value as that subject. */
+  subject?: Value;
 }
 
 export interface RowSet {
@@ -42,7 +44,7 @@ function takeSeparateConditions(query: RowQuery, { reading }: Scope): Condition[
 export function selectRows(query: RowQuery, scope: Scope): RowSet {
   const columnScope = withSubject(
     toColumnScope({ ...scope, subject: null }),
-    query.values[0] ?? null,
+    query.subject ?? query.values[0] ?? null,
   );
   const conditions = [query.condition ?? [], takeSeparateConditions(query, scope)].flat();
   const condition =

@@ -1,0 +1,77 @@
+import { createCall } from '../../../formula/syntax/builders.ts';
+import { findNodes } from '../../../formula/syntax/traverse.ts';
+import { choice } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { calculate } from '../semantics/compileValue.ts';
+import { assertValid } from '../semantics/Reading.ts';
+import type { Step, Value } from '../semantics/values.ts';
+import { field } from './fields.ts';
+import { freeLabel } from './labels.ts';
+import type { Category } from './nonterminals.ts';
+import { fallbackResult } from './outcomes.ts';
+
+/** These give an error when nothing matches. SUMIFS and MAXIFS give 0, which no fallback catches. */
+const FAILING_FUNCTIONS = /^([XVH]?LOOKUP|MATCH|FILTER|AVERAGE(IFS?)?|MEDIAN|MODE|LARGE|SMALL)$/;
+
+const ERROR =
+  '[a|an|any] (error|errors|#div/0!|#div/0|#n/a|n/a|#value!|#value|(div [/] 0|div/0|divide by (zero|0)|#n/a|#div/0!|#div/0) [error|errors])';
+
+const ON_ERROR = `(if|when|where|on|for|in case of) [it is|its|there is|it gives|it throws|it returns|that gives|i get|result is] ${ERROR}
+  |if (it|that|this) (errors [out]|fails|breaks|goes wrong)|(instead of|rather than|in place of|not) [showing] ${ERROR}`;
+
+const ABSENT =
+  '(not (found|there|listed|on (list|there)|in (list|there|table|it)|present|matched) [at all]|missing)';
+
+const NO_MATCH = `[there (is|are)] (no (match|matches|result|results)|no one|nobody|none|nothing) [is found|found|matches|match|does|is|qualifies]
+  |there (is|are) not (any|one|a match)|(it|you|i) (can|does) not find (it|one|anything|them|a match)|(it|they) (does|do) not (exist|match)
+  |(it|they) can not be found|no rows match`;
+
+const IF = '(if|when|where|for)';
+
+const subject = choice<unknown>(
+  freeLabel,
+  field.filter(({ area }) => area !== null),
+);
+
+const whenNotFound = choice<unknown>(
+  pattern`${IF} ([it is|its|they are|anything|any|ones] ${ABSENT}|${NO_MATCH})`,
+  pattern`${IF} ${subject} ((is|are) ${ABSENT}|(does|do) not exist|can not be found|has no match)`,
+  pattern`${IF} there is no such ${freeLabel}`,
+);
+
+function catchErrors(fallback: Value): Step {
+  return (input) =>
+    input.kind === 'calculation'
+      ? calculate(input.type, [input, fallback], (nodes) => createCall('IFERROR', nodes))
+      : null;
+}
+
+function catchNotFound(fallback: Value): Step {
+  return (input) => {
+    if (input.kind !== 'calculation') return null;
+    if (input.withFallback) return input.withFallback(fallback);
+
+    return calculate(input.type, [input, fallback], (nodes) => {
+      assertValid(
+        findNodes(nodes[0], 'call').some(({ name }) => FAILING_FUNCTIONS.test(name)),
+        'nothing that can fail to find',
+      );
+      return createCall('IFERROR', nodes);
+    });
+  };
+}
+
+export const fallbacks: Category = {
+  steps: [
+    wrapped`[or|with] ${fallbackResult} ${ON_ERROR}`.map(catchErrors),
+    wrapped`${ON_ERROR} [,] [then] ${fallbackResult} [instead]`.map(catchErrors),
+    wrapped`(replace|replacing) ${ERROR} with ${fallbackResult}`.map(catchErrors),
+    pattern`[or|with] ${fallbackResult} [(instead of|rather than|not) ${ERROR}] ${whenNotFound}`.map(
+      ([fallback]) => catchNotFound(fallback),
+    ),
+    pattern`${whenNotFound} [,|->|=|:] [then] ${fallbackResult} [instead|(instead of|rather than|not) ${ERROR}]`.map(
+      ([, fallback]) => catchNotFound(fallback),
+    ),
+    wrapped`(no match|not found) (=|->|:|gives|should be) ${fallbackResult}`.map(catchNotFound),
+  ],
+};

@@ -1,0 +1,68 @@
+import { choice } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase } from '../parser/phrase.ts';
+import type { Outcome } from '../semantics/outcomes.ts';
+import { createNumberLiteral, EMPTY_TEXT, type Value } from '../semantics/values.ts';
+import { SHOW } from '../vocabulary/phrases.ts';
+import { pronoun } from './arithmetic.ts';
+import { booleanLiteral } from './equalities.ts';
+import { calculation, step } from './nonterminals.ts';
+import { number, UNIT } from './numbers.ts';
+import { letterText, lowerCaseText, resultText, unmarkedResultText } from './texts.ts';
+
+const IT = '[it|them|that|cell|row|result]';
+
+const VERB = `${SHOW}|(mark|flag|label|tag|call|set|make|class) ${IT} [as|to]|(it is|its|they are|that is|it should be|should be)
+  |[they|it|you|i|we] (get|gets|pay|pays|earn|earns)|use|charge|[answer|result] (is|should be)|i (want|need)|do|calculate`;
+
+const blank =
+  phrase(`(leave|keep|stay|stays|make) ${IT} (blank|empty)|[a|an] (blank|empty) [cell|string]|nothing [at all]
+  |do not (show|say|put|return) anything|leave (blank|empty)`).map(() => EMPTY_TEXT);
+
+const bareLetter = (found: Value): boolean =>
+  found.kind === 'field' && found.label === null && found.area?.firstRow === null;
+
+/** Unlike the other results, it needs no other branch to be understood. */
+export const plainResult = choice<Value>(
+  resultText,
+  blank,
+  booleanLiteral,
+  calculation
+    .filter((found) => found.kind !== 'field' || found.area !== null || found.label !== null)
+    .filter((found) => !bareLetter(found)),
+  pattern`${phrase('column')} ${calculation.filter(bareLetter)}`.map(([, found]) => found),
+  wrapped`[a] [flat] ${number} [flat|${UNIT}]`.withCost(1),
+  phrase('(a dash|a hyphen)').map(() => ({ kind: 'text', value: '-' })),
+  phrase('[a] zero').map(() => createNumberLiteral(0)),
+);
+
+const unchanged =
+  phrase(`(leave|keep) ${IT} [alone|as [it] is|unchanged|same]|(leave|keep|show|return|use) (it|original|same) [value|number|price|text] [as [it] is]
+  |[it] (stays|stay|remains) (same|unchanged|as [it] is)|no change|unchanged|as is`);
+
+const bareOutcome = choice<Outcome>(
+  plainResult.map((value) => ({ kind: 'value', value })),
+  pronoun.map((value) => ({ kind: 'value' as const, value })).withCost(2),
+  letterText.map(({ value }) => ({ kind: 'letter', letter: value })),
+  wrapped`(a|an|grade) ${letterText}`.map(({ value }) => ({
+    kind: 'value',
+    value: { kind: 'text', value },
+  })),
+  choice(lowerCaseText, unmarkedResultText)
+    .map((value) => ({ kind: 'words' as const, value }))
+    .withCost(2),
+  step.map((apply) => ({ kind: 'step' as const, apply })).withCost(3),
+  unchanged.map(() => ({ kind: 'unchanged' })),
+);
+
+export const outcome = choice(
+  bareOutcome,
+  wrapped`${VERB} [a|an] ${bareOutcome}`,
+  wrapped`${SHOW} ${lowerCaseText}`.map((value): Outcome => ({ kind: 'value', value })).withCost(1),
+);
+
+/** For "0 instead of an error" and the like. */
+export const fallbackResult = choice<Value>(
+  wrapped`[${VERB}] [a|an] ${plainResult}`,
+  wrapped`${SHOW} ${lowerCaseText}`.withCost(1),
+);

@@ -1,0 +1,194 @@
+import {
+  createBinary,
+  createBoolean,
+  createCall,
+  createEmpty,
+  createNumber,
+} from '../../../formula/syntax/builders.ts';
+import type { FormulaNode, ReferenceNode } from '../../../formula/syntax/nodes.ts';
+import { isSingleColumn, isSingleRow } from './areas.ts';
+import { compileCondition, toNumericMask } from './compileCondition.ts';
+import { compileValue } from './compileValue.ts';
+import type { Condition } from './conditions.ts';
+import { compileWildcardPattern } from './criteria.ts';
+import { dependsOnRows, getRangeAreas, needsBoundedRows } from './rangeScope.ts';
+import { assertValid } from './Reading.ts';
+import { isSameSubject } from './resolveCondition.ts';
+import { type RowQuery, type RowSet, selectRows } from './rowSet.ts';
+import { type Scope, toRowScope } from './scope.ts';
+import { type Calculation, createScalar, type Value } from './values.ts';
+import { getLabelType } from '../vocabulary/nouns.ts';
+
+export interface Lookup {
+  /** Its one value is the column to return. */
+  query: RowQuery;
+  /** Which of the matching rows: 1 for the first. */
+  occurrence?: number | 'last';
+  /** Without an exact match: the row with the next smaller or next larger key. */
+  approximation?: 'smaller' | 'larger';
+  fallback?: Value;
+}
+
+const MATCH_MODES = { exact: 0, smaller: -1, larger: 1, wildcard: 2 };
+
+interface Search {
+  key: FormulaNode;
+  keys: FormulaNode;
+  results: FormulaNode;
+  mode: keyof typeof MATCH_MODES;
+}
+
+function createSearch(lookup: Lookup, result: Value, condition: Condition, rowSet: RowSet): Search {
+  const isKeyTest =
+    (condition.kind === 'textMatch' ||
+      (condition.kind === 'comparison' && condition.operator === '=')) &&
+    condition.subject.kind === 'field' &&
+    !dependsOnRows(condition.operand, rowSet.columnScope);
+  const isCaseSensitive = rowSet.columnScope.reading
+    .getFacts('option')
+    .some(({ name }) => name === 'caseSensitive');
+
+  if (!isKeyTest || isCaseSensitive) {
+    assertValid(!lookup.approximation, 'an approximate match on several conditions');
+    const scope = rowSet.createScope(
+      needsBoundedRows(rowSet.columnScope) ? 'bounded' : 'belowHeader',
+    );
+    return {
+      key: createNumber(1),
+      keys: toNumericMask(compileCondition(condition, scope)),
+      results: compileValue(result, scope),
+      mode: 'exact',
+    };
+  }
+
+  assertValid(
+    lookup.approximation ||
+      !isSameSubject(condition.subject, result, rowSet.columnScope) ||
+      condition.kind === 'textMatch',
+    'the key column as the result',
+  );
+  const scope = rowSet.createScope(condition.kind === 'textMatch' ? 'belowHeader' : 'wholeColumn');
+  const [keys, results] = [compileValue(condition.subject, scope), compileValue(result, scope)];
+  return condition.kind === 'textMatch'
+    ? { key: compileWildcardPattern(condition, scope), keys, results, mode: 'wildcard' }
+    : {
+        key: compileValue(condition.operand, scope),
+        keys,
+        results,
+        mode: lookup.approximation ?? 'exact',
+      };
+}
+
+function createXlookup(
+  { key, keys, results, mode }: Search,
+  isLast: boolean,
+  fallback?: FormulaNode,
+): FormulaNode {
+  const args = [
+    key,
+    keys,
+    results,
+    fallback ?? createEmpty(),
+    createNumber(MATCH_MODES[mode]),
+    createNumber(-1),
+  ];
+  if (isLast) return createCall('XLOOKUP', args);
+  if (mode !== 'exact') return createCall('XLOOKUP', args.slice(0, 5));
+  return createCall('XLOOKUP', args.slice(0, fallback ? 4 : 3));
+}
+
+/** VLOOKUP or HLOOKUP over the block from the keys to the results. */
+function createTableLookup(
+  name: 'VLOOKUP' | 'HLOOKUP',
+  { key, keys, results, mode }: Search,
+): FormulaNode {
+  assertValid(
+    keys.type === 'reference' && results.type === 'reference' && mode !== 'larger',
+    `no form of ${name}`,
+  );
+
+  const getIndex = ({ start }: ReferenceNode): number =>
+    (name === 'VLOOKUP' ? start.column : start.row)?.index ?? 0;
+  const offset = getIndex(results) - getIndex(keys);
+  assertValid(offset >= 0, `${name} cannot return what precedes its keys`);
+  return createCall(name, [
+    key,
+    { ...keys, end: results.end },
+    createNumber(offset + 1),
+    createBoolean(mode === 'smaller'),
+  ]);
+}
+
+function createClassicLookup(search: Search, isLast: boolean, { reading }: Scope): FormulaNode {
+  const { key, keys, results, mode } = search;
+  if (mode === 'smaller') reading.addNote('needs_ascending_keys');
+
+  const name = (['VLOOKUP', 'HLOOKUP'] as const).find((candidate) =>
+    reading.isFunctionRequired(candidate),
+  );
+  assertValid(
+    mode !== 'larger' && !(isLast && (name || mode !== 'exact')),
+    'no form without XLOOKUP',
+  );
+  if (name) return createTableLookup(name, search);
+
+  if (isLast) {
+    const mask = keys.type === 'reference' ? createBinary('=', keys, key) : keys;
+    return createCall('LOOKUP', [
+      createNumber(2),
+      createBinary('/', createNumber(1), mask),
+      results,
+    ]);
+  }
+  return createCall('INDEX', [
+    results,
+    createCall('MATCH', [key, keys, createNumber(mode === 'smaller' ? 1 : 0)]),
+  ]);
+}
+
+function catchError(node: FormulaNode, fallback: FormulaNode | undefined): FormulaNode {
+  return fallback ? createCall('IFERROR', [node, fallback]) : node;
+}
+
+function compileLookup(lookup: Lookup, scope: Scope): FormulaNode {
+  const { query, occurrence = 1 } = lookup;
+  const rowSet = selectRows(query, { ...scope, readFoundRow: undefined });
+  const [result] = query.values;
+  const areas = rowSet.rangeValues.flatMap((value) => getRangeAreas(value, rowSet.columnScope));
+  assertValid(
+    result && rowSet.condition && dependsOnRows(result, rowSet.columnScope),
+    'nothing to look up',
+  );
+  assertValid(areas.every(isSingleColumn) || areas.every(isSingleRow), 'a lookup in a block');
+
+  const { reading } = scope;
+  const fallback = lookup.fallback && compileValue(lookup.fallback, toRowScope(scope));
+  if (occurrence !== 1 && occurrence !== 'last') {
+    const rangeScope = rowSet.createScope('belowHeader');
+    const matches = createCall('FILTER', [
+      compileValue(result, rangeScope),
+      compileCondition(rowSet.condition, rangeScope),
+    ]);
+    return catchError(createCall('INDEX', [matches, createNumber(occurrence)]), fallback);
+  }
+
+  const search = createSearch(lookup, result, rowSet.condition, rowSet);
+  const isClassic =
+    reading.isFunctionForbidden('XLOOKUP') ||
+    ['VLOOKUP', 'HLOOKUP', 'INDEX'].some((name) => reading.isFunctionRequired(name));
+  return isClassic
+    ? catchError(createClassicLookup(search, occurrence === 'last', scope), fallback)
+    : createXlookup(search, occurrence === 'last', fallback);
+}
+
+export function createLookup(lookup: Lookup): Calculation {
+  const [result] = lookup.query.values;
+  const labelType =
+    result?.kind === 'field' && result.label ? getLabelType(result.label) : 'unknown';
+  return {
+    ...createScalar(labelType === 'text' ? 'unknown' : labelType, (scope) =>
+      compileLookup(lookup, scope),
+    ),
+    withFallback: (fallback) => createLookup({ ...lookup, fallback }),
+  };
+}
