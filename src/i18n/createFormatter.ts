@@ -5,6 +5,7 @@ export interface Formatter {
   /** "Jan 8, 2027" */
   formatDate(date: Date): string;
   formatNumber(value: number): string;
+  formatPercent(fraction: number): string;
 }
 
 export function createFormatter(locale: string, uses24HourClock: boolean | null): Formatter {
@@ -16,12 +17,21 @@ export function createFormatter(locale: string, uses24HourClock: boolean | null)
   const timeFormat = new Intl.DateTimeFormat(locale, timeOptions);
   const monthAndDayFormat = new Intl.DateTimeFormat(locale, monthAndDayOptions);
   const dateFormat = new Intl.DateTimeFormat(locale, { ...monthAndDayOptions, year: 'numeric' });
-  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
+  // As a spreadsheet's General format, in which a year or an id has no thousands separator.
+  const numberFormat = new Intl.NumberFormat(locale, {
+    maximumSignificantDigits: 10,
+    useGrouping: false,
+  });
+  const percentFormat = new Intl.NumberFormat(locale, {
+    style: 'percent',
+    maximumFractionDigits: 2,
+  });
 
   return {
     formatTime: (date) => timeFormat.format(date),
     formatMonthAndDay: (date) => monthAndDayFormat.format(date),
     formatDate: (date) => dateFormat.format(date),
-    formatNumber: (value) => numberFormat.format(value),
+    formatNumber: (value) => (Number.isInteger(value) ? String(value) : numberFormat.format(value)),
+    formatPercent: (fraction) => percentFormat.format(fraction),
   };
 }

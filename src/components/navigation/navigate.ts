@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 /** Removes every screen above the tabs, so that Back cannot return to them. */
 export function goToConvert(): void {
@@ -13,8 +13,12 @@ export function goBack(): void {
 }
 
 /** After a purchase, Paywall goes on to the explanation of `conversionId`, if one is given. */
+export function getPaywallHref(conversionId?: string): Href {
+  return { pathname: '/paywall', params: conversionId ? { conversionId } : {} };
+}
+
 export function openPaywall(conversionId?: string): void {
-  router.navigate({ pathname: '/paywall', params: conversionId ? { conversionId } : {} });
+  router.navigate(getPaywallHref(conversionId));
 }
 
 export function openResult(conversionId: string): void {

@@ -7,7 +7,7 @@ import { RADII, useColors, type Tone } from './theme';
 
 interface NoticeProps {
   icon: IconName;
-  title: string;
+  title?: string;
   message?: string;
   /** Neutral if omitted. */
   tone?: Tone;
@@ -18,16 +18,18 @@ interface NoticeProps {
 export function Notice({ icon, title, message, tone, children }: NoticeProps): ReactElement {
   const colors = useColors();
   const backgroundColor = tone ? colors[`${tone}Soft`] : colors.surfaceMuted;
-  useAnnouncement(message ? `${title} ${message}` : title);
+  useAnnouncement([title, message].filter(Boolean).join('\n'));
 
   return (
     <View role="alert" style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} color={tone ?? 'text'} />
       <View style={styles.content}>
         <View style={styles.texts}>
-          <Text variant="secondary" weight="semibold" color={tone ?? 'text'} style={styles.text}>
-            {title}
-          </Text>
+          {title && (
+            <Text variant="secondary" weight="semibold" color={tone ?? 'text'} style={styles.text}>
+              {title}
+            </Text>
+          )}
           {message && (
             <Text variant="secondary" color={tone ? 'text' : 'textSecondary'} style={styles.text}>
               {message}

@@ -1,6 +1,25 @@
 import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
 
+/** Text on `codeSurface`, which is dark in both colour schemes. */
+export const CODE_COLORS = {
+  text: '#EEF3F0',
+  function: '#7EE2B8',
+  string: '#FFD58A',
+  number: '#FFB4A1',
+  punctuation: '#9DB3A9',
+  highlight: '#22443A',
+};
+
+const SHARED_COLORS = {
+  codeText: CODE_COLORS.text,
+  codeFunction: CODE_COLORS.function,
+  codeHighlight: CODE_COLORS.highlight,
+  dangerFill: '#C0312B',
+  onDangerFill: '#FFFFFF',
+};
+
 const LIGHT_COLORS = {
+  ...SHARED_COLORS,
   background: '#F6F7F4',
   surface: '#FFFFFF',
   surfaceMuted: '#EBEEE8',
@@ -13,8 +32,6 @@ const LIGHT_COLORS = {
   accentSoft: '#E1F3EA',
   danger: '#C0312B',
   dangerSoft: '#FDECEA',
-  dangerFill: '#C0312B',
-  onDangerFill: '#FFFFFF',
   premium: '#7A4F00',
   premiumSoft: '#FFF3D6',
   blue: '#1859B8',
@@ -40,6 +57,7 @@ export type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 const DARK_COLORS: Colors = {
+  ...SHARED_COLORS,
   background: '#0D1210',
   surface: '#161D1A',
   surfaceMuted: '#212A26',
@@ -52,8 +70,6 @@ const DARK_COLORS: Colors = {
   accentSoft: '#123326',
   danger: '#FF8A80',
   dangerSoft: '#381B19',
-  dangerFill: '#C0312B',
-  onDangerFill: '#FFFFFF',
   premium: '#FFD58A',
   premiumSoft: '#33280F',
   blue: '#8EC5FF',
@@ -87,16 +103,6 @@ const REFERENCE_TONES: Tone[] = ['blue', 'violet', 'pink', 'teal', 'lime'];
 export function getReferenceTone(colorIndex: number): Tone {
   return REFERENCE_TONES[colorIndex % REFERENCE_TONES.length] ?? 'blue';
 }
-
-/** Text on `codeSurface`, which is dark in both colour schemes. */
-export const CODE_COLORS = {
-  text: '#EEF3F0',
-  function: '#7EE2B8',
-  string: '#FFD58A',
-  number: '#FFB4A1',
-  punctuation: '#9DB3A9',
-  highlight: '#22443A',
-};
 
 export const FONTS = {
   regular: 'Inter_400Regular',
