@@ -14,6 +14,8 @@ const HOUR_SECONDS = 3600;
 const DAY_SECONDS = 24 * HOUR_SECONDS;
 /** 56 bits: the prefix that providers commonly delegate to one subscriber. */
 const IPV6_PREFIX_BYTE_COUNT = 7;
+/** Some proxies forward the client's port, which differs for each connection. */
+const ADDRESS_WITH_PORT_PATTERN = /^(?:([\d.]+)|\[(.+)\]):\d+$/;
 
 export const DEFAULT_RATE_LIMITS = {
   guestCreationsPerAddress: { maxCount: 30, windowSeconds: HOUR_SECONDS },
@@ -62,9 +64,10 @@ function hashText(text: string): Buffer {
 
 /** Counts IPv6 clients by prefix, since one subscriber controls every address in it. */
 export function createAddressSubject(clientAddress: string): RateLimitSubject {
+  const address = clientAddress.replace(ADDRESS_WITH_PORT_PATTERN, '$1$2');
   // A proxy can forward text that is not an address, such as "unknown".
-  if (!ipaddr.isValid(clientAddress)) return { key: clientAddress };
-  const addressBytes = ipaddr.process(clientAddress).toByteArray();
+  if (!ipaddr.isValid(address)) return { key: address };
+  const addressBytes = ipaddr.process(address).toByteArray();
   return { key: addressBytes.slice(0, IPV6_PREFIX_BYTE_COUNT).join('.') };
 }
 

@@ -1,4 +1,4 @@
-import express, { Router, type RequestHandler } from 'express';
+import express, { Router, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 import { eraseAccount } from '../account/eraseAccount.ts';
 import {
@@ -21,11 +21,11 @@ const formSchema = z.object({ email: z.string().catch(''), code: emailCodeSchema
 interface FormStep {
   /** Shown again, with the error and the typed email, if the submission is refused. */
   formTemplate: string;
-  nextTemplate: string;
   submitForm(request: CodeRequest & { code: string }, language: Language): Promise<void>;
+  sendNextPage(response: Response, pageData: Record<string, unknown>): void;
 }
 
-function createFormHandler({ formTemplate, nextTemplate, submitForm }: FormStep): RequestHandler {
+function createFormHandler({ formTemplate, submitForm, sendNextPage }: FormStep): RequestHandler {
   return async (request, response) => {
     const form = formSchema.parse(request.body ?? {});
     const pageData = {
@@ -40,7 +40,7 @@ function createFormHandler({ formTemplate, nextTemplate, submitForm }: FormStep)
         { email, code: form.code, clientAddress: request.ip ?? '', purpose: 'accountDeletion' },
         getRequestLanguage(request),
       );
-      renderPage(response, nextTemplate, pageData);
+      sendNextPage(response, pageData);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const retryMinuteCount = Math.ceil((error.fields.retryAfterSeconds ?? 0) / 60);
@@ -54,22 +54,24 @@ function createFormHandler({ formTemplate, nextTemplate, submitForm }: FormStep)
 export function createDeletionRouter(dependencies: ServerDependencies): Router {
   const requestCode = createFormHandler({
     formTemplate: 'deletionRequest',
-    nextTemplate: 'deletionConfirm',
     submitForm: (request, language) => sendEmailCode(dependencies, request, language),
+    sendNextPage: (response, pageData) => renderPage(response, 'deletionConfirm', pageData),
   });
   const confirmDeletion = createFormHandler({
     formTemplate: 'deletionConfirm',
-    nextTemplate: 'deletionDone',
     submitForm: (request) =>
       redeemEmailCode(dependencies, request, (transaction, { id }) =>
         eraseAccount(transaction, id),
       ),
+    // After a redirect, a reload does not submit the consumed code again.
+    sendNextPage: (response) => response.redirect(303, '/delete-account/done'),
   });
 
   return Router()
     .get('/delete-account{/confirm}', (_request, response) => {
       renderPage(response, 'deletionRequest', { email: '' });
     })
+    .get('/delete-account/done', (_request, response) => renderPage(response, 'deletionDone', {}))
     .post('/delete-account', parseFormBody, requestCode)
     .post('/delete-account/confirm', parseFormBody, confirmDeletion);
 }

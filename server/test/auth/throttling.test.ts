@@ -46,6 +46,8 @@ describe('client addresses', () => {
     ['the same IPv6 prefix', '2001:db8:0:100::1', '2001:DB8:0:1ff:abcd::2', 429],
     ['another IPv6 prefix', '2001:db8:0:100::1', '2001:db8:0:200::1', 200],
     ['an entry that the client added', '203.0.113.1', '198.51.100.9, 203.0.113.1', 429],
+    ['another IPv4 port', '203.0.113.1:1000', '203.0.113.1:2000', 429],
+    ['another IPv6 port', '[2001:db8::1]:1000', '[2001:db8::2]:2000', 429],
     ['text that is no address', 'unknown', 'unknown', 429],
   ])('a second guest from %s (%s, then %s) gets %i', async (_name, first, second, status) => {
     const { postFrom } = await startLimitedServer({ guestCreationsPerAddress: 1 });

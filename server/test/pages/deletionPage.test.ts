@@ -14,7 +14,7 @@ async function startServerWithMember(overrides = {}) {
     server,
     member,
     requestCode: (fields = {}) => submitForm('/delete-account', fields),
-    confirmDeletion: (code) => submitForm('/delete-account/confirm', { code }),
+    confirmDeletion: (code) => submitForm('/delete-account/confirm', { code }).redirects(1),
   };
 }
 

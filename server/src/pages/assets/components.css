@@ -134,7 +134,8 @@ dd + dt {
   opacity: 0.92;
 }
 
-.button:active {
+.button:active,
+.button:disabled {
   opacity: 0.75;
 }
 
@@ -169,6 +170,7 @@ input:focus-visible {
   margin: auto;
   padding-bottom: 48px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .empty-state .button,

@@ -26,9 +26,11 @@
 .description {
   margin-bottom: 4px;
   white-space: pre-line;
+  text-wrap: balance;
 }
 
-.description.long {
+.description.compact {
+  text-wrap: wrap;
   font-size: 1.0625rem;
   font-weight: 600;
   line-height: 1.4;
@@ -112,8 +114,8 @@ code,
 
 .toast {
   position: fixed;
-  top: 16px;
   right: 20px;
+  bottom: 72px;
   left: 20px;
   width: fit-content;
   margin: 0 auto;
