@@ -10,6 +10,8 @@ import { isSpilling } from '../rules/arrayEvaluation.ts';
 import { checkFormula } from '../rules/checkFormula.ts';
 import type { FormulaNode } from '../syntax/nodes.ts';
 import { printExpression, printFormula } from '../syntax/printFormula.ts';
+import { mapTree } from '../syntax/traverse.ts';
+import { joinChain } from './engine/operands.ts';
 import { TranslationError } from './engine/TranslationError.ts';
 import { translateToNumbers } from './numbers/fromCanonical.ts';
 import { translateFromNumbers } from './numbers/toCanonical.ts';
@@ -53,10 +55,15 @@ function describeFailure({ reason, node }: TranslationError, target: Target): Di
   };
 }
 
+/** A rewrite that yields a concatenation inside another would be printed in parentheses. */
+function flattenConcatenation(node: FormulaNode): FormulaNode {
+  return node.type === 'binary' && node.operator === '&' ? joinChain([node], '&') : node;
+}
+
 /** What no rewrite covers stays in the tree, and the rules of `dialect` name it. */
 function runTranslation(translate: () => FormulaNode, dialect: Dialect): TranslationResult {
   try {
-    const tree = translate();
+    const tree = mapTree(translate(), flattenConcatenation);
     const description = printFormula(tree, dialect.target);
     if (description.length > MAX_FORMULA_LENGTH) throw new TranslationError('too_long', tree);
 

@@ -1,11 +1,7 @@
-import { listOperands } from '../../formula/syntax/literals.ts';
+import { isConstant, listOperands } from '../../formula/syntax/literals.ts';
 import type { BinaryNode, ComparisonOperator, FormulaNode } from '../../formula/syntax/nodes.ts';
-import {
-  isComparison,
-  isCondition,
-  isDate,
-  isEmptyString,
-} from '../../formula/translation/engine/operands.ts';
+import { isComparison } from '../../formula/syntax/precedence.ts';
+import { isCondition, isDate, isEmptyString } from '../../formula/translation/engine/operands.ts';
 import { readCriterion } from '../../formula/translation/shared/criteria.ts';
 import { describeValue } from './describeValue.ts';
 import { joinPhrases, quoteText, type StepContext } from './phrases.ts';
@@ -18,6 +14,8 @@ const RELATIONS: Record<ComparisonOperator, string> = {
   '<=': 'is at most',
   '>=': 'is at least',
 };
+
+const COMPUTED_VALUE_RELATIONS = { ...RELATIONS, '=': 'equals', '<>': 'does not equal' };
 
 const DATE_RELATIONS: Record<ComparisonOperator, string> = {
   ...RELATIONS,
@@ -38,12 +36,17 @@ const WILDCARD_VERBS: [pattern: RegExp, verb: string, negatedVerb: string][] = [
 /** Stands for a computed part while a joined pattern is matched as text. */
 const COMPUTED_PART = '\u0000';
 
+function selectRelations(value: FormulaNode): Record<ComparisonOperator, string> {
+  if (isDate(value)) return DATE_RELATIONS;
+  return isConstant(value) ? RELATIONS : COMPUTED_VALUE_RELATIONS;
+}
+
 function describeRelation(
   operator: ComparisonOperator,
   value: FormulaNode,
   context: StepContext,
 ): string {
-  const relation = (isDate(value) ? DATE_RELATIONS : RELATIONS)[operator];
+  const relation = selectRelations(value)[operator];
   const isEmptinessTest = isEmptyString(value) && ['=', '<>'].includes(operator);
   return `${relation} ${isEmptinessTest ? 'empty' : describeValue(value, context)}`;
 }
@@ -118,7 +121,8 @@ function spellOutCondition(node: FormulaNode, context: StepContext): string | nu
     const clause = spellOutCondition(condition, context) ?? describeCondition(condition, context);
     return splitConditions(condition) ? `(${clause})` : clause;
   });
-  return joinPhrases(clauses, combination.conjunction);
+  const prefix = combination.conjunction === 'or' ? 'either ' : '';
+  return prefix + joinPhrases(clauses, combination.conjunction);
 }
 
 /** Returns a clause that holds when `node` is TRUE, such as "C2 is at least 60 (step 1)". */
@@ -126,7 +130,8 @@ export function describeCondition(node: FormulaNode | undefined, context: StepCo
   const stepNumber = node ? context.getStepNumber(node) : null;
   const clause = node && spellOutCondition(node, context);
   if (stepNumber === null) return clause ?? `${describeValue(node, context)} is TRUE`;
-  if (clause) return `${clause} (step ${stepNumber})`;
+  if (clause)
+    return `${clause} (${/step \d+$/.test(clause) ? 'checked in ' : ''}step ${stepNumber})`;
 
   const isBoolean = node?.type === 'call' && (isCondition(node) || /^(AND|X?OR)$/.test(node.name));
   return isBoolean

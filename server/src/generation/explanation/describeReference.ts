@@ -25,8 +25,17 @@ function describeSpan(noun: string, first: string, last: string): string {
   return first === last ? `${noun} ${first}` : `${noun}s ${first} to ${last}`;
 }
 
-function describeAddress({ start, end }: ReferenceNode): string {
+/** True for `$B$2:B2`, which grows by a row with each row that the formula is filled down. */
+function isExpandingRange({ start, end }: ReferenceNode): boolean {
+  return !!start.column && !!start.row?.isAbsolute && end?.row?.isAbsolute === false;
+}
+
+function describeAddress(reference: ReferenceNode): string {
+  const { start, end } = reference;
   if (!end) return formatCell(start);
+  if (isExpandingRange(reference)) {
+    return `${formatCell(start)}:${formatCell(end)} (a range that grows as you fill down)`;
+  }
   if (!start.column) return describeSpan('row', formatCell(start), formatCell(end));
   if (!end.column) return `${formatCell(start)} and the cells to its right`;
   if (end.row && end.row.index !== GRID_LIMITS.excel.lastRow) {

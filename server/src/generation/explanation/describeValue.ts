@@ -1,7 +1,8 @@
 import { getNumberValue, listOperands } from '../../formula/syntax/literals.ts';
-import type { BinaryNode, CallNode, FormulaNode } from '../../formula/syntax/nodes.ts';
-import { getNodePrecedence, isComparisonOperator } from '../../formula/syntax/precedence.ts';
+import type { BinaryNode, CallNode, FormulaNode, UnaryNode } from '../../formula/syntax/nodes.ts';
+import { getNodePrecedence } from '../../formula/syntax/precedence.ts';
 import { printExpression } from '../../formula/syntax/printFormula.ts';
+import { removeCoercion } from '../../formula/translation/engine/operands.ts';
 import {
   describeQualifier,
   describeReference,
@@ -49,8 +50,11 @@ function describeInlineCall(call: CallNode, context: StepContext): string {
 }
 
 function describeOperand(operand: FormulaNode, parent: BinaryNode, context: StepContext): string {
+  const stepNumber = context.getStepNumber(operand);
+  if (stepNumber !== null) return `(result of step ${stepNumber})`;
+
   const phrase = describeValue(operand, context);
-  if (operand.type !== 'binary' || context.getStepNumber(operand) !== null) return phrase;
+  if (operand.type !== 'binary') return phrase;
 
   const precedenceGap = getNodePrecedence(operand) - getNodePrecedence(parent);
   const needsParentheses = precedenceGap < 0 || (precedenceGap === 0 && operand === parent.right);
@@ -73,21 +77,17 @@ export function describeOperation(node: BinaryNode, context: StepContext): strin
       .map((operand) => describeValue(operand, context))
       .join(' followed by ');
   }
-  const sign = isComparisonOperator(operator) ? operator : (OPERATOR_SIGNS[operator] ?? operator);
+  const sign = OPERATOR_SIGNS[operator] ?? operator;
   return `${describeOperand(left, node, context)} ${sign} ${describeOperand(right, node, context)}`;
 }
 
-function describePrefixed(
-  node: Extract<FormulaNode, { type: 'unary' }>,
-  context: StepContext,
-): string {
+function describePrefixed(node: UnaryNode, context: StepContext): string {
   const { operator, operand } = node;
   if (getNumberValue(node) !== null) return printExpression(node, context.target);
   if (operator === '+') return describeValue(operand, context);
   if (operator === '@') return `this row's value in ${describeValue(operand, context)}`;
-  if (operand.type === 'unary' && operand.operator === '-') {
-    return `${describeValue(operand.operand, context)} as a number`;
-  }
+  const coercedValue = removeCoercion(node);
+  if (coercedValue !== node) return `${describeValue(coercedValue, context)} as a number`;
   return `the negative of ${describeValue(operand, context)}`;
 }
 

@@ -1,5 +1,6 @@
 import type { Dialect } from '../../formula/dialect.ts';
-import { inferShapes } from '../../formula/rules/shape.ts';
+import { getScalarOperands } from '../../formula/rules/arrayEvaluation.ts';
+import { inferShapes, isMultiValue } from '../../formula/rules/shape.ts';
 import type { CallNode, FormulaNode } from '../../formula/syntax/nodes.ts';
 import { parseValidFormula } from '../../formula/syntax/parseFormula.ts';
 import { resolveVariables } from '../../formula/syntax/scopes.ts';
@@ -19,7 +20,9 @@ import { TEXT_EXPLANATIONS } from './functions/text.ts';
 import type { StepContext } from './phrases.ts';
 import { getPartKey, selectParts } from './selectParts.ts';
 
-export const EXPLANATIONS = new Map(
+const REPETITION_NOTICE = ' It gives one result for each value.';
+
+const EXPLANATIONS = new Map(
   [
     AGGREGATE_EXPLANATIONS,
     ARRAY_EXPLANATIONS,
@@ -43,10 +46,18 @@ function explainCall(call: CallNode, context: StepContext): string {
   return text ?? fillExplanation(`Runs the ${call.name} function[ on {1..}].`, call, context);
 }
 
+/** The explanation of IF says so itself. */
+function isRepeatedPerValue(call: CallNode, { target, getShape }: StepContext): boolean {
+  const operands = getScalarOperands(call, target);
+  return call.name !== 'IF' && operands.some((operand) => isMultiValue(getShape(operand)));
+}
+
 function explainPart(part: FormulaNode, context: StepContext): string {
   switch (part.type) {
     case 'call':
-      return explainCall(part, context);
+      return (
+        explainCall(part, context) + (isRepeatedPerValue(part, context) ? REPETITION_NOTICE : '')
+      );
     case 'binary':
       return explainOperation(part, context);
     case 'invocation': {

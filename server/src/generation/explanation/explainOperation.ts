@@ -1,8 +1,8 @@
 import { isMultiValue } from '../../formula/rules/shape.ts';
 import { listOperands } from '../../formula/syntax/literals.ts';
 import type { BinaryNode, FormulaNode } from '../../formula/syntax/nodes.ts';
-import { isReferenceOperator } from '../../formula/syntax/precedence.ts';
-import { isComparison } from '../../formula/translation/engine/operands.ts';
+import { isComparison, isReferenceOperator } from '../../formula/syntax/precedence.ts';
+import { isCondition } from '../../formula/translation/engine/operands.ts';
 import { describeComparison, describeCondition, splitConditions } from './describeCondition.ts';
 import { describeOperation, describeValue, describeValues } from './describeValue.ts';
 import { joinPhrases, type StepContext } from './phrases.ts';
@@ -47,6 +47,14 @@ function explainCombination(node: BinaryNode, context: StepContext): string | nu
   return `Gives ${hasSum ? '1 or more' : '1'} where ${joinPhrases(clauses)}, and 0 otherwise.`;
 }
 
+function explainCoercion({ operator, left, right }: BinaryNode): string {
+  if (operator === '/' && isCondition(right)) {
+    return ' Where the test fails, this divides by 0 and gives an error on purpose.';
+  }
+  const operands = [left, right].flatMap((operand) => listOperands(operand, operator));
+  return operands.some(isCondition) ? ' TRUE counts as 1, and FALSE as 0.' : '';
+}
+
 export function explainOperation(node: BinaryNode, context: StepContext): string {
   const scope = isMultiValue(context.getShape(node)) ? ', one value at a time' : '';
   if (isReferenceOperator(node.operator)) return `Refers to ${describeOperation(node, context)}.`;
@@ -54,5 +62,6 @@ export function explainOperation(node: BinaryNode, context: StepContext): string
   if (node.operator === '&') {
     return `Joins ${describeValues(listOperands(node, '&'), context)} into one text${scope}.`;
   }
-  return explainCombination(node, context) ?? `${explainArithmetic(node, context)}${scope}.`;
+  const combination = explainCombination(node, context);
+  return combination ?? `${explainArithmetic(node, context)}${scope}.${explainCoercion(node)}`;
 }

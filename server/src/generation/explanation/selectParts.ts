@@ -1,6 +1,9 @@
+import { getCriteria } from '../../formula/catalog/parameters.ts';
 import type { BinaryNode, FormulaNode } from '../../formula/syntax/nodes.ts';
+import { isReferenceOperator } from '../../formula/syntax/precedence.ts';
 import { printFormula } from '../../formula/syntax/printFormula.ts';
 import { getChildren } from '../../formula/syntax/traverse.ts';
+import { findRandomCalls } from '../../formula/translation/engine/operands.ts';
 
 export const MAX_PART_COUNT = 12;
 
@@ -8,17 +11,18 @@ export const MAX_PART_COUNT = 12;
 const INLINE_FUNCTIONS = ['TODAY', 'NOW', 'TRUE', 'FALSE', 'NA', 'PI', 'LAMBDA', 'REGEX'];
 const LITERAL_CONSTRUCTORS = ['DATE', 'TIME', 'CHAR'];
 const ARITHMETIC_OPERATORS = ['+', '-', '*', '/', '^'];
-const REFERENCE_OPERATORS = [':', ' ', ','];
 
-/** Equal for sub-expressions with the same text. */
+type KeyedPart = [key: string, node: FormulaNode];
+
+/** Equal for sub-expressions with the same value: the same text, and no random number in it. */
 export function getPartKey(node: FormulaNode): string {
-  return printFormula(node, 'excel');
+  const text = printFormula(node, 'excel');
+  return findRandomCalls(node).length > 0 ? `${text}@${node.sourceRange?.start}` : text;
 }
 
-/** True for a criterion that is joined from an operator and a value, such as `">"&B1`. */
-export function isJoinedCriterion(node: FormulaNode): node is BinaryNode {
-  const isJoin = node.type === 'binary' && node.operator === '&';
-  return isJoin && node.left.type === 'string' && /^(<>|[<>]=?|=)$/.test(node.left.value);
+/** True for a criterion such as `">"&B1`, which reads as a part of its SUMIFS. */
+function isJoinedCriterion(node: BinaryNode, parent: FormulaNode): boolean {
+  return node.operator === '&' && parent.type === 'call' && getCriteria(parent).includes(node);
 }
 
 function getOperatorFamily({ operator }: BinaryNode): string {
@@ -32,7 +36,7 @@ function isWorthStep(node: FormulaNode, parent: FormulaNode): boolean {
     return !INLINE_FUNCTIONS.includes(node.name);
   }
   if (node.type !== 'binary') return node.type === 'invocation';
-  if (REFERENCE_OPERATORS.includes(node.operator) || isJoinedCriterion(node)) return false;
+  if (isReferenceOperator(node.operator) || isJoinedCriterion(node, parent)) return false;
   return parent.type !== 'binary' || getOperatorFamily(parent) !== getOperatorFamily(node);
 }
 
@@ -48,8 +52,6 @@ function compareImportance([firstKey, first]: KeyedPart, [secondKey, second]: Ke
   const typeOrder = Number(first.type !== 'binary') - Number(second.type !== 'binary');
   return typeOrder || firstKey.length - secondKey.length;
 }
-
-type KeyedPart = [key: string, node: FormulaNode];
 
 /**
  * Returns at most MAX_PART_COUNT sub-expressions, each after those that it contains and `tree`

@@ -6,6 +6,8 @@ import { listNotations, listReadings } from './readings.ts';
 /** An "=" that starts a word and is followed by a call or by a cell and an operator. */
 const EMBEDDED_FORMULA_PATTERN =
   /(?<=^|[\s:`"'(])=\s?(?=[-(]*(?:[\p{L}.\d]{2,}\(|\$?[a-z]{1,3}\$?\d+\s?[-+*/^&<>=]))/iu;
+/** A leading "=" that is not followed by a word on its own, as it is in "=sum of column B". */
+const LEADING_FORMULA_PATTERN = /^=(?!\s*\p{L}+( |$))/u;
 const TOKEN_PATTERN = /"(?:[^"]|"")*"|'[^']*'|[^]/gu;
 
 function findFewestErrors(text: string, request: GenerationRequest): Diagnostic[] | null {
@@ -15,7 +17,7 @@ function findFewestErrors(text: string, request: GenerationRequest): Diagnostic[
 
 /** The notation in which the parser gets furthest is the one that the text is written in. */
 function findSyntaxErrors(text: string, request: GenerationRequest): Diagnostic[] {
-  const results = listNotations(request).map((notation) =>
+  const results = listNotations(text, request).map((notation) =>
     parseFormula(text, request.dialect.target, notation),
   );
   const getOffset = ({ sourceRange }: Diagnostic): number => sourceRange?.start ?? text.length;
@@ -33,7 +35,7 @@ function removeTrailingRequest(text: string): string {
     if (token === ')') depth -= 1;
 
     const endsOperand = /[\p{L}\d)"%\]]/u.test(text.charAt(index - 1));
-    const startsRequest = /^(?:[`?]|[,.;:]? +(?:- )?\p{L})/u.test(text.slice(index));
+    const startsRequest = /^(?:[`?]|[,.;:]? +(?:- )?[\p{L}\d])/u.test(text.slice(index));
     if (depth === 0 && endsOperand && startsRequest) return text.slice(0, index);
   }
   return text;
@@ -44,7 +46,7 @@ export function diagnoseFormula(text: string, request: GenerationRequest): Diagn
   const wholeTextErrors = text.startsWith('=') ? findFewestErrors(text, request) : null;
   if (wholeTextErrors) return wholeTextErrors;
 
-  const start = text.search(EMBEDDED_FORMULA_PATTERN);
+  const start = LEADING_FORMULA_PATTERN.test(text) ? 0 : text.search(EMBEDDED_FORMULA_PATTERN);
   if (start < 0) return null;
 
   const formula = removeTrailingRequest(text.slice(start));

@@ -39,7 +39,7 @@ function removeWrapping(description: string): string {
   return (content ?? text)
     .trim()
     .replace(/^['’‘](?==)/u, '')
-    .replace(/(?<=\))\.$/u, '');
+    .replace(/(?<=\))[.;]$/u, '');
 }
 
 /**

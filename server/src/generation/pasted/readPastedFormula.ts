@@ -1,6 +1,6 @@
 import { isKnownFunction } from '../../formula/catalog/catalog.ts';
 import { getEnglishName } from '../../formula/catalog/localizedNames.ts';
-import type { Diagnostic } from '../../formula/diagnostic.ts';
+import type { Diagnostic, DiagnosticCode } from '../../formula/diagnostic.ts';
 import { CANONICAL_DIALECT, TARGET_NAMES, TARGETS, type Dialect } from '../../formula/dialect.ts';
 import { LANGUAGES } from '../../formula/notation.ts';
 import { printFormula } from '../../formula/syntax/printFormula.ts';
@@ -12,7 +12,7 @@ import {
 import type { Candidate, GenerationRequest } from '../types.ts';
 import { diagnoseFormula } from './diagnoseFormula.ts';
 import { listFormulaSpellings } from './formulaText.ts';
-import { inferPlacementKind } from './inferPlacementKind.ts';
+import { inferPlacementKind, readsCurrentRow } from './inferPlacementKind.ts';
 import { findFreeNames } from './prose.ts';
 import { listReadingNotes } from './readingNotes.ts';
 import { isValidReading, listReadings, type Reading } from './readings.ts';
@@ -23,6 +23,10 @@ export type PastedFormula =
   | { status: 'broken'; diagnostics: Diagnostic[] }
   | { status: 'absent' };
 
+/** The target accepts a formula with one of these warnings, but computes what Excel does not. */
+const EXCEL_HABIT_CODES: DiagnosticCode[] = ['duration_as_number', 'array_formula_required'];
+
+const EQUALS_SIGN_PATTERN = /^\{?=/;
 const LEADING_CALL_PATTERN = /^([\p{L}\d.]+)\(/u;
 
 /** "sum(B2:B9)" is a call, whereas "sum (B)" and "price(E) times 2" are English. */
@@ -42,17 +46,28 @@ function listSourceDialects(dialect: Dialect): Dialect[] {
   return [dialect, ...targets.map((target) => ({ ...CANONICAL_DIALECT, target }))];
 }
 
-function findValidReading(spellings: string[], request: GenerationRequest): Reading | null {
-  const hasEqualsSign = spellings.some((text) => /^\{?=/.test(text));
+/**
+ * A bare word is a header or a column in Numbers, and a defined name elsewhere. It is never taken
+ * for the other program's kind, except for a column in a function that takes one: `SUM(B)`.
+ */
+function hasAmbiguousWord({ tree, text, dialect }: Reading, destination: Dialect): boolean {
+  if ((dialect.target === 'numbers') === (destination.target === 'numbers')) return false;
+  if (findFreeNames(tree).length > 0) return true;
+  return dialect.target === 'numbers' && !text.includes('::') && readsCurrentRow(tree, 'numbers');
+}
 
-  for (const dialect of listSourceDialects(request.dialect)) {
-    // A bare name is a header in Numbers and a defined name elsewhere; neither becomes the other.
-    const crossesNumbers =
-      (dialect.target === 'numbers') !== (request.dialect.target === 'numbers');
-    const allowsNames = hasEqualsSign && !crossesNumbers;
+function findValidReading(
+  spellings: string[],
+  dialects: Dialect[],
+  request: GenerationRequest,
+): Reading | null {
+  for (const dialect of dialects) {
     const reading = listReadings(spellings, dialect, request)
       .filter(isValidReading)
-      .find(({ tree }) => allowsNames || findFreeNames(tree).length === 0);
+      .filter(
+        ({ text, tree }) => EQUALS_SIGN_PATTERN.test(text) || findFreeNames(tree).length === 0,
+      )
+      .find((candidate) => !hasAmbiguousWord(candidate, request.dialect));
     if (reading) return reading;
   }
   return null;
@@ -82,14 +97,27 @@ function convertReading(reading: Reading, request: GenerationRequest): PastedFor
   };
 }
 
+function convertFormula(spellings: string[], request: GenerationRequest): PastedFormula | null {
+  const reading = findValidReading(spellings, listSourceDialects(request.dialect), request);
+  if (!reading) return null;
+
+  const looksLikeExcel = reading.warnings.some(({ code }) => EXCEL_HABIT_CODES.includes(code));
+  const excelReading = looksLikeExcel && findValidReading(spellings, [CANONICAL_DIALECT], request);
+  const translation = excelReading && convertReading(excelReading, request);
+  return translation && translation.status === 'answered'
+    ? translation
+    : convertReading(reading, request);
+}
+
 /** Reads a description that is a whole formula, in any program and notation, without an AI call. */
 export function readPastedFormula(request: GenerationRequest): PastedFormula {
   const spellings = listFormulaSpellings(request.description);
   const [text = ''] = spellings;
   const isBareCall = startsWithFunctionCall(text);
 
-  const reading = (isBareCall || /^\{?=/.test(text)) && findValidReading(spellings, request);
-  if (reading) return convertReading(reading, request);
+  const result =
+    (isBareCall || EQUALS_SIGN_PATTERN.test(text)) && convertFormula(spellings, request);
+  if (result) return result;
 
   const formulaText = isBareCall ? `=${text}` : text.replace(/^\{(=.*)\}$/s, '$1');
   const diagnostics = diagnoseFormula(formulaText, request);

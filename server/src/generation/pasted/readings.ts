@@ -1,6 +1,13 @@
+import { isDeepStrictEqual } from 'node:util';
+import { getEnglishName } from '../../formula/catalog/localizedNames.ts';
 import type { Diagnostic } from '../../formula/diagnostic.ts';
 import type { Dialect } from '../../formula/dialect.ts';
-import { DEFAULT_NOTATION, LANGUAGES, type Notation } from '../../formula/notation.ts';
+import {
+  DEFAULT_NOTATION,
+  LANGUAGES,
+  type Language,
+  type Notation,
+} from '../../formula/notation.ts';
 import { checkFormula } from '../../formula/rules/checkFormula.ts';
 import type { FormulaNode } from '../../formula/syntax/nodes.ts';
 import { parseFormula } from '../../formula/syntax/parseFormula.ts';
@@ -15,6 +22,7 @@ export interface Reading {
   notation: Notation;
   tree: FormulaNode;
   errors: Diagnostic[];
+  warnings: Diagnostic[];
 }
 
 const PUNCTUATIONS = [
@@ -23,15 +31,29 @@ const PUNCTUATIONS = [
   { separator: 'comma', decimalMark: 'point' },
 ] as const;
 
+const WORD_PATTERN = /#?[\p{L}¡¿][\p{L}\d._/]*[!?]?/gu;
 const GROUPED_NUMBER_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** The user's own notation comes first, then English, then the user's language. */
-export function listNotations({ notation, language }: GenerationRequest): Notation[] {
-  const languages = new Set([notation.functionLanguage, 'en' as const, language, ...LANGUAGES]);
-  const otherNotations = [...languages].flatMap((functionLanguage) =>
+function hasLocalizedName(text: string, language: Language): boolean {
+  const words = text.match(WORD_PATTERN) ?? [];
+  return words.some((word) => getEnglishName(word, language) !== getEnglishName(word, 'en'));
+}
+
+/** Returns the notations that `text` can be in: the user's own first, then the default one. */
+export function listNotations(text: string, { notation, language }: GenerationRequest): Notation[] {
+  const localizedLanguages = [notation.functionLanguage, language, ...LANGUAGES].filter(
+    (candidate) => hasLocalizedName(text, candidate),
+  );
+  const otherNotations = ['en' as const, ...localizedLanguages].flatMap((functionLanguage) =>
     PUNCTUATIONS.map((punctuation) => ({ ...punctuation, functionLanguage })),
   );
-  return [notation, DEFAULT_NOTATION, ...otherNotations];
+  const isLocalized = localizedLanguages.includes(notation.functionLanguage);
+  const userNotation = isLocalized ? notation : { ...notation, functionLanguage: 'en' as const };
+
+  return [userNotation, DEFAULT_NOTATION, ...otherNotations].filter(
+    (candidate, index, all) =>
+      all.findIndex((other) => isDeepStrictEqual(other, candidate)) === index,
+  );
 }
 
 /** Returns the numbers that are written with a decimal mark, as the user typed them. */
@@ -42,7 +64,10 @@ export function listDecimalNumbers({ text, tree }: Pick<Reading, 'text' | 'tree'
 }
 
 /** `=A2*1,000` is a thousand to a user of decimal points, unless a separator says otherwise. */
-function mayBeDigitGrouping(reading: Omit<Reading, 'errors'>, userNotation: Notation): boolean {
+function mayBeDigitGrouping(
+  reading: Omit<Reading, 'errors' | 'warnings'>,
+  userNotation: Notation,
+): boolean {
   const { notation, tree } = reading;
   if (notation.decimalMark === userNotation.decimalMark) return false;
 
@@ -58,10 +83,9 @@ export function listReadings(
   request: GenerationRequest,
 ): Reading[] {
   const { description, columns } = request;
-  const notations = listNotations(request);
 
   return spellings.flatMap((text) =>
-    notations.flatMap((notation) => {
+    listNotations(text, request).flatMap((notation) => {
       // The parser knows Excel's localized names only, which the other programs largely share.
       const grammarTarget = notation.functionLanguage === 'en' ? dialect.target : 'excel';
       const result = parseFormula(text, grammarTarget, notation);
@@ -70,7 +94,9 @@ export function listReadings(
       const reading = { text, dialect, notation, tree: result.tree };
       if (mayBeDigitGrouping(reading, request.notation)) return [];
       const diagnostics = checkFormula(result.tree, { dialect, origin: 'pasted', description });
-      return [{ ...reading, errors: diagnostics.filter(({ severity }) => severity === 'error') }];
+      const errors = diagnostics.filter(({ severity }) => severity === 'error');
+      const warnings = diagnostics.filter(({ severity }) => severity === 'warning');
+      return [{ ...reading, errors, warnings }];
     }),
   );
 }

@@ -1,14 +1,9 @@
 import { createBinary, createEmpty } from '../../syntax/builders.ts';
 import { getNumberValue, isOmitted, listOperands } from '../../syntax/literals.ts';
-import type {
-  BinaryNode,
-  BinaryOperator,
-  CallNode,
-  ComparisonOperator,
-  FormulaNode,
-} from '../../syntax/nodes.ts';
-import { isComparisonOperator } from '../../syntax/precedence.ts';
+import type { BinaryOperator, CallNode, FormulaNode } from '../../syntax/nodes.ts';
+import { isComparison } from '../../syntax/precedence.ts';
 import { printFormula } from '../../syntax/printFormula.ts';
+import { findCalls } from '../../syntax/traverse.ts';
 
 type Node = FormulaNode;
 
@@ -52,12 +47,6 @@ export function isSameTree(first: FormulaNode, second: FormulaNode): boolean {
   return first === second || printFormula(first, 'excel') === printFormula(second, 'excel');
 }
 
-export function isComparison(
-  node: FormulaNode,
-): node is BinaryNode & { operator: ComparisonOperator } {
-  return node.type === 'binary' && isComparisonOperator(node.operator);
-}
-
 /** `operands` must not be empty. */
 export function joinChain(operands: FormulaNode[], operator: BinaryOperator): FormulaNode {
   return operands
@@ -78,6 +67,16 @@ export function isDate(node: FormulaNode): boolean {
   if (node.type === 'call') return DATE_FUNCTIONS.includes(node.name);
   const isOffset = node.type === 'binary' && ['+', '-'].includes(node.operator);
   return isOffset && isDate(node.left) && readNumber(node.right) !== null;
+}
+
+export function findRandomCalls(tree: FormulaNode): CallNode[] {
+  return findCalls(tree, ['RAND', 'RANDBETWEEN', 'RANDARRAY']);
+}
+
+/** Removes the `--` that converts a condition to a number. */
+export function removeCoercion(node: FormulaNode): FormulaNode {
+  const operand = node.type === 'unary' && node.operator === '-' ? node.operand : null;
+  return operand?.type === 'unary' && operand.operator === '-' ? operand.operand : node;
 }
 
 /** Returns null if `nodes` has an odd length. */

@@ -19,6 +19,10 @@ export function isWholeColumn(node: FormulaNode): node is ColumnRange {
   return isColumnRange(node) && !node.start.row && !node.end.row;
 }
 
+export function isOpenEnded(node: FormulaNode): node is ColumnRange {
+  return isColumnRange(node) && node.end.row?.index === LAST_ROW_INDEX;
+}
+
 export function countRangeColumns({ start, end }: ColumnRange): number {
   return end.column.index - start.column.index + 1;
 }

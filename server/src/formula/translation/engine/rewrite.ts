@@ -1,8 +1,8 @@
 import { isFunctionAvailable } from '../../catalog/catalog.ts';
 import { MAX_FORMULA_LENGTH, type Dialect } from '../../dialect.ts';
 import type { CallNode, FormulaNode } from '../../syntax/nodes.ts';
-import { findCalls, getChildren, listNodes, mapChildren } from '../../syntax/traverse.ts';
-import { getArguments, type Arguments } from './operands.ts';
+import { getChildren, listNodes, mapChildren } from '../../syntax/traverse.ts';
+import { findRandomCalls, getArguments, type Arguments } from './operands.ts';
 import { rejectNode, TranslationError } from './TranslationError.ts';
 
 export interface RewriteContext {
@@ -19,8 +19,6 @@ export type CallRewrite = (
   args: Arguments,
   context: RewriteContext & { call: CallNode },
 ) => FormulaNode | null;
-
-const RANDOM_FUNCTIONS = ['RAND', 'RANDBETWEEN', 'RANDARRAY'];
 
 export function compileCallRewrites(rewritesByName: Record<string, CallRewrite>): Rewrite {
   return (node, context) => {
@@ -50,8 +48,7 @@ function checkRepetition(root: FormulaNode, result: FormulaNode): void {
   if (countPrintedNodes(result) > MAX_FORMULA_LENGTH) throw new TranslationError('too_long', root);
 
   // A repeated random operand would take a different value at each occurrence.
-  const randomCalls = findCalls(root, RANDOM_FUNCTIONS);
-  if (findCalls(result, RANDOM_FUNCTIONS).length > randomCalls.length) rejectNode(root);
+  if (findRandomCalls(result).length > findRandomCalls(root).length) rejectNode(root);
 }
 
 /**

@@ -15,6 +15,10 @@ export function isArray(node: FormulaNode): boolean {
   return isMultiValue(getShape(node));
 }
 
+export function isComputedArray(node: FormulaNode): boolean {
+  return getShape(node).kind === 'array';
+}
+
 export function isSingleColumn(node: FormulaNode): boolean {
   return getShape(node).columnCount === 1;
 }

@@ -1,7 +1,8 @@
 import { createString } from '../../syntax/builders.ts';
-import { listOperands } from '../../syntax/literals.ts';
-import type { FormulaNode } from '../../syntax/nodes.ts';
-import { convertAll, isComparison, readNumber } from '../engine/operands.ts';
+import { getNumberValue, listOperands } from '../../syntax/literals.ts';
+import type { ComparisonOperator, FormulaNode } from '../../syntax/nodes.ts';
+import { isComparison } from '../../syntax/precedence.ts';
+import { convertAll, removeCoercion } from '../engine/operands.ts';
 import { isColumnRange } from '../engine/ranges.ts';
 import { compileCallRewrites } from '../engine/rewrite.ts';
 import { buildTree } from '../engine/template.ts';
@@ -9,13 +10,17 @@ import { buildTree } from '../engine/template.ts';
 /** Text that a criterion cannot read as a wildcard, an operator, a number, a date or a boolean. */
 const PLAIN_TEXT_PATTERN = /^(?!(true|false)$)\p{L}[\p{L} ]*$/iu;
 
-function removeCoercion(node: FormulaNode): FormulaNode {
-  const isNegation = node.type === 'unary' && node.operator === '-';
-  const operand = isNegation ? node.operand : null;
-  return operand?.type === 'unary' && operand.operator === '-' ? operand.operand : node;
-}
+/** An operator reads an empty cell as 0, whereas a criterion skips it. */
+const HOLDS_FOR_ZERO: Record<ComparisonOperator, (bound: number) => boolean> = {
+  '=': (bound) => bound === 0,
+  '<>': () => true,
+  '<': (bound) => bound > 0,
+  '<=': (bound) => bound >= 0,
+  '>': (bound) => bound < 0,
+  '>=': (bound) => bound <= 0,
+};
 
-/** Returns a range and its criterion if they select exactly the cells that `condition` does. */
+/** Returns a range and its criterion if they select the cells that `condition` does. */
 function convertToCriterion(condition: FormulaNode): FormulaNode[] | null {
   if (!isComparison(condition) || !isColumnRange(condition.left)) return null;
   const { operator, left: range, right: value } = condition;
@@ -24,7 +29,13 @@ function convertToCriterion(condition: FormulaNode): FormulaNode[] | null {
     if (operator === '=') return [range, value];
     return operator === '<>' ? [range, createString(`<>${value.value}`)] : null;
   }
-  return operator === '=' && readNumber(value) && value.type !== 'boolean' ? [range, value] : null;
+  const bound = getNumberValue(value);
+  if (bound === null || HOLDS_FOR_ZERO[operator](bound)) return null;
+  if (operator === '=') return [range, value];
+
+  // A decimal mark inside a string would depend on the region.
+  const isInteger = Number.isSafeInteger(bound);
+  return [range, isInteger ? createString(`${operator}${bound}`) : buildTree`${operator}&${value}`];
 }
 
 /** Arithmetic on ranges needs Numbers 14.4, whereas these forms work in every version. */

@@ -1,7 +1,8 @@
 import { createBinary, createNumber } from '../../syntax/builders.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
+import { isComparison } from '../../syntax/precedence.ts';
 import { mapChildren } from '../../syntax/traverse.ts';
-import { isComparison, isDate, joinChain, matchCall, readNumber } from '../engine/operands.ts';
+import { isDate, joinChain, matchCall, readNumber } from '../engine/operands.ts';
 import { compilePatterns } from '../engine/pattern.ts';
 import { compileCallRewrites, type Rewrite } from '../engine/rewrite.ts';
 import { buildTree } from '../engine/template.ts';

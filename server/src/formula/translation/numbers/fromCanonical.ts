@@ -1,9 +1,13 @@
+import { isFunctionAvailable } from '../../catalog/catalog.ts';
 import type { Dialect } from '../../dialect.ts';
+import { isSpilling } from '../../rules/arrayEvaluation.ts';
 import { createCall } from '../../syntax/builders.ts';
 import { isOmitted } from '../../syntax/literals.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
+import { findNodes } from '../../syntax/traverse.ts';
 import { readFlag, readNumber } from '../engine/operands.ts';
 import { compilePatterns } from '../engine/pattern.ts';
+import { anchorReferences } from '../engine/ranges.ts';
 import {
   applyPasses,
   compileCallRewrites,
@@ -15,6 +19,7 @@ import { buildTree } from '../engine/template.ts';
 import { rejectNode } from '../engine/TranslationError.ts';
 import { countCaptureGroups } from '../shared/regularExpressions.ts';
 import { TEXT_EXTRACTION_REWRITES } from '../shared/textExtraction.ts';
+import { COMMON_TEXT_REWRITE_FROM_CANONICAL } from '../shared/textFunctions.ts';
 import { createUnrollingRewrite } from '../shared/unrolling.ts';
 import { CONDITIONAL_SUM_REWRITE } from './conditionalSums.ts';
 import { convertDateDifferences, DURATION_REWRITES_FROM_CANONICAL } from './durations.ts';
@@ -63,6 +68,9 @@ const FUNCTION_REWRITES = compilePatterns([
   ['RSQ(first,second)', 'CORREL(first,second)^2'],
   ['RRI(periods,present,future)', '(future/present)^(1/periods)-1'],
   ['ISNONTEXT(value)', 'NOT(ISTEXT(value))'],
+  // Numbers' LOOKUP does not skip errors, on which this idiom for the last match relies.
+  ['LOOKUP(2,1/(keys=value),results)', 'XLOOKUP(value,keys,results,,0,-1)'],
+  ['LOOKUP(2,1/condition,results)', 'XLOOKUP(TRUE,condition*1<>0,results,,0,-1)'],
   ['NUMBERVALUE(text)', 'VALUE(text)'],
   ['PERCENTOF(subset,values)', 'SUM(subset)/SUM(values)'],
 ]);
@@ -115,10 +123,22 @@ const PASSES = [
     renameFunction,
     applyLambda,
     rewriteTextCalls,
+    COMMON_TEXT_REWRITE_FROM_CANONICAL,
   ],
 ];
 
 export function translateToNumbers(canonicalTree: FormulaNode, dialect: Dialect): FormulaNode {
-  const tree = convertDateDifferences(applyPasses(canonicalTree, PASSES, dialect));
-  return convertReferencesFromCanonical(tree);
+  const rewrittenTree = convertDateDifferences(applyPasses(canonicalTree, PASSES, dialect));
+
+  // A missing function explains a refusal better than a reference among its arguments does.
+  const missingCall = findNodes(rewrittenTree, 'call').find(
+    ({ name }) => !isFunctionAvailable(name, dialect),
+  );
+  const tree = missingCall
+    ? rejectNode(missingCall)
+    : convertReferencesFromCanonical(rewrittenTree);
+
+  // `B*H1` computes the current row only, so the user fills it down and H1 must not move.
+  const losesSpill = isSpilling(canonicalTree, 'excel') && !isSpilling(tree, 'numbers');
+  return losesSpill ? anchorReferences(tree) : tree;
 }

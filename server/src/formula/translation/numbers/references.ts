@@ -1,10 +1,11 @@
+import { isScalarParameter } from '../../catalog/parameters.ts';
 import { inferShapes } from '../../rules/shape.ts';
 import type { FormulaNode, Qualifier, TableReferenceNode } from '../../syntax/nodes.ts';
-import { findNodes, mapChildren, mapTree } from '../../syntax/traverse.ts';
+import { findNodes, getChildren, mapChildren, mapTree } from '../../syntax/traverse.ts';
 import { isSameTree, matchCall, readNumber } from '../engine/operands.ts';
 import {
   expandToWholeColumns,
-  isColumnRange,
+  isOpenEnded,
   isWholeColumn,
   LAST_ROW_INDEX,
   type ColumnRange,
@@ -32,13 +33,27 @@ function replaceHeaderSubtraction(node: FormulaNode): FormulaNode {
     : node;
 }
 
+/** A header name means the current row only outside functions that take a range, such as SUM. */
+function rejectAggregatedRowReference(node: FormulaNode, isCurrentRow = true): void {
+  if (node.type === 'tableReference' && node.specifiers.includes('thisRow') && !isCurrentRow) {
+    rejectNode(node);
+  }
+  for (const [index, child] of getChildren(node).entries()) {
+    const takesOneValue = node.type !== 'call' || isScalarParameter(node.name, index, 'numbers');
+    rejectAggregatedRowReference(child, isCurrentRow && takesOneValue);
+  }
+}
+
 function convertTableReference(node: TableReferenceNode): FormulaNode {
   const [name, lastName] = node.columnNames;
-  const isBodyColumn = node.specifiers.every((specifier) => specifier === 'data');
+  const isBodyColumn = node.specifiers.every((specifier) =>
+    ['data', 'thisRow'].includes(specifier),
+  );
   if (!name || lastName || !isBodyColumn) return rejectNode(node);
 
-  if (!node.tableName) return { type: 'name', name };
-  return { type: 'name', name, qualifier: { delimiter: '::', name: node.tableName } };
+  const header: FormulaNode = { type: 'name', name };
+  if (!node.tableName) return header;
+  return { ...header, qualifier: { delimiter: '::', name: node.tableName } };
 }
 
 function convertReference(node: FormulaNode): FormulaNode {
@@ -47,13 +62,14 @@ function convertReference(node: FormulaNode): FormulaNode {
   if (node.qualifier?.containerName || node.qualifier?.lastSheetName) return rejectNode(node);
 
   const qualifier: Qualifier | undefined = node.qualifier && { ...node.qualifier, delimiter: '::' };
-  if (!isColumnRange(node) || node.end.row?.index !== LAST_ROW_INDEX) return { ...node, qualifier };
+  if (!isOpenEnded(node)) return { ...node, qualifier };
   if (node.start.row?.index !== FIRST_BODY_ROW_INDEX) return rejectNode(node);
   return { ...expandToWholeColumns(node), qualifier };
 }
 
 /** A sheet name becomes a table name, and a table is taken to have one header row. */
 export function convertReferencesFromCanonical(canonicalTree: FormulaNode): FormulaNode {
+  rejectAggregatedRowReference(canonicalTree);
   const tree = mapTree(canonicalTree, replaceHeaderSubtraction);
   const headerDependentColumn = findHeaderDependentColumn(tree);
   return headerDependentColumn

@@ -5,6 +5,7 @@ import { readNumber } from '../engine/operands.ts';
 import { compilePatterns, reversePatterns } from '../engine/pattern.ts';
 import { applyRewrites, compileCallRewrites } from '../engine/rewrite.ts';
 import { buildTree } from '../engine/template.ts';
+import { COMMON_TEXT_REWRITE_TO_CANONICAL } from '../shared/textFunctions.ts';
 import { DURATION_REWRITES_TO_CANONICAL } from './durations.ts';
 import { EQUIVALENT_FORMS } from './equivalents.ts';
 import { convertReferencesToCanonical, resolveCurrentRow } from './references.ts';
@@ -36,7 +37,12 @@ const rewriteCalls = compileCallRewrites({
   },
 });
 
-const REWRITES = [...FUNCTION_REWRITES, ...DURATION_REWRITES_TO_CANONICAL, rewriteCalls];
+const REWRITES = [
+  ...FUNCTION_REWRITES,
+  ...DURATION_REWRITES_TO_CANONICAL,
+  COMMON_TEXT_REWRITE_TO_CANONICAL,
+  rewriteCalls,
+];
 
 export function translateFromNumbers(tree: FormulaNode): FormulaNode {
   const rewrittenTree = applyRewrites(resolveCurrentRow(tree), REWRITES, CANONICAL_DIALECT);

@@ -7,6 +7,7 @@ import { selectColumn } from '../engine/ranges.ts';
 import { compileCallRewrites, restrictToMissingFunctions } from '../engine/rewrite.ts';
 import { buildColumnCount, isSingleColumn } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
+import { readRowSort } from '../shared/sortKeys.ts';
 
 function selectRows(array: FormulaNode, count: FormulaNode, firstRow?: FormulaNode): FormulaNode {
   const rows = firstRow
@@ -29,7 +30,7 @@ export const ARRAY_REWRITE = restrictToMissingFunctions(
     TAKE([array, rows, columns], { dialect }) {
       if (isOmitted(rows) || !isOmitted(columns)) return null;
       const count = readNumber(rows);
-      const rowCount = buildTree`ROWS(${array})`;
+      const rowCount = buildTree`ROWS(${readRowSort(array)?.array ?? array})`;
       if (count === 1) return selectRow(array, rows);
       if (count === -1) return selectRow(array, rowCount);
       if (!isFunctionAvailable('SEQUENCE', dialect)) return null;

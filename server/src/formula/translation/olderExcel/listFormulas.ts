@@ -3,6 +3,7 @@ import type { FormulaNode } from '../../syntax/nodes.ts';
 import { isSameTree, joinChain } from '../engine/operands.ts';
 import { expandToWholeColumns, getFirstCell } from '../engine/ranges.ts';
 import { buildTree } from '../engine/template.ts';
+import { escapeCellWildcards } from '../shared/wildcards.ts';
 import type { List } from './readList.ts';
 
 /** Greater than every row number, so that `rank*ROW_FACTOR+row` sorts by rank and then by row. */
@@ -19,7 +20,8 @@ function buildFirstOccurrenceTest(list: List): FormulaNode {
     condition && !isNonEmptyCondition(list)
       ? buildTree`${values}&"|"&${condition}`
       : buildTree`${values}&""`;
-  return buildTree`MATCH(${keys},${keys},0)=ROW(${values})-ROW(${getFirstCell(values)})+1`;
+  const positions = buildTree`ROW(${values})-ROW(${getFirstCell(values)})+1`;
+  return buildTree`MATCH(${escapeCellWildcards(keys)},${keys},0)=${positions}`;
 }
 
 /** Returns TRUE or 1 for each row of `list.values` that is in the list; null if all rows are. */

@@ -25,7 +25,7 @@ function readDerivedList(node: FormulaNode): List | null {
  */
 function handleEmptyList(list: List, summary: FormulaNode, root: FormulaNode): FormulaNode {
   if (!list.condition || !handlesErrors(root)) return summary;
-  return buildTree`IF(${buildRowCount({ ...list, isDistinct: false })}=0,#NULL!,${summary})`;
+  return buildTree`IF(${buildRowCount({ ...list, isDistinct: false })}=0,NA(),${summary})`;
 }
 
 const rewriteCount: CallRewrite = ([array], { call, root }) => {
@@ -59,7 +59,10 @@ const rewriteAggregate: CallRewrite = ([array, rank], { call, root }) => {
   const numbers = include ? buildTree`IF(${include},${list.values})` : list.values;
   const summary = createCall(call.name, call.args.with(0, numbers));
 
-  if (!list.emptyValue) return handleEmptyList(list, summary, root);
+  if (!list.emptyValue) {
+    const isZeroIfEmpty = ['SUM', 'MIN', 'MAX'].includes(call.name);
+    return isZeroIfEmpty ? handleEmptyList(list, summary, root) : summary;
+  }
   const isSumOfZero = call.name === 'SUM' && readNumber(list.emptyValue) === 0;
   return isSumOfZero ? summary : null;
 };

@@ -1,8 +1,10 @@
 import { isFunctionAvailable } from '../../catalog/catalog.ts';
+import { getCriteria } from '../../catalog/parameters.ts';
 import { createBinary } from '../../syntax/builders.ts';
+import { listOperands } from '../../syntax/literals.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
 import { resolveVariables } from '../../syntax/scopes.ts';
-import { joinChain, readFlag, splitPairs } from '../engine/operands.ts';
+import { isSameTree, joinChain, readFlag, splitPairs } from '../engine/operands.ts';
 import {
   compileCallRewrites,
   restrictToMissingFunctions,
@@ -28,13 +30,14 @@ function buildNestedIf(branches: Branch[], defaultResult: FormulaNode): FormulaN
 /** AGGREGATE skips the errors that the division leaves in the rows that do not match. */
 function createExtremeRewrite(aggregateFunctionNumber: number): CallRewrite {
   return ([values], { call }) => {
-    const hasArrayCriterion = call.args.some(
-      (value, index) => index > 0 && index % 2 === 0 && isArray(value),
-    );
-    const conditions = !hasArrayCriterion && convertCriteria(call.args.slice(1));
+    const conditions = !getCriteria(call).some(isArray) && convertCriteria(call.args.slice(1));
     if (!conditions) return null;
 
-    const include = joinChain([...conditions, buildTree`ISNUMBER(${values})`], '*');
+    const numberTest = buildTree`ISNUMBER(${values})`;
+    const otherTests = conditions
+      .flatMap((condition) => listOperands(condition, '*'))
+      .filter((test) => !isSameTree(test, numberTest));
+    const include = joinChain([...otherTests, numberTest], '*');
     return buildTree`IFERROR(AGGREGATE(${aggregateFunctionNumber},6,${values}/${include},1),0)`;
   };
 }

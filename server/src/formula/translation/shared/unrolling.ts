@@ -1,3 +1,4 @@
+import { getCriteria } from '../../catalog/parameters.ts';
 import { createCall } from '../../syntax/builders.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
 import { joinChain } from '../engine/operands.ts';
@@ -5,29 +6,12 @@ import type { Rewrite } from '../engine/rewrite.ts';
 import { isArray } from '../engine/sizes.ts';
 import { listConstantElements } from './sequences.ts';
 
-/** For each function, the index of its first criterion; every second argument after it is one. */
-const FIRST_CRITERION_INDEXES: Record<string, number> = {
-  COUNTIF: 1,
-  COUNTIFS: 1,
-  SUMIFS: 2,
-  AVERAGEIFS: 2,
-  MAXIFS: 2,
-  MINIFS: 2,
-};
-const FUNCTIONS_WITH_ONE_SELECTOR = ['SUMIF', 'AVERAGEIF', 'LARGE', 'SMALL'];
-
-/** Returns the indexes of the criteria or ranks of `node` that are arrays. */
+/** Returns the indexes of the criteria, or of the rank of LARGE or SMALL, that are arrays. */
 export function findArraySelectors(node: FormulaNode): number[] {
   if (node.type !== 'call') return [];
-  const firstIndex = FIRST_CRITERION_INDEXES[node.name];
-
-  function isSelector(index: number): boolean {
-    if (firstIndex !== undefined) return index >= firstIndex && (index - firstIndex) % 2 === 0;
-    return index === 1 && node.type === 'call' && FUNCTIONS_WITH_ONE_SELECTOR.includes(node.name);
-  }
-  return node.args.flatMap((argument, index) =>
-    isSelector(index) && isArray(argument) ? [index] : [],
-  );
+  const hasRank = node.name === 'LARGE' || node.name === 'SMALL';
+  const selectors = hasRank ? node.args.slice(1) : getCriteria(node);
+  return selectors.filter(isArray).map((selector) => node.args.lastIndexOf(selector));
 }
 
 function unrollCall(node: FormulaNode): FormulaNode[] | null {

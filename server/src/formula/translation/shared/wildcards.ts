@@ -2,6 +2,7 @@ import { createString } from '../../syntax/builders.ts';
 import { listOperands } from '../../syntax/literals.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
 import { joinChain } from '../engine/operands.ts';
+import { buildTree } from '../engine/template.ts';
 
 const WILDCARD_PATTERN = /[*?~]/g;
 
@@ -19,4 +20,9 @@ export function escapeWildcards(value: FormulaNode): FormulaNode {
     part.type === 'string' ? createString(part.value.replace(WILDCARD_PATTERN, '~$&')) : part,
   );
   return joinChain(parts, '&');
+}
+
+/** As `escapeWildcards`, for computed text. */
+export function escapeCellWildcards(text: FormulaNode): FormulaNode {
+  return buildTree`SUBSTITUTE(SUBSTITUTE(SUBSTITUTE(${text},"~","~~"),"*","~*"),"?","~?")`;
 }

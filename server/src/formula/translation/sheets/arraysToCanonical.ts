@@ -9,9 +9,9 @@ import {
   readNumber,
   splitPairs,
 } from '../engine/operands.ts';
-import { selectColumn } from '../engine/ranges.ts';
+import { isColumnRange, selectColumn } from '../engine/ranges.ts';
 import { compileCallRewrites, type Rewrite } from '../engine/rewrite.ts';
-import { isArray, isSingleColumn } from '../engine/sizes.ts';
+import { isArray, isComputedArray, isSingleColumn, isSingleRow } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { rejectNode } from '../engine/TranslationError.ts';
 import { convertCriteria } from '../shared/criteria.ts';
@@ -101,6 +101,20 @@ const rewriteArrayCalls = compileCallRewrites({
     return buildDistinctCount(buildColumn(call.args), []);
   },
 
+  COUNTA([values], { call }) {
+    const unique = matchCall(values, 'UNIQUE');
+    const countsUniqueCells = call.args.length === 1 && unique?.slice(1).every(isOmitted);
+    if (!unique || !countsUniqueCells || !isColumnRange(unique[0])) return null;
+    return isSingleColumn(unique[0]) ? buildDistinctCount(unique[0], []) : null;
+  },
+
+  // Excel's COUNTIF takes a range only.
+  COUNTIF([values, criterion], { call }) {
+    const [condition] =
+      (isComputedArray(values) && !isArray(criterion) && convertCriteria(call.args)) || [];
+    return condition ? buildTree`SUM(${condition}*1)` : null;
+  },
+
   COUNTUNIQUEIFS([values], { call }) {
     const conditions = isSingleColumn(values) && convertCriteria(call.args.slice(1));
     return conditions ? buildDistinctCount(values, conditions) : null;
@@ -109,7 +123,11 @@ const rewriteArrayCalls = compileCallRewrites({
   // Sheets reads only the first of an array of positions, where Excel reads them all.
   INDEX([array, row, column], { call }) {
     if (isArray(row) || isArray(column)) return rejectNode(call);
-    return isOmitted(row) && isOmitted(column) ? array : null;
+    if (isOmitted(row) && isOmitted(column)) return array;
+
+    // One position selects a row of a table in Sheets, and is an error in Excel.
+    const isTable = isColumnRange(array) && !isSingleColumn(array) && !isSingleRow(array);
+    return isTable && call.args.length === 2 ? buildTree`INDEX(${array},${row},0)` : null;
   },
 });
 

@@ -4,10 +4,11 @@ import { createNumber } from '../../syntax/builders.ts';
 import { isOmitted } from '../../syntax/literals.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
 import { compilePatterns } from '../engine/pattern.ts';
-import { isColumnRange, LAST_ROW_INDEX } from '../engine/ranges.ts';
+import { isOpenEnded } from '../engine/ranges.ts';
 import { applyPasses, compileCallRewrites, type Rewrite } from '../engine/rewrite.ts';
 import { isSingleColumn } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
+import { COMMON_TEXT_REWRITE_FROM_CANONICAL } from '../shared/textFunctions.ts';
 import { createUnrollingRewrite } from '../shared/unrolling.ts';
 import { ARRAY_REWRITES, NON_ITERATING_FUNCTIONS } from './arraysFromCanonical.ts';
 import { TEXT_REWRITE } from './textFromCanonical.ts';
@@ -17,6 +18,8 @@ const DISTINCT_COUNT_REWRITES = compilePatterns(
     ['IFERROR(ROWS(UNIQUE(FILTER(values,values<>""))),0)', 'COUNTUNIQUE(values)'],
     ['ROWS(UNIQUE(FILTER(values,values<>"")))', 'COUNTUNIQUE(values)'],
     ['COUNTA(UNIQUE(FILTER(values,values<>"")))', 'COUNTUNIQUE(values)'],
+    // Excel counts the empty cell among the unique values, and Sheets' COUNTA does not.
+    ['COUNTA(UNIQUE(values))', 'ROWS(UNIQUE(values))'],
   ],
   isSingleColumn,
 );
@@ -38,10 +41,8 @@ const fillEmptyResults = compileCallRewrites({
   },
 });
 
-const openRange: Rewrite = (node) => {
-  if (!isColumnRange(node) || node.end.row?.index !== LAST_ROW_INDEX) return null;
-  return { ...node, end: { column: node.end.column } };
-};
+const openRange: Rewrite = (node) =>
+  isOpenEnded(node) ? { ...node, end: { column: node.end.column } } : null;
 
 const PASSES = [
   [createUnrollingRewrite((functionName) => NON_ITERATING_FUNCTIONS.includes(functionName))],
@@ -50,6 +51,7 @@ const PASSES = [
     ...FUNCTION_REWRITES,
     ...ARRAY_REWRITES,
     TEXT_REWRITE,
+    COMMON_TEXT_REWRITE_FROM_CANONICAL,
     fillEmptyResults,
     openRange,
   ],

@@ -2,7 +2,7 @@ import { isOmitted } from '../../syntax/literals.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
 import { joinChain, readFlag, readNumber } from '../engine/operands.ts';
 import { compileCallRewrites, type CallRewrite } from '../engine/rewrite.ts';
-import { isScalar } from '../engine/sizes.ts';
+import { isArray, isScalar } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { rejectNode } from '../engine/TranslationError.ts';
 import {
@@ -27,7 +27,8 @@ const rewriteTextSplit: CallRewrite = (args) => {
   const delimiter = isVertical ? rowDelimiter : columnDelimiter;
   const ignoresEmpty = readFlag(ignoreEmpty, false);
   if (ignoresEmpty === null || readFlag(matchMode, false) !== false) return null;
-  if (!isScalar(delimiter) || !(isVertical || isOmitted(rowDelimiter))) return null;
+  if (isArray(text) || !isScalar(delimiter)) return null;
+  if (!isVertical && !isOmitted(rowDelimiter)) return null;
 
   const parts = ignoresEmpty
     ? buildTree`SPLIT(${text},${delimiter},FALSE)`

@@ -36,8 +36,6 @@ const rewriteSplit: CallRewrite = ([text, delimiter, splitByEach, removeEmpty]) 
 export const TEXT_REWRITE = compileCallRewrites({
   SPLIT: rewriteSplit,
 
-  CONCATENATE: (_, { call }) => (call.args.some(isArray) ? buildTree`CONCAT(${call.args})` : null),
-
   REGEXMATCH([source, sourcePattern]) {
     const text = removeTextConversion(source);
     const { pattern, ignoresCase } = extractCaseMode(sourcePattern);

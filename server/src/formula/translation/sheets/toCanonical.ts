@@ -1,13 +1,18 @@
 import { CANONICAL_DIALECT } from '../../dialect.ts';
-import { findUnevaluatedArrayOperations } from '../../rules/arrayEvaluation.ts';
+import { findUnevaluatedArrayOperations, getScalarOperands } from '../../rules/arrayEvaluation.ts';
+import { RANGE_REJECTING_FUNCTIONS } from '../../rules/rangeNotAccepted.ts';
 import { createCall, createString } from '../../syntax/builders.ts';
 import { isOmitted } from '../../syntax/literals.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
 import { compilePatterns } from '../engine/pattern.ts';
 import { LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../engine/ranges.ts';
 import { applyPasses, type Rewrite } from '../engine/rewrite.ts';
+import { isArray } from '../engine/sizes.ts';
+import { buildTree } from '../engine/template.ts';
 import { rejectNode } from '../engine/TranslationError.ts';
+import { COMMON_TEXT_REWRITE_TO_CANONICAL } from '../shared/textFunctions.ts';
 import { ARRAY_REWRITES } from './arraysToCanonical.ts';
+import { removeEmptyRows } from './emptyRows.ts';
 import { TEXT_REWRITE } from './textToCanonical.ts';
 
 const OPERATOR_REWRITES = compilePatterns([
@@ -57,6 +62,17 @@ const fillEmptyResults: Rewrite = (node) => {
   return createCall(node.name, args);
 };
 
+/** Excel's EOMONTH and its relatives give #VALUE! for a range, but accept a computed array. */
+const convertRejectedRanges: Rewrite = (node) => {
+  if (node.type !== 'call' || !RANGE_REJECTING_FUNCTIONS.includes(node.name)) return null;
+  const ranges = getScalarOperands(node, 'excel').filter(
+    (operand) => operand.type === 'reference' && isArray(operand),
+  );
+  if (ranges.length === 0) return null;
+  const args = node.args.map((value) => (ranges.includes(value) ? buildTree`${value}+0` : value));
+  return createCall(node.name, args);
+};
+
 const closeRange: Rewrite = (node) => {
   if (node.type !== 'reference' || !node.end) return null;
   const { column, row } = node.start;
@@ -70,8 +86,8 @@ const closeRange: Rewrite = (node) => {
 };
 
 const PASSES = [
-  [...OPERATOR_REWRITES, fillEmptyResults, closeRange],
-  [...FUNCTION_REWRITES, ...ARRAY_REWRITES, TEXT_REWRITE],
+  [...OPERATOR_REWRITES, fillEmptyResults, convertRejectedRanges, closeRange],
+  [...FUNCTION_REWRITES, ...ARRAY_REWRITES, TEXT_REWRITE, COMMON_TEXT_REWRITE_TO_CANONICAL],
 ];
 
 export function translateFromSheets(tree: FormulaNode): FormulaNode {
@@ -79,5 +95,5 @@ export function translateFromSheets(tree: FormulaNode): FormulaNode {
   const [intersectedOperation] = findUnevaluatedArrayOperations(tree, 'sheets');
   if (intersectedOperation) rejectNode(intersectedOperation);
 
-  return applyPasses(tree, PASSES, CANONICAL_DIALECT);
+  return removeEmptyRows(applyPasses(tree, PASSES, CANONICAL_DIALECT));
 }

@@ -1,8 +1,12 @@
-import { getNumberValue, isOmitted } from '../../../formula/syntax/literals.ts';
+import { getNumberValue, isOmitted, listOperands } from '../../../formula/syntax/literals.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { splitPairs } from '../../../formula/translation/engine/operands.ts';
+import {
+  isCondition,
+  removeCoercion,
+  splitPairs,
+} from '../../../formula/translation/engine/operands.ts';
 import { chooseByMode, readMode } from '../chooseExplanation.ts';
-import { describeCriterion } from '../describeCondition.ts';
+import { describeCondition, describeCriterion } from '../describeCondition.ts';
 import { describeValue, describeValues } from '../describeValue.ts';
 import { fillExplanation } from '../fillExplanation.ts';
 import {
@@ -60,6 +64,33 @@ function explainCriteria(action: string, ending = ''): CallExplainer {
     `${action} ${describeValue(args[0], context)} where ${describeCriteria(args.slice(1), context)}${ending}.`;
 }
 
+const explainCount: CallExplainer = ({ args }, context) => {
+  const isColumn = args[0] && context.getShape(args[0]).columnCount === 1;
+  return `Counts the ${isColumn ? 'rows' : 'cells'} where ${describeCriteria(args, context)}.`;
+};
+
+const explainSumProduct: CallExplainer = ({ args }, context) => {
+  const [values, ...otherValues] = args;
+  if (!values || otherValues.length > 0) {
+    return `Multiplies ${describeValues(args, context)} item by item, and adds up the products.`;
+  }
+
+  // A bare comparison is not converted to numbers, so SUMPRODUCT does not count it.
+  const condition = removeCoercion(values);
+  const isNumeric = condition !== values || listOperands(values, '*').length > 1;
+  return isNumeric && isCondition(condition)
+    ? `Counts the entries where ${describeCondition(condition, context)}.`
+    : `Adds up all values in ${describeValue(values, context)}.`;
+};
+
+function explainExtreme(comparative: string, superlative: string): CallExplainer {
+  return ({ args }, context) => {
+    const isPair =
+      args.length === 2 && args.every((value) => context.getShape(value).kind === 'scalar');
+    return `Takes the ${isPair ? `${comparative} of` : `${superlative} value in`} ${describeValues(args, context)}.`;
+  };
+}
+
 function describeRank(
   rank: FormulaNode | undefined,
   superlative: string,
@@ -114,8 +145,8 @@ export const AGGREGATE_EXPLANATIONS: ExplanationTable = {
   GEOMEAN: 'Finds the geometric mean of {1..}.',
   MEDIAN: 'Finds the middle value of {1..}.',
   'MODE MODE.SNGL': 'Finds the most frequent number in {1..}.',
-  MAX: 'Takes the largest value of {1..}.',
-  MIN: 'Takes the smallest value of {1..}.',
+  MAX: explainExtreme('larger', 'largest'),
+  MIN: explainExtreme('smaller', 'smallest'),
   LARGE: explainRankedValue('largest'),
   SMALL: explainRankedValue('smallest'),
   COUNT: 'Counts the numbers in {1..}.',
@@ -148,12 +179,9 @@ export const AGGREGATE_EXPLANATIONS: ExplanationTable = {
   MAXIFS: explainCriteria('Finds the largest value in', ', or 0 if there is none'),
   MINIFS: explainCriteria('Finds the smallest value in', ', or 0 if there is none'),
   COUNTUNIQUEIFS: explainCriteria('Counts the different values in'),
-  'COUNTIF COUNTIFS': ({ args }, context) => `Counts how often ${describeCriteria(args, context)}.`,
+  'COUNTIF COUNTIFS': explainCount,
 
-  SUMPRODUCT: ({ args }, context) =>
-    args.length === 1
-      ? `Adds up all values of ${describeValues(args, context)}.`
-      : `Multiplies ${describeValues(args, context)} item by item, and adds up the products.`,
+  SUMPRODUCT: explainSumProduct,
   SUBTOTAL: explainSubtotal,
   AGGREGATE: explainAggregate,
 };

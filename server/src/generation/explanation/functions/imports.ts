@@ -11,7 +11,7 @@ const CLAUSE_TEMPLATES = new Map([
   ['pivot', 'makes a column for each value of %'],
   ['order by', 'sorts by %'],
   ['offset', 'skips as many rows as %'],
-  ['limit', 'keeps at most % rows'],
+  ['limit', 'stops after row %'],
   ['select', 'shows %'],
   ['label', 'sets the headings (%)'],
   ['format', 'sets the formats (%)'],

@@ -136,16 +136,6 @@ function selectIndexTemplate(call: CallNode): string {
     : 'From {1}, takes the entry whose position is {2}.';
 }
 
-const explainRowCount: CallExplainer = (call, context) => {
-  const [range] = call.args;
-  const isExpanding =
-    range?.type === 'reference' &&
-    range.start.row?.isAbsolute &&
-    range.end?.row?.isAbsolute === false;
-  const ending = isExpanding ? ', a count that grows by 1 in each row as you fill down' : '';
-  return fillExplanation(`Counts the rows in {1}${ending}.`, call, context);
-};
-
 export const LOOKUP_EXPLANATIONS: ExplanationTable = {
   'VLOOKUP HLOOKUP': explainTableLookup,
   XLOOKUP: explainModernLookup(
@@ -164,7 +154,7 @@ export const LOOKUP_EXPLANATIONS: ExplanationTable = {
   ADDRESS: 'Writes the address of the cell whose row number is {1} and whose column number is {2}.',
   ROW: "Gives the row number of {1|the formula's own cell}.",
   COLUMN: "Gives the column number of {1|the formula's own cell}.",
-  ROWS: explainRowCount,
+  ROWS: 'Counts the rows in {1}.',
   COLUMNS: 'Counts the columns in {1}.',
   HYPERLINK: 'Makes a link to {1}[ that reads {2}].',
 };

@@ -3,6 +3,13 @@ import { chooseByMode, chooseByTarget, readMode } from '../chooseExplanation.ts'
 import { fillExplanation } from '../fillExplanation.ts';
 import { formatOrdinal, type CallExplainer, type ExplanationTable } from '../phrases.ts';
 
+const FORMAT_TEMPLATES = new Map([
+  ['dddd', 'Writes the weekday of {1} in full, such as Monday.'],
+  ['ddd', 'Writes the weekday of {1} in short, such as Mon.'],
+  ['mmmm', 'Writes the month of {1} in full, such as January.'],
+  ['mmm', 'Writes the month of {1} in short, such as Jan.'],
+]);
+
 function describeOccurrence(occurrence: number | null): string {
   if (occurrence === null) return 'occurrence number {3}';
   if (Math.abs(occurrence) === 1) return `the ${occurrence > 0 ? 'first' : 'last'} occurrence`;
@@ -28,6 +35,15 @@ function explainEdge(edge: 'first' | 'last'): CallExplainer {
     return fillExplanation(template, call, context);
   };
 }
+
+const explainFormat: CallExplainer = (call, context) => {
+  const [, format] = call.args;
+  const code = format?.type === 'string' ? format.value.toLowerCase() : '';
+  const template = /^00+$/.test(code)
+    ? `Writes {1} as text, with zeros in front to make at least ${code.length} digits.`
+    : FORMAT_TEMPLATES.get(code);
+  return fillExplanation(template ?? 'Writes {1} as text in the format {2}.', call, context);
+};
 
 const explainSplit: CallExplainer = (call, context) => {
   const [, delimiter] = call.args;
@@ -82,7 +98,7 @@ export const TEXT_EXPLANATIONS: ExplanationTable = {
   TEXTBETWEEN: 'Takes the part of {1} between {2} and {3}.',
   TEXTSPLIT: 'Splits {1}[ into columns at {2}][ into rows at {3}].',
   SPLIT: explainSplit,
-  TEXT: 'Writes {1} as text in the format {2}.',
+  TEXT: explainFormat,
   'TO_TEXT PLAINTEXT': 'Turns {1} into text.',
   'VALUE NUMBERVALUE': 'Turns {1} from text into a number.',
   FIXED: 'Writes {1} as text with {2|2} decimal places.',
