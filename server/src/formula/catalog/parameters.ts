@@ -15,6 +15,9 @@ export const AGGREGATE_FUNCTIONS: ReadonlySet<string> = new Set(
   `),
 );
 
+/** Functions that return a date. */
+export const DATE_FUNCTIONS = splitNames('DATE DATEVALUE EDATE EOMONTH NOW TODAY WORKDAY');
+
 /** Other functions that are never applied once per element of an argument. */
 const ARRAY_FUNCTIONS: ReadonlySet<string> = new Set(
   splitNames(`

@@ -17,6 +17,7 @@ export function checkAmbiguousPowers(context: RuleContext): Diagnostic[] {
         (isBaseBare && (isNegation(left) || isPower(left))) || (isExponentBare && isPower(right))
       );
     })
+    .slice(0, 1)
     .map((power) =>
       context.createDiagnostic(power, {
         code: 'ambiguous_power',

@@ -75,11 +75,12 @@ function isArrayOperation(node: FormulaNode, target: Target, getShape: ShapeGett
   const functionName = node.type === 'call' ? node.name : null;
   if (target === 'excel' && functionName === 'TRANSPOSE') return true;
 
-  // Excel always iterates over an array constant, and IFERROR passes a computed array through.
-  const needsRange = target === 'excel' || functionName === 'IFERROR' || functionName === 'IFNA';
+  // IFERROR passes the result of a function through, and Excel always iterates over a constant.
+  const isErrorHandler = functionName === 'IFERROR' || functionName === 'IFNA';
   return getScalarOperands(node, target)
+    .filter((operand) => !isErrorHandler || operand.type !== 'call')
     .map(getShape)
-    .some((shape) => (needsRange ? shape.kind === 'range' : isMultiValue(shape)));
+    .some((shape) => (target === 'excel' ? shape.kind === 'range' : isMultiValue(shape)));
 }
 
 function opensArrayContext(node: FormulaNode, index: number, target: Target): boolean {

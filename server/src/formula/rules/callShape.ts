@@ -2,6 +2,7 @@ import { isScalarParameter } from '../catalog/parameters.ts';
 import type { Target } from '../dialect.ts';
 import { getNumberValue, isOmitted } from '../syntax/literals.ts';
 import type { CallNode, FormulaNode } from '../syntax/nodes.ts';
+import { countCaptureGroups } from './regexStructure.ts';
 import {
   broadcastShapes,
   createShape,
@@ -43,6 +44,13 @@ export function inferCallShape(call: CallNode, target: Target, getShape: ShapeGe
   const elementwiseShape = broadcastShapes(
     shapes.filter((_, index) => isScalarParameter(call.name, index, target)),
   );
+  if (call.name === 'REGEXEXTRACT' && elementwiseShape.kind === 'scalar') {
+    return inferExtractionShape(call, target);
+  }
+  // With an array argument these give an array of references, which SUMIF and SUBTOTAL accept.
+  const keepsReferences = call.name === 'INDIRECT' || call.name === 'OFFSET';
+  if (isMultiValue(elementwiseShape) && keepsReferences) return UNKNOWN_SHAPE;
+
   const referenceShape = isMultiValue(elementwiseShape) ? null : inferReferenceShape(call, shapes);
   return referenceShape ?? inferArrayShape(call, shapes) ?? elementwiseShape;
 }
@@ -181,6 +189,15 @@ function inferIndexShape(table: Shape, row?: FormulaNode, column?: FormulaNode):
   }
   if (table.kind === 'unknown') return table;
   return createShape(hasRow ? 1 : rowCount, hasColumn ? 1 : columnCount, isReference);
+}
+
+/** Sheets always returns the capture groups; Excel does so in mode 2, and all matches in mode 1. */
+function inferExtractionShape({ args: [, pattern, mode] }: CallNode, target: Target): Shape {
+  if (getNumberValue(mode) === 1) return createShape(null, null);
+  const returnsGroups = target === 'sheets' || getNumberValue(mode) === 2;
+  const groupCount =
+    returnsGroups && pattern?.type === 'string' ? countCaptureGroups(pattern.value) : 1;
+  return createShape(1, Math.max(groupCount, 1));
 }
 
 function inferLookupShape(keys: Shape, results: Shape): Shape {

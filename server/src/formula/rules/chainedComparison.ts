@@ -6,7 +6,7 @@ import type { RuleContext } from './ruleContext.ts';
 export function checkChainedComparisons(context: RuleContext): Diagnostic[] {
   return context.nodes
     .filter(isComparison)
-    .filter(({ left }) => isComparison(left))
+    .filter(({ left }) => isComparison(left) && !isComparison(left.left))
     .filter(({ operator, right }) => {
       const isEquality = operator === '=' || operator === '<>';
       return !isEquality || ['number', 'string', 'reference'].includes(right.type);

@@ -5,6 +5,7 @@ import { checkArgumentCounts } from './argumentCount.ts';
 import { checkArgumentValues } from './argumentValue.ts';
 import { checkArrayFormula } from './arrayFormula.ts';
 import { checkArrayLiterals } from './arrayLiteral.ts';
+import { checkBooleanArrays } from './booleanArray.ts';
 import { checkChainedComparisons } from './chainedComparison.ts';
 import { checkCommandExecution } from './commandExecution.ts';
 import { checkConditionsPerRow } from './conditionPerRow.ts';
@@ -19,6 +20,7 @@ import { checkIndexBounds } from './indexBounds.ts';
 import { checkLambdaUses } from './lambdaUse.ts';
 import { checkLiteralLimits } from './literalLimits.ts';
 import { checkLookupModes } from './lookupMode.ts';
+import { checkNestedArrays } from './nestedArray.ts';
 import { checkNumbersDurations } from './numbersDuration.ts';
 import { checkQueries } from './query/checkQueries.ts';
 import { checkNumbersRangeArithmetic } from './numbersRangeArithmetic.ts';
@@ -40,6 +42,7 @@ import { checkUnquotedDates } from './unquotedDate.ts';
 import { checkUnsupportedFunctions } from './unsupportedFunction.ts';
 import { checkVariableNames } from './variableName.ts';
 import { checkRequiredVectors } from './vectorRequired.ts';
+import { checkWildcardModes } from './wildcardMode.ts';
 
 /** In the order in which the user should read their findings. */
 const RULES: Rule[] = [
@@ -63,6 +66,9 @@ const RULES: Rule[] = [
   checkRangeSizes,
   checkIndexBounds,
   checkLookupModes,
+  checkWildcardModes,
+  checkBooleanArrays,
+  checkNestedArrays,
   checkConditionsPerRow,
   checkFilterArguments,
   checkResultsPerRow,

@@ -9,7 +9,8 @@ const COMMAND_FUNCTIONS = new Set(
 /** Also refuses the bare names, which Excel can pass to MAP. A DDE link ("|") never parses. */
 export function checkCommandExecution(context: RuleContext): Diagnostic[] {
   return context.nodes.flatMap((node) => {
-    const isName = node.type === 'name' && context.target === 'excel';
+    const isName =
+      node.type === 'name' && context.target === 'excel' && !context.variables.has(node);
     if (node.type !== 'call' && !isName) return [];
 
     const functionName = node.name.toUpperCase();
@@ -17,7 +18,6 @@ export function checkCommandExecution(context: RuleContext): Diagnostic[] {
     return context.createDiagnostic(node, {
       code: 'runs_commands',
       message: `${functionName} runs programs or macros, which is not allowed`,
-      parameters: { functionName },
     });
   });
 }

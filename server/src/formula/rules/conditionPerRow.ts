@@ -48,10 +48,12 @@ function isPerRowSelection(call: CallNode, context: RuleContext): boolean {
   if (!firstTest) return false;
 
   const { rowCount } = context.getShape(firstTest);
-  const hasBranchPerRow = branches.some(
-    (branch) =>
-      rowCount !== 1 && rowCount !== null && context.getShape(branch).rowCount === rowCount,
-  );
+  const hasBranchPerRow = branches
+    .filter((branch) => !isWholeArrayCall(branch, context))
+    .some(
+      (branch) =>
+        rowCount !== 1 && rowCount !== null && context.getShape(branch).rowCount === rowCount,
+    );
   const isArrayFormulaBody = context
     .findCalls('ARRAYFORMULA')
     .some(({ args }) => args.includes(call));
@@ -59,6 +61,11 @@ function isPerRowSelection(call: CallNode, context: RuleContext): boolean {
     .findCalls('IF')
     .some(({ args }) => args.includes(call) && args[0] && isMultiValue(context.getShape(args[0])));
   return hasBranchPerRow || isBranchPerRow || (isArrayFormulaBody && rangeTests.length > 1);
+}
+
+/** True for a call such as SORT, whose rows do not correspond to those of its input. */
+function isWholeArrayCall(node: FormulaNode, { target }: RuleContext): boolean {
+  return node.type === 'call' && getScalarOperands(node, target).length === 0;
 }
 
 function findReductions(node: FormulaNode, context: RuleContext): CallNode[] {

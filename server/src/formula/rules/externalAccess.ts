@@ -1,4 +1,5 @@
 import type { Diagnostic } from '../diagnostic.ts';
+import { listOperands } from '../syntax/literals.ts';
 import type { CallNode, FormulaNode } from '../syntax/nodes.ts';
 import type { RuleContext } from './ruleContext.ts';
 
@@ -60,7 +61,7 @@ function isQuotedFromDescription(url: string, call: CallNode, context: RuleConte
   if (call.name === 'IMPORTRANGE') return url !== '' && description.includes(url.toLowerCase());
 
   // People often leave the scheme out.
-  const [, address] = /^https?:\/\/(.+)$/.exec(url.toLowerCase()) ?? [];
+  const [, address] = /^(?:https?:\/\/|(?=www\.))(.+)$/.exec(url.toLowerCase()) ?? [];
   if (!address) return false;
   const words = description
     .split(/[\s"“”'<>]+/)
@@ -86,7 +87,6 @@ function checkIndirectAccess(node: FormulaNode, context: RuleContext): Diagnosti
     return context.createDiagnostic(node, {
       code: 'computed_url',
       message: 'a function that contacts a URL cannot be passed by name',
-      parameters: { functionName: node.name.toUpperCase() },
     });
   }
 
@@ -98,6 +98,10 @@ function checkIndirectAccess(node: FormulaNode, context: RuleContext): Diagnosti
 }
 
 function getWorkbookPath(node: FormulaNode): string {
+  if (node.type === 'call' && node.name === 'INDIRECT') {
+    const [firstPart] = node.args.flatMap((argument) => listOperands(argument, '&'));
+    return firstPart?.type === 'string' ? firstPart.value : '';
+  }
   const qualifier = 'qualifier' in node ? node.qualifier : undefined;
   return qualifier?.delimiter === '!' ? (qualifier.containerName ?? qualifier.name) : '';
 }

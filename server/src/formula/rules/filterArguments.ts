@@ -1,11 +1,9 @@
 import type { Diagnostic } from '../diagnostic.ts';
 import { isConstant } from '../syntax/literals.ts';
 import type { CallNode, FormulaNode } from '../syntax/nodes.ts';
-import { isComparisonOperator } from '../syntax/precedence.ts';
+import { isCondition } from './conditions.ts';
 import type { RuleContext } from './ruleContext.ts';
 import { isMultiValue } from './shape.ts';
-
-const PREDICATE_PATTERN = /^(IS[A-Z]+|NOT|EXACT|REGEXTEST)$/;
 
 /** The third argument of FILTER is a condition in Sheets, and the result for no match elsewhere. */
 export function checkFilterArguments(context: RuleContext): Diagnostic[] {
@@ -55,11 +53,4 @@ function checkFallback(call: CallNode, context: RuleContext): Diagnostic[] {
       message: 'argument 3 of FILTER is the result for no match; multiply the conditions instead',
     }),
   ];
-}
-
-function isCondition(node: FormulaNode): boolean {
-  if (node.type === 'call') return PREDICATE_PATTERN.test(node.name);
-  if (node.type === 'unary') return isCondition(node.operand);
-  if (node.type !== 'binary') return false;
-  return isComparisonOperator(node.operator) || (isCondition(node.left) && isCondition(node.right));
 }

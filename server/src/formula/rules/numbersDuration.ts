@@ -1,10 +1,10 @@
 import type { Diagnostic } from '../diagnostic.ts';
+import { DATE_FUNCTIONS } from '../catalog/parameters.ts';
 import { getNumberValue } from '../syntax/literals.ts';
 import type { FormulaNode } from '../syntax/nodes.ts';
 import { isComparison } from '../syntax/precedence.ts';
 import type { RuleContext } from './ruleContext.ts';
 
-const DATE_FUNCTIONS = ['DATE', 'DATEVALUE', 'EDATE', 'EOMONTH', 'NOW', 'TODAY', 'WORKDAY'];
 const DAY_COUNT_FUNCTIONS = ['DAYS360', 'NETWORKDAYS'];
 
 /** In Numbers, dates, durations and numbers are three types. */

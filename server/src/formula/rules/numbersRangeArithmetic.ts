@@ -32,14 +32,15 @@ function removeSigns(node: FormulaNode): FormulaNode {
   return node.type === 'unary' && node.operand.type === 'unary' ? node.operand.operand : node;
 }
 
-/** A criterion would read empty text, digits and wildcards differently than "=" does. */
+/** A criterion reads digits and wildcards differently, and never treats an empty cell as 0. */
 function isPlainCondition(node: FormulaNode, context: RuleContext): boolean {
   if (!isComparison(node) || !isRange(node.left, context)) return false;
-  if (node.right.type === 'string') return /^\p{L}[\p{L} ]*$/u.test(node.right.value);
-  return getNumberValue(node.right) !== null;
+  const { operator, right } = node;
+  if (right.type === 'string') return operator === '=' && /^\p{L}[\p{L} ]*$/u.test(right.value);
+  return ['=', '>', '>='].includes(operator) && (getNumberValue(right) ?? 0) > 0;
 }
 
 function isRange(node: FormulaNode, context: RuleContext): boolean {
   const { kind, columnCount } = context.getShape(node);
-  return kind === 'range' && columnCount === 1;
+  return kind === 'range' && (columnCount ?? 1) === 1;
 }

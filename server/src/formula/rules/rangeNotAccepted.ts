@@ -3,7 +3,7 @@ import { getScalarOperands } from './arrayEvaluation.ts';
 import type { RuleContext } from './ruleContext.ts';
 
 /** The former Analysis ToolPak functions return #VALUE! for a range, though not for an array. */
-const RANGE_REJECTING_FUNCTIONS = `CONVERT EDATE EOMONTH ISEVEN ISODD MROUND NETWORKDAYS
+export const RANGE_REJECTING_FUNCTIONS = `CONVERT EDATE EOMONTH ISEVEN ISODD MROUND NETWORKDAYS
   NETWORKDAYS.INTL QUOTIENT RANDBETWEEN WEEKNUM WORKDAY WORKDAY.INTL YEARFRAC`.split(/\s+/);
 
 export function checkRejectedRanges(context: RuleContext): Diagnostic[] {

@@ -1,5 +1,6 @@
 import type { Diagnostic } from '../diagnostic.ts';
 import type { CallNode, FormulaNode, StringNode } from '../syntax/nodes.ts';
+import { getPatternStructure } from './regexStructure.ts';
 import type { RuleContext } from './ruleContext.ts';
 
 const REGEX_FUNCTIONS = [
@@ -11,8 +12,6 @@ const REGEX_FUNCTIONS = [
   'REGEXTEST',
 ];
 
-/** A quoted section, an escape, or a whole character class. */
-const ATOM_PATTERN = /\\Q.*?(?:\\E|$)|\\.|\[\^?\]?(?:\[:\^?\w+:\]|\\.|[^\]\\])*\]/gs;
 /** Lookaround, atomic groups, conditionals, recursion and possessive quantifiers. */
 const NON_RE2_GROUP_PATTERN = /\(\?(<?[=!]|>|\(|R|P[=>])|[*+?}]\+/;
 /** Backreferences, Unicode classes, \uFFFF and PCRE's own escapes. */
@@ -32,7 +31,7 @@ export function getRegexPatterns({ name, args }: CallNode): FormulaNode[] {
 }
 
 function checkPattern(pattern: StringNode, context: RuleContext): Diagnostic | null {
-  const structure = pattern.value.replace(ATOM_PATTERN, 'x');
+  const structure = getPatternStructure(pattern.value);
   if (!isWellFormed(structure)) {
     return context.createDiagnostic(pattern, {
       code: 'regex_invalid',
@@ -52,7 +51,6 @@ function checkPattern(pattern: StringNode, context: RuleContext): Diagnostic | n
   });
 }
 
-/** `structure` is a pattern in which each escape and character class is replaced by a letter. */
 function isWellFormed(structure: string): boolean {
   if (/[[\\]|(^|\|)[*+?]|\(\+/.test(structure)) return false;
   let depth = 0;

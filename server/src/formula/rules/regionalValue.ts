@@ -13,7 +13,8 @@ import {
 } from './regionalText.ts';
 import type { RuleContext } from './ruleContext.ts';
 
-const DATE_FUNCTIONS = `DATEDIF DATEVALUE DAY DAYS EDATE EOMONTH MONTH NETWORKDAYS VALUE WEEKDAY
+const DATE_READING_FUNCTIONS =
+  `DATEDIF DATEVALUE DAY DAYS EDATE EOMONTH MONTH NETWORKDAYS VALUE WEEKDAY
   WORKDAY YEAR YEARFRAC`.split(/\s+/);
 
 /**
@@ -47,7 +48,7 @@ function checkDates(context: RuleContext): Diagnostic[] {
   const criterionParts = context.calls
     .flatMap(getCriteria)
     .flatMap((criterion) => listOperands(criterion, '&').slice(1));
-  const dateArguments = context.findCalls(...DATE_FUNCTIONS).flatMap((call) => call.args);
+  const dateArguments = context.findCalls(...DATE_READING_FUNCTIONS).flatMap((call) => call.args);
   const subtractedValues = context.nodes.flatMap((node) =>
     node.type === 'binary' && node.operator === '-' ? [node.left, node.right] : [],
   );

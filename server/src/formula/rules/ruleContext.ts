@@ -1,4 +1,4 @@
-import type { Diagnostic, DiagnosticCode } from '../diagnostic.ts';
+import { DIAGNOSTIC_PARAMETERS, type Diagnostic, type DiagnosticCode } from '../diagnostic.ts';
 import { TARGET_NAMES, type Dialect, type Target } from '../dialect.ts';
 import type { Notation } from '../notation.ts';
 import type { CallNode, FormulaNode } from '../syntax/nodes.ts';
@@ -20,7 +20,7 @@ export interface CheckOptions {
 export interface Finding {
   code: DiagnosticCode;
   message: string;
-  /** Added to `text`, `program` and, for a call, `functionName`. */
+  /** `text`, `program` and `functionName` default to those of the node and the dialect. */
   parameters?: Record<string, string>;
   /** "error" by default. A "hazard" is valid but rarely meant: an error only if generated. */
   severity?: Diagnostic['severity'] | 'hazard';
@@ -71,16 +71,19 @@ export function createRuleContext(tree: FormulaNode, options: CheckOptions): Rul
     const { code, message, parameters, severity = 'error' } = finding;
     const hazardSeverity = options.origin === 'generated' ? 'error' : 'warning';
     const text = printExcerpt(node);
+    const values: Record<string, string | undefined> = {
+      text,
+      program: TARGET_NAMES[target],
+      functionName: 'name' in node ? node.name.toUpperCase() : undefined,
+      ...parameters,
+    };
     return {
       code,
       severity: severity === 'hazard' ? hazardSeverity : severity,
       message: `${text}: ${message}`,
-      parameters: {
-        text,
-        program: TARGET_NAMES[target],
-        ...(node.type === 'call' && { functionName: node.name }),
-        ...parameters,
-      },
+      parameters: Object.fromEntries(
+        DIAGNOSTIC_PARAMETERS[code].map((name) => [name, values[name] ?? '']),
+      ),
       sourceRange: node.sourceRange,
     };
   }

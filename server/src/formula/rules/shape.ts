@@ -42,8 +42,9 @@ export function inferShapes(tree: FormulaNode, target: Target): ShapeGetter {
   function inferNameShape(node: FormulaNode): Shape {
     const value = variables.get(node);
     if (value) return getShape(value);
+    // A header names either a column or a row.
     const isHeaderName = target === 'numbers' && value === undefined;
-    return isHeaderName ? createShape(null, 1, true) : UNKNOWN_SHAPE;
+    return isHeaderName ? createShape(null, null, true) : UNKNOWN_SHAPE;
   }
 
   function inferShape(node: FormulaNode): Shape {

@@ -24,12 +24,11 @@ function describeFunction(node: CallNode | NameNode, context: RuleContext): Diag
     return context.createDiagnostic(node, {
       code: 'function_too_new',
       message: `${functionName} needs ${program} ${version}, which the user may not have`,
-      parameters: { functionName, version },
+      parameters: { version },
     });
   }
   return context.createDiagnostic(node, {
     code: isKnownFunction(functionName) ? 'unsupported_function' : 'unknown_function',
     message: `${program} has no function ${functionName}`,
-    parameters: { functionName },
   });
 }

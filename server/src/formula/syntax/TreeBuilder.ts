@@ -1,13 +1,12 @@
 import { getEnglishName, TABLE_SPECIFIER_NAMES } from '../catalog/localizedNames.ts';
 import type { Target } from '../dialect.ts';
-import { createBinary, createBoolean, createCall, createCell, createRange } from './builders.ts';
+import { createBinary, createBoolean, createCall, createCell } from './builders.ts';
 import { canStartHeaderName } from './names.ts';
 import type {
   BinaryOperator,
   FormulaNode,
   NameNode,
   Qualifier,
-  ReferenceNode,
   ReferenceOperator,
   SourceRange,
   TableReferenceNode,
@@ -15,17 +14,13 @@ import type {
 } from './nodes.ts';
 import { readNumber } from './numberText.ts';
 import { createUnexpectedError, ParseError } from './ParseError.ts';
-import { getOperatorPrecedence, isReferenceOperator } from './precedence.ts';
+import { getOperatorPrecedence } from './precedence.ts';
 import type { Punctuation } from './punctuation.ts';
 import { readSheetQualifier } from './qualifierText.ts';
+import { canBeReference, isArea, isRange, readRange } from './referenceSyntax.ts';
 
 const MAX_DEPTH = 64;
 const FILE_FORMAT_PREFIX_PATTERN = /^(_xl(fn|ws|udf|eta|pm|op)\.)+(?=[\p{L}_])/iu;
-const TRIM_OPERATORS: Record<string, ReferenceNode['trim']> = {
-  '.:': 'start',
-  ':.': 'end',
-  '.:.': 'both',
-};
 
 interface Affix {
   operator: UnaryNode['operator'] | '%';
@@ -40,8 +35,11 @@ interface ArgumentList {
 /** The actions of formula.peggy, and the state of one parse. */
 export class TreeBuilder {
   readonly canStartHeaderName = canStartHeaderName;
+  readonly isArea = isArea;
   readonly createCell = createCell;
+  readonly createRange = readRange;
   readonly createSheetQualifier = readSheetQualifier;
+  readonly isRange = isRange;
 
   private depth = 0;
   /** A node's `sourceRange` excludes its parentheses, but the range of its parent includes them. */
@@ -97,18 +95,13 @@ export class TreeBuilder {
   }
 
   foldReferences(operator: ReferenceOperator, head: FormulaNode, tail: FormulaNode[]): FormulaNode {
-    // An intersection of names is rare, and the same text as English words or a Numbers header.
-    const isOperand = operator === ' ' ? this.isArea : canBeReference;
+    const isOperand = operator === ' ' ? isArea : canBeReference;
     return tail.reduce((left, right) => {
       if (!isOperand(left) || !isOperand(right)) {
         this.throwUnexpected(this.getOuterRange(left).end);
       }
       return this.joinOperands(operator, left, right);
     }, head);
-  }
-
-  isArea(this: void, node: FormulaNode): boolean {
-    return node.type !== 'name' && canBeReference(node);
   }
 
   createGroup(head: FormulaNode, tail: FormulaNode[], range: SourceRange): FormulaNode {
@@ -184,21 +177,6 @@ export class TreeBuilder {
     return character !== decimalMark && (character !== '.' || this.target === 'excel');
   }
 
-  isRange(start: string, end: string): boolean {
-    const [hasStartRow, hasEndRow] = [/\d/.test(start), /\d/.test(end)];
-    const [hasStartColumn, hasEndColumn] = [/[a-z]/i.test(start), /[a-z]/i.test(end)];
-    if (hasStartRow && hasEndRow) return true;
-    if (!hasStartColumn || !hasEndColumn) return false;
-    // In Numbers, `Jan:Dec` is a range of header names.
-    const isHeaderName = (address: string): boolean => /^\$?[A-Za-z]{1,2}[a-z]$/.test(address);
-    return this.target !== 'numbers' || !(isHeaderName(start) || isHeaderName(end));
-  }
-
-  createRange(start: string, operator: string, end: string): ReferenceNode {
-    const trim = TRIM_OPERATORS[operator];
-    return trim ? { ...createRange(start, end), trim } : createRange(start, end);
-  }
-
   createTableQualifier(first: string, second: string | null): Qualifier {
     if (second === null) return { delimiter: '::', name: first };
     return { delimiter: '::', name: second, containerName: first };
@@ -230,16 +208,5 @@ export class TreeBuilder {
     const range = this.groupRanges.get(node) ?? node.sourceRange;
     if (!range) throw new Error(`A parsed node of type "${node.type}" has no sourceRange`);
     return range;
-  }
-}
-
-function canBeReference(node: FormulaNode): boolean {
-  switch (node.type) {
-    case 'binary':
-      return isReferenceOperator(node.operator);
-    case 'postfix':
-      return node.operator === '#';
-    default:
-      return ['reference', 'tableReference', 'name', 'call', 'invocation'].includes(node.type);
   }
 }

@@ -99,7 +99,9 @@ Number = ([0-9]+ (DecimalMark [0-9]*)? / DecimalMark [0-9]+) ([eE] [-+]? [0-9]+)
 
 DecimalMark = character:[.,] &{ return character === decimalMark; }
 
-Error = "#" [¡¿]? Letter+ ("/" [0-9A-Za-z])? [!?]? { return builder.createError(text(), offset()); }
+// Older Polish versions end "#N/D" with "!".
+Error = name:(@$("#N/"i Letter) "!"? / $("#" [¡¿]? Letter+ ("/0!" / [!?])?))
+  { return builder.createError(name, offset()); }
 
 // References
 
@@ -107,7 +109,7 @@ QualifiedTarget = TableReference / !HeaderName @Reference / QualifiedHeaderName 
 
 Reference
   = start:Endpoint _ operator:$("."? ":" "."?) _ end:Endpoint Boundary
-    &{ return builder.isRange(start, end); }
+    &{ return builder.isRange(start, end, builder.target); }
     { return builder.createRange(start, operator, end); }
   / address:Cell Boundary { return builder.createCell(address); }
 
@@ -153,7 +155,8 @@ QuotedName = "'" parts:($[^']+ / ("'''" / "''") { return "'"; })+ "'" { return p
 
 Identifier = $((Letter / "_") (WordCharacter / ".")*)
 
-Words = Word (" " Word)*
+// Bounded, because each word of a long text is tried as the start of a table name.
+Words = Word (" " Word)|..15|
 
 Word = $WordCharacter+
 

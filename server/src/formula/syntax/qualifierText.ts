@@ -5,7 +5,7 @@ const WORKBOOK_PATTERN = /^([^[\]]*)\[([^[\]]+)\](.*)$/s;
 /** A colon before a space or a slash belongs to a Sheets tab name, a path or a URL. */
 const SHEET_RANGE_PATTERN = /^([^:]+):([^:\s/\\][^:]*)$/;
 const PLAIN_SHEET_NAME_PATTERN = /^[A-Za-z_]\w*$/;
-const PLAIN_TABLE_NAME_PATTERN = /^[\p{L}_][\p{L}\d_]*( [\p{L}\d_]+)*$/u;
+const PLAIN_TABLE_NAME_PATTERN = /^[\p{L}_][\p{L}\d_]*( [\p{L}\d_]+){0,15}$/u;
 
 /** `text` is the unquoted part before "!", such as `C:\data\[Book.xlsx]Jan:Dec`. */
 export function readSheetQualifier(text: string): Qualifier {

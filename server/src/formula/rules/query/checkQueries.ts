@@ -1,3 +1,4 @@
+import { DATE_FUNCTIONS } from '../../catalog/parameters.ts';
 import type { Diagnostic } from '../../diagnostic.ts';
 import { listOperands } from '../../syntax/literals.ts';
 import type { CallNode, FormulaNode } from '../../syntax/nodes.ts';
@@ -10,7 +11,6 @@ import type { QueryProblem } from './QueryProblem.ts';
 import { findInvalidDates, findInvalidFunctions } from './terms.ts';
 
 const EXCERPT_LENGTH = 30;
-const DATE_FUNCTIONS = ['DATE', 'EDATE', 'EOMONTH', 'NOW', 'TODAY'];
 
 export function checkQueries(context: RuleContext): Diagnostic[] {
   if (context.target !== 'sheets') return [];
