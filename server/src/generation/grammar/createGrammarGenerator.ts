@@ -10,6 +10,7 @@ import type {
   Refusal,
   RephraseDetails,
 } from '../types.ts';
+import { buildExample } from './example/buildExample.ts';
 import { interpretDescription } from './interpretDescription.ts';
 import { findSuggestion } from './suggestions.ts';
 
@@ -44,7 +45,10 @@ function generateFormula(
     placementKind: translation.isFillDown ? 'fillDown' : placementKind,
     columns: reading.columnMappings,
     notes: reading.notes,
-    example: null,
+    example: buildExample(
+      interpretation,
+      placementKind === 'fillDown' || translation.isFillDown === true,
+    ),
   };
 }
 
