@@ -6,6 +6,7 @@ import { describeError } from '../logging.ts';
 import { ApiError, ERROR_STATUSES, errorBodySchema } from './ApiError.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const CLIENT_DISCONNECTED = 'ERR_STREAM_PREMATURE_CLOSE';
 
 /** Returns the client status (4xx) that Express and its body parsers set on their errors. */
 function getClientErrorStatus(error: unknown): number | null {
@@ -37,6 +38,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   // Express recognizes an error handler by its four parameters.
   // eslint-disable-next-line @typescript-eslint/no-unused-vars
   return (error: unknown, _request, response, _next) => {
+    if ((error as NodeJS.ErrnoException).code === CLIENT_DISCONNECTED) return;
     const { code, message, fields } = toApiError(error, logger);
     if (response.headersSent) {
       // A streamed body is incomplete; closing the socket is the only way to say so.
