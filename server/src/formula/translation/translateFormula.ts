@@ -16,6 +16,7 @@ import { TranslationError } from './engine/TranslationError.ts';
 import { translateToNumbers } from './numbers/fromCanonical.ts';
 import { translateFromNumbers } from './numbers/toCanonical.ts';
 import { translateToExcel } from './olderExcel/fromCanonical.ts';
+import { findGridSizeDependentCall } from './shared/gridSize.ts';
 import { translateToSheets } from './sheets/fromCanonical.ts';
 import { translateFromSheets } from './sheets/toCanonical.ts';
 
@@ -35,7 +36,10 @@ const TRANSLATORS_FROM_CANONICAL = {
 
 const TRANSLATORS_TO_CANONICAL = { sheets: translateFromSheets, numbers: translateFromNumbers };
 
-function describeFailure({ reason, node }: TranslationError, target: Target): Diagnostic {
+function describeFailure(
+  { reason, node }: Pick<TranslationError, 'reason' | 'node'>,
+  target: Target,
+): Diagnostic {
   const program = TARGET_NAMES[target];
   if (reason === 'too_long') {
     return {
@@ -90,4 +94,29 @@ export function translateFromCanonical(tree: FormulaNode, dialect: Dialect): Tra
 export function translateToCanonical(tree: FormulaNode, target: Target): TranslationResult {
   if (target === 'excel') return { tree };
   return runTranslation(() => TRANSLATORS_TO_CANONICAL[target](tree), CANONICAL_DIALECT);
+}
+
+/** Rewrites a formula that was written in `source`. A diagnostic names `destination` as its program. */
+export function translateFormula(
+  tree: FormulaNode,
+  source: Target,
+  destination: Dialect,
+): TranslationResult {
+  const canonical = translateToCanonical(tree, source);
+  if ('diagnostic' in canonical) {
+    const parameters = {
+      ...canonical.diagnostic.parameters,
+      program: TARGET_NAMES[destination.target],
+    };
+    return { diagnostic: { ...canonical.diagnostic, parameters } };
+  }
+
+  const dependentCall = source !== destination.target && findGridSizeDependentCall(canonical.tree);
+  if (!dependentCall) return translateFromCanonical(canonical.tree, destination);
+  return {
+    diagnostic: describeFailure(
+      { reason: 'untranslatable', node: dependentCall },
+      destination.target,
+    ),
+  };
 }

@@ -1,12 +1,11 @@
 import { isKnownFunction } from '../../formula/catalog/catalog.ts';
 import { getEnglishName } from '../../formula/catalog/localizedNames.ts';
 import type { Diagnostic, DiagnosticCode } from '../../formula/diagnostic.ts';
-import { CANONICAL_DIALECT, TARGET_NAMES, TARGETS, type Dialect } from '../../formula/dialect.ts';
+import { CANONICAL_DIALECT, TARGETS, type Dialect } from '../../formula/dialect.ts';
 import { LANGUAGES } from '../../formula/notation.ts';
 import { printFormula } from '../../formula/syntax/printFormula.ts';
 import {
-  translateFromCanonical,
-  translateToCanonical,
+  translateFormula,
   type TranslationResult,
 } from '../../formula/translation/translateFormula.ts';
 import type { Candidate, GenerationRequest } from '../types.ts';
@@ -73,20 +72,13 @@ function findValidReading(
   return null;
 }
 
-function translateReading({ tree, dialect }: Reading, destination: Dialect): TranslationResult {
-  if (dialect === destination) return { tree };
-  const canonical = translateToCanonical(tree, dialect.target);
-  return 'tree' in canonical ? translateFromCanonical(canonical.tree, destination) : canonical;
-}
-
 function convertReading(reading: Reading, request: GenerationRequest): PastedFormula {
+  const { tree, dialect: source } = reading;
   const { target } = request.dialect;
-  const result = translateReading(reading, request.dialect);
-  if ('diagnostic' in result) {
-    // The failure may be in the first half of the translation, which names Excel as the program.
-    const parameters = { ...result.diagnostic.parameters, program: TARGET_NAMES[target] };
-    return { status: 'broken', diagnostics: [{ ...result.diagnostic, parameters }] };
-  }
+  const result: TranslationResult =
+    source === request.dialect ? { tree } : translateFormula(tree, source.target, request.dialect);
+  if ('diagnostic' in result) return { status: 'broken', diagnostics: [result.diagnostic] };
+
   return {
     status: 'answered',
     formula: printFormula(result.tree, target),

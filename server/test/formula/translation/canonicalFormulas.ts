@@ -151,6 +151,7 @@ export const CANONICAL_FORMULAS = {
     ['=REGEXREPLACE(E5,"\\D","")', NO_REGEX],
     ['="INV-"&TEXT(B9,"00000")'],
     ['=TEXT(B6,"00")'],
+    ['=TEXT(F2:F5,"000")'],
     ['=TEXT(B8,"0.00")&TEXT(F4,"#,##0")&TEXT(0.256,"0.0%")'],
   ],
   dates: [

@@ -59,6 +59,7 @@ const TRANSLATIONS = {
   2019: [
     ['=XLOOKUP(E2,A:A,B:B,"none")', '=IFNA(INDEX(B:B,MATCH(E2,A:A,0)),"none")'],
     ['=XLOOKUP(E2,A2:A9,B2:B9,,0,-1)', '=LOOKUP(2,1/(A2:A9=E2),B2:B9)'],
+    ['=XMATCH(1,(A2:A9=E2)*(B2:B9=F2))', '=MATCH(1,INDEX((A2:A9=E2)*(B2:B9=F2),0),0)'],
     ['=MAXIFS(B:B,A:A,E2)', '=MAXIFS(B:B,A:A,E2)'],
     ['=ROWS(UNIQUE(FILTER(A2:A9,A2:A9<>"")))', '=SUMPRODUCT((A2:A9<>"")/COUNTIF(A2:A9,A2:A9&""))'],
     [

@@ -85,6 +85,13 @@ describe('programs', () => {
     expect(diagnostics[0].parameters).toMatchObject({ functionName: 'QUERY', program: 'Numbers' });
   });
 
+  test.each(['=COUNTIF(A2:A,"<>x")', '=COUNTBLANK(Costs::B)'])(
+    'does not translate %s, which counts the empty rows of its own program',
+    (description) => {
+      expect(listDiagnosticCodes(description)).toEqual(['untranslatable_function']);
+    },
+  );
+
   test('does not turn a defined name into a Numbers header', () => {
     expect(readDescription('=Data!A2*TaxRate', { target: 'numbers' }).status).toBe('broken');
   });

@@ -1,6 +1,7 @@
 import type { CallNode, FormulaNode } from '../../syntax/nodes.ts';
+import { isComparison } from '../../syntax/precedence.ts';
 import { getChildren } from '../../syntax/traverse.ts';
-import { isEmptyString, matchCall } from '../engine/operands.ts';
+import { matchCall } from '../engine/operands.ts';
 import { isWholeColumn } from '../engine/ranges.ts';
 import { readCriterion } from '../shared/criteria.ts';
 import { hasWildcards } from '../shared/wildcards.ts';
@@ -9,7 +10,9 @@ import { hasWildcards } from '../shared/wildcards.ts';
 // only where a text header cannot change the result.
 
 const NUMERIC_AGGREGATES =
-  /^(SUM|SUMSQ|PRODUCT|AVERAGE|MEDIAN|MODE|MIN|MAX|COUNT|LARGE|SMALL|RANK|STDEVP?|VARP?|PERCENTILE|PERCENTRANK|QUARTILE|CORREL|SLOPE|INTERCEPT|FORECAST|GEOMEAN|SUMPRODUCT|SUBTOTAL|NPV|IRR|COLUMNS?|(SUM|AVERAGE|MAX|MIN)IFS?)(\.\w+)?$/;
+  `AVERAGE AVERAGEIF AVERAGEIFS COLUMN COLUMNS CORREL COUNT FORECAST GEOMEAN
+  INTERCEPT IRR LARGE MAX MAXIFS MEDIAN MIN MINIFS MODE NPV PERCENTILE PERCENTRANK PRODUCT QUARTILE
+  RANK SLOPE SMALL STDEV STDEVP SUM SUMIF SUMIFS SUMPRODUCT SUMSQ VAR VARP`.split(/\s+/);
 const VALUE_LOOKUPS = ['VLOOKUP', 'LOOKUP', 'XLOOKUP', 'FILTER'];
 const POSITION_LOOKUPS = ['MATCH', 'XMATCH'];
 const EXISTENCE_TESTS = ['ISNUMBER', 'ISERROR', 'ISNA'];
@@ -23,15 +26,21 @@ function excludesHeader(criterion: FormulaNode): boolean {
   return operator !== '<>' && !(hasWildcards(criterion) && matchesAnyText);
 }
 
-/** True for `B:B<>""`. */
-function selectsHeader(condition: FormulaNode): boolean {
-  return (
-    condition.type === 'binary' && condition.operator === '<>' && isEmptyString(condition.right)
-  );
+/** True for `B:B<>"x"` and `B:B>5`, which a header satisfies: text is greater than every number. */
+function selectsHeader(condition: FormulaNode | undefined): boolean {
+  if (condition?.type !== 'binary') return false;
+  const { operator, left, right } = condition;
+  if (operator === '*') return selectsHeader(left) && selectsHeader(right);
+  if (operator === '+') return selectsHeader(left) || selectsHeader(right);
+  if (!isComparison(condition) || operator === '=') return false;
+
+  const isUpperBound = operator === '<' || operator === '<=';
+  return isWholeColumn(right) || (isWholeColumn(left) && !isUpperBound);
 }
 
 function isPositionLookup(node: FormulaNode | undefined): node is CallNode {
-  return node?.type === 'call' && POSITION_LOOKUPS.includes(node.name);
+  const isLookup = node?.type === 'call' && POSITION_LOOKUPS.includes(node.name);
+  return isLookup && !selectsHeader(node.args[1]);
 }
 
 /** Returns the operands that still need a check if `call` itself ignores the header; else null. */
@@ -39,9 +48,9 @@ function listUncheckedOperands(call: CallNode): FormulaNode[] | null {
   const [firstArgument, secondArgument] = call.args;
   const computedArguments = call.args.filter((argument) => !isWholeColumn(argument));
 
-  if (NUMERIC_AGGREGATES.test(call.name)) return computedArguments;
+  if (NUMERIC_AGGREGATES.includes(call.name)) return computedArguments;
   if (VALUE_LOOKUPS.includes(call.name)) {
-    return secondArgument && selectsHeader(secondArgument) ? null : listNestedCalls(call.args);
+    return selectsHeader(secondArgument) ? null : listNestedCalls(call.args);
   }
   if (call.name === 'COUNTIF' || call.name === 'COUNTIFS') {
     const criteria = call.args.filter((_, index) => index % 2 === 1);

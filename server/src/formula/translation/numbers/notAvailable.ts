@@ -4,7 +4,7 @@ import { findCalls, getChildren } from '../../syntax/traverse.ts';
 import { matchCall, readFlag, readNumber } from '../engine/operands.ts';
 import { selectColumn } from '../engine/ranges.ts';
 import { compileCallRewrites } from '../engine/rewrite.ts';
-import { isSingleColumn } from '../engine/sizes.ts';
+import { isArray, isSingleColumn } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { hasWildcards } from '../shared/wildcards.ts';
 
@@ -74,7 +74,10 @@ function listSearches(node: FormulaNode): FormulaNode[] {
 function buildNotFoundTest(value: FormulaNode): FormulaNode | null {
   if (findCalls(value, BRANCHING_FUNCTIONS).length > 0) return null;
   const tests = listSearches(value).map((search) => buildTree`ISERROR(${search})`);
-  return tests.length > 1 ? buildTree`OR(${tests})` : (tests[0] ?? null);
+  if (tests.length <= 1) return tests[0] ?? null;
+
+  // OR would reduce an array to one value.
+  return tests.some(isArray) ? null : buildTree`OR(${tests})`;
 }
 
 export const NOT_AVAILABLE_REWRITE = compileCallRewrites({

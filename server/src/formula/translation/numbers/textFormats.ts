@@ -2,6 +2,7 @@ import { createString } from '../../syntax/builders.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
 import { convertAll, joinChain } from '../engine/operands.ts';
 import type { CallRewrite } from '../engine/rewrite.ts';
+import { isArray } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 
 type FieldBuilder = (date: FormulaNode) => FormulaNode;
@@ -46,7 +47,13 @@ function formatDate(date: FormulaNode, format: string): FormulaNode | null {
 
 function formatNumber(value: FormulaNode, format: string): FormulaNode | null {
   if (/^00+$/.test(format)) {
-    return buildTree`REPT("0",MAX(0,${format.length}-LEN(${value})))&${value}`;
+    const missingCount = buildTree`${format.length}-LEN(${value})`;
+
+    // MAX would reduce an array to one value.
+    const zeroCount = isArray(value)
+      ? buildTree`IF(${missingCount}>0,${missingCount},0)`
+      : buildTree`MAX(0,${missingCount})`;
+    return buildTree`REPT("0",${zeroCount})&${value}`;
   }
   const match = NUMBER_FORMAT_PATTERN.exec(format);
   if (!match) return null;

@@ -3,7 +3,7 @@ import type { FormulaNode } from '../../syntax/nodes.ts';
 import { isCondition, matchCall, readNumber } from '../engine/operands.ts';
 import { getFirstCell, isColumnRange } from '../engine/ranges.ts';
 import { compileCallRewrites, restrictToMissingFunctions } from '../engine/rewrite.ts';
-import { isArray, isSingleColumn, isSingleRow } from '../engine/sizes.ts';
+import { isArray, isComputedArray, isSingleColumn, isSingleRow } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { handleNotFound } from '../shared/errorValues.ts';
 import { escapeWildcards } from '../shared/wildcards.ts';
@@ -69,9 +69,12 @@ function buildPosition(search: Search): FormulaNode | null {
   if (searchMode === null || searchMode === SEARCH_MODES.last) return null;
   if (matchMode === MATCH_MODES.wildcard) return buildTree`MATCH(${value},${keys},0)`;
 
-  // MATCH expands wildcards, which XLOOKUP's exact mode does not.
-  const isExact = matchMode === MATCH_MODES.exact;
-  return isExact ? buildTree`MATCH(${escapeWildcards(value)},${keys},0)` : null;
+  if (matchMode !== MATCH_MODES.exact) return null;
+
+  // Inside INDEX, operations on ranges need no Ctrl+Shift+Enter. Unlike XLOOKUP's exact mode,
+  // MATCH expands wildcards.
+  const evaluatedKeys = isComputedArray(keys) ? buildTree`INDEX(${keys},0)` : keys;
+  return buildTree`MATCH(${escapeWildcards(value)},${evaluatedKeys},0)`;
 }
 
 /** `XLOOKUP(a,rows,XLOOKUP(b,columns,table))` is one INDEX with two positions. */

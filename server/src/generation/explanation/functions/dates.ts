@@ -14,6 +14,8 @@ const DIFFERENCE_TEMPLATES = new Map([
 const WORKING_DAYS =
   'Counts the days from Monday to Friday between {1} and {2}, including both[, without the holidays in {3}].';
 
+const WEEKDAY_FROM_MONDAY = 'Gives the weekday of {1}, from 1 for Monday to 7 for Sunday.';
+
 const explainDifference: CallExplainer = (call, context) => {
   const [, , unit] = call.args;
   const template = unit?.type === 'string' && DIFFERENCE_TEMPLATES.get(unit.value.toUpperCase());
@@ -51,7 +53,8 @@ export const DATE_EXPLANATIONS: ExplanationTable = {
   SECOND: 'Takes the seconds of {1}, from 0 to 59.',
   WEEKDAY: chooseByMode(2, 1, {
     1: 'Gives the weekday of {1}, from 1 for Sunday to 7 for Saturday.',
-    2: 'Gives the weekday of {1}, from 1 for Monday to 7 for Sunday.',
+    2: WEEKDAY_FROM_MONDAY,
+    11: WEEKDAY_FROM_MONDAY,
     3: 'Gives the weekday of {1}, from 0 for Monday to 6 for Sunday.',
   }),
   WEEKNUM: chooseByMode(2, 1, {

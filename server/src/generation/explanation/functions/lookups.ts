@@ -130,7 +130,7 @@ function selectIndexTemplate(call: CallNode): string {
   if (hasRow && hasColumn)
     return 'From {1}, takes the value whose row number is {2} and whose column number is {3}.';
   if (hasColumn) return 'From {1}, takes the whole column whose number is {3}.';
-  if (!hasRow) return 'Takes all of {1}.';
+  if (!hasRow) return 'Passes on all values of {1}.';
   return call.args.length > 2
     ? 'From {1}, takes the whole row whose number is {2}.'
     : 'From {1}, takes the entry whose position is {2}.';
