@@ -1,3 +1,6 @@
+// Not UTC, so that the tests tell local time from the server's time.
+process.env.TZ = 'America/New_York';
+
 const ESM_PACKAGES = [
   'react-native',
   '@react-native',

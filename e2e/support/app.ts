@@ -6,15 +6,16 @@ const TOKEN_KEY = 'formulark.dev.token';
 /** Opens the app at `path`, with the session of `user` if one is given. */
 export async function openApp(page: Page, path = '/', user?: { token: string }) {
   if (user) {
-    // Any document of the app's origin gives access to its storage.
-    await page.goto('/favicon.ico');
-    await page.evaluate(([key, token]) => localStorage.setItem(key, token), [
-      TOKEN_KEY,
-      user.token,
-    ] as const);
+    // A blank document of the app's origin gives access to its storage.
+    await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+    await page.goto('/blank');
+    await page.evaluate(({ key, token }) => localStorage.setItem(key, token), {
+      key: TOKEN_KEY,
+      token: user.token,
+    });
   }
   await page.goto(path);
-  await expect(page.getByRole('button').first()).toBeVisible();
+  await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();
 }
 
 export function getStoredToken(page: Page) {

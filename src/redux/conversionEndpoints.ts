@@ -1,3 +1,4 @@
+import { getErrorCode } from '../services/api/ApiError';
 import type { Notation, RequestBody, ResponseBody } from '../services/api/operations';
 import type { Conversion, HistoryPage, SharedFormula } from '../services/api/schema';
 import { api } from './api';
@@ -64,6 +65,12 @@ export const conversionApi = api.injectEndpoints({
         params: notation,
         timeout: GENERATION_TIMEOUT_MS,
       }),
+      async onQueryStarted(_query, { dispatch, queryFulfilled }) {
+        // A 403 shows that the cached entitlement is out of date.
+        await queryFulfilled.catch(({ error }) => {
+          if (getErrorCode(error) === 'premium_required') dispatch(api.util.invalidateTags(['Me']));
+        });
+      },
     }),
     shareConversion: build.mutation<ResponseBody<'shareConversion'>, string>({
       query: (id) => ({ method: 'POST', url: `${getConversionPath(id)}/share` }),

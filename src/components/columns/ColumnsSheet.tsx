@@ -88,6 +88,7 @@ export function ColumnsSheet({ isVisible, onClose }: ColumnsSheetProps): ReactEl
           />
         )}
       />
+      <ColumnPreview control={control} />
       <Controller
         control={control}
         name="startColumn"
@@ -104,7 +105,6 @@ export function ColumnsSheet({ isVisible, onClose }: ColumnsSheetProps): ReactEl
           />
         )}
       />
-      <ColumnPreview control={control} />
       {savedHeaderRow && (
         <Button
           variant="plain"

@@ -51,7 +51,7 @@ function findHeaderRow(text: string, delimiter: string): string[] | null {
 
 function splitLines(text: string): string[] {
   // A name may keep the bullet or the comma of the list that it was copied from.
-  const listText = text.trim().replace(/^ *[-*•] +|[,;] *$/gm, '');
+  const listText = text.trim().replace(/^ *[-*•] +|[,;][,; ]*$/gm, '');
   return splitRows(listText, '\t').map((row) => row.join(' ').trim());
 }
 
@@ -76,5 +76,5 @@ export function parseHeaderRow(input: string): string[] {
 
 /** The inverse of `parseHeaderRow`. */
 export function formatHeaderRow(columnNames: string[]): string {
-  return unparse([columnNames], { delimiter: ', ', quotes: (name) => /[,;|]/.test(name) });
+  return unparse([columnNames], { delimiter: ', ', quotes: (name) => /[,;|]|^[-*•]/.test(name) });
 }

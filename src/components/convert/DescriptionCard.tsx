@@ -15,6 +15,9 @@ import { createStyles, MIN_TOUCH_SIZE } from '../ui/theme';
 import { ColumnSummary } from './ColumnSummary';
 import { DescriptionOptions } from './DescriptionOptions';
 
+const SHORT_DESCRIPTION_LENGTH = 100;
+const TALL_INPUT_HEIGHT = 144;
+
 /** The only component that subscribes to the description. */
 export function DescriptionCard(): ReactElement {
   const styles = useStyles();
@@ -46,7 +49,7 @@ export function DescriptionCard(): ReactElement {
           onChangeText={(text) => dispatch(descriptionEdited(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, length > SHORT_DESCRIPTION_LENGTH && styles.tallInput]}
         />
         {description !== '' && (
           <IconButton
@@ -84,7 +87,7 @@ const useStyles = createStyles((colors) => ({
   invalid: { borderColor: colors.danger },
   input: {
     minHeight: 76,
-    maxHeight: 150,
+    maxHeight: TALL_INPUT_HEIGHT,
     marginTop: 16,
     paddingLeft: 16,
     paddingRight: MIN_TOUCH_SIZE,
@@ -92,6 +95,7 @@ const useStyles = createStyles((colors) => ({
     lineHeight: 24,
     textAlignVertical: 'top',
   },
+  tallInput: { minHeight: TALL_INPUT_HEIGHT },
   clearButton: { position: 'absolute', top: 6, right: 2 },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16 },
   counter: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },

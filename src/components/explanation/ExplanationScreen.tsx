@@ -47,7 +47,9 @@ function Explanation({ conversion }: { conversion: Conversion }): ReactElement {
 
   const query = useExplainConversionQuery({ id, notation });
   const steps = query.currentData?.steps;
-  const hasFailed = !steps && query.isError && !query.isFetching;
+  // The first render still has the failure of an earlier visit, such as the 403 before a purchase.
+  const [earlierRequestId] = useState(query.isError ? query.requestId : undefined);
+  const hasFailed = !steps && query.isError && query.requestId !== earlierRequestId;
 
   if (hasFailed && getErrorCode(query.error) === 'premium_required') {
     return <Redirect href={getPaywallHref(id)} />;
