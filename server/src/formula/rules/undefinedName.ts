@@ -4,6 +4,9 @@ import { getFunctionValues } from '../syntax/functionValues.ts';
 import type { FormulaNode } from '../syntax/nodes.ts';
 import type { RuleContext } from './ruleContext.ts';
 
+/** The description speaks of a defined name, or contains a formula. */
+const NAME_CUE_PATTERN = /\b(named|called|(defined|range) name)\b|(^|\s)=\S/i;
+
 /**
  * A name works only if the user's file defines it, so a generator may not invent one. Any word can
  * be a header in Numbers, which cannot be checked without the document.
@@ -18,8 +21,8 @@ export function checkUndefinedNames(context: RuleContext): Diagnostic[] {
     const name = getFileDefinedName(node);
     if (!name || context.variables.has(node) || builtInFunctions.includes(node)) return [];
 
-    const isMentioned = context.description.toLowerCase().includes(name.toLowerCase());
-    const isInvented = context.origin === 'generated' && !isMentioned;
+    const isStated = isStatedName(name, node, context.description);
+    const isInvented = context.origin === 'generated' && !isStated;
     // A table name cannot be a forgotten pair of quotes, so it needs no warning.
     if (node.type === 'tableReference' && !isInvented) return [];
     return context.createDiagnostic(node, {
@@ -29,6 +32,15 @@ export function checkUndefinedNames(context: RuleContext): Diagnostic[] {
       parameters: { text: name },
     });
   });
+}
+
+/** In "sum Sales where B is North", Sales is a column header, B a column and North text. */
+function isStatedName(name: string, node: FormulaNode, description: string): boolean {
+  if (!description.toLowerCase().includes(name.toLowerCase())) return false;
+  if (node.type === 'tableReference') return true;
+
+  const isIdentifier = /[_.\d]|\p{Ll}\p{Lu}/u.test(name);
+  return isIdentifier || NAME_CUE_PATTERN.test(description);
 }
 
 function getFileDefinedName(node: FormulaNode): string | undefined {

@@ -23,3 +23,20 @@ testRule(
   },
   { description: 'sum Amount in the orders table, times TaxRate' },
 );
+
+testRule(
+  checkUndefinedNames,
+  {
+    errors: [
+      ['excel', '=SUM(Sales)', 'undefined_name'],
+      ['sheets', '=SUM(B)', 'undefined_name'],
+    ],
+  },
+  { description: 'sum Sales in B' },
+);
+
+testRule(
+  checkUndefinedNames,
+  { warnings: [['excel', '=SUM(Sales)', 'undefined_name']] },
+  { description: 'sum the named range Sales' },
+);
