@@ -3,11 +3,18 @@ import { createPool } from 'generic-pool';
 import type { EvaluationRequest, EvaluationResult, FormulaEvaluator } from './types.ts';
 import { isWorkerRunning, runTask, startWorker, stopWorker } from './workerProcess.ts';
 
+interface PooledWorker {
+  worker: ChildProcess;
+  taskCount: number;
+}
+
 const DEFAULT_OPTIONS = {
   workerCount: 2,
   /** For one request, from the moment a started worker receives it. */
   timeoutMs: 2000,
   maxHeapMegabytes: 128,
+  /** The engine retains a few kilobytes for each workbook, so a worker is then replaced. */
+  maxTaskCount: 3000,
   maxQueueLength: 500,
   queueTimeoutMs: 15_000,
 };
@@ -15,29 +22,35 @@ const DEFAULT_OPTIONS = {
 export function createFormulaEvaluator(
   options: Partial<typeof DEFAULT_OPTIONS> = {},
 ): FormulaEvaluator {
-  const { workerCount, timeoutMs, maxHeapMegabytes, maxQueueLength, queueTimeoutMs } = {
-    ...DEFAULT_OPTIONS,
-    ...options,
-  };
-  const pool = createPool<ChildProcess>(
+  const { workerCount, timeoutMs, ...limits } = { ...DEFAULT_OPTIONS, ...options };
+  const pool = createPool<PooledWorker>(
     {
-      create: () => startWorker(maxHeapMegabytes),
-      validate: async (worker) => isWorkerRunning(worker),
-      destroy: stopWorker,
+      create: async () => ({ worker: await startWorker(limits.maxHeapMegabytes), taskCount: 0 }),
+      validate: async ({ worker, taskCount }) =>
+        isWorkerRunning(worker) && taskCount < limits.maxTaskCount,
+      destroy: ({ worker }) => stopWorker(worker),
     },
     {
       min: workerCount,
       max: workerCount,
+      // Reusing the most recent worker keeps the workers from reaching maxTaskCount together.
+      fifo: false,
       testOnBorrow: true,
-      maxWaitingClients: maxQueueLength,
-      acquireTimeoutMillis: queueTimeoutMs,
+      maxWaitingClients: limits.maxQueueLength,
+      acquireTimeoutMillis: limits.queueTimeoutMs,
     },
   );
+
+  let startError: unknown;
+  pool.on('factoryCreateError', (error: unknown) => (startError = error));
 
   async function evaluateFormulas(request: EvaluationRequest): Promise<EvaluationResult[]> {
     try {
       // `use` replaces the worker if the task rejects.
-      return await pool.use((worker) => runTask(worker, { request, timeoutMs }));
+      return await pool.use((pooledWorker) => {
+        pooledWorker.taskCount += 1;
+        return runTask(pooledWorker.worker, { request, timeoutMs });
+      });
     } catch {
       return request.formulas.map(() => ({ status: 'unavailable' }));
     }
@@ -45,7 +58,10 @@ export function createFormulaEvaluator(
 
   async function waitUntilReady(): Promise<void> {
     // Unlike `pool.ready`, `pool.acquire` has a timeout.
-    const workers = await Promise.all(Array.from({ length: workerCount }, () => pool.acquire()));
+    const acquisitions = Array.from({ length: workerCount }, () => pool.acquire());
+    const workers = await Promise.all(acquisitions).catch((timeoutError: unknown) => {
+      throw new Error('An evaluation worker did not start', { cause: startError ?? timeoutError });
+    });
     await Promise.all(workers.map((worker) => pool.release(worker)));
   }
 

@@ -1,3 +1,4 @@
+import { zodSchema } from 'ai';
 import { parseValidFormula } from '../../formula/syntax/parseFormula.ts';
 import { selectParts } from '../explanation/selectParts.ts';
 import { GenerationError } from '../GenerationError.ts';
@@ -21,6 +22,10 @@ import { requestStructuredOutput } from './requestStructuredOutput.ts';
 
 const MAX_REPAIR_COUNT = 2;
 
+// Given a plain zod schema, the SDK converts it to JSON Schema on every call.
+const FORMULA_SCHEMA = zodSchema(formulaReplySchema);
+const EXPLANATION_SCHEMA = zodSchema(explanationReplySchema);
+
 export function createAiGenerator(settings: AiSettings): FormulaGenerator {
   const model = createLanguageModel(settings);
 
@@ -31,7 +36,7 @@ export function createAiGenerator(settings: AiSettings): FormulaGenerator {
     const prompt = {
       instructions: FORMULA_INSTRUCTIONS[request.dialect.target],
       input: buildFormulaInput(request, feedback),
-      schema: formulaReplySchema,
+      schema: FORMULA_SCHEMA,
     };
     const reply = await requestStructuredOutput(model, prompt, request);
     return reply ? readFormulaReply(reply, request.columns) : { status: 'refused', details: {} };
@@ -43,7 +48,7 @@ export function createAiGenerator(settings: AiSettings): FormulaGenerator {
     const prompt = {
       instructions: EXPLANATION_INSTRUCTIONS,
       input: buildExplanationInput(request, sourceRanges),
-      schema: explanationReplySchema,
+      schema: EXPLANATION_SCHEMA,
     };
     const reply = await requestStructuredOutput(model, prompt, request);
 

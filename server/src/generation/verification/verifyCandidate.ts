@@ -9,6 +9,7 @@ import { type CheckedFormula, checkFormulaText } from './checkFormulaText.ts';
 import { findColumnConflicts } from './columnConflicts.ts';
 import { getPlacement, isCircular } from './placement.ts';
 import { runExample } from './runExample.ts';
+import { findUnanchoredRanges } from './unanchoredRanges.ts';
 
 /** `problems` is technical English for the repair prompt. */
 export type Verdict =
@@ -52,6 +53,7 @@ export async function verifyCandidate(
   if (candidate.cell && isCircular(checked.tree, parseAddress(candidate.cell))) {
     problems.push(`The formula refers to its own cell, ${candidate.cell}.`);
   }
+  if (candidate.placementKind === 'fillDown') problems.push(...findUnanchoredRanges(checked.tree));
   if (problems.length > 0) return { status: 'rejected', problems, diagnostics: [] };
 
   const outcome = await runExample(checked.tree, candidate, request.dialect.target, evaluator);

@@ -69,6 +69,11 @@ describe.each(AI_PROVIDERS)('%s', (providerName) => {
       createReply(CORRECT_FORMULA, { columns: [{ name: 'sales', letter: 'C' }] }),
       'in column B',
     ],
+    [
+      'a lookup table that moves when filled down',
+      createReply('=VLOOKUP(A2,A2:B4,2,FALSE)', { placement: 'fillDown' }, [[10], [20]]),
+      'A2:B4 moves',
+    ],
     ['a wrong value', createReply('=SUM(B:B)'), 'gives [[60]], but [[40]]'],
     ['a wrong result size', createReply('=FILTER(B2:B4,A2:A4="North")'), 'gives [[10],[30]]'],
     ['an error value', createReply('=SUM(B:B)/C2'), '#DIV/0!'],

@@ -22,6 +22,7 @@ Functions
 - The order in SORT and SORTBY is 1 or -1, not TRUE or FALSE. Distinct values: =UNIQUE(FILTER(A2:A1000,A2:A1000<>"")).
 - REGEXEXTRACT returns the whole match; for a group pass the mode 2: =REGEXEXTRACT(A2,"@(.+)",2). Extracted digits are text until VALUE converts them.
 - Dates are day counts: =B2-A2 is days and =(B2-A2)*24 is hours. A shift that can pass midnight is =MOD(B2-A2,1)*24.
+- EDATE, EOMONTH, WEEKNUM, WORKDAY and NETWORKDAYS reject a range of dates; pass A2:A1000+0.
 - TEXT's date codes are English. If "functionLanguage" is not English, build the text from YEAR, MONTH and DAY, or CHOOSE for names, or return a date and mention the cell format.
 
 2016 and 2019 cannot spill. A list is a "fillDown" formula that returns one item a row. Prefer SUMPRODUCT, AGGREGATE and LOOKUP, which need no Ctrl+Shift+Enter; the app adds that note where needed.
