@@ -19,13 +19,17 @@ function readDerivedList(node: FormulaNode): List | null {
   return list && !isPlainRange(list) ? list : null;
 }
 
+function buildEmptinessTest(list: List): FormulaNode {
+  return buildTree`${buildRowCount({ ...list, isDistinct: false })}=0`;
+}
+
 /**
  * Without a match, FILTER gives its if_empty argument or an error, where `summary` gives 0 or "".
  * The error matters only to a formula that handles it.
  */
 function handleEmptyList(list: List, summary: FormulaNode, root: FormulaNode): FormulaNode {
   if (!list.condition || !handlesErrors(root)) return summary;
-  return buildTree`IF(${buildRowCount({ ...list, isDistinct: false })}=0,NA(),${summary})`;
+  return buildTree`IF(${buildEmptinessTest(list)},NA(),${summary})`;
 }
 
 const rewriteCount: CallRewrite = ([array], { call, root }) => {
@@ -75,7 +79,10 @@ const rewriteJoin: CallRewrite = ([delimiter, ignoreEmpty, array], { call, root 
   const text = buildTree`TEXTJOIN(${delimiter},TRUE,IF(${rowTest},${list.values}&"",""))`;
   if (!list.emptyValue) return handleEmptyList(list, text, root);
   if (isEmptyString(list.emptyValue)) return text;
-  return buildTree`IF(${buildRowCount({ ...list, isDistinct: false })}=0,${list.emptyValue},${text})`;
+
+  const emptyText =
+    list.emptyValue.type === 'string' ? list.emptyValue : buildTree`${list.emptyValue}&""`;
+  return buildTree`IF(${buildEmptinessTest(list)},${emptyText},${text})`;
 };
 
 function selectItem(list: List, itemNumber: FormulaNode, isEndItem: boolean): FormulaNode | null {

@@ -32,7 +32,10 @@ function buildWildcardTest(range: FormulaNode, pattern: FormulaNode): FormulaNod
   if (containedText) return buildTree`ISNUMBER(SEARCH(${containedText},${range}))`;
 
   const delimiter = createString('|');
-  const wholePattern = joinChain([delimiter, pattern, delimiter], '&');
+  const wholePattern =
+    pattern.type === 'string'
+      ? createString(`|${pattern.value}|`)
+      : joinChain([delimiter, pattern, delimiter], '&');
   return buildTree`ISNUMBER(SEARCH(${wholePattern},"|"&${range}&"|"))`;
 }
 

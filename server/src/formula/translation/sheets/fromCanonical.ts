@@ -6,7 +6,7 @@ import type { FormulaNode } from '../../syntax/nodes.ts';
 import { compilePatterns } from '../engine/pattern.ts';
 import { isOpenEnded } from '../engine/ranges.ts';
 import { applyPasses, compileCallRewrites, type Rewrite } from '../engine/rewrite.ts';
-import { isSingleColumn } from '../engine/sizes.ts';
+import { isComputedArray, isSingleColumn } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { COMMON_TEXT_REWRITE_FROM_CANONICAL } from '../shared/textFunctions.ts';
 import { createUnrollingRewrite } from '../shared/unrolling.ts';
@@ -21,7 +21,7 @@ const DISTINCT_COUNT_REWRITES = compilePatterns(
     // Excel counts the empty cell among the unique values, and Sheets' COUNTA does not.
     ['COUNTA(UNIQUE(values))', 'ROWS(UNIQUE(values))'],
   ],
-  isSingleColumn,
+  (values) => isSingleColumn(values) && !isComputedArray(values),
 );
 
 const FUNCTION_REWRITES = compilePatterns([

@@ -85,9 +85,16 @@ const closeRange: Rewrite = (node) => {
   return { ...node, end };
 };
 
+/** The first pass gives each operand the shape that it has in Excel, on which the second relies. */
 const PASSES = [
-  [...OPERATOR_REWRITES, fillEmptyResults, convertRejectedRanges, closeRange],
-  [...FUNCTION_REWRITES, ...ARRAY_REWRITES, TEXT_REWRITE, COMMON_TEXT_REWRITE_TO_CANONICAL],
+  [
+    ...OPERATOR_REWRITES,
+    COMMON_TEXT_REWRITE_TO_CANONICAL,
+    fillEmptyResults,
+    convertRejectedRanges,
+    closeRange,
+  ],
+  [...FUNCTION_REWRITES, ...ARRAY_REWRITES, TEXT_REWRITE],
 ];
 
 export function translateFromSheets(tree: FormulaNode): FormulaNode {
