@@ -16,7 +16,7 @@ import { findFreeNames } from './prose.ts';
 import { listReadingNotes } from './readingNotes.ts';
 import { isValidReading, listReadings, type Reading } from './readings.ts';
 
-export type PastedFormula =
+type PastedFormula =
   | Candidate
   /** The description contains a formula, but it has errors or a request around it. */
   | { status: 'broken'; diagnostics: Diagnostic[] }

@@ -160,6 +160,7 @@ export const CANONICAL_FORMULAS = {
     ['=TEXT(D4,"mmmm yyyy")'],
     ['=TEXT(D4,"yyyy-mm-dd")'],
     ['=TEXT(D4+0.6,"hh:mm")'],
+    ['=TEXT(D4+0.6,"m/d h:m")'],
     ['=TEXT(D4,"yyyy")'],
     ['=DAYS(D3,D2)'],
     ['=IF(DAYS(DATE(2025,1,1),D2)>30,"late","")'],

@@ -83,6 +83,7 @@ const REFUSALS = [
   ['numbers', '=IFNA(IF(A2>1,MATCH(A2,B:B,0),1/A3),0)', 'IFNA'],
   ['numbers', '=IF(A2>TIME(9,0,0),"late","")', 'TIME'],
   ['numbers', '=INDEX(A:A,5)', 'A:A'],
+  ['numbers', '=INDEX(A:A,MATCH(E2,B2:B9,0))', 'A:A'],
   ['numbers', '=COUNTIF(A:A,"<>x")', 'A:A'],
   ['numbers', '=SUM(A5:A1048576)', 'A5:A1048576'],
   ['numbers', '=SUM([@Price],1)', '[@Price]'],

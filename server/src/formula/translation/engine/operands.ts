@@ -1,3 +1,4 @@
+import { DATE_FUNCTIONS } from '../../catalog/parameters.ts';
 import { createBinary, createEmpty } from '../../syntax/builders.ts';
 import { getNumberValue, isOmitted, listOperands } from '../../syntax/literals.ts';
 import type { BinaryOperator, CallNode, FormulaNode } from '../../syntax/nodes.ts';
@@ -10,7 +11,6 @@ type Node = FormulaNode;
 /** The first six arguments of a call, with an empty node for each omitted one. */
 export type Arguments = [Node, Node, Node, Node, Node, Node];
 
-const DATE_FUNCTIONS = ['TODAY', 'NOW', 'DATE', 'EDATE', 'EOMONTH', 'WORKDAY', 'DATEVALUE'];
 const PREDICATE_PATTERN = /^(IS(?!OWEEKNUM|O\.CEILING|PMT).+|NOT|EXACT|REGEXTEST|REGEXMATCH)$/;
 
 export function getArguments({ args }: CallNode): Arguments {

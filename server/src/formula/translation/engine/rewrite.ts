@@ -5,7 +5,7 @@ import { getChildren, listNodes, mapChildren } from '../../syntax/traverse.ts';
 import { findRandomCalls, getArguments, type Arguments } from './operands.ts';
 import { rejectNode, TranslationError } from './TranslationError.ts';
 
-export interface RewriteContext {
+interface RewriteContext {
   /** The destination dialect. */
   dialect: Dialect;
   /** The whole formula before this pass. */

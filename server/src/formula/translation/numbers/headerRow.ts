@@ -1,6 +1,7 @@
+import { getCriteria } from '../../catalog/parameters.ts';
 import type { CallNode, FormulaNode } from '../../syntax/nodes.ts';
 import { isComparison } from '../../syntax/precedence.ts';
-import { getChildren } from '../../syntax/traverse.ts';
+import { getChildren, listNodes } from '../../syntax/traverse.ts';
 import { matchCall } from '../engine/operands.ts';
 import { isWholeColumn } from '../engine/ranges.ts';
 import { readCriterion } from '../shared/criteria.ts';
@@ -27,8 +28,8 @@ function excludesHeader(criterion: FormulaNode): boolean {
 }
 
 /** True for `B:B<>"x"` and `B:B>5`, which a header satisfies: text is greater than every number. */
-function selectsHeader(condition: FormulaNode | undefined): boolean {
-  if (condition?.type !== 'binary') return false;
+function selectsHeader(condition: FormulaNode): boolean {
+  if (condition.type !== 'binary') return false;
   const { operator, left, right } = condition;
   if (operator === '*') return selectsHeader(left) && selectsHeader(right);
   if (operator === '+') return selectsHeader(left) || selectsHeader(right);
@@ -38,9 +39,14 @@ function selectsHeader(condition: FormulaNode | undefined): boolean {
   return isWholeColumn(right) || (isWholeColumn(left) && !isUpperBound);
 }
 
+/** True if `keys` run down whole columns, in which the search cannot stop at the header. */
+function searchesBodyRows(keys: FormulaNode | undefined): boolean {
+  return !!keys && listNodes(keys).some(isWholeColumn) && !selectsHeader(keys);
+}
+
 function isPositionLookup(node: FormulaNode | undefined): node is CallNode {
   const isLookup = node?.type === 'call' && POSITION_LOOKUPS.includes(node.name);
-  return isLookup && !selectsHeader(node.args[1]);
+  return isLookup && searchesBodyRows(node.args[1]);
 }
 
 /** Returns the operands that still need a check if `call` itself ignores the header; else null. */
@@ -50,11 +56,10 @@ function listUncheckedOperands(call: CallNode): FormulaNode[] | null {
 
   if (NUMERIC_AGGREGATES.includes(call.name)) return computedArguments;
   if (VALUE_LOOKUPS.includes(call.name)) {
-    return selectsHeader(secondArgument) ? null : listNestedCalls(call.args);
+    return searchesBodyRows(secondArgument) ? listNestedCalls(call.args) : null;
   }
   if (call.name === 'COUNTIF' || call.name === 'COUNTIFS') {
-    const criteria = call.args.filter((_, index) => index % 2 === 1);
-    return criteria.some(excludesHeader) ? computedArguments : null;
+    return getCriteria(call).some(excludesHeader) ? computedArguments : null;
   }
   if (EXISTENCE_TESTS.includes(call.name) && isPositionLookup(firstArgument)) {
     return listNestedCalls(firstArgument.args);

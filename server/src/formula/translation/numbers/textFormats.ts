@@ -26,16 +26,18 @@ const DATE_FIELDS: Record<string, FieldBuilder> = {
   hh: (date) => padToTwoDigits(buildTree`HOUR(${date})`),
   h: (date) => buildTree`HOUR(${date})`,
   nn: (date) => padToTwoDigits(buildTree`MINUTE(${date})`),
+  n: (date) => buildTree`MINUTE(${date})`,
   ss: (date) => padToTwoDigits(buildTree`SECOND(${date})`),
 };
 
 const DATE_FORMAT_PATTERN = /^[ymdhs /.,:-]+$/;
 const DATE_TOKEN_PATTERN = /([a-z])\1*|[^a-z]+/g;
-const MINUTE_PATTERN = /(?<=h[^a-z]?)mm|mm(?=[^a-z]?s)/g;
+const MINUTE_PATTERN = /(?<=h[^a-z]*)m{1,2}(?!m)|(?<!m)m{1,2}(?=[^a-z]*s)/g;
 const NUMBER_FORMAT_PATTERN = /^(#,##)?0(?:\.(0+))?(%?)$/;
 
 function formatDate(date: FormulaNode, format: string): FormulaNode | null {
-  const tokens = format.replace(MINUTE_PATTERN, 'nn').match(DATE_TOKEN_PATTERN) ?? [];
+  const unambiguousFormat = format.replace(MINUTE_PATTERN, (code) => 'n'.repeat(code.length));
+  const tokens = unambiguousFormat.match(DATE_TOKEN_PATTERN) ?? [];
   const parts = convertAll(tokens, (token) =>
     /[a-z]/.test(token) ? (DATE_FIELDS[token]?.(date) ?? null) : createString(token),
   );

@@ -110,9 +110,9 @@ const rewriteArrayCalls = compileCallRewrites({
 
   // Excel's COUNTIF takes a range only.
   COUNTIF([values, criterion], { call }) {
-    const [condition] =
-      (isComputedArray(values) && !isArray(criterion) && convertCriteria(call.args)) || [];
-    return condition ? buildTree`SUM(${condition}*1)` : null;
+    if (!isComputedArray(values) || isArray(criterion)) return null;
+    const conditions = convertCriteria(call.args);
+    return conditions && buildTree`SUM(${joinChain(conditions, '*')}*1)`;
   },
 
   COUNTUNIQUEIFS([values], { call }) {
