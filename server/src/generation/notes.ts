@@ -18,6 +18,10 @@ export const NOTE_CODES = [
   'blank_otherwise',
   'first_match',
   'needs_ascending_keys',
+  'yearly_rate',
+  'compounded_yearly',
+  'workdays_include_both_ends',
+  'week_starts_on_sunday',
 ] as const;
 
 /** A fact about a conversion that the user did not state. */

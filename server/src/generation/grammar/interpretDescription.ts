@@ -8,14 +8,19 @@ import type { Value } from './semantics/values.ts';
 import type { Token } from './tokens/token.ts';
 import { tokenize } from './tokens/tokenize.ts';
 
+/** If the plainest parse makes no sense, one that is much more strained is not trusted either. */
+const MAX_COST_GAP = 8;
+
 export type Interpretation = CompiledReading | { details: RephraseDetails };
 
 /** Returns null if no match makes sense. Throws if the cheapest that do give different formulas. */
 function selectReading(matches: Match<Value>[], input: ParseInput): CompiledReading | null {
   let selected: { reading: CompiledReading; cost: number; formula: string } | null = null;
 
+  const costLimit = (matches[0]?.cost ?? 0) + MAX_COST_GAP;
+
   for (const { result, facts, cost } of matches) {
-    if (selected && cost > selected.cost) break;
+    if (cost > (selected?.cost ?? costLimit)) break;
 
     try {
       const reading = compileReading(result, facts, input);

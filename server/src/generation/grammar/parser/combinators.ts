@@ -104,6 +104,13 @@ export function lookahead(isAccepted: (next: Token | undefined) => boolean): Par
   );
 }
 
+/** The results of `parser`, without consuming its tokens. */
+export function peek<Result>(parser: Parser<Result>): Parser<Result> {
+  return new Parser((state, index) =>
+    parser.parse(state, index).map(({ result }) => ({ result, end: index, cost: 0, facts: [] })),
+  );
+}
+
 /** A parser that rules can refer to before its alternatives exist, which recursion needs. */
 export class Nonterminal<Result> extends Parser<Result> {
   private readonly alternatives: Parser<Result>[];

@@ -1,45 +1,38 @@
-import { createCall, createNumber } from '../../../formula/syntax/builders.ts';
+import { createCall } from '../../../formula/syntax/builders.ts';
+import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { choice, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { isCell, isSingleColumn } from '../semantics/areas.ts';
+import { compileNumericAggregate, type NumericFunction } from '../semantics/compileAggregate.ts';
 import {
-  compileNumericAggregate,
-  compileSelectedValues,
-  type NumericFunction,
-} from '../semantics/compileAggregate.ts';
-import { joinNodes } from '../semantics/compileCondition.ts';
-import {
-  applyOperator,
   callFunction,
   compileRange,
   compileValue,
   getCurrentRow,
 } from '../semantics/compileValue.ts';
-import { type Condition, join } from '../semantics/conditions.ts';
-import { dependsOnRows } from '../semantics/rangeScope.ts';
+import { type Condition, joinOptional } from '../semantics/conditions.ts';
+import { dependsOnRows, toColumnScope } from '../semantics/rangeScope.ts';
 import { assertValid } from '../semantics/Reading.ts';
-import { getValueType } from '../semantics/resolveField.ts';
-import { type RowQuery, selectRows } from '../semantics/rowSet.ts';
+import { getValueType, resolveField } from '../semantics/resolveField.ts';
+import type { RowQuery } from '../semantics/rowSet.ts';
 import type { Scope } from '../semantics/scope.ts';
 import {
   createAreaField,
-  createImplicitField,
-  createNumberLiteral,
   createScalar,
+  type Step,
   type Value,
   type ValueType,
 } from '../semantics/values.ts';
-import { getLabelType } from '../vocabulary/nouns.ts';
-import { compareWith } from './complements.ts';
-import { applyToImplicit } from './conditions.ts';
+import { getLabelType, isEntityLabel, isTransactionLabel } from '../vocabulary/nouns.ts';
+import { ACTION } from '../vocabulary/phrases.ts';
+import { applyToImplicit, explicitTest } from './conditions.ts';
 import { createList, textEquality } from './equalities.ts';
-import { rangeField } from './fields.ts';
-import { type Category, rowFilter, value } from './nonterminals.ts';
-import { integer, ordinal } from './numbers.ts';
-import { statedRows } from './rowFilters.ts';
+import { label } from './labels.ts';
+import { IMPLICIT_MEASURE, query, selection, toQuery, trailingFilter } from './measures.ts';
+import { type Category, operand, rowFilter } from './nonterminals.ts';
 
-const MAX_LISTED_RANK = 10;
+export { trailingFilter };
 
 export const HIGHEST =
   'highest|biggest|largest|greatest|max|maximum|top|best|most expensive|priciest|dearest|peak|heaviest|hottest';
@@ -47,7 +40,7 @@ export const LOWEST = 'lowest|smallest|min|minimum|cheapest|least expensive|wors
 export const LATEST = 'latest|most recent|newest';
 export const EARLIEST = 'earliest|oldest';
 
-const functionName = phraseTable<NumericFunction>({
+export const functionName = phraseTable<NumericFunction>({
   SUM: '[grand|overall|combined] (sum|total) [up|total]|add (up|together|all)|tot up|adding up|summing|adds up|sums|totals [up]|sumif|sumifs',
   AVERAGE: '[overall|class] (average|mean) [out]|averages|averageif|averageifs',
   MAX: `[single] (${HIGHEST})|maxifs`,
@@ -60,70 +53,6 @@ const functionName = phraseTable<NumericFunction>({
   PRODUCT: 'product of',
 });
 
-const OF = '[of|in|from|across|for|among|out of|on]';
-
-/** A measure holds numbers, whatever its noun suggests. */
-function toMeasure(found: Value): Value {
-  return found.kind === 'field' ? { ...found, type: 'number' } : found;
-}
-
-interface Selection {
-  measure: Value;
-  condition?: Condition;
-}
-
-const ZERO = createNumberLiteral(0);
-
-const sign = phraseTable({
-  '>': 'positive|positives',
-  '<': 'negative|negatives',
-  '<>': 'not zero',
-});
-
-const measureValue = value.filter(
-  (found) =>
-    found.kind === 'calculation' &&
-    found.operands.some(
-      (operand) => operand.kind === 'field' && !(operand.area && isCell(operand.area)),
-    ),
-);
-
-const selection = choice<Selection>(
-  wrapped`[only] ${rangeField}`.map((measure) => ({ measure })),
-  measureValue.map((measure) => ({ measure })).withCost(-1),
-  pattern`[only] [all] ${sign} [numbers|values|ones] [in|from] ${rangeField}`.map(
-    ([operator, measure]) => ({ measure, condition: compareWith(operator, ZERO).apply(measure) }),
-  ),
-  // "the values over 100 in B" names the column after its condition.
-  pattern`[only] [all] (values|numbers|amounts|cells|everything|anything) ${rowFilter} (in|from) ${rangeField}`
-    .map(([condition, measure]) => ({ measure, condition }))
-    .withCost(2),
-  pattern`[only] [all] ${textEquality} ['s] ${rangeField.filter(({ label }) => label !== null)}`
-    .map(([found, measure]) => ({ measure, condition: applyToImplicit(found) }))
-    .withCost(4),
-);
-
-export const trailingFilter = choice(
-  optional(rowFilter),
-  pattern`${statedRows} ${optional(rowFilter)}`.map(([, found]) => found),
-);
-
-function toQuery({ measure, condition }: Selection, filter: Condition | undefined): RowQuery {
-  const conditions = [condition ?? [], filter ?? []].flat();
-  return {
-    values: [toMeasure(measure)],
-    condition: conditions.length > 0 ? join('and', conditions) : undefined,
-  };
-}
-
-/** "of B where A is North", or "for North" if a declaration names the measure. */
-const query = choice(
-  pattern`${OF} ${selection} ${trailingFilter}`.map(([found, filter]) => toQuery(found, filter)),
-  rowFilter
-    .map((filter) => toQuery({ measure: createImplicitField('number') }, filter))
-    .withCost(3),
-);
-
 function getResultType(name: NumericFunction, [measure]: Value[]): ValueType {
   const type = measure?.kind === 'field' && measure.label ? getLabelType(measure.label) : 'unknown';
   return name !== 'SUM' && (type === 'date' || type === 'percent') ? type : 'number';
@@ -133,34 +62,40 @@ function getResultType(name: NumericFunction, [measure]: Value[]): ValueType {
 function toRowValues(values: Value[], scope: Scope): Value[] | null {
   const areas = values.flatMap((found) => (found.kind === 'field' && found.area) || []);
   const spansColumns = areas.length > 1 || areas.some((area) => !isSingleColumn(area));
-  if (
-    scope.reading.getFacts('fillDown').length === 0 ||
-    !spansColumns ||
-    areas.length < values.length
-  )
-    return null;
+  const isFilledDown = scope.reading.getFacts('fillDown').length > 0;
+  if (!isFilledDown || !spansColumns || areas.length < values.length) return null;
 
   return areas.map((area) => {
     const row = area.firstRow ?? getCurrentRow(scope);
-    return createAreaField({ ...area, firstRow: row, lastRow: row });
+    return isCell(area)
+      ? createAreaField(area)
+      : createAreaField({ ...area, firstRow: row, lastRow: row });
   });
 }
 
-function compileList(
-  name: NumericFunction,
-  values: Value[],
-  scope: Scope,
-): ReturnType<typeof createCall> {
+function compileList(name: NumericFunction, values: Value[], scope: Scope): FormulaNode {
   const args = values.map((found) =>
-    found.kind === 'field' && dependsOnRows(found, scope)
+    dependsOnRows(found, scope)
       ? compileRange(found, scope, 'wholeColumn')
       : compileValue(found, scope),
   );
   return createCall(name, args);
 }
 
+/** "The cheapest product" asks for a name, and a column of dates has no sum. */
+function assertMeasurable(name: NumericFunction, measure: Value, scope: Scope): void {
+  const found = measure.kind === 'field' ? resolveField(measure, toColumnScope(scope)).label : null;
+  if (!found) return;
+
+  const type = getLabelType(found);
+  const isQuantity =
+    name === 'MIN' || name === 'MAX' ? isTransactionLabel(found) : isEntityLabel(found);
+  assertValid(type === 'text' ? isQuantity : type !== 'date' || name !== 'SUM', 'not a measure');
+}
+
 export function createAggregate(name: NumericFunction, found: RowQuery): Value {
   return createScalar(getResultType(name, found.values), (scope) => {
+    found.values.forEach((measure) => assertMeasurable(name, measure, scope));
     const rowValues = found.condition ? null : toRowValues(found.values, scope);
     return rowValues
       ? compileList(name, rowValues, scope)
@@ -169,134 +104,120 @@ export function createAggregate(name: NumericFunction, found: RowQuery): Value {
 }
 
 function createListAggregate([name, values]: [NumericFunction, Value[]]): Value {
-  const aggregate = createScalar('number', (scope) => {
+  return createScalar('number', (scope) => {
     const isOverColumns = values.some((found) => dependsOnRows(found, scope));
     assertValid(
-      !isOverColumns || values.every((found) => found.kind === 'field'),
+      !isOverColumns || values.every(({ kind }) => kind === 'field'),
       'columns and constants',
     );
     return compileList(name, toRowValues(values, scope) ?? values, scope);
   });
-  return aggregate;
 }
 
-const valueList = createList(value, 'and|&').filter((values) => values.length > 1);
+/** An aggregate in the list would make "sum of B and average of C" one request. */
+const valueList = createList(
+  operand.filter(({ kind }) => kind !== 'calculation'),
+  'and|&',
+).filter(({ length }) => length > 1);
 
-const extreme = phraseTable({ LARGE: HIGHEST, SMALL: `${LOWEST}|bottom` });
-
-function createRanked(name: 'LARGE' | 'SMALL', found: RowQuery, rank: number): Value {
-  return createScalar('number', (scope) => {
-    const [measure] = found.values;
-    assertValid(measure && dependsOnRows(measure, scope), 'a rank of one value');
-    return createCall(name, [
-      compileSelectedValues(measure, selectRows(found, scope)),
-      createNumber(rank),
-    ]);
-  });
-}
-
-/** One term for each rank, since an array literal is written differently in each locale. */
-function aggregateRanks(
-  name: NumericFunction,
-  direction: 'LARGE' | 'SMALL',
-  count: number,
-  found: RowQuery,
-): Value | null {
-  if (count < 2 || count > MAX_LISTED_RANK || (name !== 'SUM' && name !== 'AVERAGE')) return null;
-
-  const terms = Array.from({ length: count }, (_, index) =>
-    createRanked(direction, found, index + 1),
-  );
-  if (name === 'AVERAGE') return callFunction('number', name, terms);
-  return createScalar('number', (scope) =>
-    joinNodes(
-      '+',
-      terms.map((term) => compileValue(term, scope)),
-    ),
-  );
-}
-
-const extremeCount = choice(
-  pattern`${extreme} ${integer}`,
-  pattern`${integer} ${extreme}`.map(([count, direction]) => [direction, count] as const),
-);
-
-function createSpread(found: RowQuery): Value {
-  return applyOperator('number', '-', createAggregate('MAX', found), createAggregate('MIN', found));
-}
+const comparedList = createList(operand, 'and|or').filter(({ length }) => length > 1);
 
 const dateExtreme = phraseTable({ MAX: `${LATEST}|last`, MIN: `${EARLIEST}|first` });
+const lengthExtreme = phraseTable({
+  MAX: 'longest|most|slowest',
+  MIN: 'shortest|fewest|quickest|least',
+});
 
-function createDateAggregate([name, found, isDateStated]: readonly [
-  'MAX' | 'MIN',
-  RowQuery,
-  boolean,
-]): Value {
-  return createScalar('date', (scope) => {
-    // "The latest price" is a lookup, not the highest price.
-    const isDate =
-      isDateStated ||
-      found.values.every(
-        (measure) =>
-          getValueType(measure, {
-            ...scope,
-            rows: { sheetName: null, firstRow: null, lastRow: null },
-          }) === 'date',
+/** "The latest price" is a lookup, and "the longest name" is not the highest one. */
+function createTypedAggregate(type: ValueType): (parts: [NumericFunction, RowQuery]) => Value {
+  return ([name, found]) =>
+    createScalar(type, (scope) => {
+      const types = found.values.map((measure) =>
+        getValueType(
+          measure.kind === 'field' ? { ...measure, type: undefined } : measure,
+          toColumnScope(scope),
+        ),
       );
-    assertValid(isDate, 'latest or earliest of something other than dates');
-    return compileNumericAggregate(name, found, scope);
-  });
+      assertValid(
+        types.every((actual) => actual === type),
+        `a measure that is not a ${type}`,
+      );
+      return compileNumericAggregate(name, found, scope);
+    });
 }
+
+function restrict(found: RowQuery, condition: Condition | undefined): RowQuery {
+  return { ...found, condition: joinOptional([condition, found.condition]) };
+}
+
+const owner = choice(explicitTest, textEquality.map(applyToImplicit));
+
+/** "how much did Ann spend in March". */
+const howMuch = pattern`how much ${optional(selection)} (did|do|does|have|has|was|is) ${choice(
+  phrase('i|we').map(() => undefined),
+  owner,
+)} (${ACTION}) [in total|altogether|so far] ${trailingFilter}`.map(
+  ([found = { measure: IMPLICIT_MEASURE }, subject, filter]) =>
+    restrict(toQuery(found, filter), subject),
+);
+
+/** "multiply B by C and add it all up". */
+const sumOfRows: Step = (input) =>
+  input.kind === 'calculation' && input.operands.length > 0
+    ? createAggregate('SUM', { values: [input], condition: undefined })
+    : null;
 
 export const aggregates: Category = {
   operands: [
     pattern`${functionName} ${query}`.map(([name, found]) => createAggregate(name, found)),
-    pattern`add ${query} (up|together)`.map(([found]) => createAggregate('SUM', found)),
-    pattern`add ${query.filter(({ condition }) => condition !== undefined)}`.map(([found]) =>
+    pattern`${label.filter((name) => getLabelType(name) === 'number')} ${functionName} [:] ${query}`
+      .map(([, name, found]) => createAggregate(name, found))
+      .withCost(4),
+    pattern`row ${functionName} ${query}`
+      .withFacts(() => ({ kind: 'fillDown' }))
+      .map(([name, found]) => createAggregate(name, found)),
+    wrapped`add ${query} (up|together)`.map((found) => createAggregate('SUM', found)),
+    wrapped`add ${query.filter(({ condition }) => condition !== undefined)}`.map((found) =>
       createAggregate('SUM', found),
     ),
-    pattern`${rangeField} ${functionName} ${trailingFilter}`
-      .map(([measure, name, filter]) => createAggregate(name, toQuery({ measure }, filter)))
+    pattern`${selection} ${functionName} ${trailingFilter}`
+      .map(([found, name, filter]) => createAggregate(name, toQuery(found, filter)))
       .withCost(2),
-    pattern`${textEquality} ['s] ${functionName}`
-      .map(([found, name]) =>
-        createAggregate(
-          name,
-          toQuery({ measure: createImplicitField('number') }, applyToImplicit(found)),
-        ),
+    pattern`${selection} ${rowFilter} [,] (added (up|together)|summed|totalled|in total|total|sum)`
+      .map(([found, filter]) => createAggregate('SUM', toQuery(found, filter)))
+      .withCost(2),
+    pattern`${textEquality} ['s] ${functionName} ${optional(query)}`
+      .map(([found, name, stated = toQuery({ measure: IMPLICIT_MEASURE })]) =>
+        createAggregate(name, restrict(stated, applyToImplicit(found))),
       )
-      .withCost(3),
-    pattern`${textEquality} 's ${functionName} ${query}`.map(
-      ([found, name, { values, condition }]) =>
-        createAggregate(name, {
-          values,
-          condition: join('and', [applyToImplicit(found), condition ?? []].flat()),
-        }),
-    ),
+      .withCost(4),
+    howMuch.map((found) => createAggregate('SUM', found)),
+    wrapped`how much (is [there]|was|went|came in) ${rowFilter}`
+      .map((filter) => createAggregate('SUM', toQuery({ measure: IMPLICIT_MEASURE }, filter)))
+      .withCost(4),
     pattern`${functionName} [of|out of|between] ${valueList}`.map(createListAggregate).withCost(1),
-    pattern`${ordinal} ${extreme} ${query}`.map(([rank, direction, found]) =>
-      createRanked(direction, found, rank),
+    pattern`${dateExtreme} ${query}`.map(createTypedAggregate('date')),
+    pattern`${lengthExtreme} ${query.filter(({ values }) => values[0]?.kind === 'field')}`.map(
+      createTypedAggregate('number'),
     ),
-    pattern`${functionName} [of] [only] ${extremeCount} ${query}`.map(
-      ([name, [direction, count], found]) => aggregateRanks(name, direction, count, found),
-    ),
-    wrapped`(difference|gap|range|spread) between (${HIGHEST}) [value] and (${LOWEST}) ${query}`.map(
-      createSpread,
-    ),
-    wrapped`(${HIGHEST}) (minus|-) (${LOWEST}) ${query}`.map(createSpread),
-    pattern`${dateExtreme} ${query}`.map(([name, found]) =>
-      createDateAggregate([name, found, false]),
-    ),
-    pattern`${dateExtreme} ${phrase('date')} ${query}`
-      .map(([name, , found]) =>
-        found.values[0]?.kind === 'implicit' ? null : createDateAggregate([name, found, true]),
-      )
+    wrapped`((${HIGHEST}|higher|larger|bigger|greater) of|whichever is (higher|larger|bigger|greater|more) [of|out of|,|:]) ${comparedList}`
+      .map((values) => callFunction('number', 'MAX', values))
       .withCost(2),
-    pattern`(${HIGHEST}|higher|larger|bigger|greater) of ${valueList}`
-      .map(([values]) => callFunction('number', 'MAX', values))
+    wrapped`((${LOWEST}|lower|smaller|lesser|cheaper) of|whichever is (lower|smaller|cheaper|less) [of|out of|,|:]) ${comparedList}`
+      .map((values) => callFunction('number', 'MIN', values))
       .withCost(2),
-    pattern`(${LOWEST}|lower|smaller|lesser|cheaper) of ${valueList}`
-      .map(([values]) => callFunction('number', 'MIN', values))
-      .withCost(2),
+  ],
+  requests: [
+    wrapped`${comparedList} [,] whichever is (higher|larger|bigger|greater|more)`.map((values) =>
+      callFunction('number', 'MAX', values),
+    ),
+    wrapped`${comparedList} [,] whichever is (lower|smaller|cheaper|less)`.map((values) =>
+      callFunction('number', 'MIN', values),
+    ),
+  ],
+  steps: [
+    phrase(
+      '(add|sum|total) (it|them|those|results|everything) [all] [up|together]|[all] (added up|summed|totalled)',
+    ).map(() => sumOfRows),
   ],
 };

@@ -48,7 +48,7 @@ export const orderOperator = phraseTable({
 });
 
 const orderSuffix = phraseTable({
-  '>=': `(or|and|&) (${MORE}|over|above|up|upwards|better|older)|+|plus|upwards`,
+  '>=': `(or|and|&) (${MORE}|over|above|up|upwards|better|older)|plus|upwards`,
   '<=': `(or|and|&) (${LESS}|under|below|younger)`,
 });
 
@@ -64,7 +64,7 @@ function getOrderType(operand: Value): ValueType {
 }
 
 export function compareWith(operator: ComparisonOperator, operand: Value): Predicate {
-  const isConstant = operand.kind !== 'field';
+  const isConstant = operand.kind !== 'field' || getLiteralType(operand) === 'date';
   return {
     type: isConstant ? getOrderType(operand) : 'unknown',
     apply: (subject) => compare(subject, operator, operand),
@@ -87,7 +87,7 @@ function isBetween([low, high]: [Value, Value]): Predicate | null {
     ]);
   };
   return {
-    type: low.kind === 'field' ? 'unknown' : getOrderType(low),
+    type: compareWith('>=', low).type,
     apply: (subject) => ({
       kind: 'deferred',
       subject,

@@ -1,83 +1,45 @@
-import { choice, list, Nonterminal, optional } from '../parser/combinators.ts';
+import { choice, optional, peek } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
-import {
-  type Branch,
-  type Conditional,
-  createConditional,
-} from '../semantics/compileConditional.ts';
+import { type Conditional, createConditional } from '../semantics/compileConditional.ts';
 import { type Condition, negate } from '../semantics/conditions.ts';
+import { createOption } from '../semantics/facts.ts';
 import type { Outcome } from '../semantics/outcomes.ts';
 import type { Step, Value } from '../semantics/values.ts';
-import { IF } from '../vocabulary/phrases.ts';
+import { IF, SHOW } from '../vocabulary/phrases.ts';
+import { branches, canStandAlone, nestedConditional, otherwise, THEN } from './branches.ts';
+import { IS_BLANK } from './complements.ts';
 import { applyToImplicit } from './conditions.ts';
-import { bareEquality } from './equalities.ts';
+import { equalityAfterIs } from './equalities.ts';
 import { field } from './fields.ts';
 import { freeLabel } from './labels.ts';
 import { type Category, complement, condition, value } from './nonterminals.ts';
 import { fallbackResult, outcome } from './outcomes.ts';
 import { predicate } from './predicates.ts';
-import { equalityAfterIs } from './equalities.ts';
 import { resultText } from './texts.ts';
 
-const THEN = '[,] [then] [,]|->|=|:|-';
-const ARROW =
-  '->|=|:|-|is|are|gets|get|means|gives|becomes|equals|then|earns|pays|should be|is worth|counts as|to|as|[,]';
-const ELSE = `otherwise|else|or else|if not|if (it is|its|they are|there is|it does|it has) not|if no|failing that
-  |[for] (anything|everything|everyone|anyone|everybody|all) else|[for] [all] (rest|others|other (rows|values|cases))|any other (value|case)|in (all|any) other (case|cases)`;
-const BEYOND =
-  '[anything] (below|under|above|over|less than|more than|lower than|higher than|after) that|anything (lower|higher|less|more|below|above)';
-
-const nestedConditional = new Nonterminal<Value>();
-
-/** Later branches leave out the subject: "..., Silver gets 5%". */
-const branchCondition = choice(
-  condition,
-  wrapped`[a|an|anything|its] ${choice(bareEquality, complement)}`.map(applyToImplicit).withCost(3),
-);
-
-function toBranch([found, result]: [Condition, Outcome]): Branch {
-  return { condition: found, outcome: result };
+function toOutcome(result: Value): Outcome {
+  return { kind: 'value', value: result };
 }
 
-const branch = choice(
-  pattern`${IF} ${branchCondition} ${THEN} ${outcome}`.map(toBranch),
-  pattern`${IF} ${branchCondition} [,] [then|check] ${nestedConditional}`
-    .map(([found, nested]) => toBranch([found, { kind: 'value', value: nested }]))
-    .withCost(3),
-  pattern`${outcome} [,] (${IF}|for) ${branchCondition}`.map(([result, found]) =>
-    toBranch([found, result]),
+function decide(found: Condition, yes: Outcome, no: Outcome): Conditional {
+  return { branches: [{ condition: found, outcome: yes }], otherwise: no };
+}
+
+const title = freeLabel.withFacts((label) => ({ kind: 'title', label }));
+
+const BASED_ON = 'for|from|of|on|by|to|based on|depending on|depends on|according to|going by';
+const CLASSIFY =
+  'grade|label|classify|categorise|categorize|rate|band|bucket|group|flag|mark|tag|score|map|check|look at';
+
+/** Names the subject of all the branches that follow. */
+export const subjectHeader = choice(
+  pattern`(turn|convert|map|change|translate) ${field} (into|to) [a|an] ${optional(freeLabel)} [:|,|.|-|where|so]`.map(
+    ([found]) => found,
   ),
-  pattern`${outcome} [for|at] [anything] ${complement.map(applyToImplicit)}`
-    .map(([result, found]) => toBranch([found, result]))
-    .withCost(5),
-  pattern`[for] ${branchCondition} ${ARROW} ${outcome}`.map(toBranch).withCost(2),
-);
-
-const SEPARATOR = '[,|.|/] [and|or|else|otherwise [,]]';
-
-const branches = list(
-  branch,
-  choice(
-    wrapped`${SEPARATOR} ${branch}`,
-    wrapped`[,|.] (but|except|however [,]) ${branch}`.map((found) => ({
-      ...found,
-      isException: true,
-    })),
-  ),
-);
-
-const otherwise = choice(
-  wrapped`[,|.|/] [and|but] (${ELSE}|${BEYOND}) [${ARROW}] ${outcome}`,
-  wrapped`[,|.|/] [and|or] ${outcome} [for] (${ELSE}|${BEYOND})`,
-  wrapped`[,] or ${outcome}`.withCost(4),
-);
-
-const subjectHeader = choice(
-  wrapped`(turn|convert|map|change|translate) ${field} (into|to) [a|an] ${freeLabel} [:|,|.|-|where|so]`,
-  wrapped`(grade|label|classify|categorise|categorize|rate|band|bucket|flag|mark|tag|check|look at|based on|depending on|for|from|using) ${value} [as|into|:|,|.|-]`,
+  wrapped`(${CLASSIFY}|based on|depending on|for|from|using) [each] ${value} [as|into|:|,|.|-]`,
   wrapped`${value} (:|,|-|.)`.withCost(1),
-  pattern`[give|assign] [a|an] ${freeLabel.withFacts((label) => ({ kind: 'title', label }))} (for|from|of|on|by|to|based on|depending on|depends on|according to) ${value} (:|,|.|-)`.map(
+  pattern`[give|assign] [a|an] ${title} (${BASED_ON}) ${value} (:|,|.|-|is)`.map(
     ([, found]) => found,
   ),
 ).filter(({ kind }) => kind === 'field' || kind === 'calculation');
@@ -87,23 +49,26 @@ const branchList = choice<Conditional>(
     branches: found,
     otherwise: result,
   })),
-  branches.map((found) => ({ branches: found })).withCost(4),
+  branches
+    .filter(canStandAlone)
+    .map((found) => ({ branches: found }))
+    .withCost(4),
 );
 
 export const conditional = choice<Conditional>(
   branchList,
   pattern`${subjectHeader} ${branchList}`.map(([subject, found]) => ({ ...found, subject })),
+  pattern`${branchList} [,|.] (based on|going by|using|depending on) ${field}`.map(
+    ([found, subject]) => ({ ...found, subject }),
+  ),
   pattern`${outcome} [,] unless ${condition} [,] [then|in which case] ${outcome}`.map(
-    ([usual, found, exception]) => ({
-      branches: [toBranch([found, exception])],
-      otherwise: usual,
-    }),
+    ([usual, found, exception]) => decide(found, exception, usual),
   ),
 );
 
 nestedConditional.define(
-  pattern`${IF} ${condition} ${THEN} ${outcome} ${otherwise}`.map(([found, result, rest]) =>
-    createConditional({ branches: [toBranch([found, result])], otherwise: rest }),
+  pattern`${IF} ${condition} ${THEN} ${outcome} ${otherwise}`.map((parts) =>
+    createConditional(decide(...parts)),
   ),
 );
 
@@ -113,56 +78,100 @@ const question = choice(
   pattern`(is|are|was) ${value} ${choice(predicate, equalityAfterIs)}`.map(([subject, found]) =>
     found.apply(subject),
   ),
-  pattern`(does|do|has) ${value} ${predicate}`.map(([subject, found]) => found.apply(subject)),
-  wrapped`(is|are) ${condition}`.withCost(3),
+  wrapped`(does|do|did|has|have) ${condition}`.withCost(1),
+  wrapped`(is|are) [there] ${condition}`.withCost(3),
 );
 
-function toOutcome(result: Value): Outcome {
-  return { kind: 'value', value: result };
-}
+type Answers = [yes: Outcome, no: Outcome];
 
-const BOOLEAN_ANSWERS: [Outcome, Outcome] = [
+const BOOLEAN_ANSWERS: Answers = [
   toOutcome({ kind: 'boolean', value: true }),
   toOutcome({ kind: 'boolean', value: false }),
 ];
 
-const AFFIRMATIVE = 'if (so|yes|true|it is|it does|they are|they do|there is)';
+const AFFIRMATIVE =
+  'if (so|yes|true|it is|it does|it has|they are|they do|there is|there are|found)';
 
-/** The results for yes and for no, in that order. */
-const answers = choice<[Outcome, Outcome]>(
-  phrase('[return|give|show|as] [me] [a] true (or|/) false').map(() => BOOLEAN_ANSWERS),
-  pattern`[say|show|return|answer|give|put|as|with] [me] [a] ${resultText.filter(({ value: text }) => /^(yes|y|pass)$/i.test(text))} (or|/) ${resultText}`.map(
-    ([yes, no]) => [toOutcome(yes), toOutcome(no)],
-  ),
+const yesText = choice(
+  resultText,
+  phrase('y').map(() => ({ kind: 'text' as const, value: 'Y' })),
+).filter(({ value: text }) => /^(yes|y|pass)$/i.test(text));
+const noText = choice(
+  resultText,
+  phrase('n').map(() => ({ kind: 'text' as const, value: 'N' })),
+);
+
+const answers = choice<Answers>(
+  phrase(`[${SHOW}|as] [a] true (or|/) false`).map(() => BOOLEAN_ANSWERS),
+  phrase(`[${SHOW}|as] [a] 1 (or|/) 0`).map(() => [
+    toOutcome({ kind: 'number', value: 1, isPercent: false }),
+    toOutcome({ kind: 'number', value: 0, isPercent: false }),
+  ]),
+  pattern`[${SHOW}|answer|as|with] [a] ${yesText} (or|/) ${noText}`.map(([yes, no]) => [
+    toOutcome(yes),
+    toOutcome(no),
+  ]),
   pattern`${outcome} (${AFFIRMATIVE}|for yes) ${otherwise}`,
+  pattern`${outcome} for yes [,|and] ${outcome} for no`,
   pattern`${AFFIRMATIVE} [,] [then] ${outcome} ${otherwise}`,
 );
 
-function answerQuestion(found: Condition, [yes, no] = BOOLEAN_ANSWERS): Value {
-  return createConditional({ branches: [toBranch([found, yes])], otherwise: no });
+function answerQuestion(found: Condition, results = BOOLEAN_ANSWERS): Value {
+  return createConditional(decide(found, ...results));
 }
 
+const oppositeText = resultText.filter(({ value: text }) =>
+  /^(odd|even|weekend|weekday)$/i.test(text),
+);
+
+/** "Odd or Even for A2": the first result names its own condition. */
+const selfDescribingChoice =
+  pattern`${peek(complement)} ${oppositeText} (or|/) ${oppositeText} (for|from|of) ${value}`.map(
+    ([found, yes, no, subject]) =>
+      answerQuestion(found.apply(subject), [toOutcome(yes), toOutcome(no)]),
+  );
+
 function createOverride([found, result]: [Condition, Value]): Step {
-  return (input) =>
-    createConditional({
-      subject: input.kind === 'field' ? input : undefined,
-      branches: [toBranch([found, toOutcome(result)])],
-      otherwise: toOutcome(input),
+  return (input) => {
+    // In "D2, but if it is empty then C2", "it" is the value so far.
+    return createConditional({
+      ...decide(found, toOutcome(result), toOutcome(input)),
+      subject: input,
     });
+  };
 }
+
+const overrideCondition = choice(
+  condition,
+  phrase('there is (not one|none|nothing [there])|[it is|its] not filled in').map(() =>
+    applyToImplicit(IS_BLANK),
+  ),
+);
 
 /** "B2/C2, but blank if C2 is 0". */
 const override = choice(
-  pattern`(if|when|unless) ${condition} [,] [then|in which case] ${fallbackResult} [instead]`,
-  pattern`[or] ${fallbackResult} [instead] (if|when|where) ${condition}`.map(
+  pattern`(if|when|unless|except (if|when)) ${overrideCondition} [,] [then|in which case] ${fallbackResult} [instead]`,
+  pattern`[or] ${fallbackResult} [instead] (if|when|where|while) ${overrideCondition}`.map(
     ([result, found]): [Condition, Value] => [found, result],
+  ),
+  pattern`only (if|when) ${condition} [,|.] [otherwise|else|if not] ${fallbackResult} [otherwise|if not]`.map(
+    ([found, result]): [Condition, Value] => [negate(found), result],
   ),
 ).map(createOverride);
 
-const restriction =
-  pattern`only (if|when) ${condition} [,] [otherwise|else] ${fallbackResult} [otherwise]`.map(
-    ([found, result]) => createOverride([negate(found), result]),
-  );
+const RATE = '(rate|percent|percentage|%)';
+
+const percentageOptions = [
+  phrase(
+    `[one] [${RATE}] [is|applies|applied|goes] (on|to) (whole|full|entire) (amount|sale|thing|lot|value|total)|not (marginal|progressive|tiered)`,
+  ).withFacts(() => createOption('wholeAmount')),
+  phrase(
+    `[${SHOW}|i (want|need)] (commission|bonus|discount|fee) amount|[${SHOW}|i (want|need)] amount not ${RATE}|in (dollars|pounds|euros)`,
+  ).withFacts(() => createOption('wholeAmount')),
+  phrase(`[${SHOW}|i (want|need)] [only] ${RATE} [only|itself] [not (amount|money)]`).withFacts(
+    () => createOption('rateOnly'),
+  ),
+];
 
 export const conditionals: Category = {
   decisions: [
@@ -173,6 +182,8 @@ export const conditionals: Category = {
     pattern`${answers} [:|,|-] ${choice(question, wrapped`(if|depending on (if|whether)) ${condition}`)}`.map(
       ([results, found]) => answerQuestion(found, results),
     ),
+    selfDescribingChoice,
   ],
-  steps: [override.withCost(8), restriction.withCost(8)],
+  steps: [override.withCost(6)],
+  remarks: percentageOptions,
 };

@@ -1,5 +1,5 @@
 import { createBinary, createNumber } from '../../../formula/syntax/builders.ts';
-import { choice, list, optional } from '../parser/combinators.ts';
+import { choice, list, optional, token } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
@@ -20,6 +20,10 @@ import {
   type Label,
   type Value,
 } from '../semantics/values.ts';
+import { assertValid } from '../semantics/Reading.ts';
+import { getBindings, getFieldType } from '../semantics/resolveField.ts';
+import type { Scope } from '../semantics/scope.ts';
+import { DATE_VERBS } from '../vocabulary/nouns.ts';
 import { IS_BLANK, IS_FILLED, listField } from './complements.ts';
 import { bareEquality, createList, equalityAfterSays, textEquality } from './equalities.ts';
 import { field, withMention } from './fields.ts';
@@ -75,10 +79,16 @@ const invertedTest = choice(
   pattern`${choice(bareEquality, content)} (in|under|as|for) ${field}`
     .map(([found, column]) => found.apply(column))
     .withCost(1),
+  pattern`${textEquality} (appears|is|shows up|occurs) in ${listField}`
+    .map(([found, column]) => found.apply(column))
+    .withCost(2),
+  pattern`${containsAny} (appears|occurs|is found) in ${field.filter((found) => found.area !== null && isCell(found.area))}`
+    .map(([found, column]) => found.apply(column))
+    .withCost(2),
   pattern`word ${containsAny} [anywhere|somewhere] in ${field}`.map(([found, column]) =>
     found.apply(column),
   ),
-  pattern`${containsAny} (anywhere|somewhere|mentioned|appears [anywhere|somewhere]) in ${field}`.map(
+  pattern`${containsAny} (anywhere|somewhere|mentioned|appears (anywhere|somewhere)) in ${field}`.map(
     ([found, column]) => found.apply(column),
   ),
   locate(
@@ -120,6 +130,10 @@ const anyField = choice(
   ).withCost(2),
 );
 
+const boundedField = listField.filter(
+  (found) => found.area !== null && found.area.lastRow !== null && !isCell(found.area),
+);
+
 /** "no date in G", "something in C2". */
 const presenceTest = choice(
   wrapped`(no|without [a|an|any]|not (a|an|any)|missing [a|an]|(a|an) (blank|empty|missing)|blank|empty) ${anyField.filter((found) => found.label !== null)} [yet]`
@@ -127,6 +141,12 @@ const presenceTest = choice(
     .withCost(1),
   wrapped`(nothing|not anything) [is] [entered|typed|written] in ${field} [yet]`.map(
     IS_BLANK.apply,
+  ),
+  wrapped`no (blanks|gaps|(empty|blank) cells) in ${boundedField}`.map((range) =>
+    testRange(['none', range, IS_BLANK]),
+  ),
+  wrapped`[any] (blanks|gaps|(empty|blank) cells) in ${boundedField}`.map((range) =>
+    testRange(['any', range, IS_BLANK]),
   ),
   wrapped`(something|anything) [is] [entered|typed|written] in ${field}`.map(IS_FILLED.apply),
 );
@@ -201,10 +221,6 @@ function testRange([kind, range, found]: readonly [
   };
 }
 
-const boundedField = listField.filter(
-  (found) => found.area !== null && found.area.lastRow !== null && !isCell(found.area),
-);
-
 /** "any of B2:F2 is blank". */
 const quantifiedTest = choice(
   pattern`${quantifier} ${boundedField} ${predicate}`.map(testRange),
@@ -214,9 +230,46 @@ const quantifiedTest = choice(
   ),
 ).withCost(-1);
 
+const dateVerb = token(({ key }) => (DATE_VERBS.has(key) ? key : null));
+
+/** "hired before 2020": the column that the verb names, or else the only column of dates. */
+function testDateOf([verb, found]: [string, Predicate]): Condition {
+  const implicitDate = createImplicitField('date');
+  const resolve = (scope: Scope): Condition => {
+    const dates = getBindings(scope.reading, ['declaration', 'mention']).filter(
+      (binding) => getFieldType(binding) === 'date',
+    );
+    const named = dates.find((binding) =>
+      binding.label.words.some((word) => word.slice(0, 3) === verb.slice(0, 3)),
+    );
+    assertValid(
+      named ?? dates.every((binding) => binding.label.words.length === 1),
+      'dates of another kind',
+    );
+    return found.apply(named ?? implicitDate);
+  };
+  return { kind: 'deferred', subject: implicitDate, resolve };
+}
+
+const datePredicate = content.filter(({ type }) => type === 'date');
+
+const datedTest = choice(
+  pattern`[is|are|was|were|it was|it is|they were] ${dateVerb} ${datePredicate}`.map(testDateOf),
+  locate(
+    pattern`[is|are|was|were] ${dateVerb} ${choice(
+      pattern`${location} ${datePredicate}`,
+      pattern`${datePredicate} ${location}`.map(([found, place]): [Area, Predicate] => [
+        place,
+        found,
+      ]),
+    )}`.map(([, [place, found]]) => ({ location: place, found })),
+  ),
+);
+
 /** One test with its subject. */
 export const explicitTest = choice(
-  pattern`[its|their|a|an] ${subject} ${predicate}`.map(applyTo),
+  pattern`[its|their|a|an] ${subject} [that|which|who] ${predicate}`.map(applyTo),
+  datedTest,
   wrapped`[${HAVE}|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to] [a|an] ${choice(invertedTest, presenceTest)}`,
   wrapped`(has|have|having|with|there is|it has|they have) ${presentValue}`,
   wrapped`((does|do|did) not (have|say)|(has|have) not got|(is|are) not [marked]|not) ${choice(invertedTest, presentValue)}`.map(

@@ -3,32 +3,55 @@ import { choice, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { compileCount, compileDistinctCount } from '../semantics/compileCount.ts';
-import { compileRange } from '../semantics/compileValue.ts';
-import { type Condition, join, type Predicate } from '../semantics/conditions.ts';
-import type { RowQuery } from '../semantics/rowSet.ts';
-import { createImplicitField, createScalar, type Field, type Value } from '../semantics/values.ts';
-import { isKnownNoun } from '../vocabulary/nouns.ts';
-import { trailingFilter } from './aggregates.ts';
-import { applyToImplicit } from './conditions.ts';
-import { IS_BLANK, IS_FILLED } from './complements.ts';
+import { applyOperator, compileRange, compileValue } from '../semantics/compileValue.ts';
+import { type Condition, getTests, joinOptional, type Predicate } from '../semantics/conditions.ts';
+import { assertUnambiguous, assertValid } from '../semantics/Reading.ts';
+import { isSameSubject } from '../semantics/resolveCondition.ts';
+import { resolveField } from '../semantics/resolveField.ts';
+import { type RowQuery, selectRows } from '../semantics/rowSet.ts';
+import type { Scope } from '../semantics/scope.ts';
+import {
+  createImplicitField,
+  createNumberLiteral,
+  createScalar,
+  type Field,
+  type Value,
+} from '../semantics/values.ts';
+import { isKnownNoun, isMoneyLabel, isUnitLabel } from '../vocabulary/nouns.ts';
+import { createAggregate } from './aggregates.ts';
+import { compareWith, IS_BLANK, IS_FILLED } from './complements.ts';
+import { applyToImplicit, explicitTest } from './conditions.ts';
 import { bareEquality, textEquality } from './equalities.ts';
 import { rangeField } from './fields.ts';
+import { selection, toQuery, trailingFilter } from './measures.ts';
 import { type Category, complement, condition, rowFilter } from './nonterminals.ts';
 import { rowNoun, statedRows } from './rowFilters.ts';
 
-const COUNT = `count [up] [of|how many|number of]|how many [of]|[total] (number|no .|#) of|counts|tally [up]
-  |headcount [of]|countif|countifs|counting`;
-
+const HOW_MANY = 'how many [of]|[total] (number|no [.]|#) of';
+const COUNT = `count [up] [of|how many|number of]|${HOW_MANY}|counts|tally [up]|headcount [of]|countif|countifs|counting`;
 const ARE_THERE =
   '[are there|there are|is there|do (i|we) have|(i|we) have|have (i|we) got|in total|altogether]';
+const IN = '[are [there]|is|do i have] (in|from|across|on|within|under)';
 
-function createCount(query: RowQuery): Value {
-  return createScalar('number', (scope) => compileCount(query, scope));
+/** "How many miles" is a sum, but "how many of the miles in D are over 100" is a count. */
+function asksForSum(query: RowQuery, scope: Scope): boolean {
+  const [counted] = query.values;
+  const { condition: found, columnScope } = selectRows(query, scope);
+  const label = counted && resolveField(counted, columnScope).label;
+  if (!counted || !label || !isUnitLabel(label)) return false;
+
+  const isTested =
+    found && getTests(found).some(({ subject }) => isSameSubject(subject, counted, columnScope));
+  return !isTested;
 }
 
-function joinOptional(conditions: (Condition | undefined)[]): Condition | undefined {
-  const members = conditions.filter((found) => found !== undefined);
-  return members.length > 0 ? join('and', members) : undefined;
+function createCount(query: RowQuery, canBeSum = false): Value {
+  return createScalar('number', (scope) => {
+    if (!asksForSum(query, scope)) return compileCount(query, scope);
+
+    assertUnambiguous(canBeSum, 'a count of units, which can be their sum');
+    return compileValue(createAggregate('SUM', query), scope);
+  });
 }
 
 /** "The apples in A" could name the column or the text to count in it. */
@@ -37,56 +60,72 @@ const countedField = rangeField.filter(
     label === null || (label.words.some(isKnownNoun) && !/^\p{Lu}\p{Ll}/u.test(label.text)),
 );
 
-const countFilter = choice(rowFilter, condition.withCost(1));
+const countFilter = choice(
+  rowFilter,
+  condition.withCost(1),
+  wrapped`(did|does|do|was|were|is|are) ${condition}`.withCost(1),
+);
+
+const countedNoun = choice<unknown>(rowNoun, phrase('times|days|weeks|months|years|nights'));
 
 const kindOfCell = choice<Predicate>(
   complement,
-  textEquality.withCost(1),
+  bareEquality.withCost(1),
   phrase('blanks|empties').map(() => IS_BLANK),
   phrase('not (blank|empty)').map(() => IS_FILLED),
+  phrase('zeros|zeroes|0s').map(() => compareWith('=', createNumberLiteral(0))),
+  phrase('negatives').map(() => compareWith('<', createNumberLiteral(0))),
+  phrase('positives').map(() => compareWith('>', createNumberLiteral(0))),
 );
 
-const IN = '[are [there]|is|do i have] (in|from|across|on|within|under)';
+const cellNoun = choice<unknown>(
+  rowNoun,
+  phrase('numbers|answers|responses|amounts|scores|dates|votes|boxes|checkboxes'),
+);
 
-/** "the blank cells in B", "the Yes answers in C". */
-const countedByKind =
-  pattern`${kindOfCell} ['s] ${optional(choice<unknown>(rowNoun, phrase('numbers|answers|responses|amounts|scores|dates|votes')))} ${IN} ${rangeField} ${ARE_THERE} ${trailingFilter}`.map(
-    ([found, , counted, filter]): RowQuery => ({
-      values: [counted],
-      condition: joinOptional([found.apply(counted), filter]),
-    }),
-  );
+function countIn([found, counted, filter]: [Predicate, Field, Condition | undefined]): RowQuery {
+  return { values: [counted], condition: joinOptional([found.apply(counted), filter]) };
+}
 
-export const countQuery = choice<RowQuery>(
-  pattern`[in] ${countedField} ${ARE_THERE} ${choice(trailingFilter, condition.withCost(1))} ${ARE_THERE}`.map(
+function countRows(...conditions: (Condition | undefined)[]): RowQuery {
+  return { values: [], condition: joinOptional(conditions) };
+}
+
+const leadingCondition = choice(
+  textEquality.map(applyToImplicit).withCost(2),
+  explicitTest.withCost(2),
+);
+const optionalFilter = optional(countFilter);
+
+const countQuery = choice<RowQuery>(
+  pattern`[in] ${countedField} ${ARE_THERE} ${choice(trailingFilter, countFilter)} ${ARE_THERE}`.map(
     ([counted, filter]) => ({ values: [counted], condition: filter }),
   ),
   pattern`${rowNoun} (are [there]|do i have) in ${rangeField} ${trailingFilter}`.map(
     ([, counted, filter]) => ({ values: [counted], condition: filter }),
   ),
-  pattern`${optional(choice<unknown>(rowNoun, phrase('times')))} ${optional(statedRows)} ${ARE_THERE} [:] ${countFilter} ${ARE_THERE}`
-    .map(([, , filter]) => ({ values: [], condition: filter }))
+  pattern`${optional(countedNoun)} ${optional(statedRows)} ${ARE_THERE} [:] ${countFilter} ${ARE_THERE}`
+    .map(([, , filter]) => countRows(filter))
     .withCost(1),
-  pattern`${textEquality} ${rowNoun} ${ARE_THERE} ${trailingFilter}`
-    .map(([found, , filter]) => ({
-      values: [],
-      condition: joinOptional([applyToImplicit(found), filter]),
-    }))
-    .withCost(3),
-  countedByKind,
+  pattern`${leadingCondition} ['s] ${rowNoun} ${ARE_THERE} ${optionalFilter}`
+    .map(([found, , filter]) => countRows(found, filter))
+    .withCost(1),
+  pattern`${kindOfCell} ['s] ${optional(cellNoun)} ${IN} ${rangeField} ${ARE_THERE} ${trailingFilter}`.map(
+    ([found, , counted, filter]) => countIn([found, counted, filter]),
+  ),
 );
 
 const APPEAR =
   'appear|appears|occur|occurs|(show|shows|come|comes|turn|turns) up|is [listed|used|found]|listed';
 
-const occurrenceQuery = choice(
+const occurrenceQuery = choice<[Predicate, Field, Condition | undefined]>(
   pattern`(${COUNT}) times [does|do|did|is] [word|value|number] ${bareEquality} [${APPEAR}] (in|across|within) ${rangeField} ${trailingFilter}`,
   pattern`[count] how often [does|do|is] ${bareEquality} [${APPEAR}] in ${rangeField} ${trailingFilter}`,
   pattern`[${COUNT}] (occurrences|instances) of ${bareEquality} in ${rangeField} ${trailingFilter}`,
-).map(([found, counted, filter]): RowQuery => ({
-  values: [counted],
-  condition: joinOptional([found.apply(counted), filter]),
-}));
+  pattern`countif ${rangeField} [,|for] ${bareEquality} ${trailingFilter}`.map(
+    ([counted, found, filter]) => [found, counted, filter],
+  ),
+).map(countIn);
 
 const DISTINCT = 'unique|distinct|different|separate';
 
@@ -98,10 +137,44 @@ const distinctField = choice<Value>(
   phrase('ones|values').map(() => createImplicitField('unknown')),
 );
 
+const SHARE = '[what] (percent|percentage|fraction|proportion|share|%) of';
+
+/** The matching rows, out of those in which the counted or the first tested column is filled. */
+function createShareOfRows(query: RowQuery): Value {
+  return createScalar('percent', (scope) => {
+    const { condition: found } = selectRows(query, scope);
+    const [firstTest, ...otherTests] = found ? getTests(found) : [];
+    const population = query.values[0] ?? firstTest?.subject;
+    assertValid(
+      population?.kind === 'field' && firstTest && firstTest.kind !== 'blank',
+      'no population',
+    );
+    assertUnambiguous(
+      scope.reading.getFacts('filter').length === 0 &&
+        otherTests.every((test) => isSameSubject(test.subject, firstTest.subject, scope)),
+      'a condition that can narrow the population',
+    );
+    assertUnambiguous(
+      !asksForSum(query, scope) &&
+        (population.label === null ||
+          !isMoneyLabel(population.label) ||
+          isSameSubject(population, firstTest.subject, scope)),
+      'a share of rows or of their sum',
+    );
+
+    const total = createCount({ values: [population], condition: undefined });
+    return compileValue(applyOperator('percent', '/', createCount(query), total), scope);
+  });
+}
+
 export const counts: Category = {
   operands: [
-    wrapped`${COUNT} [all] ${countQuery}`.map(createCount),
-    occurrenceQuery.map(createCount),
+    wrapped`${COUNT} [all] ${countQuery}`.map((query) => createCount(query)).withCost(1),
+    wrapped`(${HOW_MANY}) [all] ${countQuery}`.map((query) => createCount(query, true)),
+    occurrenceQuery.map((query) => createCount(query)),
+    pattern`${rowNoun} ${rowFilter} [,] (count|how many)`
+      .map(([, filter]) => createCount(countRows(filter)))
+      .withCost(2),
     wrapped`${COUNT} (numbers|numeric (values|cells|entries)) ${IN} ${rangeField}`
       .map((counted) =>
         createScalar('number', (scope) =>
@@ -115,5 +188,22 @@ export const counts: Category = {
         return createScalar('number', (scope) => compileDistinctCount(query, scope));
       },
     ),
+    wrapped`${SHARE} ${countQuery}`.map(createShareOfRows),
+    pattern`${SHARE} [total] [in|of] ${selection} (is|was|comes|came|went|goes) ${choice(rowFilter, condition)}`
+      .map(([found, filter]) => {
+        const isMeasure =
+          found.measure.kind === 'field' &&
+          found.measure.label &&
+          (isMoneyLabel(found.measure.label) || isUnitLabel(found.measure.label));
+        return isMeasure
+          ? applyOperator(
+              'percent',
+              '/',
+              createAggregate('SUM', toQuery(found, filter)),
+              createAggregate('SUM', toQuery(found)),
+            )
+          : null;
+      })
+      .withCost(-1),
   ],
 };

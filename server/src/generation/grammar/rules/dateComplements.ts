@@ -33,7 +33,7 @@ function compareDate(operator: ComparisonOperator, date: Value): Predicate {
   return createDatePredicate((subject) => compare(subject, operator, date));
 }
 
-function isWithin({ start, end, endOperator }: Period): Predicate {
+export function isWithin({ start, end, endOperator }: Period): Predicate {
   return createDatePredicate((subject) =>
     join('and', [compare(subject, '>=', start), compare(subject, endOperator, end)]),
   );
@@ -232,7 +232,14 @@ export const dateComplement = choice(
   wrapped`(in [month of]|during|on [a]|a|[for|in] any) ${calendarNames}`.map((names) =>
     matchCalendarNames(names, true),
   ),
-  wrapped`[for] ${calendarNames}`.map((names) => matchCalendarNames(names, false)).withCost(1),
+  wrapped`[for] ${calendarNames}`
+    .map((names) =>
+      matchCalendarNames(
+        names,
+        names.some(({ text }) => /days$/i.test(text)),
+      ),
+    )
+    .withCost(1),
   phrase('[on|at] [a] (weekend|weekends) [day]').map(() => testWeekday('>', FRIDAY)),
   phrase('[on] [a] (weekday|weekdays)').map(() => testWeekday('<=', FRIDAY)),
   relativeToToday,

@@ -1,10 +1,14 @@
 import { chain, choice, lookahead } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
+import type { Parser } from '../parser/Parser.ts';
+import type { Condition } from '../semantics/conditions.ts';
 import type { Fact } from '../semantics/facts.ts';
 import type { Label, Step, Value } from '../semantics/values.ts';
+import { getLabelType, isKnownLabelWord, isMoneyLabel } from '../vocabulary/nouns.ts';
 import { freeLabel } from './labels.ts';
-import { remark, request, step } from './nonterminals.ts';
+import { condition, remark, request, rowFilter, step } from './nonterminals.ts';
+import { rowNoun } from './rowFilters.ts';
 
 const GREETING =
   'hi [there]|hey [there]|hello|thanks [a lot|so much|in advance]|thank you|thx|ty|cheers|ok|okay|so|help|quick (one|question)|sorry|if possible';
@@ -16,14 +20,10 @@ const FORMULA =
   '[write|make|create|give|build] [me] [a|an|one] [excel|sheets|numbers] (formula|function) [to|that|which|for|:] [will|can]';
 
 const OBTAIN = `what (is|are|was|were|would be)|calculate|calculates|compute|work out|works out|figure out|find [out]|finds|get|gets|give|gives
-  |show|shows|display|tell|tells|return|returns|know|see|do`;
+  |show|shows|display|tell|tells|return|returns|know|see|do|use`;
 
 /** What comes before a request and adds nothing to it. */
 const OPENING = `[${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;
-
-function isComputed(found: Value): boolean {
-  return found.kind === 'calculation';
-}
 
 function createTitleFact([title]: [Label, Value]): Fact {
   return { kind: 'title', label: title };
@@ -40,7 +40,39 @@ const titledRequest = choice(
 type Clause =
   { kind: 'remark' } | { kind: 'request'; value: Value } | { kind: 'step'; apply: Step };
 
+/** "Weekly pay." names the result in a sentence of its own. */
+const titleClause = freeLabel
+  .filter((name) => name.words.length > 1 || isMoneyLabel(name))
+  .filter(
+    (name) =>
+      getLabelType(name) === 'number' && name.words.every(isKnownLabelWord) && !name.isPlural,
+  )
+  .withFacts((name) => ({ kind: 'title', label: name }))
+  .withCost(6);
+
 const remarkClause = choice(remark, phrase(GREETING)).map((): Clause => ({ kind: 'remark' }));
+
+function toFilterClause(parser: Parser<Condition>): Parser<Clause> {
+  return parser
+    .withFacts((found) => ({ kind: 'filter', condition: found }))
+    .map(() => ({ kind: 'remark' }));
+}
+
+/** "For North in A, sum B". */
+const leadingFilter = toFilterClause(
+  pattern`${lookahead((next) => /^(for|where|if|when|in|only|excluding)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
+    ([, found]) => found,
+  ),
+).withCost(6);
+
+/** "Sum B. Status in F has to be Paid". */
+const trailingFilter = toFilterClause(
+  choice(
+    pattern`[i] [only] (want|need) [only] ${rowNoun} ${rowFilter}`.map(([, found]) => found),
+    rowFilter,
+    condition.withCost(2),
+  ),
+).withCost(6);
 
 const clause = choice<Clause>(
   remarkClause,
@@ -54,7 +86,7 @@ const clause = choice<Clause>(
 const CONJUNCTION = '[and|but|so] [then|also|now]';
 
 const nextClause = choice(
-  wrapped`(,|.|:|-) [.] [.] ${CONJUNCTION} ${clause}`,
+  wrapped`(,|.|:|-) [.] [.] ${CONJUNCTION} ${choice(clause, trailingFilter)}`,
   wrapped`(and|but|so|then|and then) ${clause}`.withCost(1),
   clause.withCost(2),
   wrapped`\( ${clause} \)`,
@@ -74,16 +106,18 @@ function addClause({ value }: Progress, next: Clause): Progress | null {
 }
 
 const clauses = chain(
-  clause.map((first) => addClause({ value: undefined }, first)),
+  choice(
+    clause,
+    leadingFilter,
+    wrapped`${titleClause} (,|.)`.map((): Clause => ({ kind: 'remark' })),
+  ).map((first) => addClause({ value: undefined }, first)),
   nextClause,
   addClause,
 );
 
 const end = pattern`[.|,] [.] [.] ${lookahead((next) => next === undefined)}`;
 
-export const description = pattern`${clauses} ${end}`.map(([{ value }]) =>
-  value && isComputed(value) ? value : null,
-);
+export const description = pattern`${clauses} ${end}`.map(([{ value }]) => value ?? null);
 
 const asideClause = clause.filter(({ kind }) => kind !== 'request');
 

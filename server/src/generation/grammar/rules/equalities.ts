@@ -26,11 +26,8 @@ import { isCategoryLabel } from '../vocabulary/nouns.ts';
 import { field } from './fields.ts';
 import { value } from './nonterminals.ts';
 import { number, UNIT } from './numbers.ts';
+import { isCodeLikeCell } from './references.ts';
 import { judgementText, letterText, lowerCaseText, markedText } from './texts.ts';
-
-/** Few sheets reach column P or put an input below row 99, but many codes look so: P1, Q3, A100. */
-const FIRST_CODE_COLUMN = 16;
-const FIRST_CODE_ROW = 100;
 
 /** One thing that a subject can equal. */
 export interface Alternative {
@@ -41,15 +38,8 @@ export interface Alternative {
 
 export function getLiteralType(operand: Value): ValueType {
   if (operand.kind === 'calculation') return operand.type;
-  return operand.kind === 'field' || operand.kind === 'implicit' ? 'unknown' : operand.kind;
-}
-
-function isCodeLikeCell(current: Token | undefined): boolean {
-  if (current?.kind !== 'reference' || !isCell(current.area) || /[$!:]/.test(current.text))
-    return false;
-  return (
-    current.area.firstColumn >= FIRST_CODE_COLUMN || (current.area.firstRow ?? 0) >= FIRST_CODE_ROW
-  );
+  if (operand.kind === 'field') return getFieldType(operand) === 'date' ? 'date' : 'unknown';
+  return operand.kind === 'implicit' ? 'unknown' : operand.kind;
 }
 
 function isLetter(current: Token | undefined): boolean {
@@ -202,12 +192,13 @@ export const equalityAfterIs = createEquality(alternative);
 export const equalityAfterSays = createEquality(spokenAlternative);
 export const equalityAfterOperator = createEquality(operatorAlternative);
 
-const literalAlternative = alternative.filter(
-  ({ operand }) => operand.kind !== 'field' || Boolean(operand.area && isCell(operand.area)),
-);
+const literalAlternative = alternative.filter(({ operand }) => {
+  if (operand.kind === 'text') return !/^[a-z]$/.test(operand.value);
+  return operand.kind !== 'field' || Boolean(operand.area && isCell(operand.area));
+});
 
 const textAlternative = choice(
-  markedText.map((operand): Alternative => ({ operand })),
+  choice(markedText, codeLikeCell).map((operand): Alternative => ({ operand })),
   lowerCaseAlternative,
 );
 

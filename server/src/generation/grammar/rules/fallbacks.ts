@@ -48,16 +48,19 @@ function catchErrors(fallback: Value): Step {
 
 function catchNotFound(fallback: Value): Step {
   return (input) => {
-    if (input.kind !== 'calculation') return null;
-    if (input.withFallback) return input.withFallback(fallback);
+    if (input.kind === 'calculation' && input.withFallback) return input.withFallback(fallback);
 
-    return calculate(input.type, [input, fallback], (nodes) => {
-      assertValid(
-        findNodes(nodes[0], 'call').some(({ name }) => FAILING_FUNCTIONS.test(name)),
-        'nothing that can fail to find',
-      );
-      return createCall('IFERROR', nodes);
-    });
+    return calculate(
+      input.kind === 'calculation' ? input.type : 'unknown',
+      [input, fallback],
+      (nodes) => {
+        assertValid(
+          findNodes(nodes[0], 'call').some(({ name }) => FAILING_FUNCTIONS.test(name)),
+          'nothing that can fail to find',
+        );
+        return createCall('IFERROR', nodes);
+      },
+    );
   };
 }
 

@@ -16,7 +16,7 @@ export const LOCATED_IN = `in|at|under|down|across|along|(which|that) (is|are) i
 
 /** Words before a reference that add nothing to it. */
 const CONTENT = `(what|whatever|whichever) (is|i [have] (${TYPE})) (in|into)|contents of|value of
-  |(everything|anything|all|stuff|those|ones|any) (in|from)|all [of]|whole of`;
+  |(everything|anything|all|stuff|those|ones|any) (in|from)|all [of]|whole of|their|its`;
 
 function toField([fieldLabel, fieldArea]: [Label, Area]): Field {
   return { kind: 'field', label: fieldLabel, area: fieldArea };
@@ -38,10 +38,11 @@ const rangeArea = area.filter((found) => !isCell(found));
 export const locatedField = choice(
   area.map(createAreaField),
   wrapped`${CONTENT} ${area}`.map(createAreaField),
-  createLabelledField(wrapped`[all [of]] ${label}`, rangeArea),
+  createLabelledField(wrapped`[all [of]|their|its] ${label} [there]`, rangeArea),
   pattern`${label} from ${area}`.map(toField).withCost(1),
   pattern`${area} ${label}`.map(([found, name]) => toField([name, found])).withCost(4),
   createLabelledField(wrapped`[whatever|whichever] ${freeLabel}`, cellArea),
+  pattern`(whatever|whichever) ${freeLabel} is (in|typed in|selected in) ${cellArea}`.map(toField),
   // Brackets after a name show that the whole name is the column's.
   pattern`${freeLabel} \( ${rangeArea} \)`.map(toField).withCost(2),
   pattern`${rangeArea} \( ${freeLabel} \)`

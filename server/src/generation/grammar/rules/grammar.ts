@@ -1,7 +1,13 @@
 import { chain, choice } from '../parser/combinators.ts';
 import { wrapped } from '../parser/pattern.ts';
+import { brackets } from './brackets.ts';
 import { conditionals } from './conditionals.ts';
 import { fallbacks } from './fallbacks.ts';
+import { extremeLookups } from './extremeLookups.ts';
+import { gridLookups } from './gridLookups.ts';
+import { positions } from './positions.ts';
+import { tierLookups } from './tierLookups.ts';
+import { statistics } from './statistics.ts';
 import { lookups } from './lookups.ts';
 import { aggregates } from './aggregates.ts';
 import { arithmetic, expression } from './arithmetic.ts';
@@ -37,9 +43,15 @@ const CATEGORIES: Category[] = [
   arithmetic,
   aggregates,
   counts,
+  statistics,
   conditionals,
+  brackets,
   fallbacks,
   lookups,
+  extremeLookups,
+  tierLookups,
+  gridLookups,
+  positions,
   textOperations,
   dateCalculations,
   math,

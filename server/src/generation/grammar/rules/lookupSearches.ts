@@ -1,111 +1,89 @@
 import { choice, optional } from '../parser/combinators.ts';
+import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
-import { type Area, isCell, isSingleColumn, isSingleRow } from '../semantics/areas.ts';
-import { inCurrentRow } from '../semantics/compileValue.ts';
+import { phrase } from '../parser/phrase.ts';
+import { type Area, isSingleColumn, isSingleRow } from '../semantics/areas.ts';
 import { compare, type Condition } from '../semantics/conditions.ts';
-import { findField } from '../semantics/resolveField.ts';
-import {
-  createAreaField,
-  createImplicitField,
-  type Field,
-  type Value,
-} from '../semantics/values.ts';
-import { sheetWithLayout } from './declarations.ts';
-import { codeLikeCell } from './equalities.ts';
-import { dateLiteral, monthText } from './dates.ts';
-import { field, rangeField } from './fields.ts';
-import { label } from './labels.ts';
+import { createOption } from '../semantics/facts.ts';
+import { type Key, matchKey } from '../semantics/keyColumns.ts';
+import { createAreaField, type Field } from '../semantics/values.ts';
+import { rangeField } from './fields.ts';
+import { key } from './keys.ts';
 import { condition } from './nonterminals.ts';
-import { number } from './numbers.ts';
-import { areaOnBareSheet, sheetName } from './references.ts';
-import { cellText } from './texts.ts';
+import { areaOnBareSheet } from './references.ts';
+import { sheetPlace } from './sheetLayouts.ts';
 
 /** Which row a lookup finds. */
 export interface RowSearch {
   condition: Condition;
   /** The block whose columns "column 3" counts. */
   table?: Area;
+  occurrence?: 'last';
 }
-
-export interface Key {
-  value: Value;
-  /** The noun that names the key's column, if the description gives one. */
-  noun: Field | null;
-}
-
-const literalKey = choice<Value>(cellText, codeLikeCell, number, dateLiteral, monthText);
-
-export const key = choice<Key>(
-  wrapped`[each|every|a|this|that] ${field}`.map((found) => ({
-    value: found.area && isCell(found.area) ? found : inCurrentRow(found),
-    noun: found.label && { ...found, area: null },
-  })),
-  literalKey.map((found) => ({ value: found, noun: null })).withCost(1),
-  pattern`${label} [number|called|named|no .|#] ${literalKey}`
-    .map(([name, found]) => ({
-      value: found,
-      noun: { kind: 'field' as const, label: name, area: null },
-    }))
-    .withCost(1),
-);
-
-/** With no column stated, the key is in the column of the same name, or in the only one left. */
-export function matchInferredColumn({ value, noun }: Key): Condition {
-  const implicitColumn = createImplicitField('text');
-  return {
-    kind: 'deferred',
-    subject: implicitColumn,
-    resolve: (scope) => {
-      const named = noun?.label && findField(noun.label, scope);
-      const keyArea = value.kind === 'field' ? value.area : null;
-      const isKeyItself =
-        named &&
-        (isCell(named.area) ||
-          (scope.reading.getFacts('declaration').some(({ area }) => area.sheetName !== null) &&
-            named.area.sheetName === null &&
-            !keyArea));
-      return compare(named && !isKeyItself ? named : implicitColumn, '=', value);
-    },
-  };
-}
-
-export const sheetPlace = choice<unknown>(
-  sheetName.withFacts((name) => ({ kind: 'sheet', name })),
-  sheetWithLayout,
-);
 
 export const searchedField = choice(
-  wrapped`[list [of]] ${rangeField}`,
+  wrapped`[list [of|in]|table [in|at]] ${rangeField}`,
   areaOnBareSheet.map(createAreaField).withCost(3),
-  wrapped`first column of ${rangeField.filter(({ area }) => area !== null)}`,
+  wrapped`(first|left) column of ${rangeField.filter(({ area }) => area !== null)}`,
 );
 
-export function matchIn(found: Key, place: Field): RowSearch {
+export function matchIn({ value }: Key, place: Field): RowSearch {
   const { area } = place;
   if (!area || isSingleColumn(area) || isSingleRow(area))
-    return { condition: compare(place, '=', found.value) };
+    return { condition: compare(place, '=', value) };
 
   const firstColumn = createAreaField({ ...area, lastColumn: area.firstColumn });
-  return { condition: compare(firstColumn, '=', found.value), table: area };
+  return { condition: compare(firstColumn, '=', value), table: area };
 }
 
-export const LOOK_UP =
-  'look up|looks up|looking up|find|finds|search for|look for|match|locate|take|check';
+const LOOK_UP =
+  'look up|looks up|looking up|find|finds|search for|search|look for|match|locate|take|check';
+
 export const SEARCH_IN = '[up] (in|against|within|on|from|to|with|along|across|down|among|inside)';
 
-const lookupVerb = choice<unknown>(
-  pattern`${LOOK_UP}`,
-  ...['VLOOKUP', 'XLOOKUP', 'HLOOKUP'].map((name) =>
-    pattern`[use|do] [a|an] ${name.toLowerCase()} [of|on|for|to (find|look up)]`.withFacts(() => ({
-      kind: 'requiredFunction',
-      name,
-    })),
+export function requireFunction(name: string): Parser<unknown> {
+  return phrase(`[use|do] [a|an] ${name.toLowerCase()} [of|on|for|to (find|look up)]`).withFacts(
+    () => ({ kind: 'requiredFunction', name }),
+  );
+}
+
+const lookupVerb = phrase(`[exact|reverse|left] (${LOOK_UP})|exact match [of|for|on]`);
+
+export const searchVerb = choice<unknown>(
+  lookupVerb,
+  requireFunction('VLOOKUP'),
+  requireFunction('XLOOKUP'),
+  phrase('index [/|+|and|&] match [for|of|on]').withFacts(() => ({
+    kind: 'requiredFunction',
+    name: 'INDEX',
+  })),
+  phrase('(approximate|approx) (match|look up) [of|for|on]').withFacts(() =>
+    createOption('nextSmaller'),
+  ),
+  phrase('(partial|wildcard) (match|look up) [of|for|on]').withFacts(() =>
+    createOption('partialMatch'),
   ),
 );
 
+const horizontalSearch =
+  pattern`${requireFunction('HLOOKUP')} ${key} ${SEARCH_IN} ${searchedField}`.map(
+    ([, found, place]): RowSearch | null => {
+      const table = place.area;
+      if (!table || table.firstRow === null) return null;
+      return {
+        condition: compare(
+          createAreaField({ ...table, lastRow: table.firstRow }),
+          '=',
+          found.value,
+        ),
+        table,
+      };
+    },
+  );
+
 /** "look up E2 in column A". */
 export const rowSearch = choice<RowSearch>(
-  pattern`${lookupVerb} ${key} [and (find|look|match) it] ${SEARCH_IN} ${searchedField}`.map(
+  pattern`${searchVerb} ${key} [[,] [and] (find|look|match) it] ${SEARCH_IN} ${searchedField}`.map(
     ([, found, place]) => matchIn(found, place),
   ),
   pattern`look ${key} up (in|on|against) ${searchedField}`.map(([found, place]) =>
@@ -114,13 +92,23 @@ export const rowSearch = choice<RowSearch>(
   pattern`(search|look (in|through|down|at)|check|scan|search in) ${searchedField} for ${key}`.map(
     ([place, found]) => matchIn(found, place),
   ),
-  pattern`${lookupVerb} ${key} ${optional(wrapped`(in|on|from) ${sheetPlace}`)}`
-    .map(([, found]) => ({ condition: matchInferredColumn(found) }))
+  pattern`${searchVerb} ${key} ${optional(wrapped`(in|on|from) ${sheetPlace}`)}`
+    .map(([, found]) => ({ condition: matchKey(found) }))
     .withCost(2),
-  pattern`${lookupVerb} ${key} (in|on|from) ${sheetPlace} [,] ${searchedField}`
+  pattern`${searchVerb} ${key} (in|on|from) ${sheetPlace} [,] ${searchedField}`
     .map(([, found, , place]) => matchIn(found, place))
     .withCost(1),
   wrapped`(find|look up|get) [first] (row|line) (where|with|that|which|whose|in which) ${condition}`.map(
     (found) => ({ condition: found }),
   ),
+  wrapped`(find|look up|get) last (row|line) (where|with|that|which|whose|in which) ${condition}`.map(
+    (found) => ({ condition: found, occurrence: 'last' as const }),
+  ),
+  pattern`[find|look up] last [match|occurrence|instance|time] [of|for] ${key} [appears] in ${searchedField}`.map(
+    ([found, place]) => ({ ...matchIn(found, place), occurrence: 'last' as const }),
+  ),
+  pattern`[find|look up] first (match|occurrence|instance|time) [of|for] ${key} [appears] in ${searchedField}`.map(
+    ([found, place]) => matchIn(found, place),
+  ),
+  horizontalSearch,
 );

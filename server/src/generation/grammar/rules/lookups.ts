@@ -1,55 +1,65 @@
+import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { choice, lookahead, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase, phraseTable } from '../parser/phrase.ts';
-import { type Area, isSingleRow } from '../semantics/areas.ts';
+import { phrase } from '../parser/phrase.ts';
+import { isSingleRow } from '../semantics/areas.ts';
 import { createConditional } from '../semantics/compileConditional.ts';
 import { createLookup, type Lookup } from '../semantics/compileLookup.ts';
 import { compileValue } from '../semantics/compileValue.ts';
-import { compare, type Condition, getMembers, getTests, join } from '../semantics/conditions.ts';
+import { type Condition, getTests } from '../semantics/conditions.ts';
+import { createOption } from '../semantics/facts.ts';
+import { matchKey } from '../semantics/keyColumns.ts';
 import {
   createAreaField,
   createImplicitField,
   createScalar,
   type Field,
+  type ImplicitField,
   type Value,
 } from '../semantics/values.ts';
-import { getHeadNoun } from '../vocabulary/nouns.ts';
+import { getHeadNoun, isEntityLabel, isNameLabel } from '../vocabulary/nouns.ts';
 import { toWordSet } from '../vocabulary/wordSet.ts';
-import { createAggregate, EARLIEST, HIGHEST, LATEST, LOWEST } from './aggregates.ts';
 import { conditional } from './conditionals.ts';
+import { explicitTest } from './conditions.ts';
 import { field, rangeField } from './fields.ts';
+import { key } from './keys.ts';
 import { label } from './labels.ts';
 import {
-  key,
   matchIn,
-  matchInferredColumn,
+  requireFunction,
   rowSearch,
   type RowSearch,
   SEARCH_IN,
   searchedField,
-  sheetPlace,
 } from './lookupSearches.ts';
 import { type Category, condition, rowFilter } from './nonterminals.ts';
 import { integer, ordinal } from './numbers.ts';
 import { rowNoun } from './rowFilters.ts';
+import { sheetPlace } from './sheetLayouts.ts';
 
 /** "The amount for Acme" can as well be the total of several rows. */
 const ADDITIVE_NOUNS = toWordSet(
-  'amount revenue income spend spending total profit expense turnover sale hour',
+  'amount revenue income spend spending total profit expense turnover sale hour mile value unit',
 );
 
 const RETURN = `return|returns|returning|give|gives|giving|get|gets|bring (back|over|in|across)|brings back|bring|pull [back|in|out|over|through|across]|pulls
-  |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)`;
+  |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)|spit out|read`;
 const MATCHING = '[me] [back] [its|their|that|his|her] [matching|corresponding|associated]';
 const FROM_THAT_ROW =
   '[(from|in|on|for|of) (that|same|matching) (row|line)|next to it|beside it|for it|there|back|(under|below) it]';
 
 /** The returned column is never the subject of "for Acme". */
-const NO_SUBJECT = createImplicitField('unknown');
+export const NO_SUBJECT = createImplicitField('unknown');
+
+/** What "who" asks for. */
+export const PERSON: ImplicitField = {
+  ...createImplicitField('text'),
+  isPreferred: (name) => isNameLabel(name) || isEntityLabel(name),
+};
 
 type ResultColumn = (search: RowSearch) => Field | null;
 
-function getTableColumn(table: Area | undefined, position: number): Field | null {
+function getTableColumn({ table }: RowSearch, position: number): Field | null {
   const columnIndex = (table?.firstColumn ?? 0) + position - 1;
   const isInTable = table && position > 0 && columnIndex <= table.lastColumn;
   return isInTable
@@ -58,24 +68,24 @@ function getTableColumn(table: Area | undefined, position: number): Field | null
 }
 
 /** The part of row `rowIndex` that lies under the searched headers. */
-function getRowBelow({ condition: found }: RowSearch, rowIndex: number): Field | null {
+function getRowBelow({ condition: found, table }: RowSearch, rowIndex: number): Field | null {
   const [test] = getTests(found);
   const area = test?.subject.kind === 'field' ? test.subject.area : null;
-  return area && isSingleRow(area)
-    ? createAreaField({ ...area, firstRow: rowIndex, lastRow: rowIndex })
-    : null;
+  // In a table that starts below row 1, "row 3" can count from the sheet or from the table.
+  const isUnambiguous = area && isSingleRow(area) && (!table || table.firstRow === 1);
+  return isUnambiguous ? createAreaField({ ...area, firstRow: rowIndex, lastRow: rowIndex }) : null;
 }
 
 const FROM = '[value|what is|whatever is] [in|from]';
 
 const resultColumn = choice<ResultColumn>(
   wrapped`${FROM} ${rangeField}`.map((found) => () => found),
-  pattern`${optional(label)} ${FROM} ${choice(wrapped`column [number] ${integer}`, wrapped`${ordinal} column`)}`.map(
+  pattern`${optional(label)} ${FROM} [\(] ${choice(wrapped`column [number|index] ${integer}`, wrapped`${ordinal} column`)} [\)]`.map(
     ([, position]) =>
-      ({ table }) =>
-        getTableColumn(table, position),
+      (search) =>
+        getTableColumn(search, position),
   ),
-  pattern`${optional(label)} ${FROM} row ${integer}`.map(
+  pattern`${optional(label)} ${FROM} ${choice(wrapped`row ${integer}`, wrapped`${ordinal} row`)}`.map(
     ([, rowIndex]) =>
       (search) =>
         getRowBelow(search, rowIndex),
@@ -93,9 +103,11 @@ function lookUp(
   );
 }
 
-const searchThenReturn =
-  pattern`${rowSearch} [,|.|->] [and|then|and then|to] [${RETURN}] ${MATCHING} ${resultColumn} ${FROM_THAT_ROW} [,]`.map(
-    ([search, getResult]) => lookUp(getResult(search), search.condition),
+/** "and return column C". */
+export const returnClause =
+  wrapped`[,|.|->] [and|then|and then|to] [${RETURN}] ${MATCHING} ${resultColumn} ${FROM_THAT_ROW}`.map(
+    (getResult) => (search: RowSearch) =>
+      lookUp(getResult(search), search.condition, { occurrence: search.occurrence }),
   );
 
 const MATCH_ON =
@@ -103,7 +115,7 @@ const MATCH_ON =
 
 const keyedSearch = choice<RowSearch>(
   pattern`${key} ${optional(wrapped`[,] (from|in|on|using) ${sheetPlace}`)}`
-    .map(([found]) => ({ condition: matchInferredColumn(found) }))
+    .map(([found]) => ({ condition: matchKey(found) }))
     .withCost(1),
   pattern`${key} ${optional(wrapped`(from|in|on) ${sheetPlace}`)} (${MATCH_ON}|in|from) ${searchedField}`.map(
     ([found, , place]) => matchIn(found, place),
@@ -111,23 +123,16 @@ const keyedSearch = choice<RowSearch>(
   pattern`${key} \( ${searchedField} \)`.map(([found, place]) => matchIn(found, place)),
 );
 
-const singularField = rangeField.filter(
+/** A plural asks for a list or a total. */
+export const singularField = rangeField.filter(
   (found) =>
-    !found.label?.isPlural || /^(hours|points|units|details|credits)$/i.test(found.label.text),
+    !found.label?.isPlural ||
+    /^(hours|points|miles|minutes|days|terms|credits|calories)$/i.test(found.label.text),
 );
 
 const resultField = pattern`${singularField} ${optional(wrapped`(from|on|in) ${sheetPlace}`)}`.map(
   ([found]) => found,
 );
-
-function isKeyCondition(found: Condition): boolean {
-  return getMembers(found, 'and').every(
-    (member) =>
-      member.kind === 'deferred' ||
-      member.kind === 'textMatch' ||
-      (member.kind === 'comparison' && member.operator === '='),
-  );
-}
 
 const filterAfterNoun =
   pattern`${lookahead((next) => /^(where|for|of|whose|with|that|which|who|when|on)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
@@ -135,27 +140,32 @@ const filterAfterNoun =
   );
 
 const rowChoice = choice(
-  wrapped`(for|of|matching|belonging to|that (matches|goes with|belongs to)|next to|based on|using) ${keyedSearch}`.map(
+  wrapped`(for|of|matching|belonging to|that (matches|goes with|belongs to)|next to|based on|using|given|by) ${keyedSearch}`.map(
     (search) => search.condition,
   ),
-  wrapped`[by] (matching|looking up|finding) ${pattern`${key} ${SEARCH_IN} ${searchedField}`}`.map(
+  pattern`[,] [by] (matching|looking up|finding) ${key} ${SEARCH_IN} ${searchedField}`.map(
     ([found, place]) => matchIn(found, place).condition,
   ),
-  filterAfterNoun.filter(isKeyCondition),
+  filterAfterNoun,
 );
 
 const explicitVerb = choice<unknown>(
   phrase(
     `(look up|looks up|find|fetch|pull [in|over|through|up]|bring (back|in|over)|retrieve|grab|fill in|return|get) ${MATCHING}`,
   ),
-  ...['VLOOKUP', 'XLOOKUP'].map((name) =>
-    phrase(name.toLowerCase()).withFacts(() => ({ kind: 'requiredFunction', name })),
-  ),
+  requireFunction('VLOOKUP'),
+  requireFunction('XLOOKUP'),
 );
 
 function isUnlikelyTotal({ label: name }: Field): boolean {
   return name !== null && !ADDITIVE_NOUNS.has(getHeadNoun(name));
 }
+
+/** "miles from D", unlike "miles in D", takes one value out of a column. */
+const sourcedField =
+  pattern`${label} from ${singularField.filter(({ label: name }) => name === null)}`.map(
+    ([name, found]): Field => ({ ...found, label: name }),
+  );
 
 const occurrence = choice<number | 'last'>(
   ordinal,
@@ -166,19 +176,19 @@ const resultThenSearch = choice(
   pattern`${explicitVerb} ${resultField} ${rowChoice}`.map(([, result, found]) =>
     lookUp(result, found),
   ),
-  pattern`${resultField.filter(isUnlikelyTotal)} ${rowChoice}`
+  pattern`${choice(resultField.filter(isUnlikelyTotal), sourcedField)} ${rowChoice}`
     .map(([result, found]) => lookUp(result, found))
     .withCost(2),
-  pattern`${label} looked up for ${key} in ${searchedField} [,] ${RETURN} ${resultColumn} [,]`.map(
-    ([, found, place, getResult]) => {
-      const search = matchIn(found, place);
-      return lookUp(getResult(search), search.condition);
-    },
+  pattern`${resultField} ${rowChoice}`
+    .map(([result, found]) => lookUp(result, found, { needsUniqueMatch: true }))
+    .withCost(3),
+  pattern`${label} looked up for ${key} in ${searchedField} ${returnClause} [,]`.map(
+    ([, found, place, complete]) => complete(matchIn(found, place)),
   ),
   pattern`${occurrence} ${resultField} ${choice(rowChoice, rowFilter)}`
     .map(([position, result, found]) => lookUp(result, found, { occurrence: position }))
     .withCost(1),
-  pattern`${resultField} (for|of|from|on|in) ${occurrence} ${choice<unknown>(rowNoun, phrase('time|match'))} ${choice(rowFilter, condition)}`.map(
+  pattern`${resultField} (for|of|from|on|in) ${occurrence} ${optional(choice<unknown>(rowNoun, phrase('time|match')))} ${choice(rowFilter, explicitTest)}`.map(
     ([result, position, , found]) => lookUp(result, found, { occurrence: position }),
   ),
   pattern`${resultField} (for|of|from|on) ${occurrence} ${field} ${rowFilter}`
@@ -189,50 +199,37 @@ const resultThenSearch = choice(
       }),
     )
     .withCost(2),
-  pattern`(which|what) ${singularField} ${condition.filter(isKeyCondition)}`.map(
-    ([result, found]) => lookUp(result, found),
-  ),
-  choice(wrapped`who ${condition}`, wrapped`whose ${condition}`)
-    .filter(isKeyCondition)
-    .map((found) => lookUp(createImplicitField('text'), found)),
 );
 
-const extreme = phraseTable({
-  MAX: `${HIGHEST}|most|${LATEST}`,
-  MIN: `${LOWEST}|least|fewest|${EARLIEST}`,
-});
+const ACTION =
+  'pay|pays|get|gets|earn|earns|have|has|cost|costs|charge|live in|work in|belong to|drive|teach|manage|on|in|at|from';
 
-/** The row in which `measure` is highest or lowest, among those that pass `filter`. */
-function matchExtreme([name, measure, filter]: [
-  name: 'MAX' | 'MIN',
-  Value,
-  Condition | undefined,
-]): Condition {
-  const best = createAggregate(name, { values: [measure], condition: filter });
-  return join('and', [filter ?? [], compare(measure, '=', best)].flat());
-}
-
-const extremeRow =
-  pattern`${extreme} [in|value in] ${rangeField} ${optional(wrapped`[,] ${rowFilter}`)}`.map(
-    matchExtreme,
-  );
-
-const WITH =
-  'with|has|had|have|got|having|(that|who|which) (has|had|got)|scored|sold|made|earned|next to|for|of|on';
-
-const extremeLookup = choice(
-  pattern`[which|what] ${singularField} ${optional(wrapped`(of|for|from) ${rowNoun}`)} ${WITH} ${extremeRow}`.map(
-    ([result, , found]) => lookUp(result, found),
+const question = choice(
+  pattern`(which|what) ${singularField} ${condition}`.map(([result, found]) =>
+    lookUp(result, found),
   ),
-  wrapped`who ${WITH} ${extremeRow}`.map((found) => lookUp(createImplicitField('text'), found)),
-).withFacts(() => ({ kind: 'note', note: { code: 'first_match', parameters: {} } }));
+  pattern`(which|what|how much) ${singularField} (is|does|did|was) ${keyedSearch} [${ACTION}]`.map(
+    ([result, search]) =>
+      lookUp(result, search.condition, { needsUniqueMatch: !isUnlikelyTotal(result) }),
+  ),
+  choice(
+    wrapped`(who|whose) ${condition}`,
+    wrapped`who (drove|worked|sold|ordered|booked|was|is) ${rowFilter}`,
+  ).map((found) => lookUp(PERSON, found)),
+  wrapped`who (is|has|owns) ${keyedSearch}`
+    .map((search) => lookUp(PERSON, search.condition))
+    .withCost(1),
+  pattern`${key.filter(({ source }) => !source?.area || source.label === null)} 's ${singularField.filter(isUnlikelyTotal)}`.map(
+    ([found, result]) => lookUp(result, matchKey(found)),
+  ),
+);
 
 /** "find A2 in column D, and if its quantity in F is over 10 ...". */
 const searchThenDecide = pattern`${rowSearch} [,|.] [and|then] ${conditional}`.map(
   ([search, found]) => {
     const decision = createConditional(found);
     return createScalar(decision.type, (scope) => {
-      const readFoundRow = (column: Value): ReturnType<typeof compileValue> =>
+      const readFoundRow = (column: Value): FormulaNode =>
         compileValue(
           createLookup({ query: { values: [column], condition: search.condition } }),
           scope,
@@ -243,6 +240,21 @@ const searchThenDecide = pattern`${rowSearch} [,|.] [and|then] ${conditional}`.m
 );
 
 export const lookups: Category = {
-  operands: [searchThenReturn, resultThenSearch.withCost(2), extremeLookup],
+  operands: [
+    pattern`${rowSearch} ${returnClause}`.map(([search, complete]) => complete(search)),
+    resultThenSearch.withCost(2),
+    question.withCost(2),
+  ],
   decisions: [searchThenDecide],
+  remarks: [
+    phrase(
+      '[there is|there will be] (only|exactly) (one|1) [row|person] (match|matches|will match|matching row|such row)|[they are|each is|(ids|names|codes) are] unique|first (match|one) [only|is fine]',
+    ).withFacts(() => createOption('uniqueMatch')),
+    phrase('[use|with] [a] (partial|wildcard) match|with wildcards').withFacts(() =>
+      createOption('partialMatch'),
+    ),
+    phrase(
+      '[i (want|need)|use|take] (last|bottom) (match|one|occurrence) [not first [one]]|(search|searching) from bottom [up]',
+    ).withFacts(() => createOption('lastMatch')),
+  ],
 };

@@ -2,7 +2,7 @@ import { isKnownFunction } from '../../../formula/catalog/catalog.ts';
 import { EXCEL_VERSIONS } from '../../../formula/dialect.ts';
 import { choice, token } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
+import { wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { createOption, type Fact } from '../semantics/facts.ts';
 import { isEntityLabel, isKnownNoun } from '../vocabulary/nouns.ts';
@@ -11,9 +11,8 @@ import { EACH_ROW } from '../vocabulary/phrases.ts';
 import { INCLUSIVE } from './complements.ts';
 import { createList } from './equalities.ts';
 import { label } from './labels.ts';
-import { type Category, condition, rowFilter } from './nonterminals.ts';
+import type { Category } from './nonterminals.ts';
 import { area } from './references.ts';
-import { rowNoun } from './rowFilters.ts';
 
 const DRAG =
   'drag|dragged|dragging|copy|copied|copying|fill|filled|filling|pull|pulled|pulling|autofill';
@@ -28,6 +27,7 @@ const fillDown = choice<unknown>(
     `[one|formula|result] (for|on|in|next to|beside) (${EACH_ROW}|all rows)|[one] per (row|line)|row by row|each row`,
   ),
   wrapped`(for|next to|beside) (each|every) ${label.filter(isEntityLabel)}`.withCost(2),
+  wrapped`(each|every) ${choice<unknown>(label.filter(isEntityLabel), phrase('row'))} 's`,
 ).withFacts(() => ({ kind: 'fillDown' }));
 
 const FIXED = 'fixed|locked|anchored|absolute|constant|put|same|in place';
@@ -111,6 +111,10 @@ function createOptionParser(name: string, source: string): Parser<unknown> {
 }
 
 const options = [
+  createOptionParser(
+    'singleCell',
+    '[all] (in|as) (one|a single) (cell|number|total|figure)|one (number|total|figure)',
+  ),
   createOptionParser('inclusive', INCLUSIVE),
   createOptionParser('exclusive', 'exclusive|(not including|excluding) (either|both) [end|ends]'),
   createOptionParser(
@@ -122,20 +126,12 @@ const options = [
 /** Wishes that every formula of the grammar meets. */
 const alreadyMet = phrase(`
   [it is|its] (not case sensitive|case insensitive)|(ignore|ignoring|any|regardless of) case|(case|capitals|caps) (does|do) not matter
-  |upper or lower case|[with] no helper (column|columns)|without [a|any] helper (column|columns)|[all] in (one|a single) (cell|formula)
-  |exact (match|matches) [only]|(headers|header|headings) [is|are] (in|on) row 1|row 1 (is|has) (headers|header [row]|headings)
+  |upper or lower case|[with] no helper (column|columns)|without [a|any] helper (column|columns)
+  |exact [match|matches] [only]|(does not matter|no matter) (which|what) year|(any|in any|of any|regardless of) year|all years|(headers|header|headings) [is|are] (in|on) row 1|row 1 (is|has) (headers|header [row]|headings)
   |[with|has|there is|it has] [a] header row|(with|has) headers|first row is [a] (header|headers)|(skip|ignore|not|excluding|without|no|do not count|not counting) header [row]
   |(do not|without) (count|counting) [a|any] (row|rows|anyone|them|one) twice|(no|without|do not) double (count|counting)|count each row [only] once
   |in (excel|google sheets|sheets|apple numbers)|on (ipad|iphone|phone|mac)|in total|altogether|overall
 `);
-
-const separateFilter = choice(
-  pattern`[i] [only] (want|need) [only] ${rowNoun} ${rowFilter}`.map(([, found]) => found),
-  rowFilter,
-  condition.withCost(2),
-)
-  .withFacts((found) => ({ kind: 'filter', condition: found }))
-  .withCost(3);
 
 export const modifiers: Category = {
   remarks: [
@@ -147,6 +143,5 @@ export const modifiers: Category = {
     destination,
     ...options,
     alreadyMet,
-    separateFilter,
   ],
 };

@@ -32,13 +32,16 @@ export const plainResult = choice<Value>(
     .filter((found) => !bareLetter(found)),
   pattern`${phrase('column')} ${calculation.filter(bareLetter)}`.map(([, found]) => found),
   wrapped`[a] [flat] ${number} [flat|${UNIT}]`.withCost(1),
-  phrase('(a dash|a hyphen)').map(() => ({ kind: 'text', value: '-' })),
+  wrapped`(free|nothing|none) \( ${number} \)`,
+  wrapped`${number} \( (free|nothing|none) \)`,
+  pattern`[a] (dash|hyphen) ${resultText}`.map(([text]) => (text.value === '-' ? text : null)),
+  phrase('[a] (dash|hyphen)').map(() => ({ kind: 'text', value: '-' })),
   phrase('[a] zero').map(() => createNumberLiteral(0)),
 );
 
 const unchanged =
   phrase(`(leave|keep) ${IT} [alone|as [it] is|unchanged|same]|(leave|keep|show|return|use) (it|original|same) [value|number|price|text] [as [it] is]
-  |[it] (stays|stay|remains) (same|unchanged|as [it] is)|no change|unchanged|as is`);
+  |[it] (stays|stay|remains) (same|unchanged|as [it] is)|no change|unchanged|as is|(full|normal|regular|same|original) price|(keep|keeps) (its|their|same) (price|value)`);
 
 const bareOutcome = choice<Outcome>(
   plainResult.map((value) => ({ kind: 'value', value })),

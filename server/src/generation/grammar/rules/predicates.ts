@@ -1,7 +1,9 @@
+import { createCall } from '../../../formula/syntax/builders.ts';
 import { chain, choice, optional } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
+import { compileRange } from '../semantics/compileValue.ts';
 import { isCell } from '../semantics/areas.ts';
 import {
   joinPredicates,
@@ -10,7 +12,7 @@ import {
   type TextMatch,
 } from '../semantics/conditions.ts';
 import { isCompatibleType } from '../semantics/resolveField.ts';
-import { createTextLiteral, type Value } from '../semantics/values.ts';
+import { createScalar, createTextLiteral, type Value } from '../semantics/values.ts';
 import { IS } from '../vocabulary/phrases.ts';
 import {
   compareWith,
@@ -94,12 +96,25 @@ const repetition = wrapped`([a] (duplicate|dupe)|duplicated|repeated|duplicates)
   isRepeatedIn,
 );
 
+/** "C2 is the highest in C2:C12". */
+const columnExtreme =
+  pattern`${phraseTable({ MAX: 'highest|biggest|largest|top|max', MIN: 'lowest|smallest|cheapest|min' })} [one|value] (in|of) ${listField}`.map(
+    ([name, range]) =>
+      compareWith(
+        '=',
+        createScalar('number', (scope) =>
+          createCall(name, [compileRange(range, scope, 'wholeColumn')]),
+        ),
+      ),
+  );
+
 /** What can follow "is" or "is not". */
 const description = choice(
   complement,
   equalityAfterIs,
   membership,
   repetition,
+  columnExtreme,
   wrapped`unique ${inList}`.map((range) => negatePredicate(isRepeatedIn(range))),
   wrapped`([exactly] equal to|[exactly] same as|identical to) ${equalityAfterOperator}`,
   wrapped`(set to|marked [as]|listed as|labelled|labeled|tagged [as]|flagged [as]|showing) ${equalityAfterSays}`,
@@ -116,12 +131,17 @@ const verbPhrase = choice(
   wrapped`(says|say|saying|reads|shows|show) ${equalityAfterSays}`,
   wrapped`(has|have) ${equalityAfterIs.filter(({ type }) => type === 'text')}`.withCost(2),
   wrapped`(matches|match) (one|any|anything|something) (of|in) ${listField}`.map(isListedIn),
-  wrapped`(exceeds|exceed|beats|tops) ${value}`.map((limit) => compareWith('>', limit)),
+  wrapped`(exceeds|exceed|exceeded|beats|beat|tops) ${value}`.map((limit) =>
+    compareWith('>', limit),
+  ),
   wrapped`(reaches|reach|reached|hits|hit|meets [or (exceeds|beats)]|meet|met|covers|cover) ${value}`.map(
     (limit) => compareWith('>=', limit),
   ),
   wrapped`(falls|fall|drops|drop|goes|go|went|gets|comes [to]|lands|lies) ${complement}`,
   wrapped`(has|have) ${textLength}`,
+  wrapped`(meets|meet|met) or (beat|exceed|exceeded) ${value}`.map((limit) =>
+    compareWith('>=', limit),
+  ),
   wrapped`(appears|appear|exists|exist|shows up|show up|occurs|occur) ${membership}`,
   wrapped`(appears|appear|occurs|occur|shows up|show up|comes up) (more than once|twice or more|multiple times) ${inList}`.map(
     isRepeatedIn,

@@ -1,12 +1,15 @@
 import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
-import { choice, token, tokenRuns } from '../parser/combinators.ts';
+import { choice, lookahead, token, tokenRuns } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { type Area, createColumnArea, isCell, type RowSpan } from '../semantics/areas.ts';
+import type { Token } from '../tokens/token.ts';
 import { isReservedWord } from '../vocabulary/reservedWords.ts';
 import { integer } from './numbers.ts';
 import { quotedText } from './texts.ts';
 
+const FIRST_CODE_COLUMN = 16;
+const FIRST_CODE_ROW = 100;
 const SHEET_WORDS = ['sheet', 'table'];
 const MAX_SHEET_NAME_WORD_COUNT = 3;
 
@@ -21,7 +24,7 @@ const letterAfterColumn = createLetterParser(/^([A-Za-z]|[A-H][A-Z]|a[a-l])$/);
 /** "A" and "I" are words too, above all in lower case. */
 const bareLetter = choice(
   createLetterParser(/^[A-Z]$/),
-  createLetterParser(/^[b-hj-z]$/).withCost(1),
+  createLetterParser(/^[b-hj-m]$/).withCost(1),
   createLetterParser(/^[ai]$/).withCost(3),
 );
 
@@ -33,7 +36,22 @@ export const column = choice(
 
 const typedReference = token((current) => (current.kind === 'reference' ? current.area : null));
 
-export const cell = wrapped`[cell] ${typedReference.filter(isCell)}`;
+/** Few sheets reach column P or keep an input below row 99, but many codes look so: P1, Q3, A100. */
+export function isCodeLikeCell(current: Token | undefined): boolean {
+  if (current?.kind !== 'reference' || !isCell(current.area) || /[$!:]/.test(current.text))
+    return false;
+  return (
+    current.area.firstColumn >= FIRST_CODE_COLUMN || (current.area.firstRow ?? 0) >= FIRST_CODE_ROW
+  );
+}
+
+const typedCell = typedReference.filter(isCell);
+
+export const cell = choice(
+  wrapped`cell ${typedCell}`,
+  pattern`${lookahead((next) => !isCodeLikeCell(next))} ${typedCell}`.map(([, found]) => found),
+  pattern`${lookahead(isCodeLikeCell)} ${typedCell}`.map(([, found]) => found).withCost(8),
+);
 
 const TO = 'to|through|down to|across to|until';
 
@@ -71,7 +89,7 @@ const spelledRange = choice(
 const localArea = choice(
   column,
   cell,
-  wrapped`[range|cells|column|columns|table|list|grid] ${typedReference.filter((area) => !isCell(area))}`,
+  wrapped`[whole|entire] [range|cells|column|columns|table|grid|block|row] ${typedReference.filter((area) => !isCell(area))}`,
   spelledRange,
 );
 
@@ -132,7 +150,7 @@ export const sheetName = choice(
 );
 
 /** A sheet without the word "sheet", which only its position beside a column reveals. */
-const bareSheetName = givenName.filter((name) => /^\p{Lu}/u.test(name));
+export const bareSheetName = givenName.filter((name) => /^\p{Lu}/u.test(name));
 
 export const OWN_SHEET = '(this|current|same|main) (sheet|table)';
 
@@ -144,9 +162,13 @@ function onSheet(area: Area, name: string): Area | null {
 export const area = choice(
   localArea,
   wrapped`${localArea} (here|(on|in|of) ${OWN_SHEET})`,
-  pattern`${localArea} (of|on|in|from|over (on|in)) ${sheetName}`.map(([local, name]) =>
-    onSheet(local, name),
+  pattern`${localArea.filter((local) => !isCell(local))} (of|on|in|from|over (on|in)) ${sheetName}`.map(
+    ([local, name]) => onSheet(local, name),
   ),
+  // In "the price for B2 from the Prices sheet", the price is on that sheet and B2 is not.
+  pattern`${cell} (of|on|in|from|over (on|in)) ${sheetName}`
+    .map(([local, name]) => onSheet(local, name))
+    .withCost(4),
   pattern`${sheetName} ['s|,|:|in] ${localArea}`.map(([name, local]) => onSheet(local, name)),
 );
 

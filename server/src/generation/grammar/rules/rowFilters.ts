@@ -1,16 +1,17 @@
 import { chain, choice } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
-import { isCell } from '../semantics/areas.ts';
+import { matchKey } from '../semantics/keyColumns.ts';
 import { inCurrentRow } from '../semantics/compileValue.ts';
 import { compare, type Condition, join, negate } from '../semantics/conditions.ts';
-import { createImplicitField, createNumberLiteral, type Field } from '../semantics/values.ts';
+import { createImplicitField, createNumberLiteral } from '../semantics/values.ts';
 import { isEntityLabel } from '../vocabulary/nouns.ts';
-import { EXCLUDING, ROWS } from '../vocabulary/phrases.ts';
+import { ACTION, EXCLUDING, ROWS } from '../vocabulary/phrases.ts';
 import { compareWith, IS_BLANK } from './complements.ts';
 import { applyToImplicit, explicitTest } from './conditions.ts';
 import { createList, textEquality } from './equalities.ts';
 import { field } from './fields.ts';
+import { cellKey } from './keys.ts';
 import { label } from './labels.ts';
 import { complement, condition } from './nonterminals.ts';
 import { verbalPredicate, withMorePredicates } from './predicates.ts';
@@ -23,17 +24,6 @@ const WHERE =
 export const rowNoun = choice<unknown>(
   phrase(`${ROWS}|everyone|everybody|anyone|anybody|everything|anything|values|things`),
   wrapped`[all|any|every] ${label.filter(isEntityLabel)}`,
-);
-
-const cellField = field.filter(({ area }) => area !== null && isCell(area));
-
-/** "the region in H1": the column with the same name, or else the only one that is left. */
-export const matchesCell = choice(
-  cellField
-    .filter((cell) => cell.label !== null)
-    .map((cell) => compare({ ...cell, area: null }, '=', cell))
-    .withFacts(({ subject }) => ({ kind: 'mention', label: (subject as Field).label, area: null })),
-  cellField.map((cell) => compare(createImplicitField('text'), '=', cell)).withCost(2),
 );
 
 const sameAsCurrentRow = choice(
@@ -51,15 +41,21 @@ const selection = choice(
   wrapped`(with|having) ${condition}`.withCost(1),
   wrapped`(for|from|by|in|on|of|at|to) ${explicitTest}`.withCost(1),
   explicitTest.withCost(3),
+  wrapped`[that] [did|does|has|have] ${choice(explicitTest, textEquality.map(applyToImplicit).withCost(2))} (${ACTION})`.withCost(
+    3,
+  ),
   bareSelection,
   wrapped`(for|from|by|in|on|at|marked [as]|labelled|labeled|tagged|(belonging|assigned) to) ${textEquality}`
     .map(applyToImplicit)
     .withCost(2),
-  pattern`(for|from|of|on) ${choice(textEquality, complement)} ${rowNoun}`
+  pattern`(for|from|of|on) ${choice(textEquality, complement)} ['s] ${rowNoun}`
     .map(([found]) => applyToImplicit(found))
     .withCost(3),
-  wrapped`(for|matching) ${matchesCell}`.withCost(1),
-  wrapped`(for|with|in|within) ${sameAsCurrentRow}`,
+  pattern`(for|from|of|on) ${textEquality} ${rowNoun} only \( ${field} \)`.map(
+    ([found, , column]) => found.apply(column),
+  ),
+  wrapped`(for|matching|on) ${cellKey}`.map(matchKey).withCost(2),
+  wrapped`[for|with|in|within|of] ${sameAsCurrentRow} [has|had]`,
 );
 
 const excludedKind = choice(

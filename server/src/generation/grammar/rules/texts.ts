@@ -113,6 +113,13 @@ function getLowerCaseCost({ words, keys }: WordRun): number | null {
     !isJudgementWord(word.key) &&
     !CALENDAR_WORDS.has(word.key);
   if (words.length > 2 || !words.every(isText) || STATUS_TEXTS.has(keys)) return null;
+  // "E = prices" describes a column.
+  if (
+    words.some(
+      ({ key }) => toSingular(key) !== key && key !== 'sales' && isKnownNoun(toSingular(key)),
+    )
+  )
+    return null;
   return words.length === 1 ? 3 : 8;
 }
 

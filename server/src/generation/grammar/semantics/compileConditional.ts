@@ -29,7 +29,8 @@ function resolveConditions({ branches }: Conditional, scope: Scope): Condition[]
   let current = scope;
   return branches.map(({ condition }) => {
     const resolved = resolveCondition(condition, current);
-    current = { ...scope, subject: findSharedSubject([resolved], current) ?? scope.subject };
+    const subject = findSharedSubject([resolved], current) ?? scope.subject;
+    current = { ...scope, subject, previousCondition: resolved };
     return resolved;
   });
 }

@@ -8,16 +8,25 @@ import {
 import type { FormulaNode, ReferenceNode } from '../../../formula/syntax/nodes.ts';
 import { isSingleColumn, isSingleRow } from './areas.ts';
 import { compileCondition, toNumericMask } from './compileCondition.ts';
-import { compileValue } from './compileValue.ts';
-import type { Condition } from './conditions.ts';
+import { compileValue, inCurrentRow } from './compileValue.ts';
+import {
+  compare,
+  type Comparison,
+  type Condition,
+  getMembers,
+  getTests,
+  type TextMatch,
+} from './conditions.ts';
+import { findJoin, getApproximation } from './keyColumns.ts';
+import { getValueType, type ResolvedField, resolveField } from './resolveField.ts';
 import { compileWildcardPattern } from './criteria.ts';
 import { dependsOnRows, getRangeAreas, needsBoundedRows } from './rangeScope.ts';
-import { assertValid } from './Reading.ts';
+import { assertValid, type Reading } from './Reading.ts';
 import { isSameSubject } from './resolveCondition.ts';
 import { type RowQuery, type RowSet, selectRows } from './rowSet.ts';
 import { type Scope, toRowScope } from './scope.ts';
 import { type Calculation, createScalar, type Value } from './values.ts';
-import { getLabelType } from '../vocabulary/nouns.ts';
+import { getLabelType, isIdentifierLabel } from '../vocabulary/nouns.ts';
 
 export interface Lookup {
   /** Its one value is the column to return. */
@@ -27,6 +36,8 @@ export interface Lookup {
   /** Without an exact match: the row with the next smaller or next larger key. */
   approximation?: 'smaller' | 'larger';
   fallback?: Value;
+  /** True if the words could also ask for the total of several rows. */
+  needsUniqueMatch?: boolean;
 }
 
 const MATCH_MODES = { exact: 0, smaller: -1, larger: 1, wildcard: 2 };
@@ -39,16 +50,15 @@ interface Search {
 }
 
 function createSearch(lookup: Lookup, result: Value, condition: Condition, rowSet: RowSet): Search {
-  const isKeyTest =
-    (condition.kind === 'textMatch' ||
-      (condition.kind === 'comparison' && condition.operator === '=')) &&
+  const hasKey =
+    isKeyTest(condition) &&
     condition.subject.kind === 'field' &&
     !dependsOnRows(condition.operand, rowSet.columnScope);
   const isCaseSensitive = rowSet.columnScope.reading
     .getFacts('option')
     .some(({ name }) => name === 'caseSensitive');
 
-  if (!isKeyTest || isCaseSensitive) {
+  if (!hasKey || isCaseSensitive) {
     assertValid(!lookup.approximation, 'an approximate match on several conditions');
     const scope = rowSet.createScope(
       needsBoundedRows(rowSet.columnScope) ? 'bounded' : 'belowHeader',
@@ -150,8 +160,60 @@ function catchError(node: FormulaNode, fallback: FormulaNode | undefined): Formu
   return fallback ? createCall('IFERROR', [node, fallback]) : node;
 }
 
-function compileLookup(lookup: Lookup, scope: Scope): FormulaNode {
-  const { query, occurrence = 1 } = lookup;
+export function getStatedApproximation(reading: Reading): Lookup['approximation'] {
+  const isAscending = reading.takeOption('ascendingKeys');
+  if (reading.takeOption('nextLarger')) return 'larger';
+  return reading.takeOption('nextSmaller') || isAscending ? 'smaller' : undefined;
+}
+
+function isKeyTest(condition: Condition): condition is Comparison | TextMatch {
+  return (
+    condition.kind === 'textMatch' ||
+    (condition.kind === 'comparison' && condition.operator === '=')
+  );
+}
+
+/** Adds what the other clauses and the searched column say about the kind of match. */
+function applyMatchOptions(
+  lookup: Lookup,
+  condition: Condition,
+  scope: Scope,
+): [Lookup, Condition] {
+  const { reading } = scope;
+  const occurrence = reading.takeOption('lastMatch') ? 'last' : lookup.occurrence;
+  const isUnique = reading.takeOption('uniqueMatch');
+  assertValid(
+    isUnique || occurrence || getMembers(condition, 'and').some(isKeyTest),
+    'a list rather than a lookup',
+  );
+
+  const keyColumns = getTests(condition).flatMap(({ subject }) =>
+    subject.kind === 'field' ? resolveField(subject, scope) : [],
+  );
+  const isIdentifier = keyColumns.some(({ label }) => label && isIdentifierLabel(label));
+  assertValid(!lookup.needsUniqueMatch || isUnique || isIdentifier, 'a total rather than a lookup');
+  if (condition.kind !== 'comparison' || condition.operator !== '=')
+    return [{ ...lookup, occurrence }, condition];
+
+  if (reading.takeOption('partialMatch')) {
+    return [
+      { ...lookup, occurrence },
+      { ...condition, kind: 'textMatch', position: 'anywhere' },
+    ];
+  }
+  const isTextKey =
+    condition.operand.kind === 'text' ||
+    (condition.operand.kind === 'field' && getValueType(condition.operand, scope) === 'text');
+  const approximation =
+    lookup.approximation ??
+    (isTextKey
+      ? undefined
+      : (getStatedApproximation(reading) ?? getApproximation(keyColumns[0]?.label ?? null)));
+  return [{ ...lookup, occurrence, approximation }, condition];
+}
+
+function compileLookup(statedLookup: Lookup, scope: Scope): FormulaNode {
+  const { query } = statedLookup;
   const rowSet = selectRows(query, { ...scope, readFoundRow: undefined });
   const [result] = query.values;
   const areas = rowSet.rangeValues.flatMap((value) => getRangeAreas(value, rowSet.columnScope));
@@ -162,6 +224,8 @@ function compileLookup(lookup: Lookup, scope: Scope): FormulaNode {
   assertValid(areas.every(isSingleColumn) || areas.every(isSingleRow), 'a lookup in a block');
 
   const { reading } = scope;
+  const [lookup, condition] = applyMatchOptions(statedLookup, rowSet.condition, rowSet.columnScope);
+  const { occurrence = 1 } = lookup;
   const fallback = lookup.fallback && compileValue(lookup.fallback, toRowScope(scope));
   if (occurrence !== 1 && occurrence !== 'last') {
     const rangeScope = rowSet.createScope('belowHeader');
@@ -172,7 +236,7 @@ function compileLookup(lookup: Lookup, scope: Scope): FormulaNode {
     return catchError(createCall('INDEX', [matches, createNumber(occurrence)]), fallback);
   }
 
-  const search = createSearch(lookup, result, rowSet.condition, rowSet);
+  const search = createSearch(lookup, result, condition, rowSet);
   const isClassic =
     reading.isFunctionForbidden('XLOOKUP') ||
     ['VLOOKUP', 'HLOOKUP', 'INDEX'].some((name) => reading.isFunctionRequired(name));
@@ -191,4 +255,11 @@ export function createLookup(lookup: Lookup): Calculation {
     ),
     withFallback: (fallback) => createLookup({ ...lookup, fallback }),
   };
+}
+
+/** Reads `column` in the row that the declarations link to the current one, if they do. */
+export function compileJoin(column: ResolvedField, scope: Scope): FormulaNode | null {
+  const join = findJoin(column, scope.reading);
+  const condition = join && compare(join.keyColumn, '=', inCurrentRow(join.key));
+  return condition && compileLookup({ query: { values: [column], condition } }, scope);
 }

@@ -2,9 +2,10 @@ import { type Dialect, EXCEL_VERSIONS } from '../../../formula/dialect.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findNodes } from '../../../formula/syntax/traverse.ts';
 import type { NamedColumn } from '../../types.ts';
-import { getHeadNoun, getLabelType } from '../vocabulary/nouns.ts';
+import { getLabelType, isNameLabel } from '../vocabulary/nouns.ts';
 import { anchorReferences, type PlacedFormula } from './anchorReferences.ts';
 import { type Area, isCell } from './areas.ts';
+import { compileJoin } from './compileLookup.ts';
 import { compileValue } from './compileValue.ts';
 import { BINDING_FACT_KINDS, type Fact, type FactOfKind } from './facts.ts';
 import { assertValid, Reading } from './Reading.ts';
@@ -43,7 +44,7 @@ function isHarmlessIfUnread({ label, area }: FactOfKind<'declaration'>, reading:
 
   // On its own, "B is Service" is more likely a condition than a description of the layout.
   const isLayout =
-    label.isPlural || getHeadNoun(label) === 'name' || reading.getFacts('declaration').length > 2;
+    label.isPlural || isNameLabel(label) || reading.getFacts('declaration').length > 2;
   return isLayout && ['date', 'text'].includes(getLabelType(label));
 }
 
@@ -63,7 +64,12 @@ function assertNothingDropped(tree: FormulaNode, reading: Reading): void {
 
   const assumedCount = reading.columnMappings.filter(({ isAssumed }) => isAssumed).length;
   const hasLiteral = findNodes(tree, 'string').length + findNodes(tree, 'number').length > 0;
-  assertValid(assumedCount !== 1 || hasLiteral, 'too vague: one noun and nothing else');
+  assertValid(
+    assumedCount !== 1 ||
+      (hasLiteral &&
+        reading.usages.every(({ area }) => !isCell(area) || reading.rowColumns.includes(area))),
+    'too vague: one noun and nothing else',
+  );
 }
 
 /** Throws InvalidReadingError or AmbiguousReadingError. The tree is in the canonical dialect. */
@@ -77,9 +83,21 @@ export function compileReading(
     getStatedDialect(facts, settings.dialect),
     settings.headerColumns,
   );
-  const scope: Scope = { reading, rows: null, subject: null };
+  const plainScope: Scope = { reading, rows: null, subject: null };
+  const scope: Scope = { ...plainScope, readFoundRow: (column) => compileJoin(column, plainScope) };
 
   const tree = compileValue(request, scope);
+  assertValid(
+    tree.type === 'call' || tree.type === 'binary' || tree.type === 'unary',
+    'nothing to calculate',
+  );
+  const isSingleCell =
+    reading.takeOption('singleCell') ||
+    reading.getFacts('title').some(({ label }) => label.words[0] === 'total');
+  assertValid(
+    !isSingleCell || reading.rowColumns.length === 0 || reading.getFacts('fillDown').length > 0,
+    'a total or a result for each row',
+  );
   assertNothingDropped(tree, reading);
   reading.getFacts('note').forEach(({ note }) => reading.addNote(note.code, note.parameters));
   return { ...anchorReferences(tree, reading), reading, resultType: getValueType(request, scope) };

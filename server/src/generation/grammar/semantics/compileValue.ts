@@ -6,7 +6,7 @@ import {
   createString,
 } from '../../../formula/syntax/builders.ts';
 import type { BinaryOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { type Area, isCell, isVertical, toReferenceNode } from './areas.ts';
+import { type Area, isCell, isSingleRow, isVertical, toReferenceNode } from './areas.ts';
 import {
   createRangeScope,
   dependsOnRows,
@@ -41,6 +41,8 @@ export function getCurrentRow({ reading }: Scope): number {
 
 function placeArea(area: Area, scope: Scope): Area {
   if (isCell(area)) return area;
+  if (scope.rows && isSingleRow(area))
+    return { ...area, sheetName: area.sheetName ?? scope.rows.sheetName };
   if (scope.rows) return { ...area, ...scope.rows };
 
   assertValid(isVertical(area) && area.sheetName === null, 'a range where one value is needed');
@@ -51,7 +53,8 @@ function placeArea(area: Area, scope: Scope): Area {
 }
 
 function compileField(field: ResolvedField, scope: Scope): FormulaNode {
-  if (scope.readFoundRow && !scope.rows && !isCell(field.area)) return scope.readFoundRow(field);
+  const foundCell = !scope.rows && isVertical(field.area) && scope.readFoundRow?.(field);
+  if (foundCell) return foundCell;
 
   const area = placeArea(field.area, scope);
   scope.reading.usages.push({ area, label: field.label, type: getFieldType(field) });

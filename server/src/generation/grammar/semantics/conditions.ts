@@ -86,6 +86,12 @@ export function join(kind: Junction['kind'], members: Condition[]): Condition {
   return first && conditions.length === 1 ? first : { kind, conditions };
 }
 
+/** The conjunction of those of `conditions` that are present. */
+export function joinOptional(conditions: (Condition | undefined)[]): Condition | undefined {
+  const members = conditions.filter((condition) => condition !== undefined);
+  return members.length > 0 ? join('and', members) : undefined;
+}
+
 /** Moves the negation down to the tests, where it can become a criterion. */
 export function negate(condition: Condition): Condition {
   switch (condition.kind) {

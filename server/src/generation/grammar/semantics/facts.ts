@@ -2,7 +2,7 @@ import type { ExcelVersion } from '../../../formula/dialect.ts';
 import type { Note } from '../../notes.ts';
 import type { Area, RowSpan } from './areas.ts';
 import type { Condition } from './conditions.ts';
-import type { Label } from './values.ts';
+import type { Label, Value } from './values.ts';
 
 /** What a description says besides its request. Any rule can attach facts to its match. */
 export type Fact =
@@ -27,13 +27,21 @@ export type Fact =
   | { kind: 'note'; note: Note }
   /** A condition in a clause of its own, for the aggregate, list or lookup of the request. */
   | { kind: 'filter'; condition: Condition }
+  /** An input of a named formula, such as the term of a loan. */
+  | { kind: 'argument'; role: string; value: Value }
+  /** "like AB-123": what a cell holds, or what the formula must give for it. */
+  | { kind: 'sample'; text: string }
+  /** "so 42 becomes INV-0042". */
+  | { kind: 'workedExample'; input: string; output: string }
+  /** "one formula for the whole column". */
+  | { kind: 'spill' }
   /** A named wish, such as "inclusive", that a rule honours with takeOption(). */
   | { kind: 'option'; name: string };
 
 export type FactOfKind<Kind extends Fact['kind']> = Extract<Fact, { kind: Kind }>;
 
 /** A reading is rejected unless a rule takes each fact of these kinds: no clause is dropped. */
-export const BINDING_FACT_KINDS: Fact['kind'][] = ['filter', 'option', 'sheet'];
+export const BINDING_FACT_KINDS: Fact['kind'][] = ['argument', 'filter', 'option', 'sheet'];
 
 export function createOption(name: string): Fact {
   return { kind: 'option', name };

@@ -1,12 +1,12 @@
 import { applyOperator } from './compileValue.ts';
 import { type Condition, getTests } from './conditions.ts';
 import { assertUnambiguous, assertValid } from './Reading.ts';
-import { isSameSubject } from './resolveCondition.ts';
-import { findField } from './resolveField.ts';
+import { isLiteralEquality, isSameSubject } from './resolveCondition.ts';
+import { findField, getFieldType, getUnmentionedDeclarations } from './resolveField.ts';
 import type { Scope } from './scope.ts';
 import {
   createAreaField,
-  createImplicitField,
+  EMPTY_TEXT,
   createTextLiteral,
   type Step,
   type TextLiteral,
@@ -80,8 +80,13 @@ function findChangedValue(outcomes: Outcome[], subject: Value | null, scope: Sco
     return first;
   }
 
-  const [changedField] = subject ? getFields(subject) : [];
-  assertValid(changedField, 'nothing to leave unchanged');
+  // "Price in B2. If C2 is over 10, take 5% off."
+  const [declaredField] = getUnmentionedDeclarations(scope.reading).filter(
+    (found) =>
+      getFieldType(found) === 'number' && !(subject && isSameSubject(found, subject, scope)),
+  );
+  const [changedField] = declaredField ? [declaredField] : getFields(subject ?? EMPTY_TEXT);
+  assertValid(changedField, 'nothing to change');
   return changedField;
 }
 
@@ -94,9 +99,10 @@ function applyPercentageBase(values: Value[], scope: Scope): Value[] {
   if (!values.some(isPercentage)) return values;
 
   const computedValues = values.filter(({ kind }) => kind === 'calculation');
-  const [base] = computedValues.map(
+  const [statedBase] = computedValues.map(
     (value) => value.kind === 'calculation' && value.percentageBase,
   );
+  const base = scope.reading.takeOption('wholeAmount') ? statedBase || scope.subject : statedBase;
   if (base)
     return values.map((value) =>
       isPercentage(value) ? applyOperator('number', '*', base, value) : value,
@@ -133,7 +139,12 @@ export function resolveOutcomes(
           ? createTextLiteral(outcome.letter)
           : createAreaField(createColumnArea(toColumnIndex(outcome.letter)));
       case 'step': {
-        const result = outcome.apply(createImplicitField('number'));
+        assertValid(
+          !conditions.every(isLiteralEquality) ||
+            findChangedValue(outcomes, subject, scope) !== subject,
+          'a step on text',
+        );
+        const result = outcome.apply(findChangedValue(outcomes, subject, scope));
         assertValid(result, 'a step that does not apply');
         return result;
       }

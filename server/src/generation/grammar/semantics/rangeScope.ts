@@ -1,4 +1,4 @@
-import { type Area, isCell, isSameColumn, isSameSpan, type RowSpan } from './areas.ts';
+import { type Area, isCell, isSameSpan, isSingleRow, type RowSpan } from './areas.ts';
 import { assertValid, type Reading } from './Reading.ts';
 import { resolveField, resolveImplicit } from './resolveField.ts';
 import type { Scope } from './scope.ts';
@@ -80,22 +80,13 @@ function getDefaultSpan(extent: Extent, reading: Reading): RowSpan {
 /** The rows that `values` state, or undefined if they are whole columns. */
 export function findSpan(scope: Scope, values: Value[]): RowSpan | undefined {
   const areas = values.flatMap((value) => getRangeAreas(value, scope));
-  const spans = areas.filter((area) => area.firstRow !== null);
+  if (areas.length > 0 && areas.every(isSingleRow)) return areas[0];
+
+  const spans = areas.filter((area) => area.firstRow !== null && !isSingleRow(area));
   const [span] = spans;
   assertValid(!span || spans.every((other) => isSameSpan(other, span)), 'ranges of unequal rows');
 
-  // "Salaries are D2:D12" also bounds a bare "C" of the same request.
-  const declaredSpan = scope.reading
-    .getFacts('declaration')
-    .find(
-      ({ area }) =>
-        !isCell(area) && area.firstRow !== null && areas.some((used) => isSameColumn(used, area)),
-    );
-  return (
-    span ??
-    declaredSpan?.area ??
-    getStatedSpan(scope.reading, getSharedSheetName(areas, scope.reading))
-  );
+  return span ?? getStatedSpan(scope.reading, getSharedSheetName(areas, scope.reading));
 }
 
 /** A scope in which the columns of `values` are ranges over the same rows of the same sheet. */

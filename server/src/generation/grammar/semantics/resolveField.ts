@@ -6,6 +6,7 @@ import {
   isCell,
   isSameArea,
   isSameColumn,
+  isSingleRow,
   isVertical,
 } from './areas.ts';
 import { createLabel, findByLabel } from './labels.ts';
@@ -17,11 +18,11 @@ export interface ResolvedField extends Field {
   area: Area;
 }
 
-interface Binding extends ResolvedField {
+export interface Binding extends ResolvedField {
   label: Label;
 }
 
-function getBindings(reading: Reading, kinds: ('declaration' | 'mention')[]): Binding[] {
+export function getBindings(reading: Reading, kinds: ('declaration' | 'mention')[]): Binding[] {
   return kinds
     .flatMap((kind) => reading.getFacts(kind))
     .flatMap(({ label, area }) => (label && area ? [{ kind: 'field' as const, label, area }] : []));
@@ -68,7 +69,9 @@ function getPreferences({ rows }: Scope): ((area: Area) => boolean)[] {
 function assumeColumn(label: Label, { reading, rows }: Scope): Binding {
   const statedAreas = reading.facts.flatMap((fact) => ('area' in fact && fact.area) || []);
   // Beside stated columns, an unplaced noun is more likely something that was not understood.
-  const canAssume = rows ? statedAreas.every(isCell) : statedAreas.length === 0;
+  const canAssume =
+    statedAreas.length === 0 ||
+    (rows !== null && statedAreas.length === 1 && statedAreas.every(isCell));
   const isColumnName = !isGenericLabel(label) && label.words.every(isKnownLabelWord);
   assertValid(canAssume && isColumnName && reading.headerColumns.length === 0, 'unplaced noun');
 
@@ -100,9 +103,13 @@ function findUnlabelledDeclaration(label: Label, reading: Reading): Binding | nu
 }
 
 /** Returns null if neither the description nor the header row places `label`. */
-export function findField(label: Label, scope: Scope): ResolvedField | null {
+export function findField(label: Label, scope: Scope, isColumn = false): ResolvedField | null {
   const { reading } = scope;
-  const matches = findByLabel(label, getBindings(reading, ['declaration', 'mention']));
+  const bindings = getBindings(reading, ['declaration', 'mention']);
+  const matches = findByLabel(
+    label,
+    bindings.filter(({ area }) => !isColumn || !isCell(area)),
+  );
   if (matches.length > 0) return selectOne(matches, getPreferences(scope));
 
   const header = selectOne(findByLabel(label, getHeaderBindings(reading)));
@@ -118,12 +125,20 @@ function completeField(label: Label | null, area: Area, reading: Reading): Resol
   const binding =
     bindings.find((candidate) => isSameArea(candidate.area, area)) ??
     bindings.find((candidate) => isSameColumn(candidate.area, area) && isVertical(candidate.area));
-  const hasDeclaredRows = binding && area.firstRow === null;
+  const block = bindings.find(
+    (candidate) =>
+      candidate.area.sheetName === area.sheetName &&
+      candidate.area.firstColumn <= area.firstColumn &&
+      area.lastColumn <= candidate.area.lastColumn &&
+      !isSingleRow(candidate.area) &&
+      candidate.area.firstRow !== null,
+  );
+  const { firstRow, lastRow } = area.firstRow === null && block ? block.area : area;
 
   return {
     kind: 'field',
     label: label ?? binding?.label ?? null,
-    area: hasDeclaredRows ? binding.area : area,
+    area: { ...area, firstRow, lastRow },
   };
 }
 
@@ -133,7 +148,7 @@ export function isCompatibleType(first: ValueType, second: ValueType): boolean {
 }
 
 /** The declarations that no field of the request refers to. */
-function getUnmentionedDeclarations(reading: Reading): ResolvedField[] {
+export function getUnmentionedDeclarations(reading: Reading): ResolvedField[] {
   const bindings = getBindings(reading, ['declaration']);
   const mentionedAreas = reading.getFacts('mention').flatMap(({ label, area }) => {
     if (area) return [area];
@@ -152,7 +167,7 @@ export function getFieldType({ label, type }: Field): ValueType {
 }
 
 /** The only declared field that can hold `type`. */
-function inferField(type: ValueType, scope: Scope): ResolvedField {
+function inferField({ type, isPreferred }: ImplicitField, scope: Scope): ResolvedField {
   const { reading, rows } = scope;
   const isUsable = ({ area }: ResolvedField): boolean =>
     rows ? !isCell(area) : area.sheetName === null;
@@ -168,7 +183,11 @@ function inferField(type: ValueType, scope: Scope): ResolvedField {
   ];
 
   const candidates = candidateGroups.find((group) => group.length > 0);
-  const field = selectOne(candidates ?? [], getPreferences(scope));
+  const preferred = candidates?.filter(({ label }) => label && isPreferred?.(label)) ?? [];
+  const field = selectOne(
+    preferred.length > 0 ? preferred : (candidates ?? []),
+    getPreferences(scope),
+  );
   if (field) return field;
 
   const header = candidates ? null : selectOne(getHeaderBindings(reading).filter(hasType));
@@ -181,7 +200,7 @@ export function resolveImplicit(value: Value, scope: Scope): Exclude<Value, Impl
   if (value.kind !== 'implicit') return value;
 
   const { subject, reading, rows } = scope;
-  if (!subject || subject.kind === 'implicit') return inferField(value.type, scope);
+  if (!subject || subject.kind === 'implicit') return inferField(value, scope);
 
   // "Count A in March, dates in C": a column that was declared for the purpose comes first.
   const hasDeclaredField =
@@ -193,18 +212,19 @@ export function resolveImplicit(value: Value, scope: Scope): Exclude<Value, Impl
       (field) => !isCell(field.area) && getFieldType(field) === value.type,
     );
   const isSubject = !hasDeclaredField && isCompatibleType(getValueType(subject, scope), value.type);
-  return isSubject ? subject : inferField(value.type, scope);
+  return isSubject ? subject : inferField(value, scope);
 }
 
 export function resolveField(value: Value, scope: Scope): ResolvedField {
   const field = resolveImplicit(value, scope);
   assertValid(field.kind === 'field', 'not a field');
 
-  const { label, area, type } = field;
+  const { label, area, type, isColumn } = field;
   if (area) return { ...completeField(label, area, scope.reading), type };
 
   assertValid(label, 'a field without label or area');
-  return { ...(findField(label, scope) ?? assumeColumn(label, scope)), type };
+  const found = findField(label, scope, isColumn) ?? assumeColumn(label, scope);
+  return { ...completeField(found.label, found.area, scope.reading), type };
 }
 
 export function getValueType(value: Value, scope: Scope): ValueType {

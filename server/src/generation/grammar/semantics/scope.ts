@@ -1,6 +1,8 @@
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import type { RowSpan } from './areas.ts';
+import type { Condition } from './conditions.ts';
 import type { Reading } from './Reading.ts';
+import type { ResolvedField } from './resolveField.ts';
 import type { Value } from './values.ts';
 
 /** The rows that the columns of one aggregate, list or lookup share. */
@@ -14,8 +16,10 @@ export interface Scope {
   rows: RowRange | null;
   /** What "it" and a condition without a subject refer to. */
   subject: Value | null;
-  /** After "find X in column A": what a column stands for in a row scope, its cell in that row. */
-  readFoundRow?: (column: Value) => FormulaNode;
+  /** The condition of the branch before, which "if equal" continues. */
+  previousCondition?: Condition;
+  /** In a row scope: the cell of `column` in a row that is looked up, or null for the current row. */
+  readFoundRow?: (column: ResolvedField) => FormulaNode | null;
 }
 
 export function toRowScope(scope: Scope): Scope {

@@ -20,6 +20,8 @@ export interface Field {
   area: Area | null;
   /** The type that its role implies, such as a number for what is summed. */
   type?: ValueType;
+  /** True if the noun names the column to search, although a cell has the same label. */
+  isColumn?: boolean;
 }
 
 /** A column or cell that the request leaves out: the subject of "for Acme", or "it". */
@@ -27,6 +29,8 @@ export interface ImplicitField {
   kind: 'implicit';
   /** What the field must hold. */
   type: ValueType;
+  /** Chooses between several declared fields of that type. */
+  isPreferred?: (label: Label) => boolean;
 }
 
 export interface NumberLiteral {

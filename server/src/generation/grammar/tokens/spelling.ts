@@ -46,6 +46,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   amount: 'amt ammount amout',
   amounts: 'amts ammounts',
   and: 'adn nad',
+  are: 'r',
   appears: 'apears',
   average: 'avg averge avarage avrage averege avergae avreage',
   before: 'befor b4',
@@ -132,7 +133,7 @@ const SYMBOL_KEYS = new Map(
 /** Returns more than one key for a contraction. */
 export function getWordKeys(text: string): string[] {
   const spelling = text.toLowerCase().replaceAll('’', "'");
-  // A single capital is a column letter, never an abbreviation such as "u".
+  // A single capital is a column letter, never an abbreviation such as "r" or "u".
   const keys = /^[A-Z]$/.test(text) ? undefined : KEYS_BY_SPELLING.get(spelling);
   return keys ?? [spelling];
 }

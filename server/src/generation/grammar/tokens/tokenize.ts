@@ -22,6 +22,13 @@ function scanContent(
   throw new Error(`No lexer matched at offset ${offset}`);
 }
 
+/** "90+ A" is a threshold and a grade, while "90+A2" and "90 + A2" are sums. */
+function isThresholdSuffix(description: string, offset: number): boolean {
+  return /^[\d%k]\+(\s|[,.;:=)?!]|->|$)/i.test(
+    description.slice(Math.max(offset - 1, 0), offset + 3),
+  );
+}
+
 function getKeys(content: TokenContent, text: string): string[] {
   if (content.kind === 'word') return getWordKeys(text);
   if (content.kind === 'symbol') return [getSymbolKey(text)];
@@ -45,7 +52,8 @@ export function tokenize(description: string, notation: Notation): Token[] {
     const end = start + text.length;
     const isCapitalized = hasLowerCase && /^\p{Lu}/u.test(text);
 
-    for (const key of getKeys(content, text)) {
+    const isOrMore = tokens.at(-1)?.kind === 'number' && isThresholdSuffix(description, start);
+    for (const key of isOrMore ? ['or', 'more'] : getKeys(content, text)) {
       // A capital inside a sentence marks a name, such as "The Hub".
       if (OMITTED_WORDS.has(key) && (startsSentence || !isCapitalized)) {
         omittedWord = key;

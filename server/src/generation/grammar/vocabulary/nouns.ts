@@ -23,13 +23,29 @@ const QUANTITY_NOUNS = toWordSet(`
   estimate actual forecast duration tenure experience attendance absence headcount count view click
   visit like follower vote win seat page reading usage kwh litre liter gallon rainfall bmi gpa gram
   overtime rank sold worked ordered copy piece area footage pressure rep lap population download
-  impression conversion yield output pound lb metre meter dose bedroom cutoff minimum maximum
+  impression conversion yield output pound lb metre meter dose bedroom cutoff minimum maximum grade term
 `);
+
+const UNIT_NOUNS = toWordSet(`
+  quantity unit stock hour hr minute min second day week night point mile km kilometre kilometer kg
+  calorie step goal credit view click like follower vote seat page kwh litre liter gallon gram sold
+  copy piece lap download impression pound lb metre meter
+`);
+
+const TRANSACTION_NOUNS = toWordSet(
+  'order invoice transaction purchase booking deal claim quote test exam quiz',
+);
 
 const PERCENT_NOUNS = toWordSet('rate percent percentage margin markup ratio share progress apr');
 
 const DATE_NOUNS = toWordSet(`
-  date deadline birthday birthdate dob expiry expiration anniversary timestamp due hired
+  date deadline birthday birthdate dob expiry expiration anniversary timestamp due hired opened closed created joined
+`);
+
+/** Name the event whose date a column holds: "hired before 2020". */
+export const DATE_VERBS = toWordSet(`
+  due dated hired joined started opened closed created placed made ordered booked shipped delivered
+  received issued raised logged born added submitted sent expiring expires expire signed registered
 `);
 
 const BOOLEAN_NOUNS = toWordSet('checkbox tickbox box');
@@ -37,7 +53,7 @@ const BOOLEAN_NOUNS = toWordSet('checkbox tickbox box');
 /** Hold a small set of texts by which rows are grouped. */
 const CATEGORY_NOUNS = toWordSet(`
   region category type status department team class group city country state county town location
-  branch store shop office site warehouse zone territory division channel source method priority
+  branch store shop office site warehouse zone territory division channel source destination origin party route job vendor method priority
   severity stage phase tier band grade letter gender colour color brand model make genre subject
   course role title position shift kind plan currency language platform campaign label tag flag
   outcome size area venue room section segment industry sector carrier courier mode reason quarter
@@ -130,6 +146,27 @@ export function isGenericLabel(label: Label): boolean {
 
 export function isEntityLabel(label: Label): boolean {
   return ENTITY_NOUNS.has(getHeadNoun(label));
+}
+
+export function isNameLabel(label: Label): boolean {
+  return getHeadNoun(label) === 'name';
+}
+
+/** True for a column in which each value occurs once. */
+export function isIdentifierLabel(label: Label): boolean {
+  return /^(id|code|sku|number|invoice|order|ref|reference|email|barcode|ticket)$/.test(
+    getHeadNoun(label),
+  );
+}
+
+/** True if "how many" of these asks for their sum. */
+export function isUnitLabel(label: Label): boolean {
+  return UNIT_NOUNS.has(getHeadNoun(label));
+}
+
+/** True if a column with this name can hold amounts, as in "the biggest order". */
+export function isTransactionLabel(label: Label): boolean {
+  return TRANSACTION_NOUNS.has(getHeadNoun(label));
 }
 
 export function isCategoryLabel(label: Label): boolean {

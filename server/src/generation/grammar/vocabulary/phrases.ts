@@ -3,9 +3,9 @@
 export const IS =
   "is|are|was|were|'s|be|(has|have) to be|(must|should) be|(needs|need) to be|has been|have been";
 
-export const IF = '[only] (if|when|whenever|where)|as long as|provided [that]|in case';
+export const IF = '[only] (if|when|whenever)|as long as|provided [that]|in case';
 
-export const SHOW = `[it] [should|to|i want [it to]|i need [it to]]
+export const SHOW = `[it] [should|to|i (want|need|would like) [it] to]
   (say|says|show|shows|display|displays|write|print|put|return|returns|output|give|gives|enter)
   [me] [word|text|message|label]`;
 
@@ -19,3 +19,8 @@ export const BLANK = 'blank|empty|missing|null';
 export const EXCLUDING = `excluding|exclude|except [for]|ignoring|ignore|skipping|skip|omit|omitting
   |(leave|leaving) out|without [counting|including]|not (counting|including)|apart from|other than
   |do not (count|include|add)|besides|disregard|disregarding|filter out|filtering out`;
+
+/** Verbs that say no more than that a row belongs to someone: "did Ann sell", "the miles driven". */
+export const ACTION = `spend|spent|make|made|earn|earned|sell|sold|pay|paid out|take|taken|receive|received|raise|raised|buy|bought|order|ordered
+  |work|worked|log|logged|drive|driven|drove|bill|billed|invoice|invoiced|donate|donated|give|given|place|placed|book|booked|handle|handled
+  |do|done by|have|had|get|got|use|used|bring in|brought in|score|scored|run|cost`;

@@ -1,0 +1,148 @@
+import type { ComparisonOperator } from '../../../formula/syntax/nodes.ts';
+import { choice, list, Nonterminal } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase, phraseTable } from '../parser/phrase.ts';
+import type { Branch } from '../semantics/compileConditional.ts';
+import { compare, type Condition, getTests } from '../semantics/conditions.ts';
+import type { Outcome } from '../semantics/outcomes.ts';
+import { assertValid } from '../semantics/Reading.ts';
+import { createImplicitField, type Value } from '../semantics/values.ts';
+import { IF } from '../vocabulary/phrases.ts';
+import { applyToImplicit } from './conditions.ts';
+import { bareEquality } from './equalities.ts';
+import { complement, condition } from './nonterminals.ts';
+import { outcome } from './outcomes.ts';
+
+export const THEN = '[,] [then] [,]|->|=|:|-';
+
+const ARROW = `->|=|:|-|is|are|gets|get|means|gives|becomes|equals|then|earns|pays|costs|should be|is worth|(count|counts) as|to|as`;
+
+const ELSE = `otherwise|else|or else|if not|if (it is|its|they are|there is|it does|it has|they do) not|if no|failing that|if neither
+  |[for] (anything|everything|everyone|anyone|everybody|all) else|[for] [all] (rest|others|other (rows|values|cases|ones))
+  |[for] any other (value|case)|in (all|any) other (case|cases)|[if|when|for] [anything] in between|default`;
+
+const BEYOND = `[anything|everything] (below|under|above|over|less than|more than|lower than|higher than|after|before|beyond) that
+  |anything (lower|higher|less|more|below|above|under|over|bigger|smaller|heavier|longer)`;
+
+export interface StatedBranch extends Branch {
+  /** True if "if" or "when" introduces its condition. */
+  isExplicit: boolean;
+}
+
+export const nestedConditional = new Nonterminal<Value>();
+
+const relativeOperator = phraseTable({
+  '=': '[exactly] (equal|same)|match|tied|a tie|level',
+  '<': 'less|lower|smaller|below|under|earlier|before',
+  '>': 'more|higher|bigger|greater|above|over|later|after',
+  '<=': 'on or before|at or (below|under)|equal or (less|lower|below)',
+  '>=': 'on or after|at or (above|over)|equal or (more|higher|above)',
+});
+
+/** "..., Level if they are equal": the comparison of the branch before, with another operator. */
+function repeatComparison(operator: ComparisonOperator): Condition {
+  return {
+    kind: 'deferred',
+    subject: createImplicitField('unknown'),
+    resolve: ({ previousCondition }) => {
+      assertValid(previousCondition?.kind === 'comparison', 'no comparison to continue');
+      return compare(previousCondition.subject, operator, previousCondition.operand);
+    },
+  };
+}
+
+/** Later branches leave out the subject: "..., Silver gets 5%". */
+const branchCondition = choice(
+  condition,
+  wrapped`[a|an|at|anything|its|it is] ${choice(bareEquality, complement)}`
+    .map(applyToImplicit)
+    .withCost(3),
+  wrapped`[it is|its|they are|they|anything|both are] ${relativeOperator} [it]`
+    .map(repeatComparison)
+    .withCost(2),
+);
+
+function isLiteral(result: Outcome): boolean {
+  return (
+    result.kind === 'letter' ||
+    (result.kind === 'value' && ['text', 'number', 'boolean'].includes(result.value.kind))
+  );
+}
+
+function toExplicitBranch([found, result]: [Condition, Outcome]): StatedBranch {
+  return { condition: found, outcome: result, isExplicit: true };
+}
+
+function toTerseBranch([found, result]: [Condition, Outcome]): StatedBranch {
+  return { condition: found, outcome: result, isExplicit: false };
+}
+
+function swap([result, found]: [Outcome, Condition]): [Condition, Outcome] {
+  return [found, result];
+}
+
+const literalOutcome = outcome.filter(isLiteral);
+
+const branch = choice(
+  pattern`${IF} ${branchCondition} ${THEN} ${outcome}`.map(toExplicitBranch),
+  pattern`${IF} ${branchCondition} [,] [then|check] ${nestedConditional}`
+    .map(([found, nested]) => toExplicitBranch([found, { kind: 'value', value: nested }]))
+    .withCost(3),
+  pattern`${outcome} [,] [but] ${IF} ${branchCondition}`.map(swap).map(toExplicitBranch),
+  pattern`${outcome} (for|where) ${branchCondition}`.map(swap).map(toTerseBranch).withCost(1),
+  pattern`${literalOutcome} [at] [anything] ${complement.map(applyToImplicit)}`
+    .map(swap)
+    .map(toTerseBranch)
+    .withCost(5),
+  pattern`[for|where] ${branchCondition} ${ARROW} ${outcome}`.map(toTerseBranch).withCost(2),
+  pattern`[for|where] ${branchCondition} [,] ${literalOutcome}`.map(toTerseBranch).withCost(3),
+);
+
+export const branches = list(
+  branch,
+  choice(
+    wrapped`(,|.|/|[,|.] (and|or|else|otherwise [,])) ${branch}`,
+    branch.withCost(1),
+    wrapped`[,|.] (but|except|however [,]) ${branch.filter(({ isExplicit }) => isExplicit)}`.map(
+      (found) => ({ ...found, isException: true }),
+    ),
+  ),
+);
+
+export const otherwise = choice(
+  wrapped`[,|.|/] [and|but] (${ELSE}|${BEYOND}) [${ARROW}|,] ${outcome}`,
+  wrapped`[,|.|/] [and|or] ${outcome} [for] (${ELSE}|${BEYOND})`,
+  wrapped`[,] or ${outcome}`.withCost(4),
+  phrase(
+    '[,|.] [and] (leave|keep) (others|rest|everything else) (alone|as (is|they are)|unchanged|same)',
+  ).map((): Outcome => ({ kind: 'unchanged' })),
+  phrase('[,|.] [and] leave (others|rest|everything else) (blank|empty)').map((): Outcome => ({
+    kind: 'value',
+    value: { kind: 'text', value: '' },
+  })),
+);
+
+function hasSubject({ condition: found }: StatedBranch): boolean {
+  return getTests(found).some(({ subject }) => subject.kind !== 'implicit');
+}
+
+/** Without "otherwise", few words mark a conditional, and a lookup or list could be misread as one. */
+export function canStandAlone(stated: StatedBranch[]): boolean {
+  const [first] = stated;
+  if (stated.length > 1)
+    return stated.every(
+      (found) => found.isExplicit || isLiteral(found.outcome) || found.outcome.kind === 'value',
+    );
+
+  const isCell =
+    first?.outcome.kind === 'value' &&
+    first.outcome.value.kind === 'field' &&
+    first.outcome.value.area?.firstRow === first.outcome.value.area?.lastRow &&
+    first.outcome.value.area?.firstRow;
+  return (
+    first !== undefined &&
+    first.isExplicit &&
+    hasSubject(first) &&
+    (isLiteral(first.outcome) || Boolean(isCell))
+  );
+}

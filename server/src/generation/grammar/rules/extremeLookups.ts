@@ -1,0 +1,168 @@
+import { choice, optional } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase, phraseTable } from '../parser/phrase.ts';
+import { createLookup } from '../semantics/compileLookup.ts';
+import {
+  allowArrays,
+  applyOperator,
+  callFunction,
+  compileValue,
+} from '../semantics/compileValue.ts';
+import { compare, type Condition, join } from '../semantics/conditions.ts';
+import { toColumnScope } from '../semantics/rangeScope.ts';
+import { assertValid } from '../semantics/Reading.ts';
+import { findField, getValueType } from '../semantics/resolveField.ts';
+import { createImplicitField, createScalar, type Field, type Value } from '../semantics/values.ts';
+import { isEntityLabel, isNameLabel } from '../vocabulary/nouns.ts';
+import { createAggregate, EARLIEST, HIGHEST, LATEST, LOWEST } from './aggregates.ts';
+import { rangeField } from './fields.ts';
+import { key } from './keys.ts';
+import { label } from './labels.ts';
+import { NO_SUBJECT, PERSON, singularField } from './lookups.ts';
+import { type Category, rowFilter } from './nonterminals.ts';
+import { ordinal } from './numbers.ts';
+import { rowNoun } from './rowFilters.ts';
+import { createRanked } from './statistics.ts';
+
+/** The row in which `measure` is highest or lowest. */
+interface Extreme {
+  name: 'MAX' | 'MIN';
+  measure: Value;
+  /** 2 for "second highest". */
+  rank?: number;
+  /** True for "latest" and "earliest", which say nothing about a column of numbers. */
+  needsDates?: boolean;
+}
+
+function lookUpExtreme(
+  result: Value,
+  { name, measure, rank = 1, needsDates }: Extreme,
+  filter?: Condition,
+): Value {
+  const query = { values: [measure], condition: filter, subject: NO_SUBJECT };
+  const best =
+    rank === 1
+      ? createAggregate(name, query)
+      : createRanked(name === 'MAX' ? 'LARGE' : 'SMALL', query, rank);
+  const condition = join('and', [filter ?? [], compare(measure, '=', best)].flat());
+  const lookup = createLookup({ query: { values: [result], condition, subject: NO_SUBJECT } });
+
+  return createScalar(lookup.type, (scope) => {
+    assertValid(
+      !needsDates || getValueType(measure, toColumnScope(scope)) === 'date',
+      'latest without dates',
+    );
+    scope.reading.addNote('first_match');
+    return compileValue(lookup, scope);
+  });
+}
+
+const rank = optional(ordinal);
+const direction = phraseTable({
+  MAX: `${HIGHEST}|most|longest`,
+  MIN: `${LOWEST}|least|fewest|shortest`,
+});
+const dateDirection = phraseTable({ MAX: LATEST, MIN: EARLIEST });
+const DATE = createImplicitField('date');
+const NUMBER = createImplicitField('number');
+
+function toNearest([found, range]: [Value, Field]): Extreme {
+  return {
+    name: 'MIN',
+    measure: allowArrays(
+      callFunction('number', 'ABS', [applyOperator('number', '-', range, found)]),
+    ),
+  };
+}
+
+/** "the highest score in C". */
+const statedExtreme = choice<Extreme>(
+  pattern`${rank} ${direction} [in|value in|number of] ${rangeField}`.map(
+    ([position, name, measure]) => ({ name, measure, rank: position }),
+  ),
+  pattern`${dateDirection} ${rangeField}`.map(([name, measure]) => ({
+    name,
+    measure,
+    needsDates: true,
+  })),
+  pattern`${rangeField} is ${direction}`.map(([measure, name]) => ({ name, measure })),
+  pattern`${rangeField} [is] (closest|nearest) to ${key}`.map(([range, { value }]) =>
+    toNearest([value, range]),
+  ),
+  pattern`(closest|nearest) ${rangeField} to ${key}`.map(([range, { value }]) =>
+    toNearest([value, range]),
+  ),
+);
+
+/** "cheapest", "best paid": the only declared column of numbers is the measure. */
+const impliedExtreme = choice<Extreme>(
+  pattern`${rank} ${direction} [paid|scoring|selling|priced|earning|rated|performing]`.map(
+    ([position, name]) => ({ name, measure: NUMBER, rank: position }),
+  ),
+  dateDirection.map((name) => ({ name, measure: DATE })),
+);
+
+const anyExtreme = choice(
+  statedExtreme,
+  impliedExtreme.withCost(1),
+  wrapped`[hired|added|opened|joined|ordered] ${phraseTable({ MAX: 'most recently', MIN: 'earliest' })}`.map(
+    (name): Extreme => ({ name, measure: DATE }),
+  ),
+);
+
+const HAS = `with|has|had|have|got|having|where|(that|who|which) (has|had|got|is)|is|was|scored|sold|made|earns|earned|gave|spent|costs|next to|for|of|on|from`;
+
+const filter = optional(wrapped`[,] ${rowFilter}`);
+
+const resultField = choice(
+  singularField,
+  pattern`${singularField.filter(({ area }) => area === null)} \( [headers|names|labels] ${rangeField} \)`.map(
+    ([{ label: name }, { area }]): Field => ({ kind: 'field', label: name, area }),
+  ),
+);
+
+/** "the cheapest product" is a name if products have a column, and otherwise the price itself. */
+function describeExtreme([found, noun, condition]: [Extreme, Field, Condition | undefined]): Value {
+  return createScalar('unknown', (scope) => {
+    const named = noun.area ? noun : noun.label && findField(noun.label, toColumnScope(scope));
+    const hasNames = scope.reading
+      .getFacts('declaration')
+      .some((fact) => fact.label && isNameLabel(fact.label));
+    const query = { values: [found.measure], condition };
+    assertValid(named || hasNames || found.rank === undefined, 'a rank without names');
+    return compileValue(
+      named || hasNames
+        ? lookUpExtreme(named || PERSON, found, condition)
+        : createAggregate(found.name, query),
+      scope,
+    );
+  });
+}
+
+const namingField = singularField.filter(
+  ({ label: name }) => name !== null && (isEntityLabel(name) || isNameLabel(name)),
+);
+
+export const extremeLookups: Category = {
+  operands: [
+    pattern`[which|what] ${resultField} ${optional(wrapped`(of|for|from|in|on) ${rowNoun}`)} ${HAS} ${statedExtreme} ${filter}`.map(
+      ([result, , found, condition]) => lookUpExtreme(result, found, condition),
+    ),
+    pattern`(which|what) ${resultField} ${filter} ${HAS} ${anyExtreme} ${filter}`
+      .map(([result, before, found, after]) =>
+        before && after ? null : lookUpExtreme(result, found, before ?? after),
+      )
+      .withCost(1),
+    pattern`who ${filter} ${HAS} ${anyExtreme} ${optional(rowNoun)} ${filter}`.map(
+      ([before, found, , after]) =>
+        before && after ? null : lookUpExtreme(PERSON, found, before ?? after),
+    ),
+    pattern`${resultField} (of|for) ${impliedExtreme} ${choice<unknown>(label.filter(isEntityLabel), phrase('one'))} ${filter}`
+      .map(([result, found, , condition]) => lookUpExtreme(result, found, condition))
+      .withCost(2),
+    pattern`${impliedExtreme} ${namingField} ${filter}`.map(describeExtreme).withCost(3),
+    pattern`${dateDirection} ${singularField} ${rowFilter}`
+      .map(([name, result, condition]) => lookUpExtreme(result, { name, measure: DATE }, condition))
+      .withCost(4),
+  ],
+};

@@ -1,0 +1,41 @@
+import { choice } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { isCell } from '../semantics/areas.ts';
+import { inCurrentRow } from '../semantics/compileValue.ts';
+import type { Key } from '../semantics/keyColumns.ts';
+import type { Field, Value } from '../semantics/values.ts';
+import { dateLiteral, monthText } from './dates.ts';
+import { codeLikeCell } from './equalities.ts';
+import { field } from './fields.ts';
+import { label } from './labels.ts';
+import { number } from './numbers.ts';
+import { cellText, letterText } from './texts.ts';
+
+function isCellField({ area }: Field): boolean {
+  return area !== null && isCell(area);
+}
+
+function toFieldKey(source: Field): Key {
+  return {
+    value: isCellField(source) ? source : inCurrentRow(source),
+    source,
+    label: source.label,
+  };
+}
+
+export const cellKey = field.filter(isCellField).map(toFieldKey);
+
+const literal = choice<Value>(cellText, codeLikeCell, number, dateLiteral, monthText);
+
+/** "E2", "the client in B", "Candle", "invoice 1021". */
+export const key = choice<Key>(
+  wrapped`[each|every|a|this|that] ${field}`.map(toFieldKey),
+  literal.map((value) => ({ value, label: null })).withCost(1),
+  pattern`${label} [number|called|named|no .|#] ${literal}`
+    .withFacts(([name]) => ({ kind: 'mention', label: name, area: null }))
+    .map(([name, value]) => ({ value, label: name }))
+    .withCost(1),
+  pattern`${label.filter(({ words }) => /^(grade|band|zone|class|tier|group|size)$/.test(words.join()))} ${letterText}`
+    .map(([name, value]) => ({ value, label: name }))
+    .withCost(3),
+);

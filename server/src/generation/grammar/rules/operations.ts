@@ -1,0 +1,99 @@
+import { choice } from '../parser/combinators.ts';
+import type { Parser } from '../parser/Parser.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase } from '../parser/phrase.ts';
+import { isCell } from '../semantics/areas.ts';
+import { createOption } from '../semantics/facts.ts';
+import { createImplicitField, type Step, type Value, type ValueType } from '../semantics/values.ts';
+import { field } from './fields.ts';
+import { type Category, operand } from './nonterminals.ts';
+import { integer } from './numbers.ts';
+
+// An operation on one value is a Step. These helpers derive its word orders from one parser.
+
+const IMPLICIT = createImplicitField('unknown');
+
+export const IT = 'it|them|that|this|result|answer|cell|each one|whole thing';
+
+export const EXTRACT = `[i] [only] (want|need) [only]|[only] (extract|pull|grab|take|get|keep|isolate|return|show|give me|strip out|pick|fetch) [out] [only]|only`;
+
+export const CONVERT = 'convert|turn|change|make|put|format|show|display|write|express';
+
+/** The input of an operation: a value, or "it" for a field that another clause declares. */
+export const source = choice<Value>(
+  operand,
+  phrase('it|them|that|this|these|those|each [one]').map(() => IMPLICIT),
+);
+
+export const cellField = field.filter(({ area }) => area !== null && isCell(area));
+
+/** A whole number, typed or held in a cell. */
+export const count = choice<Value | number>(
+  integer.filter((found) => found > 0),
+  cellField.withCost(2),
+);
+
+export function applyStep([step, input]: readonly [Step, Value]): Value | null {
+  return step(input);
+}
+
+/** Applies `build` unless the input is known to be of another type than one of `types`. */
+export function restrictStep(types: ValueType[], build: (input: Value) => Value | null): Step {
+  return (input) => {
+    const isField = input.kind === 'field' || input.kind === 'implicit';
+    const type = input.kind === 'calculation' ? input.type : input.kind;
+    const isAccepted = isField || type === 'unknown' || types.includes(type as ValueType);
+    return isAccepted ? build(input) : null;
+  };
+}
+
+export function mergeCategories(...categories: Category[]): Category {
+  return {
+    operands: categories.flatMap(({ operands = [] }) => operands),
+    requests: categories.flatMap(({ requests = [] }) => requests),
+    decisions: categories.flatMap(({ decisions = [] }) => decisions),
+    steps: categories.flatMap(({ steps = [] }) => steps),
+    remarks: categories.flatMap(({ remarks = [] }) => remarks),
+  };
+}
+
+/** "Trim it": a step after a request, or the request if another clause declares the field. */
+export function defineStep(step: Parser<Step>): Category {
+  return { steps: [step], decisions: [step.map((apply) => apply(IMPLICIT)).withCost(2)] };
+}
+
+/** An operation that is a noun: "the last word of A2", or "keep the last word". */
+export function defineNoun(noun: Parser<Step>, prepositions = 'of|from|in|out of|for'): Category {
+  const applied = pattern`${noun} ${prepositions} ${source}`.map(applyStep);
+  return mergeCategories(
+    { operands: [applied], requests: [wrapped`${EXTRACT} ${applied}`] },
+    defineStep(wrapped`[${EXTRACT}] [its|their] ${noun} [only|out|on its own]`.withCost(1)),
+  );
+}
+
+/** An operation that is a verb with its object: "remove the dashes from A2". */
+export function defineCommand(command: Parser<Step>, prepositions: string): Category {
+  return mergeCategories(
+    { requests: [pattern`${command} ${prepositions} ${source}`.map(applyStep)] },
+    defineStep(command),
+  );
+}
+
+/** An operation that describes its result: "make A2 upper case", or "A2 in upper case". */
+export function defineForm(form: Parser<Step>): Category {
+  const converted = pattern`${CONVERT} ${source} [to|into|as|in] [a|an] ${form}`;
+  return {
+    requests: [converted.map(([input, apply]) => apply(input))],
+    steps: [
+      wrapped`[(${CONVERT}|converted|turned|formatted|shown|written|i (want|need)) [${IT}]] [all] [to|into|as|in] [a|an] ${form}`,
+    ],
+  };
+}
+
+/** One remark for each option name, from its phrase source. */
+export function defineOptions(sources: Record<string, string>): Category {
+  const remarks = Object.entries(sources).map(([name, words]) =>
+    phrase(words).withFacts(() => createOption(name)),
+  );
+  return { remarks };
+}

@@ -1,0 +1,170 @@
+import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
+import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
+import { choice, optional } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase, phraseTable } from '../parser/phrase.ts';
+import { compileSelectedValues } from '../semantics/compileAggregate.ts';
+import { joinNodes } from '../semantics/compileCondition.ts';
+import {
+  applyOperator,
+  callFunction,
+  compileRange,
+  compileValue,
+} from '../semantics/compileValue.ts';
+import type { Condition } from '../semantics/conditions.ts';
+import { createLabel } from '../semantics/labels.ts';
+import { dependsOnRows } from '../semantics/rangeScope.ts';
+import { assertValid } from '../semantics/Reading.ts';
+import { type RowQuery, selectRows } from '../semantics/rowSet.ts';
+import { createScalar, type Field, type Value } from '../semantics/values.ts';
+import { getLabelType } from '../vocabulary/nouns.ts';
+import { createAggregate, functionName, HIGHEST, LOWEST } from './aggregates.ts';
+import { rangeField, withMention } from './fields.ts';
+import { IMPLICIT_MEASURE, query, trailingFilter } from './measures.ts';
+import type { Category } from './nonterminals.ts';
+import { integer, ordinal } from './numbers.ts';
+
+const MAX_LISTED_RANK = 10;
+
+type Direction = 'LARGE' | 'SMALL';
+
+/** A function of the selected values and one constant, such as LARGE or PERCENTILE. */
+function createOrderStatistic(name: string, found: RowQuery, parameter: number): Value {
+  return createScalar('number', (scope) => {
+    const [measure] = found.values;
+    assertValid(measure && dependsOnRows(measure, scope), 'a rank of one value');
+    return createCall(name, [
+      compileSelectedValues(measure, selectRows(found, scope)),
+      createNumber(parameter),
+    ]);
+  });
+}
+
+export function createRanked(direction: Direction, found: RowQuery, rank: number): Value {
+  return createOrderStatistic(direction, found, rank);
+}
+
+/** One term for each rank, since an array literal is written differently in each locale. */
+function aggregateRanks([name, [direction, count], found]: [
+  string,
+  readonly [Direction, number],
+  RowQuery,
+]): Value | null {
+  if (count < 2 || count > MAX_LISTED_RANK || (name !== 'SUM' && name !== 'AVERAGE')) return null;
+
+  const terms = Array.from({ length: count }, (_, index) =>
+    createRanked(direction, found, index + 1),
+  );
+  if (name === 'AVERAGE') return callFunction('number', name, terms);
+  return createScalar('number', (scope) =>
+    joinNodes(
+      '+',
+      terms.map((term) => compileValue(term, scope)),
+    ),
+  );
+}
+
+const direction = phraseTable({ LARGE: HIGHEST, SMALL: `${LOWEST}|bottom` });
+
+const rankCount = choice<readonly [Direction, number]>(
+  pattern`${direction} ${integer}`,
+  pattern`${integer} ${direction}`.map(([count, found]) => [found, count]),
+);
+
+function createSpread(found: RowQuery): Value {
+  return applyOperator('number', '-', createAggregate('MAX', found), createAggregate('MIN', found));
+}
+
+const droppedExtremes = phraseTable({
+  MIN: LOWEST,
+  MAX: HIGHEST,
+  'MIN MAX': `(${HIGHEST}) and (${LOWEST})|(${LOWEST}) and (${HIGHEST})`,
+}).map((names) => names.split(' '));
+
+function dropExtremes([name, range, dropped]: [string, Field, string[]]): Value | null {
+  if (name !== 'SUM' && name !== 'AVERAGE') return null;
+
+  return createScalar('number', (scope) => {
+    const aggregate = (functionName: string): FormulaNode =>
+      createCall(functionName, [compileRange(range, scope, 'wholeColumn')]);
+    const sum = joinNodes('-', ['SUM', ...dropped].map(aggregate));
+    const count = createBinary('-', aggregate('COUNT'), createNumber(dropped.length));
+    return name === 'SUM' ? sum : createBinary('/', sum, count);
+  });
+}
+
+function createWeightedAverage(measure: Value, weights: Value, condition?: Condition): Value {
+  const products = { values: [applyOperator('number', '*', measure, weights)], condition };
+  return applyOperator(
+    'number',
+    '/',
+    createAggregate('SUM', products),
+    createAggregate('SUM', { values: [weights], condition }),
+  );
+}
+
+const declaredWeights = withMention(
+  phrase('').map((): Field => ({ kind: 'field', label: createLabel('weights'), area: null })),
+);
+
+const weightedAverage = choice<[Field | undefined, Field, Condition | undefined]>(
+  pattern`[weighted] [average|mean] [of] ${rangeField} [,] weighted (by|with|on) ${rangeField} ${trailingFilter}`,
+  pattern`weighted (average|mean) [of] ${rangeField} [,] (by|using|with) [weights] [in|from] ${rangeField} [as [a] (weight|weights)] ${trailingFilter}`,
+  pattern`weighted (average|mean) [of] ${optional(rangeField)} ${declaredWeights} ${trailingFilter}`.withCost(
+    2,
+  ),
+).map(([measure, weights, filter]) =>
+  createWeightedAverage(measure ?? IMPLICIT_MEASURE, weights, filter),
+);
+
+/** Unlike MODE, this also works on text. */
+function createMostCommon(range: Field): Value {
+  return createScalar('unknown', (scope) => {
+    if (range.label && getLabelType(range.label) === 'number')
+      return createCall('MODE', [compileRange(range, scope, 'wholeColumn')]);
+
+    const values = compileRange(range, scope, 'bounded');
+    const counts = createCall('COUNTIF', [values, values]);
+    return createCall('INDEX', [
+      values,
+      createCall('MATCH', [createCall('MAX', [counts]), counts, createNumber(0)]),
+    ]);
+  });
+}
+
+const MOST_OFTEN = '(appears|occurs|comes up|shows up) most [often|frequently]';
+
+export const statistics: Category = {
+  operands: [
+    pattern`${ordinal} ${direction} ${query}`.map(([rank, found, rows]) =>
+      createRanked(found, rows, rank),
+    ),
+    pattern`${functionName} [of] [only] ${rankCount} ${query}`.map(aggregateRanks),
+    choice(
+      wrapped`(difference|gap|range|spread) between ((${HIGHEST}) [value] and (${LOWEST})|(${LOWEST}) [value] and (${HIGHEST})) ${query}`,
+      wrapped`(${HIGHEST}) (minus|-) (${LOWEST}) ${query}`,
+      wrapped`(range|spread) ${query} [,|:|\(] (${HIGHEST}) (minus|-) (${LOWEST}) [\)]`,
+    ).map(createSpread),
+    pattern`${ordinal.filter((rank) => rank < 100)} percentile ${query}`.map(([rank, found]) =>
+      createOrderStatistic('PERCENTILE', found, rank / 100),
+    ),
+    pattern`${choice(
+      ordinal.filter((rank) => rank < 4),
+      phrase('lower').map(() => 1),
+      phrase('upper').map(() => 3),
+    )} quartile ${query}`.map(([rank, found]) => createOrderStatistic('QUARTILE', found, rank)),
+    pattern`${functionName} [of] ${rangeField} [,] [but|and|after] (drop|dropping|without|excluding|ignoring|leaving out) [single] ${droppedExtremes} [one|score|value|mark|grade]`.map(
+      dropExtremes,
+    ),
+    pattern`sumproduct [of] ${rangeField} (and|,|with|x|times) ${rangeField} ${trailingFilter}`.map(
+      ([left, right, condition]) =>
+        createAggregate('SUM', { values: [applyOperator('number', '*', left, right)], condition }),
+    ),
+    weightedAverage,
+    choice(
+      wrapped`most (common|frequent|popular|repeated|frequently occurring) [in|of] ${rangeField}`,
+      wrapped`(which|what) ${rangeField} ${MOST_OFTEN}`,
+      wrapped`(which|what) [value|one] ${MOST_OFTEN} in ${rangeField}`,
+    ).map(createMostCommon),
+  ],
+};

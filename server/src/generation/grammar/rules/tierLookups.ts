@@ -1,0 +1,139 @@
+import { choice, optional } from '../parser/combinators.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase } from '../parser/phrase.ts';
+import { type Area, isCell, isSameColumn, isSingleColumn } from '../semantics/areas.ts';
+import { createLookup, getStatedApproximation } from '../semantics/compileLookup.ts';
+import { compileValue, inCurrentRow } from '../semantics/compileValue.ts';
+import { compare } from '../semantics/conditions.ts';
+import { createOption } from '../semantics/facts.ts';
+import { getApproximation, getDeclaredRanges } from '../semantics/keyColumns.ts';
+import { findByLabel } from '../semantics/labels.ts';
+import { assertValid, type Reading } from '../semantics/Reading.ts';
+import { getBindings } from '../semantics/resolveField.ts';
+import {
+  createAreaField,
+  createImplicitField,
+  createScalar,
+  type Field,
+  type Value,
+} from '../semantics/values.ts';
+import { isEntityLabel } from '../vocabulary/nouns.ts';
+import { field, rangeField } from './fields.ts';
+import { label } from './labels.ts';
+import { matchIn, searchedField } from './lookupSearches.ts';
+import { returnClause } from './lookups.ts';
+import type { Category } from './nonterminals.ts';
+import { number } from './numbers.ts';
+import { key } from './keys.ts';
+import { area } from './references.ts';
+
+const TIER = 'tier|band|bracket|level|grade|range';
+
+function findTwoColumnTable(reading: Reading): Area | undefined {
+  return [...reading.getFacts('declaration'), ...reading.getFacts('table')]
+    .map((fact) => fact.area)
+    .find((found) => found.lastColumn === found.firstColumn + 1);
+}
+
+/** The column of bounds and the column of results, from the declarations. */
+function findTierColumns(
+  result: Field | undefined,
+  reading: Reading,
+): [bounds: Field, results: Field] {
+  const ranges = getDeclaredRanges(reading);
+  const table = findTwoColumnTable(reading);
+  const tableColumns =
+    table &&
+    [table.firstColumn, table.lastColumn].map((index) =>
+      createAreaField({ ...table, firstColumn: index, lastColumn: index }),
+    );
+
+  const bounds = ranges.find((range) => getApproximation(range.label)) ?? tableColumns?.[0];
+  const boundsArea = bounds?.area;
+  const hasTiers =
+    getStatedApproximation(reading) ??
+    getBindings(reading, ['declaration']).find((binding) => getApproximation(binding.label));
+  assertValid(bounds && boundsArea && hasTiers, 'no table of tiers');
+  if (result?.area) return [bounds, result];
+
+  const others = ranges.filter(
+    (range) =>
+      range.area.sheetName === boundsArea.sheetName &&
+      range.area.lastRow === boundsArea.lastRow &&
+      !isSameColumn(range.area, boundsArea),
+  );
+  const named = result?.label ? findByLabel(result.label, others) : [];
+  const [results, ...rest] =
+    [named, others, tableColumns?.slice(1) ?? []].find(({ length }) => length > 0) ?? [];
+  assertValid(results && rest.length === 0, 'no single column of results');
+  return [bounds, results];
+}
+
+function lookUpTier(result: Field | undefined, amount: Value): Value {
+  return createScalar('unknown', (scope) => {
+    const [bounds, results] = findTierColumns(result, scope.reading);
+    const approximation =
+      getStatedApproximation(scope.reading) ?? getApproximation(bounds.label) ?? 'smaller';
+    const query = { values: [results], condition: compare(bounds, '=', inCurrentRow(amount)) };
+    return compileValue(createLookup({ query, approximation }), scope);
+  });
+}
+
+const amount = wrapped`[each|a] ${choice<Value>(field, number)}`;
+const IMPLICIT_AMOUNT = createImplicitField('unknown');
+
+const tierRequest = choice(
+  pattern`[look up|assign|matching|right] ${rangeField} (for|of|based on|from|that (applies to|goes with)) ${amount}`.map(
+    ([result, found]) => lookUpTier(result, found),
+  ),
+  pattern`(which|what) ${rangeField} (is|does|do) ${amount} [in|(fall|falls|land|lands|go|belong) (in|into|under|to)|get|earn|qualify for]`.map(
+    ([result, found]) => lookUpTier(result, found),
+  ),
+  pattern`(which|what) ${rangeField} ${amount} (is in|(falls|lands) (in|into|under)|gets)`.map(
+    ([result, found]) => lookUpTier(result, found),
+  ),
+  pattern`(give|assign) (each|every) ${label.filter(isEntityLabel)} (their|its|a) ${rangeField}`.map(
+    ([, result]) => lookUpTier(result, IMPLICIT_AMOUNT),
+  ),
+  wrapped`${rangeField} for (its|their|that) (${TIER})`.map((result) =>
+    lookUpTier(result, IMPLICIT_AMOUNT),
+  ),
+  pattern`(grade|look up) ${amount} (using|from|in|against|with) ${optional(label)} [table] [in] ${area.filter((found) => !isSingleColumn(found) && !isCell(found)).withFacts((found) => ({ kind: 'table', area: found }))}`.map(
+    ([found]) => lookUpTier(undefined, found),
+  ),
+);
+
+const NOT_ABOVE =
+  'without (going over|exceeding)|[that|which] (is|does) not (over|above|exceed|go over|(more|greater|bigger) than)|[that is] (at or (below|under)|(less|lower|smaller) than or equal to|<=)';
+const NOT_BELOW =
+  'without going (under|below)|[that is] (at or (above|over)|at least|(more|greater|bigger|larger|higher) than or equal to|equal [to] or (bigger|greater|higher|larger|more) than|>=)';
+
+const boundSearch = choice(
+  pattern`(closest|nearest|largest|biggest|highest) [value|match|one] [in] ${searchedField} (${NOT_ABOVE}) ${key}`.withFacts(
+    () => createOption('nextSmaller'),
+  ),
+  pattern`(closest|nearest|smallest|lowest|first) [value|match|one] [in] ${searchedField} (${NOT_BELOW}) ${key}`.withFacts(
+    () => createOption('nextLarger'),
+  ),
+).map(([place, found]) => matchIn(found, place));
+
+const BOUND = '[one|value|match|threshold|tier|band|bracket|row|size]';
+
+export const tierLookups: Category = {
+  operands: [
+    tierRequest.withCost(1),
+    pattern`${boundSearch} ${returnClause}`.map(([search, lookUp]) => lookUp(search)),
+    pattern`${rangeField} (for|of|next to) ${boundSearch}`.map(([result, { condition }]) =>
+      createLookup({ query: { values: [result], condition } }),
+    ),
+  ],
+  remarks: [
+    phrase(`[use|using|with|take|pick|i (want|need)] [an|a] ((approximate|approx) [match|look up]|next (lower|smaller|lowest) ${BOUND}|(closest|nearest) ${BOUND} (below|under|lower|without going over)
+      |highest ${BOUND} [that] (it has|its|it|they have) (reached|reaches|passed|meets)|(round|rounding) down to (nearest|next) (tier|band|bracket|threshold))`).withFacts(
+      () => createOption('nextSmaller'),
+    ),
+    phrase(
+      `[use|using|with|take|pick|i (want|need)] (next (higher|larger|bigger|highest) ${BOUND}|next ${BOUND} up|(closest|nearest) ${BOUND} (above|over|higher))`,
+    ).withFacts(() => createOption('nextLarger')),
+  ],
+};
