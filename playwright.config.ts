@@ -1,10 +1,17 @@
 import { defineConfig } from '@playwright/test';
-import { API_PORT, API_URL, APP_URL, DATABASE_URL, findChromium } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  APP_URL,
+  DATABASE_URL,
+  findChromium,
+  SERVER_LOG_PATH,
+} from './e2e/support/environment';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
 
 const apiServer = {
-  command: 'npm run dev --prefix server',
+  command: `npm run dev --prefix server > "${SERVER_LOG_PATH}"`,
   url: `${API_URL}/health`,
   env: { PORT: API_PORT, DATABASE_URL, AI_PROVIDER: 'none', LOG_LEVEL: 'warn' },
   timeout: SERVER_START_TIMEOUT_MS,

@@ -1,17 +1,30 @@
-import { Platform } from 'react-native';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { AppRegistry, Platform } from 'react-native';
 import { registerApp } from '../src/registerApp';
 import { createServices } from '../src/services/createServices';
 import type { Services } from '../src/services/types';
+import { browserFileSharing } from './browserFileSharing';
 import { browserLinkSharing } from './browserLinkSharing';
 import { browserTokenStorage } from './browserTokenStorage';
+import { fakeBillingService } from './fakeStore/fakeBillingService';
+import { FakeStoreWrapper } from './fakeStore/FakeStoreWrapper';
 import { getDevApiUrl } from './getDevApiUrl';
 
 const browserServices: Partial<Services> = {
   tokenStorage: browserTokenStorage,
   linkSharing: browserLinkSharing,
+  fileSharing: browserFileSharing,
 };
 
-registerApp({
-  ...createServices(getDevApiUrl()),
-  ...(Platform.OS === 'web' ? browserServices : {}),
-});
+// In a browser, Google sign-in ends in a pop-up window that only hands its URL to the opener.
+const isSignInPopup = maybeCompleteAuthSession().type === 'success';
+
+if (!isSignInPopup) {
+  AppRegistry.setWrapperComponentProvider(() => FakeStoreWrapper);
+
+  registerApp({
+    ...createServices(getDevApiUrl()),
+    billing: fakeBillingService,
+    ...(Platform.OS === 'web' ? browserServices : {}),
+  });
+}

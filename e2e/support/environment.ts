@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
@@ -21,6 +23,9 @@ export function getDatabaseUrl(databaseName: string) {
 }
 
 export const DATABASE_URL = getDatabaseUrl(DATABASE_NAME);
+
+/** The server's standard output, to which its dev entry prints every mail. */
+export const SERVER_LOG_PATH = path.join(tmpdir(), `${DATABASE_NAME}.log`);
 
 export function findChromium() {
   const executablePath =

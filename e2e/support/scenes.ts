@@ -15,6 +15,7 @@ const VARIANTS = [
   { name: '390-light-de', viewport: LARGE_VIEWPORT, colorScheme: 'light', locale: 'de-DE' },
   { name: '320-light', viewport: SMALL_VIEWPORT, colorScheme: 'light', locale: 'en-US' },
   { name: '320-dark-de', viewport: SMALL_VIEWPORT, colorScheme: 'dark', locale: 'de-DE' },
+  { name: '320-light-pl', viewport: SMALL_VIEWPORT, colorScheme: 'light', locale: 'pl-PL' },
 ] as const;
 
 interface Scene {

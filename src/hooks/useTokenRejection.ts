@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { selectWasDeletionRequested } from '../redux/accountEndpoints';
 import { useAppSelector } from '../redux/hooks';
 import { selectIsTokenRejected } from '../redux/sessionSlice';
 import { useEndSession } from './useEndSession';
@@ -8,6 +9,7 @@ import { useTranslate } from './useTranslate';
 /** Clears this device after its session was revoked or its account deleted elsewhere. */
 export function useTokenRejection(): void {
   const isTokenRejected = useAppSelector(selectIsTokenRejected);
+  const wasDeletionRequested = useAppSelector(selectWasDeletionRequested);
   const endSession = useEndSession();
   const showToast = useShowToast();
   const translate = useTranslate();
@@ -15,6 +17,8 @@ export function useTokenRejection(): void {
   useEffect(() => {
     if (!isTokenRejected) return;
     void endSession();
-    showToast({ message: translate('errors.unauthorized'), isError: true });
-  }, [isTokenRejected, endSession, showToast, translate]);
+    // After a lost response, a 401 is consistent with a deletion but does not confirm it.
+    const key = wasDeletionRequested ? 'account.deletion.sessionEnded' : 'errors.unauthorized';
+    showToast({ message: translate(key), isError: true });
+  }, [isTokenRejected, wasDeletionRequested, endSession, showToast, translate]);
 }

@@ -14,7 +14,7 @@ export const GENERATION_TIMEOUT_MS = 35_000;
 
 interface ApiRequest extends Pick<
   AxiosRequestConfig,
-  'url' | 'method' | 'params' | 'data' | 'timeout' | 'responseType'
+  'url' | 'method' | 'params' | 'data' | 'timeout' | 'transformResponse'
 > {
   /** Sends no token, and accepts the response even if the session has changed since. */
   isPublic?: boolean;

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { Notation } from '../services/api/operations';
 import type { Conversion, Me } from '../services/api/schema';
+import { billingApi } from './billingEndpoints';
 import { conversionApi } from './conversionEndpoints';
 import { profileApi } from './profileEndpoints';
 
@@ -48,6 +49,9 @@ export const cacheSlice = createSlice({
     builder
       .addMatcher(profileApi.endpoints.getMe.matchFulfilled, (state, { payload: me }) => {
         state.me = me;
+      })
+      .addMatcher(billingApi.endpoints.recordPurchase.matchFulfilled, (state, { payload }) => {
+        if (state.me) state.me.entitlement = payload;
       })
       .addMatcher(convert.matchFulfilled, (state, { payload: { conversion, usage }, meta }) => {
         const entry = { conversion, notation: meta.arg.originalArgs.notation };

@@ -65,6 +65,7 @@ export const conversionApi = api.injectEndpoints({
         params: notation,
         timeout: GENERATION_TIMEOUT_MS,
       }),
+      providesTags: (_result, _error, { id }) => [{ type: 'Conversion', id }],
       async onQueryStarted(_query, { dispatch, queryFulfilled }) {
         // A 403 shows that the cached entitlement is out of date.
         await queryFulfilled.catch(({ error }) => {

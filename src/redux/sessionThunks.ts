@@ -48,6 +48,7 @@ export function endSession(): AppThunk<Promise<void>> {
 
     await Promise.all([
       services.tokenStorage.deleteToken(),
+      services.fileSharing.deleteSharedFiles(),
       deletePersistedSlices(['cache', 'draft']),
     ]);
   };

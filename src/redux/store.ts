@@ -28,6 +28,8 @@ export async function loadStore(services: Services): Promise<AppStore> {
   const token = await services.tokenStorage.readToken();
   // A cache without a token is left over from a sign-out that was interrupted.
   if (token === null) await deletePersistedSlices(['cache']);
+  // A data export from the previous run has been read by its receiver.
+  await services.fileSharing.deleteSharedFiles();
 
   const extraArgument: ThunkExtra = { services, pendingGuestSession: null };
   const store = configureStore({

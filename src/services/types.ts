@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import type { BillingService } from './BillingService';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -10,6 +11,12 @@ export interface LinkSharing {
   shareLink(url: string): Promise<void>;
 }
 
+export interface FileSharing {
+  shareJsonFile(fileName: string, json: string): Promise<void>;
+  /** Deletes every file that `shareJsonFile` has left on the device. */
+  deleteSharedFiles(): Promise<void>;
+}
+
 /** Everything that an entry point or a test hands to the app. */
 export interface Services {
   /** The server's URL, without a trailing slash. */
@@ -17,4 +24,6 @@ export interface Services {
   httpClient: AxiosInstance;
   tokenStorage: TokenStorage;
   linkSharing: LinkSharing;
+  fileSharing: FileSharing;
+  billing: BillingService;
 }

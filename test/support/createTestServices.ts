@@ -1,4 +1,5 @@
 import type { Services, TokenStorage } from '../../src/services/types';
+import { unavailableBillingService } from '../../src/services/unavailableBillingService';
 import type { FakeServer } from './fakeServer';
 
 function createMemoryTokenStorage(initialToken: string | null): TokenStorage {
@@ -18,5 +19,10 @@ export function createTestServices(server: FakeServer): Services {
     httpClient: server.httpClient,
     tokenStorage: createMemoryTokenStorage(server.account.token),
     linkSharing: { shareLink: jest.fn(async () => undefined) },
+    fileSharing: {
+      shareJsonFile: jest.fn(async () => undefined),
+      deleteSharedFiles: jest.fn(async () => undefined),
+    },
+    billing: unavailableBillingService,
   };
 }

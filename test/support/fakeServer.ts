@@ -80,7 +80,7 @@ export function createFakeServer(overrides: Partial<FakeAccount> = {}) {
     'GET /me': requireSession(() => {
       const { email, locale, lastTarget, entitlement } = account;
       const profile = { id: 'user-1', email, isGuest: email === null, locale, lastTarget };
-      return { ...profile, entitlement, usage: getUsage() };
+      return { ...profile, hasPassword: email !== null, entitlement, usage: getUsage() };
     }),
     'PATCH /me': requireSession(({ body }) => void Object.assign(account, body)),
     'POST /convert': requireSession(({ body: { description, target } }) => {

@@ -1,5 +1,6 @@
 import { useAccountSync } from '../../hooks/useAccountSync';
 import { useConnectivitySync } from '../../hooks/useConnectivitySync';
+import { useEntitlementRenewal } from '../../hooks/useEntitlementRenewal';
 import { useLocaleSync } from '../../hooks/useLocaleSync';
 import { useTokenRejection } from '../../hooks/useTokenRejection';
 
@@ -8,6 +9,7 @@ export function BackgroundSync(): null {
   useLocaleSync();
   useConnectivitySync();
   useAccountSync();
+  useEntitlementRenewal();
   useTokenRejection();
   return null;
 }

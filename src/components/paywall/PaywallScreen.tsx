@@ -1,0 +1,112 @@
+import { router, useNavigation } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useIsPremium } from '../../hooks/useIsPremium';
+import { usePurchase } from '../../hooks/usePurchase';
+import { useShowToast } from '../../hooks/useShowToast';
+import { useTranslate } from '../../hooks/useTranslate';
+import { useGetPlansQuery } from '../../redux/billingEndpoints';
+import { useAppSelector } from '../../redux/hooks';
+import { useGetMeQuery } from '../../redux/profileEndpoints';
+import { selectHasSession } from '../../redux/sessionSlice';
+import { goBack } from '../navigation/navigate';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScrollScreen } from '../ui/ScrollScreen';
+import { TextButton } from '../ui/TextButton';
+import { BenefitList } from './BenefitList';
+import { Checkout } from './Checkout';
+import { PaywallHero } from './PaywallHero';
+import { PlanPicker } from './PlanPicker';
+import { PlansPlaceholder, type PlansStatus } from './PlansPlaceholder';
+
+/** Above this font scale, a fixed footer would leave too little room for the plans. */
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
+
+interface PaywallScreenProps {
+  /** The conversion whose explanation the user asked for. */
+  conversionId: string | undefined;
+}
+
+export function PaywallScreen({ conversionId }: PaywallScreenProps): ReactElement {
+  const translate = useTranslate();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const isPremium = useIsPremium();
+  const hasSession = useAppSelector(selectHasSession);
+  const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
+
+  // The cached plan is out of date if a 403 opened this screen.
+  useGetMeQuery(undefined, { skip: !hasSession, refetchOnMountOrArgChange: true });
+
+  const { data: plans, isError, isFetching, refetch } = useGetPlansQuery();
+  const [selectedPlanId, setSelectedPlanId] = useState<string>();
+  const selectedPlan = plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0];
+
+  function leavePaywall(): void {
+    if (conversionId) router.replace(`/conversions/${conversionId}/explanation`);
+    else goBack();
+  }
+
+  const purchase = usePurchase(() => {
+    // The user may have closed the screen during the request.
+    if (navigation.isFocused()) leavePaywall();
+    showToast({ message: translate('paywall.active') });
+  });
+  const isBusy = purchase.state.status === 'purchasing' || purchase.state.status === 'restoring';
+  const canRestore = !isPremium && !isBusy && selectedPlan !== undefined;
+
+  function renderPlans(): ReactNode {
+    if (isPremium) return <Notice icon="star" tone="premium" title={translate('paywall.active')} />;
+
+    if (plans && selectedPlan) {
+      return (
+        <PlanPicker
+          plans={plans}
+          selectedPlan={selectedPlan}
+          isDisabled={isBusy}
+          onSelect={setSelectedPlanId}
+        />
+      );
+    }
+    return <PlansPlaceholder status={getPlaceholderStatus()} />;
+  }
+
+  function getPlaceholderStatus(): PlansStatus {
+    if (plans) return 'unavailable';
+    return isError && !isFetching ? 'failed' : 'loading';
+  }
+
+  function renderFooter(): ReactElement {
+    if (isPremium) return <Button label={translate('paywall.continue')} onPress={leavePaywall} />;
+    if (selectedPlan || getPlaceholderStatus() === 'loading')
+      return <Checkout plan={selectedPlan} purchase={purchase} />;
+    if (plans) return <Button label={translate('paywall.continueFree')} onPress={goBack} />;
+    return <Button label={translate('common.tryAgain')} onPress={refetch} />;
+  }
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          dismissKind="close"
+          action={
+            canRestore && (
+              <TextButton
+                label={translate('paywall.restore')}
+                onPress={purchase.restorePurchases}
+              />
+            )
+          }
+        />
+      }
+      footer={isFooterFixed && renderFooter()}
+    >
+      <PaywallHero />
+      <BenefitList />
+      {renderPlans()}
+      {!isFooterFixed && renderFooter()}
+    </ScrollScreen>
+  );
+}
