@@ -1,31 +1,60 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { toColumnLetter } from '../../src/formula/syntax/columnLetters.ts';
+import type {
+  FormulaReply,
+  ReplyExample,
+  ReplyValue,
+} from '../../src/generation/ai/replySchemas.ts';
 
 export const AI_PROVIDERS = ['openai', 'anthropic', 'openai-compatible'] as const;
 
-/** Any reply can also have `delayMs`. */
-export type MockReply = { delayMs?: number } & (
-  | { output: object }
-  | { text: string }
-  | { status: number }
-  | { fault: 'refusal' | 'truncation' | 'silence' | 'stall' | 'disconnect' }
-);
+/** Has one of `output`, `text`, `status` and `fault`. */
+export interface MockReply {
+  output?: object;
+  text?: string;
+  status?: number;
+  fault?: 'refusal' | 'truncation' | 'silence' | 'stall' | 'disconnect';
+  delayMs?: number;
+}
+
+interface RequestBody {
+  system?: { text: string }[];
+  messages: { content: string | { text: string }[] }[];
+}
+
+interface MockCall {
+  isAnthropic: boolean;
+  body: RequestBody;
+  /** The system prompt. */
+  instructions: string;
+  /** The parsed user message. */
+  input: { description: string; parts: { partNumber: number }[] };
+}
+
+type ReplyScript = MockReply | ((call: MockCall) => MockReply | Promise<MockReply>);
+
+export type MockAiProvider = Awaited<ReturnType<typeof startMockAiProvider>>;
 
 const TRUNCATED_TEXT = '{"status":"answered","question":"","col';
+const ANTHROPIC_STOP_REASONS = new Map([
+  ['refusal', 'refusal'],
+  ['truncation', 'max_tokens'],
+]);
 
-function inferColumnType(rows, columnIndex) {
-  const isDate = rows.some((row) => /^\d{4}-\d\d-\d\d$/.test(row[columnIndex]));
+function inferColumnType(rows: ReplyValue[][], columnIndex: number): 'date' | 'number' {
+  const isDate = rows.some((row) => /^\d{4}-\d\d-\d\d$/.test(String(row[columnIndex])));
   return isDate ? 'date' : 'number';
 }
 
 /** `rows` starts at A1 with a header row; "YYYY-MM-DD" is a date. */
-export function createReplySheet(rows, name = null) {
+export function createReplySheet(rows: ReplyValue[][], name: string | null = null) {
   return {
     name,
-    columns: rows[0].map((_, index) => ({
+    columns: (rows[0] ?? []).map((_, index) => ({
       letter: toColumnLetter(index + 1),
       type: inferColumnType(rows, index),
     })),
@@ -33,12 +62,16 @@ export function createReplySheet(rows, name = null) {
   };
 }
 
-export function createReplyExample(rows, expectedRows, overrides = {}) {
+export function createReplyExample(
+  rows: ReplyValue[][],
+  expectedRows: ReplyValue[][],
+  overrides: Partial<ReplyExample> = {},
+): ReplyExample {
   const sheets = [createReplySheet(rows)];
   return { sheets, hasHeaderRow: true, resultTypes: ['number'], expectedRows, ...overrides };
 }
 
-export function createFormulaReply(formula, overrides = {}) {
+export function createFormulaReply(formula: string, overrides: Partial<FormulaReply> = {}) {
   const defaults = { status: 'answered', question: '', columns: [], assumptions: [] };
   return {
     output: { ...defaults, placement: 'single', cell: 'Z2', example: null, formula, ...overrides },
@@ -46,12 +79,12 @@ export function createFormulaReply(formula, overrides = {}) {
 }
 
 /** A scripted reply that explains each part that it is asked for. */
-export function createExplanationReply({ input }) {
+export function createExplanationReply({ input }: MockCall) {
   const steps = input.parts.map(({ partNumber }) => ({ partNumber, text: `Step ${partNumber}.` }));
   return { output: { steps } };
 }
 
-function buildOpenAiBody(text, fault) {
+function buildOpenAiBody(text: string, fault: MockReply['fault']): object {
   const message =
     fault === 'refusal' ? { content: null, refusal: 'No.' } : { content: text, refusal: null };
   const finishReason = fault === 'truncation' ? 'length' : 'stop';
@@ -67,41 +100,47 @@ function buildOpenAiBody(text, fault) {
   };
 }
 
-function buildAnthropicBody(text, fault) {
+function buildAnthropicBody(text: string, fault: MockReply['fault']): object {
   return {
     id: 'msg_1',
     type: 'message',
     role: 'assistant',
     model: 'mock',
     content: fault === 'refusal' ? [] : [{ type: 'text', text }],
-    stop_reason: { refusal: 'refusal', truncation: 'max_tokens' }[fault] ?? 'end_turn',
+    stop_reason: ANTHROPIC_STOP_REASONS.get(fault ?? '') ?? 'end_turn',
     stop_sequence: null,
     usage: { input_tokens: 1, output_tokens: 1 },
   };
 }
 
-function readCall(request, body) {
-  const isAnthropic = request.url.endsWith('/messages');
-  const { content } = body.messages.at(-1);
+function readText(content: string | { text: string }[] | undefined): string {
+  return typeof content === 'string' ? content : (content?.[0]?.text ?? '');
+}
+
+async function readCall(request: IncomingMessage): Promise<MockCall> {
+  const body = (await json(request)) as RequestBody;
   return {
-    isAnthropic,
-    headers: request.headers,
+    isAnthropic: request.url === '/v1/messages',
     body,
-    instructions: isAnthropic ? body.system[0].text : body.messages[0].content,
-    input: JSON.parse(isAnthropic ? content[0].text : content),
+    instructions: readText(body.system ?? body.messages[0]?.content),
+    input: JSON.parse(readText(body.messages.at(-1)?.content)),
   };
 }
 
-function sendReply(response, call, { output, text, status, fault }) {
+function sendReply(
+  response: ServerResponse,
+  call: MockCall,
+  { output, text, status, fault }: MockReply,
+): void {
   if (fault === 'silence') return;
-  if (fault === 'disconnect') return response.destroy();
+  if (fault === 'disconnect') return void response.destroy();
   response.writeHead(status ?? 200, { 'content-type': 'application/json', 'retry-after-ms': '1' });
-  if (fault === 'stall') return response.write('{"id":');
+  if (fault === 'stall') return void response.write('{"id":');
 
   if (status) {
     // Real providers can quote the request in an error.
     const error = { type: 'api_error', message: JSON.stringify(call.input) };
-    return response.end(JSON.stringify({ type: 'error', error }));
+    return void response.end(JSON.stringify({ type: 'error', error }));
   }
   const content = fault === 'truncation' ? TRUNCATED_TEXT : (text ?? JSON.stringify(output));
   const buildBody = call.isAnthropic ? buildAnthropicBody : buildOpenAiBody;
@@ -115,12 +154,12 @@ function sendReply(response, call, { output, text, status, fault }) {
 export async function startMockAiProvider({
   defaultReply = { status: 400 },
   recordsCalls = true,
-} = {}) {
-  const queuedReplies = [];
-  const calls = [];
+}: { defaultReply?: ReplyScript; recordsCalls?: boolean } = {}) {
+  const queuedReplies: ReplyScript[] = [];
+  const calls: MockCall[] = [];
 
   const server = createServer(async (request, response) => {
-    const call = readCall(request, await json(request));
+    const call = await readCall(request);
     if (recordsCalls) calls.push(call);
     const script = queuedReplies.shift() ?? defaultReply;
     const reply = typeof script === 'function' ? await script(call) : script;
@@ -128,12 +167,11 @@ export async function startMockAiProvider({
     sendReply(response, call, reply);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const baseUrl = `http://127.0.0.1:${server.address().port}/v1`;
+  const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`;
 
   return {
-    /** Each has `body`, `headers`, `instructions` (the system prompt) and the parsed `input`. */
     calls,
-    queueReplies: (...replies) => void queuedReplies.push(...replies),
+    queueReplies: (...replies: ReplyScript[]) => void queuedReplies.push(...replies),
     /** The variables that `readGeneratorSettings` reads. */
     getEnvironment: (provider = 'openai') => ({
       AI_PROVIDER: provider,

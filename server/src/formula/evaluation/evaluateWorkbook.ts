@@ -10,7 +10,7 @@ import { trimEmptyRows } from './cellValues.ts';
 import { createEngineWorkbook, type EngineWorkbook, type SheetLayout } from './engineWorkbook.ts';
 import { isSupportedByEngine } from './engineSupport.ts';
 import { applyEngineWorkarounds } from './engineWorkarounds.ts';
-import { clampOpenRanges, findOpenRanges } from './openRanges.ts';
+import { canDependOnSheetSize, clampOpenRanges, findOpenRanges } from './openRanges.ts';
 import { findReferencedSheet } from './referencedSheet.ts';
 import type { EvaluationRequest, EvaluationResult, SheetData } from './types.ts';
 
@@ -116,8 +116,8 @@ function reconcileResults(result: EvaluationResult, other?: EvaluationResult): E
 }
 
 /**
- * A real sheet has up to a million rows, and ours a few. A formula with an open range is
- * therefore evaluated on two sizes, and has a value only if both agree.
+ * A real sheet has up to a million rows, and ours a few. A formula that could count the empty
+ * ones is therefore evaluated on two sizes, and has a value only if both agree.
  */
 export async function evaluateWorkbook(request: EvaluationRequest): Promise<EvaluationResult[]> {
   const trees = request.formulas.map((formula) => {
@@ -133,7 +133,7 @@ export async function evaluateWorkbook(request: EvaluationRequest): Promise<Eval
 
   if (request.endsAtLastRow) return evaluateWithPadding(0);
   const results = await evaluateWithPadding(SMALL_PADDING_COUNT);
-  if (openRanges.length === 0) return results;
+  if (!trees.some((tree) => tree && canDependOnSheetSize(tree))) return results;
 
   const otherResults = await evaluateWithPadding(LARGE_PADDING_COUNT);
   return results.map((result, index) => reconcileResults(result, otherResults[index]));

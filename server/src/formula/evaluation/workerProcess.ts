@@ -8,7 +8,7 @@ import type { WorkerTask } from './worker.ts';
 const MODULE_EXTENSION = extname(import.meta.filename);
 const WORKER_URL = new URL(`./worker${MODULE_EXTENSION}`, import.meta.url);
 const LOADER_ARGUMENTS = MODULE_EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
-/** The default of 16 MB adds about 40 MB to a worker's memory and does not make it faster. */
+/** The default of 16 MB would add about 40 MB to each worker. */
 const YOUNG_GENERATION_ARGUMENT = '--max-semi-space-size=2';
 const RESTART_DELAY_MS = 500;
 

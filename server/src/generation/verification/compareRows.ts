@@ -3,7 +3,7 @@ import type { ComputedValue } from '../../formula/evaluation/types.ts';
 
 const ROUNDING_TOLERANCE = 1e-9;
 
-export type NumberComparison = (actual: number, expected: number) => boolean;
+type NumberComparison = (actual: number, expected: number) => boolean;
 
 export function isSameNumber(actual: number, expected: number): boolean {
   return Math.abs(actual - expected) <= ROUNDING_TOLERANCE * Math.max(1, Math.abs(expected));

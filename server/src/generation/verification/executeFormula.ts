@@ -12,7 +12,7 @@ import { printFormula } from '../../formula/syntax/printFormula.ts';
 import { shiftReferences } from '../../formula/syntax/shiftReferences.ts';
 import { translateToCanonical } from '../../formula/translation/translateFormula.ts';
 
-export interface ExecutionContext {
+interface ExecutionContext {
   target: Target;
   sheets: SheetData[];
   position: CellPosition;

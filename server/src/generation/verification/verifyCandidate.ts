@@ -12,7 +12,7 @@ import { runExample } from './runExample.ts';
 import { findUnanchoredRanges } from './unanchoredRanges.ts';
 
 /** `problems` is technical English for the repair prompt. */
-export type Verdict =
+type Verdict =
   | VerifiedFormula
   | { status: 'rejected'; problems: string[]; diagnostics: Diagnostic[] }
   /** The formula passed the checks, but has no value on its example. */

@@ -142,12 +142,14 @@ test.each([
   expect(await evaluateFormula(formula)).toEqual({ status: 'unavailable' });
 });
 
-test.each(['=COUNTIF(A:A,"<>North")', '=COUNTBLANK(B2:B1048576)', '=B2:B1048576*2'])(
-  '%s depends on the sheet size',
-  async (formula) => {
-    expect(await evaluateFormula(formula)).toEqual({ status: 'sizeDependent' });
-  },
-);
+test.each([
+  '=COUNTIF(A:A,"<>North")',
+  '=COUNTBLANK(B2:B1048576)',
+  '=B2:B1048576*2',
+  '=SUMIF(A:A,A2:A1048576,B:B)',
+])('%s depends on the sheet size', async (formula) => {
+  expect(await evaluateFormula(formula)).toEqual({ status: 'sizeDependent' });
+});
 
 test('with endsAtLastRow, an open range ends at the last used row', async () => {
   const result = await evaluateFormula('=COUNTBLANK(B2:B1048576)', { endsAtLastRow: true });
