@@ -1,5 +1,6 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { AppRegistry, Platform } from 'react-native';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
 import { registerApp } from '../src/registerApp';
 import { createServices } from '../src/services/createServices';
 import type { Services } from '../src/services/types';
@@ -7,7 +8,7 @@ import { browserFileSharing } from './browserFileSharing';
 import { browserLinkSharing } from './browserLinkSharing';
 import { browserTokenStorage } from './browserTokenStorage';
 import { fakeBillingService } from './fakeStore/fakeBillingService';
-import { FakeStoreWrapper } from './fakeStore/FakeStoreWrapper';
+import { FakeStoreOverlay } from './fakeStore/FakeStoreOverlay';
 import { getDevApiUrl } from './getDevApiUrl';
 
 const browserServices: Partial<Services> = {
@@ -16,15 +17,13 @@ const browserServices: Partial<Services> = {
   fileSharing: browserFileSharing,
 };
 
+const services: Services = {
+  ...createServices(getDevApiUrl()),
+  billing: fakeBillingService,
+  ...(Platform.OS === 'web' ? browserServices : {}),
+};
+
 // In a browser, Google sign-in ends in a pop-up window that only hands its URL to the opener.
 const isSignInPopup = maybeCompleteAuthSession().type === 'success';
 
-if (!isSignInPopup) {
-  AppRegistry.setWrapperComponentProvider(() => FakeStoreWrapper);
-
-  registerApp({
-    ...createServices(getDevApiUrl()),
-    billing: fakeBillingService,
-    ...(Platform.OS === 'web' ? browserServices : {}),
-  });
-}
+if (!isSignInPopup) registerApp(services, createElement(FakeStoreOverlay));

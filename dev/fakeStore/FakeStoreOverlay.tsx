@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -54,16 +54,11 @@ function StoreSheet({ prompt }: { prompt: StorePrompt }): ReactElement {
 }
 
 /** Draws the test store's sheet above the whole app, as the system draws a real store's. */
-export function FakeStoreWrapper({ children }: { children: ReactNode }): ReactElement {
+export function FakeStoreOverlay(): ReactElement | null {
   const [prompt, setPrompt] = useState<StorePrompt | null>(null);
   useEffect(() => setPromptListener(setPrompt), []);
 
-  return (
-    <>
-      {children}
-      {prompt && <StoreSheet prompt={prompt} />}
-    </>
-  );
+  return prompt && <StoreSheet prompt={prompt} />;
 }
 
 const useStyles = createStyles((colors) => ({
