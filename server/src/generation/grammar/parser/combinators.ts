@@ -1,15 +1,48 @@
 import type { Token } from '../tokens/token.ts';
-import { type Match, type ParseInput, Parser, type ParseState, pruneMatches } from './Parser.ts';
+import {
+  type Match,
+  type ParseInput,
+  Parser,
+  type ParseState,
+  pruneMatches,
+  type Start,
+} from './Parser.ts';
 
-export function choice<Result>(...alternatives: Parser<Result>[]): Parser<Result> {
-  return new Parser((state, index) => alternatives.flatMap((parser) => parser.parse(state, index)));
+export function uniteStarts(starts: Start[]): Start {
+  if (!starts.every((start) => start !== null)) return null;
+  return {
+    keys: new Set(starts.flatMap(({ keys }) => [...keys])),
+    canBeEmpty: starts.some(({ canBeEmpty }) => canBeEmpty),
+  };
 }
 
+function parseAlternatives<Result>(
+  alternatives: Parser<Result>[],
+  state: ParseState,
+  index: number,
+): Match<Result>[] {
+  let matches: Match<Result>[] = [];
+  for (const parser of alternatives) {
+    const found = parser.parse(state, index);
+    if (found.length > 0) matches = matches.length === 0 ? found : matches.concat(found);
+  }
+  return matches;
+}
+
+export function choice<Result>(...alternatives: Parser<Result>[]): Parser<Result> {
+  return new Parser(
+    (state, index) => parseAlternatives(alternatives, state, index),
+    () => uniteStarts(alternatives.map((parser) => parser.getStart())),
+  );
+}
+
+const nothing = new Parser(
+  (_state, index) => [{ result: undefined, end: index, cost: 0, facts: [] }],
+  () => ({ keys: new Set(), canBeEmpty: true }),
+);
+
 export function optional<Result>(parser: Parser<Result>): Parser<Result | undefined> {
-  return new Parser<Result | undefined>((state, index) => [
-    ...parser.parse(state, index),
-    { result: undefined, end: index, cost: 0, facts: [] },
-  ]);
+  return choice<Result | undefined>(parser, nothing);
 }
 
 /** Continues each of `matches` with `parser`. `combine` returns null to reject a pair. */
@@ -38,7 +71,10 @@ export function chain<Result, Tail>(
   next: Parser<Tail>,
   combine: (result: Result, tail: Tail) => Result | null,
 ): Parser<Result> {
-  return new Parser((state, index) => {
+  const findMatches = (state: ParseState, index: number): Match<Result>[] => {
+    const firstMatches = first.parse(state, index);
+    if (firstMatches.length === 0) return firstMatches;
+
     const pendingByEnd: Match<Result>[][] = [];
     const addMatches = (matches: Match<Result>[]): void => {
       for (const match of matches) (pendingByEnd[match.end] ??= []).push(match);
@@ -46,14 +82,17 @@ export function chain<Result, Tail>(
 
     // Visiting the end indexes in order extends each span once, however many paths lead to it.
     const completed: Match<Result>[] = [];
-    addMatches(first.parse(state, index));
+    addMatches(firstMatches);
     for (let end = index; end < pendingByEnd.length; end += 1) {
       const matches = pruneMatches(pendingByEnd[end] ?? []);
+      if (matches.length === 0) continue;
+
       completed.push(...matches);
       addMatches(extendMatches(state, matches, next, combine).filter((match) => match.end > end));
     }
     return completed;
-  });
+  };
+  return new Parser(findMatches, () => first.getStart());
 }
 
 /** `first`, then any number of `next`, as a list. */
@@ -117,7 +156,7 @@ export class Nonterminal<Result> extends Parser<Result> {
 
   constructor() {
     const alternatives: Parser<Result>[] = [];
-    super((state, index) => alternatives.flatMap((parser) => parser.parse(state, index)));
+    super((state, index) => parseAlternatives(alternatives, state, index));
     this.alternatives = alternatives;
   }
 

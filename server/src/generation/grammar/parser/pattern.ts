@@ -1,5 +1,5 @@
-import { extendMatches } from './combinators.ts';
-import { type Match, Parser } from './Parser.ts';
+import { extendMatches, uniteStarts } from './combinators.ts';
+import { type Match, Parser, type ParseState, type Start } from './Parser.ts';
 import { phrase } from './phrase.ts';
 
 /** A string is phrase source and has no result. */
@@ -35,6 +35,20 @@ function toElements(strings: readonly string[], slots: Slot[]): Element[] {
   return elements;
 }
 
+function getSequenceStart([first, ...rest]: Element[]): Start {
+  const start = first ? first.parser.getStart() : { keys: new Set<string>(), canBeEmpty: true };
+  if (!first || !start?.canBeEmpty) return start;
+  return uniteStarts([{ ...start, canBeEmpty: false }, getSequenceStart(rest)]);
+}
+
+function appendResult(results: unknown[], result: unknown): unknown[] {
+  return [...results, result];
+}
+
+function keepResults(results: unknown[]): unknown[] {
+  return results;
+}
+
 /**
  * A sequence of phrases and parsers, with the parsers' results as a tuple:
  * pattern`(look up|find) ${value} in ${field}`.map(([key, searchField]) => ...).
@@ -46,16 +60,18 @@ export function pattern<Slots extends Slot[]>(
 ): Parser<SlotResults<Slots>> {
   const elements = toElements(strings.raw, slots);
 
-  return new Parser((state, index) => {
+  const findMatches = (state: ParseState, index: number): Match<unknown[]>[] => {
+    // Most patterns fail at their first element.
+    if (elements[0]?.parser.parse(state, index).length === 0) return [];
+
     let matches: Match<unknown[]>[] = [{ result: [], end: index, cost: 0, facts: [] }];
     for (const { parser, hasResult } of elements) {
-      matches = extendMatches(state, matches, parser, (results, result) =>
-        hasResult ? [...results, result] : results,
-      );
+      matches = extendMatches(state, matches, parser, hasResult ? appendResult : keepResults);
       if (matches.length === 0) break;
     }
-    return matches as Match<SlotResults<Slots>>[];
-  });
+    return matches;
+  };
+  return new Parser(findMatches, () => getSequenceStart(elements)) as Parser<SlotResults<Slots>>;
 }
 
 /** A pattern with one parser, whose result it returns. */

@@ -1,6 +1,6 @@
 import type { Token } from '../tokens/token.ts';
 import { choice } from './combinators.ts';
-import { Parser } from './Parser.ts';
+import { type Match, Parser, type ParseState } from './Parser.ts';
 
 /** A capital inside a sentence suggests a literal: "is Not Started" is no negation. */
 const CAPITALIZED_KEYWORD_COST = 3;
@@ -8,10 +8,15 @@ const CAPITALIZED_KEYWORD_COST = 3;
 /** A token key, or alternatives that are each a sequence. An empty sequence makes them optional. */
 type PhraseItem = string | PhraseItem[][];
 
-interface Position {
-  end: number;
-  cost: number;
+/** A state of the automaton that recognizes a phrase. */
+interface PhraseState {
+  transitions: Map<string, PhraseState[]>;
+  isFinal: boolean;
 }
+
+const FINAL_STATE: PhraseState = { transitions: new Map(), isFinal: true };
+
+const parsersBySource = new Map<string, Parser<true>>();
 
 function parseAlternatives(parts: string[], source: string, closer?: string): PhraseItem[][] {
   let sequence: PhraseItem[] = [];
@@ -41,26 +46,40 @@ function getKeywordCost({ isCapitalized, startsSentence, text }: Token): number 
   return isTitleCase && !startsSentence ? CAPITALIZED_KEYWORD_COST : 0;
 }
 
-function matchItem(item: PhraseItem, tokens: Token[], start: Position): Position[] {
-  if (typeof item === 'string') {
-    const current = tokens[start.end];
-    if (current?.key !== item) return [];
-    return [{ end: start.end + 1, cost: start.cost + getKeywordCost(current) }];
+/** The state from which `item` leads to `next`. */
+function createState(item: PhraseItem, next: PhraseState): PhraseState {
+  if (typeof item === 'string') return { transitions: new Map([[item, [next]]]), isFinal: false };
+
+  const branches = item.map((sequence) =>
+    sequence.reduceRight<PhraseState>((rest, member) => createState(member, rest), next),
+  );
+  const transitions = new Map<string, PhraseState[]>();
+  for (const [key, targets] of branches.flatMap((branch) => [...branch.transitions])) {
+    transitions.set(key, [...new Set([...(transitions.get(key) ?? []), ...targets])]);
   }
+  return { transitions, isFinal: branches.some(({ isFinal }) => isFinal) };
+}
 
-  const positions: Position[] = [];
-  for (const sequence of item) {
-    // Most alternatives fail at their first word; testing it here avoids the allocations below.
-    if (typeof sequence[0] === 'string' && sequence[0] !== tokens[start.end]?.key) continue;
+function matchPhrase(initial: PhraseState, state: ParseState, index: number): Match<true>[] {
+  const matches: Match<true>[] = [];
+  let current = [initial];
+  let cost = 0;
 
-    let current = [start];
-    for (const next of sequence) {
-      current = current.flatMap((position) => matchItem(next, tokens, position));
-      if (current.length === 0) break;
+  for (let end = index; current.length > 0; end += 1) {
+    if (current.some(({ isFinal }) => isFinal)) {
+      matches.push({ result: true, end, cost, facts: [] });
+      if (end > index) state.furthestIndex = Math.max(state.furthestIndex, end);
     }
-    positions.push(...current.filter(({ end }) => !positions.some((known) => known.end === end)));
+
+    const next = state.input.tokens[end];
+    if (!next) break;
+
+    const targets: PhraseState[] = [];
+    for (const { transitions } of current) targets.push(...(transitions.get(next.key) ?? []));
+    current = targets;
+    if (targets.length > 0) cost += getKeywordCost(next);
   }
-  return positions;
+  return matches;
 }
 
 /**
@@ -69,14 +88,19 @@ function matchItem(item: PhraseItem, tokens: Token[], start: Position): Position
  */
 export function phrase(source: string): Parser<true> {
   const parts = source.match(/\\.|[()[\]|]|[^\s()[\]|\\]+/g) ?? [];
-  const alternatives = parseAlternatives(parts, source);
+  const normalizedSource = parts.join(' ');
 
-  return new Parser((state, index) =>
-    matchItem(alternatives, state.input.tokens, { end: index, cost: 0 }).map(({ end, cost }) => {
-      if (end > index) state.furthestIndex = Math.max(state.furthestIndex, end);
-      return { result: true, end, cost, facts: [] };
-    }),
-  );
+  // Rules that share a phrase share its memoized matches.
+  let parser = parsersBySource.get(normalizedSource);
+  if (!parser) {
+    const initial = createState(parseAlternatives(parts, source), FINAL_STATE);
+    parser = new Parser(
+      (state, index) => matchPhrase(initial, state, index),
+      () => ({ keys: new Set(initial.transitions.keys()), canBeEmpty: initial.isFinal }),
+    );
+    parsersBySource.set(normalizedSource, parser);
+  }
+  return parser;
 }
 
 /** Matches any phrase of `table`, and returns its key. */

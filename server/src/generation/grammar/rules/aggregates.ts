@@ -1,6 +1,6 @@
 import { createCall } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { choice, optional } from '../parser/combinators.ts';
+import { choice, lookahead, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { isCell, isSingleColumn } from '../semantics/areas.ts';
@@ -30,7 +30,7 @@ import { applyToImplicit, explicitTest } from './conditions.ts';
 import { createList, textEquality } from './equalities.ts';
 import { label } from './labels.ts';
 import { IMPLICIT_MEASURE, query, selection, toQuery, trailingFilter } from './measures.ts';
-import { type Category, operand, rowFilter } from './nonterminals.ts';
+import { type Category, condition, operand, rowFilter } from './nonterminals.ts';
 
 export { trailingFilter };
 
@@ -41,8 +41,8 @@ export const LATEST = 'latest|most recent|newest';
 export const EARLIEST = 'earliest|oldest';
 
 export const functionName = phraseTable<NumericFunction>({
-  SUM: '[grand|overall|combined] (sum|total) [up|total]|add (up|together|all)|tot up|adding up|summing|adds up|sums|totals [up]|sumif|sumifs',
-  AVERAGE: '[overall|class] (average|mean) [out]|averages|averageif|averageifs',
+  SUM: '[grand|overall|combined] (sum|total) [up|total]|add (up|together|all)|tot up|adding up|summing|adds up|sums|totals [up]',
+  AVERAGE: '[overall|class] (average|mean) [out]|averages',
   MAX: `[single] (${HIGHEST})|maxifs`,
   MIN: `[single] (${LOWEST})|minifs`,
   MEDIAN: 'median',
@@ -146,8 +146,8 @@ function createTypedAggregate(type: ValueType): (parts: [NumericFunction, RowQue
     });
 }
 
-function restrict(found: RowQuery, condition: Condition | undefined): RowQuery {
-  return { ...found, condition: joinOptional([condition, found.condition]) };
+function restrict(found: RowQuery, restriction: Condition | undefined): RowQuery {
+  return { ...found, condition: joinOptional([restriction, found.condition]) };
 }
 
 const owner = choice(explicitTest, textEquality.map(applyToImplicit));
@@ -173,11 +173,18 @@ export const aggregates: Category = {
     pattern`${label.filter((name) => getLabelType(name) === 'number')} ${functionName} [:] ${query}`
       .map(([, name, found]) => createAggregate(name, found))
       .withCost(4),
+    // The argument order of SUMIF puts the tested column first, so only "where" shows the measure.
+    pattern`${phraseTable({ SUM: 'sumif|sumifs', AVERAGE: 'averageif|averageifs' })} [of|on] ${selection} ${lookahead((next) => /^(where|when|if|for)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
+      ([name, found, , filter]) => createAggregate(name, toQuery(found, filter)),
+    ),
+    pattern`(sumif|sumifs) [:] ${condition} [,] [then] (sum|add up|total) ${selection}`.map(
+      ([filter, found]) => createAggregate('SUM', toQuery(found, filter)),
+    ),
     pattern`row ${functionName} ${query}`
       .withFacts(() => ({ kind: 'fillDown' }))
       .map(([name, found]) => createAggregate(name, found)),
     wrapped`add ${query} (up|together)`.map((found) => createAggregate('SUM', found)),
-    wrapped`add ${query.filter(({ condition }) => condition !== undefined)}`.map((found) =>
+    wrapped`add ${query.filter((found) => found.condition !== undefined)}`.map((found) =>
       createAggregate('SUM', found),
     ),
     pattern`${selection} ${functionName} ${trailingFilter}`

@@ -1,8 +1,8 @@
 import { choice, optional, peek } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
+import { phrase, phraseTable } from '../parser/phrase.ts';
 import { type Conditional, createConditional } from '../semantics/compileConditional.ts';
-import { type Condition, negate } from '../semantics/conditions.ts';
+import { compare, type Condition, negate } from '../semantics/conditions.ts';
 import { createOption } from '../semantics/facts.ts';
 import type { Outcome } from '../semantics/outcomes.ts';
 import type { Step, Value } from '../semantics/values.ts';
@@ -11,7 +11,8 @@ import { branches, canStandAlone, nestedConditional, otherwise, THEN } from './b
 import { IS_BLANK } from './complements.ts';
 import { applyToImplicit } from './conditions.ts';
 import { equalityAfterIs } from './equalities.ts';
-import { field } from './fields.ts';
+import { createAggregate, HIGHEST, LOWEST } from './aggregates.ts';
+import { field, rangeField } from './fields.ts';
 import { freeLabel } from './labels.ts';
 import { type Category, complement, condition, value } from './nonterminals.ts';
 import { fallbackResult, outcome } from './outcomes.ts';
@@ -55,11 +56,20 @@ const branchList = choice<Conditional>(
     .withCost(4),
 );
 
+/** "the highest score in C2:C12", as a condition on the current row. */
+const extremeCell = pattern`${phraseTable({ MAX: HIGHEST, MIN: LOWEST })} [in] ${rangeField}`.map(
+  ([name, range]) =>
+    compare(range, '=', createAggregate(name, { values: [range], condition: undefined })),
+);
+
 export const conditional = choice<Conditional>(
   branchList,
   pattern`${subjectHeader} ${branchList}`.map(([subject, found]) => ({ ...found, subject })),
   pattern`${branchList} [,|.] (based on|going by|using|depending on) ${field}`.map(
     ([found, subject]) => ({ ...found, subject }),
+  ),
+  pattern`${outcome} (next to|beside|for|on) ${extremeCell} ${otherwise}`.map(([yes, found, no]) =>
+    decide(found, yes, no),
   ),
   pattern`${outcome} [,] unless ${condition} [,] [then|in which case] ${outcome}`.map(
     ([usual, found, exception]) => decide(found, exception, usual),

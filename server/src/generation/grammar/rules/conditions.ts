@@ -7,6 +7,7 @@ import { type Area, isCell } from '../semantics/areas.ts';
 import { compileCount } from '../semantics/compileCount.ts';
 import {
   type Condition,
+  getMembers,
   join,
   negate,
   negatePredicate,
@@ -20,10 +21,11 @@ import {
   type Label,
   type Value,
 } from '../semantics/values.ts';
+import { isLiteralEquality, resolveCondition } from '../semantics/resolveCondition.ts';
 import { assertValid } from '../semantics/Reading.ts';
-import { getBindings, getFieldType } from '../semantics/resolveField.ts';
+import { getBindings, getFieldType, resolveField } from '../semantics/resolveField.ts';
 import type { Scope } from '../semantics/scope.ts';
-import { DATE_VERBS } from '../vocabulary/nouns.ts';
+import { DATE_VERBS, isNameLabel, isProseLabel } from '../vocabulary/nouns.ts';
 import { IS_BLANK, IS_FILLED, listField } from './complements.ts';
 import { bareEquality, createList, equalityAfterSays, textEquality } from './equalities.ts';
 import { field, withMention } from './fields.ts';
@@ -74,11 +76,28 @@ const content = withMorePredicates(
   choice(complement, wrapped`not ${complement}`.map(negatePredicate)),
 );
 
+/** "uber in the memo" is part of a text, while "North in A" is all of it. */
+function testContent([found, column]: [Predicate, Field]): Condition {
+  const resolve = (scope: Scope): Condition => {
+    const stated = found.apply(column);
+    const name = resolveField(column, scope).label;
+    const holdsProse = name && (isProseLabel(name) || (column.label !== null && isNameLabel(name)));
+    if (!holdsProse || found.type !== 'text') return stated;
+
+    const tests = getMembers(resolveCondition(stated, scope), 'or');
+    return join(
+      'or',
+      tests.map((test) =>
+        isLiteralEquality(test) ? { ...test, kind: 'textMatch', position: 'anywhere' } : test,
+      ),
+    );
+  };
+  return { kind: 'deferred', subject: column, resolve };
+}
+
 /** "North in A", "client Acme in B", "the Sales department (C)", "over 60 in C". */
 const invertedTest = choice(
-  pattern`${choice(bareEquality, content)} (in|under|as|for) ${field}`
-    .map(([found, column]) => found.apply(column))
-    .withCost(1),
+  pattern`${choice(bareEquality, content)} (in|under|as|for) ${field}`.map(testContent).withCost(1),
   pattern`${textEquality} (appears|is|shows up|occurs) in ${listField}`
     .map(([found, column]) => found.apply(column))
     .withCost(2),

@@ -24,7 +24,8 @@ const name = freeLabel.filter(
 );
 
 const noun = choice(
-  wrapped`[a|an|all|each|their|its|matching|corresponding|[a] list of] ${name} [column|cell|list|for ${TIER}|i (want|need)|to (look up|find)|i am looking for]`,
+  wrapped`[a|an|all|each|their|its|matching|corresponding|[a] list of] ${name} [column|cell|list|no|#|for ${TIER}|i (want|need)|to (look up|find)|i am looking for]`,
+  wrapped`(what|how much) (they|i|we) [have] ${freeLabel}`,
   phrase(
     `(lowest|starting) (mark|score|amount|value) [for (grade|band|tier|${TIER})]|where ${TIER} (starts|begins)`,
   ).map(() => createLabel('thresholds')),
@@ -39,6 +40,11 @@ export const ASCENDING =
 const location = choice(
   area,
   wrapped`${area} [,] ${ASCENDING}`.withFacts(() => createOption('ascendingKeys')),
+);
+
+const sortedNoun = choice(
+  noun,
+  wrapped`${noun} [,] ${ASCENDING}`.withFacts(() => createOption('ascendingKeys')),
 );
 
 const PLACED = `(is|are) [all|listed|stored|kept|over] [(to|on) (left|right)]|sits|sit|lives|live|goes|go|run|runs|repeat|repeats`;
@@ -58,7 +64,7 @@ const declaration = choice(
   pattern`${noun} (is|are|=|:|-) ${location}`.map(toDeclaration),
   pattern`${noun} \( ${location} \)`.map(toDeclaration),
   pattern`${noun} ${location}`.map(toDeclaration).withCost(1),
-  pattern`${area} (has|have|holds|hold|lists|list|stores|is for|has got|for) ${noun}`.map(
+  pattern`${area} (has|have|holds|hold|lists|list|stores|is for|has got|for) ${sortedNoun}`.map(
     toReversedDeclaration,
   ),
   pattern`${area} [is|are|=|:|-|contains|contain|shows] ${knownNoun}`

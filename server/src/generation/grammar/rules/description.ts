@@ -29,10 +29,16 @@ function createTitleFact([title]: [Label, Value]): Fact {
   return { kind: 'title', label: title };
 }
 
+const titleLabel = choice(
+  freeLabel,
+  wrapped`(how (many|much)|amount|what) (to|is left to|left to) ${freeLabel}`,
+  wrapped`${freeLabel} (left|remaining|to (pay|order)|check)`,
+);
+
 /** "commission = ...": a name for the result. */
 const titledRequest = choice(
-  pattern`${OPENING} ${freeLabel} [column|formula|per row|for each row] (:|=|-) ${OPENING} ${request}`,
-  pattern`${freeLabel} (is|should be|equals) ${request}`.withCost(2),
+  pattern`${OPENING} ${titleLabel} [column|formula|per row|for each row] (:|=|-) ${OPENING} ${request}`,
+  pattern`${freeLabel} (is|are|should be|equals|costs|cost|pays) ${request}`.withCost(2),
 )
   .withFacts(createTitleFact)
   .map(([, found]) => found);
@@ -49,6 +55,15 @@ const titleClause = freeLabel
   )
   .withFacts((name) => ({ kind: 'title', label: name }))
   .withCost(6);
+
+/** Says who asks, and nothing about the calculation. */
+const introduction = choice<unknown>(
+  pattern`(i|we) (run|own|manage|teach|coach|track|keep|work (in|at|for)|am [a|an]|am (doing|making|building|tracking|planning|working on|running)) [a|an] [list of] ${freeLabel}`,
+  pattern`(i|we) have [got] (a|an) [(list|sheet|spreadsheet|log) of] ${freeLabel} [sheet]`,
+  phrase(
+    '[i am] (new to|bad at|not good (at|with)|useless at) (excel|sheets|numbers|formulas|spreadsheets|this)|[excel|total] (newbie|beginner|noob) here',
+  ),
+).withCost(4);
 
 const remarkClause = choice(remark, phrase(GREETING)).map((): Clause => ({ kind: 'remark' }));
 
@@ -109,7 +124,9 @@ const clauses = chain(
   choice(
     clause,
     leadingFilter,
-    wrapped`${titleClause} (,|.)`.map((): Clause => ({ kind: 'remark' })),
+    wrapped`${choice<unknown>(titleClause, introduction)} (,|.)`.map((): Clause => ({
+      kind: 'remark',
+    })),
   ).map((first) => addClause({ value: undefined }, first)),
   nextClause,
   addClause,

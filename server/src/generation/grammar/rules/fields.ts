@@ -1,10 +1,14 @@
 import { choice } from '../parser/combinators.ts';
-import type { Parser } from '../parser/Parser.ts';
+import type { ParseInput, Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { type Area, isCell } from '../semantics/areas.ts';
 import { createAreaField, type Field, type Label } from '../semantics/values.ts';
+import { areSynonyms } from '../vocabulary/nouns.ts';
+import { toSingular } from '../vocabulary/wordSet.ts';
 import { freeLabel, label } from './labels.ts';
 import { area } from './references.ts';
+
+const UNPLACED_NOUN_COST = 5;
 
 const TYPE =
   'type|typed|put|enter|entered|write|wrote|pick|picked|choose|chose|select|selected|scan';
@@ -24,7 +28,7 @@ function toField([fieldLabel, fieldArea]: [Label, Area]): Field {
 
 function createLabelledField(noun: Parser<Label>, location: Parser<Area>): Parser<Field> {
   return choice(
-    pattern`${noun} [column|cell] ${LOCATED_IN} ${location}`.map(toField),
+    pattern`${noun} [column|cell|no|#] ${LOCATED_IN} ${location}`.map(toField),
     pattern`${noun} [column|cell] \( [in|it is in|its in|they are in] ${location} \)`.map(toField),
     pattern`${noun} ${location}`.map(toField).withCost(1),
     pattern`${location} \( ${noun} [column] \)`.map(([found, name]) => toField([name, found])),
@@ -39,7 +43,7 @@ export const locatedField = choice(
   area.map(createAreaField),
   wrapped`${CONTENT} ${area}`.map(createAreaField),
   createLabelledField(wrapped`[all [of]|their|its] ${label} [there]`, rangeArea),
-  pattern`${label} from ${area}`.map(toField).withCost(1),
+  pattern`${label} [no|#] from ${area}`.map(toField).withCost(1),
   pattern`${area} ${label}`.map(([found, name]) => toField([name, found])).withCost(4),
   createLabelledField(wrapped`[whatever|whichever] ${freeLabel}`, cellArea),
   pattern`(whatever|whichever) ${freeLabel} is (in|typed in|selected in) ${cellArea}`.map(toField),
@@ -50,7 +54,24 @@ export const locatedField = choice(
     .withCost(2),
 );
 
-const namedField = wrapped`[all [of]] ${label} [column]`.map((name): Field => ({
+/** False if nothing else in the description could tell which column `name` is. */
+function canBePlaced(name: Label, { tokens, headerColumns }: ParseInput): boolean {
+  const hasReference = tokens.some(
+    ({ kind, text }) => kind === 'reference' || /^[B-H]$/.test(text),
+  );
+  if (!hasReference || headerColumns.length > 0) return true;
+
+  const relatedWords = tokens
+    .map(({ key }) => toSingular(key))
+    .filter((word) => name.words.some((own) => own === word || areSynonyms(own, word)));
+  return relatedWords.length > name.words.length;
+}
+
+const placedLabel = label.withCost((name, input) =>
+  canBePlaced(name, input) ? 0 : UNPLACED_NOUN_COST,
+);
+
+const namedField = wrapped`[all [of]] ${placedLabel} [column]`.map((name): Field => ({
   kind: 'field',
   label: name,
   area: null,

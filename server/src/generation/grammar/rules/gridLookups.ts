@@ -1,6 +1,7 @@
 import { createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { choice, optional } from '../parser/combinators.ts';
+import type { ParseInput } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import {
@@ -200,6 +201,12 @@ function sumHeadedColumn(header: Key): Value {
   });
 }
 
+function hasHeaderRange(_result: unknown, { tokens }: ParseInput): boolean {
+  return tokens.some((current) => current.kind === 'reference' && isHorizontal(current.area));
+}
+
+const withHeaderRange = phrase('').filter(hasHeaderRange);
+
 export const gridLookups: Category = {
   operands: [
     pattern`[(${TWO_WAY}) [:|,|.|-]] [look up|pull|return|get|find] ${gridResult} (for|where|at|of|at intersection of|matching|using) ${gridKeys} [meet|cross|intersect]`
@@ -212,5 +219,5 @@ export const gridLookups: Category = {
       lookUpInGrid(),
     ),
     wrapped`(sum|total|add up) [of] ${headedColumn}`.map(sumHeadedColumn),
-  ],
+  ].map((parser) => pattern`${withHeaderRange} ${parser}`.map(([, found]) => found)),
 };

@@ -15,7 +15,7 @@ const UNKNOWN_WORD_COST = 3;
 
 /** Names of columns whose words would otherwise be read as a calculation. */
 const COMPOUND_LABELS =
-  /^((first|last|middle) names?|(order|invoice|line|bill) totals?|date of birth|(net|gross) (pay|amounts?|sales|profit|price|salary)|stock on hand|(time|clock|check) (in|out)|money (in|out)|(price|cost|rate|pay) per (unit|item|hour|night|day|kg|mile|km|person)|(look up|search) (value|key|term))$/;
+  /^((first|last|middle) names?|(order|invoice|line|bill) totals?|date of birth|(net|gross) (pay|amounts?|sales|profit|price|salary)|stock on hand|(time|clock|check) (in|out)|money (in|out)|(price|cost|rate|pay) per (unit|item|hour|night|day|kg|mile|km|person)|(look up|search) (value|key|term)|(lower|upper) (limit|bound|threshold)s?)$/;
 
 function isKnown({ key }: Token): boolean {
   return isKnownLabelWord(key) || isKnownLabelWord(toSingular(key));

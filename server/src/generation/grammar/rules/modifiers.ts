@@ -76,7 +76,7 @@ function withFunctionFacts(
 const functionChoice = choice(
   withFunctionFacts(
     choice(
-      wrapped`(no|not|without [using]|avoid|avoiding|instead of|rather than|[i|we] (do|can) not (use|have|want [to use])|[it|version|excel] (does not have|has no)) ${functionNames}`,
+      wrapped`(no|not|without [using]|avoid|avoiding|instead of|rather than|[i|we] (do|can) not (use|have|want [to use])|[it|version|excel] (does not have|has no)) ${functionNames} [here|available|at work|(on|in) [this] (version|excel|computer|laptop)]`,
       wrapped`${functionNames} (is not (available|allowed|an option)|does not (work|exist) [here|for me])`,
     ),
     'forbiddenFunction',

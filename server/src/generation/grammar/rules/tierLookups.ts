@@ -1,4 +1,5 @@
 import { choice, optional } from '../parser/combinators.ts';
+import type { ParseInput } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { type Area, isCell, isSameColumn, isSingleColumn } from '../semantics/areas.ts';
@@ -71,6 +72,8 @@ function findTierColumns(
 
 function lookUpTier(result: Field | undefined, amount: Value): Value {
   return createScalar('unknown', (scope) => {
+    // One rate applies to the whole amount in any case.
+    scope.reading.takeOption('wholeAmount');
     const [bounds, results] = findTierColumns(result, scope.reading);
     const approximation =
       getStatedApproximation(scope.reading) ?? getApproximation(bounds.label) ?? 'smaller';
@@ -119,9 +122,18 @@ const boundSearch = choice(
 
 const BOUND = '[one|value|match|threshold|tier|band|bracket|row|size]';
 
+const TIER_CUES =
+  /^(threshold|cutoff|cut-off|boundar|breakpoint|min|max|low|upper|floor|ceiling|tier|band|bracket|ascending|increasing|smallest|approx|next|closest|nearest|start)/;
+
+function mentionsTiers(_result: unknown, { tokens }: ParseInput): boolean {
+  return tokens.some(({ key: word }) => TIER_CUES.test(word));
+}
+
 export const tierLookups: Category = {
   operands: [
-    tierRequest.withCost(1),
+    pattern`${phrase('').filter(mentionsTiers)} ${tierRequest}`
+      .map(([, found]) => found)
+      .withCost(-3),
     pattern`${boundSearch} ${returnClause}`.map(([search, lookUp]) => lookUp(search)),
     pattern`${rangeField} (for|of|next to) ${boundSearch}`.map(([result, { condition }]) =>
       createLookup({ query: { values: [result], condition } }),

@@ -29,10 +29,10 @@ export type Fact =
   | { kind: 'filter'; condition: Condition }
   /** An input of a named formula, such as the term of a loan. */
   | { kind: 'argument'; role: string; value: Value }
-  /** "like AB-123": what a cell holds, or what the formula must give for it. */
+  /** "A2 looks like AB-123". */
   | { kind: 'sample'; text: string }
-  /** "so 42 becomes INV-0042". */
-  | { kind: 'workedExample'; input: string; output: string }
+  /** "so 42 becomes INV-0042". Without an input, it refers to the sample. */
+  | { kind: 'workedExample'; input: string | null; output: string }
   /** "one formula for the whole column". */
   | { kind: 'spill' }
   /** A named wish, such as "inclusive", that a rule honours with takeOption(). */

@@ -56,7 +56,7 @@ const CATEGORY_NOUNS = toWordSet(`
   branch store shop office site warehouse zone territory division channel source destination origin party route job vendor method priority
   severity stage phase tier band grade letter gender colour color brand model make genre subject
   course role title position shift kind plan currency language platform campaign label tag flag
-  outcome size area venue room section segment industry sector carrier courier mode reason quarter
+  outcome size area venue table room section segment industry sector carrier courier mode reason quarter
   house form species breed flavour flavor variety condition membership meal activity sport service
 `);
 
@@ -167,6 +167,13 @@ export function isUnitLabel(label: Label): boolean {
 /** True if a column with this name can hold amounts, as in "the biggest order". */
 export function isTransactionLabel(label: Label): boolean {
   return TRANSACTION_NOUNS.has(getHeadNoun(label));
+}
+
+/** True for a column of free text, in which people search for a word. */
+export function isProseLabel(label: Label): boolean {
+  return /^(memo|description|note|comment|remark|feedback|detail|address|text|url|message)$/.test(
+    getHeadNoun(label),
+  );
 }
 
 export function isCategoryLabel(label: Label): boolean {

@@ -1,0 +1,46 @@
+import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
+import { findNodes } from '../../../formula/syntax/traverse.ts';
+import { type Estimate, estimateValue } from './estimateValue.ts';
+import { assertValid, type Reading } from './Reading.ts';
+
+const TOLERANCE = 1e-9;
+
+/** Null if `text` is no number. Leading zeros are part of a text. */
+function parseNumber(text: string): number | null {
+  const [, digits, percentSign] = /^[$€£]?(-?(?:0|[1-9][\d,]*)(?:\.\d+)?)(%?)$/.exec(text) ?? [];
+  return digits ? Number(digits.replaceAll(',', '')) / (percentSign ? 100 : 1) : null;
+}
+
+/** The result of `tree` if the only cell that it reads holds `input`. */
+function runOnInput(tree: FormulaNode, input: string): Estimate {
+  const addresses = new Set(
+    findNodes(tree, 'reference').map(({ start, end }) => JSON.stringify([start, end])),
+  );
+  return addresses.size === 1 ? estimateValue(tree, () => parseNumber(input) ?? input) : undefined;
+}
+
+function isExpected(result: Estimate, output: string): boolean {
+  const expectedNumber = parseNumber(output);
+  if (typeof result !== 'number' || expectedNumber === null) return result === output;
+  return Math.abs(result - expectedNumber) < TOLERANCE;
+}
+
+/** An example in a description is a clause like any other: the formula must agree with it. */
+export function assertExamplesHold(tree: FormulaNode, reading: Reading): void {
+  const samples = reading.getFacts('sample').map(({ text }) => text);
+
+  for (const { input, output } of reading.getFacts('workedExample')) {
+    const [onlySample] = samples.length === 1 ? samples : [];
+    const stated = input ?? onlySample;
+    assertValid(
+      stated !== undefined && isExpected(runOnInput(tree, stated), output),
+      'contradicts its worked example',
+    );
+  }
+
+  const splitsText = findNodes(tree, 'call').some(({ name }) => /^TEXT(BEFORE|AFTER)$/.test(name));
+  assertValid(
+    !splitsText || samples.every((text) => runOnInput(tree, text) !== undefined),
+    'fails on its sample',
+  );
+}
