@@ -198,11 +198,21 @@ export const aggregates: Category = {
         createAggregate(name, restrict(stated, applyToImplicit(found))),
       )
       .withCost(4),
+    choice(
+      wrapped`${functionName} [[of] (them|those|these|it|that|that column|lot|ones (i|we) have)] [all]`,
+      phrase(
+        'add (them|those|these|it) [all] (up|together)|what do (they|those|these) (come|add up) to',
+      ).map((): NumericFunction => 'SUM'),
+    )
+      .map((name) => createAggregate(name, toQuery({ measure: IMPLICIT_MEASURE })))
+      .withCost(7),
     howMuch.map((found) => createAggregate('SUM', found)),
-    wrapped`how much (is [there]|was|went|came in) ${rowFilter}`
+    wrapped`how much (is [there]|was|went|came in) ${choice(rowFilter, owner)}`
       .map((filter) => createAggregate('SUM', toQuery({ measure: IMPLICIT_MEASURE }, filter)))
       .withCost(4),
-    pattern`${functionName} [of|out of|between] ${valueList}`.map(createListAggregate).withCost(1),
+    pattern`${functionName} [of|out of|between] ${valueList} [together|combined]`
+      .map(createListAggregate)
+      .withCost(1),
     pattern`${dateExtreme} ${query}`.map(createTypedAggregate('date')),
     pattern`${lengthExtreme} ${query.filter(({ values }) => values[0]?.kind === 'field')}`.map(
       createTypedAggregate('number'),

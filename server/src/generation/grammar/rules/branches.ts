@@ -11,11 +11,12 @@ import { IF } from '../vocabulary/phrases.ts';
 import { applyToImplicit } from './conditions.ts';
 import { bareEquality } from './equalities.ts';
 import { complement, condition } from './nonterminals.ts';
+import { rowNoun } from './rowFilters.ts';
 import { outcome } from './outcomes.ts';
 
-export const THEN = '[,] [then] [,]|->|=|:|-';
+export const THEN = '[,] [then] [,]|. then|->|=|:|-';
 
-const ARROW = `->|=|:|-|is|are|gets|get|means|gives|becomes|equals|then|earns|pays|costs|should be|is worth|(count|counts) as|to|as`;
+const ARROW = `->|=|:|-|is|are|gets|get|means|gives|becomes|equals|[,|.] then|earns|pays|costs|should be|is worth|(count|counts) as|to|as`;
 
 const ELSE = `otherwise|else|or else|if not|if (it is|its|they are|there is|it does|it has|they do) not|if no|failing that|if neither
   |[for] (anything|everything|everyone|anyone|everybody|all) else|[for] [all] (rest|others|other (rows|values|cases|ones))
@@ -57,7 +58,10 @@ const branchCondition = choice(
   wrapped`[a|an|at|anything|its|it is] ${choice(bareEquality, complement)}`
     .map(applyToImplicit)
     .withCost(3),
-  wrapped`[it is|its|they are|they|anything|both are] ${relativeOperator} [it]`
+  pattern`${rowNoun} [in|with|from|who|that|whose|on|at] ${choice(condition, choice(bareEquality, complement).map(applyToImplicit))}`
+    .map(([, found]) => found)
+    .withCost(3),
+  wrapped`[it is|its|they are|they|anything|both are] ${relativeOperator} [it|that]`
     .map(repeatComparison)
     .withCost(2),
 );

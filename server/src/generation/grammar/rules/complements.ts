@@ -1,6 +1,6 @@
 import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import type { ComparisonOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { choice } from '../parser/combinators.ts';
+import { choice, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { isCell } from '../semantics/areas.ts';
@@ -23,6 +23,7 @@ import type { Scope } from '../semantics/scope.ts';
 import {
   createAreaField,
   createNumberLiteral,
+  type NumberLiteral,
   type Value,
   type ValueType,
 } from '../semantics/values.ts';
@@ -31,7 +32,7 @@ import { dateComplement } from './dateComplements.ts';
 import { getLiteralType } from './equalities.ts';
 import { field } from './fields.ts';
 import { value } from './nonterminals.ts';
-import { integer, percentage, UNIT } from './numbers.ts';
+import { integer, number, unit } from './numbers.ts';
 
 const MORE = '(more|greater|higher|bigger|larger)';
 const LESS = '(less|fewer|lower|smaller)';
@@ -52,10 +53,10 @@ const orderSuffix = phraseTable({
   '<=': `(or|and|&) (${LESS}|under|below|younger)`,
 });
 
-const unit = `${UNIT}|hours|hour|hrs|days|day|years|minutes|mins`;
+const anyUnit = choice(unit, phrase('hours|hour|hrs|days|day|years [old]|minutes|mins'));
 const quantity = choice(
   value,
-  wrapped`${value.filter(({ kind }) => kind === 'number')} ${unit}`.withCost(1),
+  wrapped`${value.filter(({ kind }) => kind === 'number')} ${anyUnit}`.withCost(1),
 );
 
 function getOrderType(operand: Value): ValueType {
@@ -118,22 +119,22 @@ const halfOpenRange =
 const MIRRORED_OPERATORS = { '>': '<', '>=': '<=' } as const;
 const marginOperator = phraseTable({ '>': `${MORE} ${THAN}|over`, '>=': 'at least' });
 const direction = phraseTable({
-  '+': `over|above|${MORE} ${THAN}`,
+  '+': `over|above|exceeds|${MORE} ${THAN}`,
   '-': `under|below|${LESS} ${THAN}`,
 });
 
 /** "more than 25% over the estimate". */
 const margin = choice(
-  pattern`${marginOperator} ${percentage} ${direction} ${value}`,
-  pattern`${direction} ${value} by ${marginOperator} ${percentage}`.map(
+  pattern`${marginOperator} ${number} ${direction} ${value}`,
+  pattern`${direction} ${value} by ${marginOperator} ${number}`.map(
     ([sign, base, operator, rate]) => [operator, rate, sign, base] as const,
   ),
 ).map(([operator, rate, sign, base]) => {
   const factor = applyOperator('number', sign, createNumberLiteral(1), rate);
-  return compareWith(
-    sign === '+' ? operator : MIRRORED_OPERATORS[operator],
-    applyOperator('number', '*', base, factor),
-  );
+  const limit = rate.isPercent
+    ? applyOperator('number', '*', base, factor)
+    : applyOperator('number', sign, base, rate);
+  return compareWith(sign === '+' ? operator : MIRRORED_OPERATORS[operator], limit);
 });
 
 function createTest(
@@ -235,17 +236,28 @@ function isChecked(isTrue: boolean): Predicate {
   };
 }
 
+function isNear(tolerance: NumberLiteral, centre: Value): Predicate {
+  const limit = tolerance.isPercent ? applyOperator('number', '*', centre, tolerance) : tolerance;
+  const getDistance = (subject: Value): Value =>
+    allowArrays(callFunction('number', 'ABS', [applyOperator('number', '-', subject, centre)]));
+  return { type: 'number', apply: (subject) => compare(getDistance(subject), '<=', limit) };
+}
+
 const order = choice(
   pattern`${orderOperator} ${quantity}`.map(([operator, operand]) =>
     compareWith(operator, operand),
   ),
-  pattern`${quantity} ${orderSuffix} [${unit}]`.map(([operand, operator]) =>
+  pattern`${quantity} ${orderSuffix} ${optional(anyUnit)}`.map(([operand, operator]) =>
     compareWith(operator, operand),
   ),
   wrapped`older than ${constant}`.map((age) => compareWith('>', age)).withCost(2),
   wrapped`younger than ${constant}`.map((age) => compareWith('<', age)),
   wrapped`${between} [${INCLUSIVE}]`,
   halfOpenRange,
+  pattern`(outside [of] [range [of]]|out of range) ${quantity} (to|and|-) ${quantity}`
+    .map(isBetween)
+    .map(negatePredicate),
+  pattern`within ${number} of ${value}`.map(([tolerance, centre]) => isNear(tolerance, centre)),
   margin,
 );
 

@@ -25,7 +25,7 @@ import { isLiteralEquality, resolveCondition } from '../semantics/resolveConditi
 import { assertValid } from '../semantics/Reading.ts';
 import { getBindings, getFieldType, resolveField } from '../semantics/resolveField.ts';
 import type { Scope } from '../semantics/scope.ts';
-import { DATE_VERBS, isNameLabel, isProseLabel } from '../vocabulary/nouns.ts';
+import { DATE_VERBS, isIdentifierLabel, isNameLabel, isProseLabel } from '../vocabulary/nouns.ts';
 import { IS_BLANK, IS_FILLED, listField } from './complements.ts';
 import { bareEquality, createList, equalityAfterSays, textEquality } from './equalities.ts';
 import { field, withMention } from './fields.ts';
@@ -43,7 +43,11 @@ function applyTo([subject, found]: readonly [Value, Predicate]): Condition {
 }
 
 export function applyToImplicit(found: Predicate): Condition {
-  return found.apply(createImplicitField(found.type));
+  // A name is rarely what a column of invoice or ticket numbers holds.
+  return found.apply({
+    ...createImplicitField(found.type),
+    isPreferred: (name) => found.type !== 'text' || !isIdentifierLabel(name),
+  });
 }
 
 const subject = value.filter(({ kind }) => kind === 'field' || kind === 'calculation');
@@ -289,7 +293,7 @@ const datedTest = choice(
 export const explicitTest = choice(
   pattern`[its|their|a|an] ${subject} [that|which|who] ${predicate}`.map(applyTo),
   datedTest,
-  wrapped`[${HAVE}|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to] [a|an] ${choice(invertedTest, presenceTest)}`,
+  wrapped`[${HAVE}|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to] [a|an|at] ${choice(invertedTest, presenceTest)}`,
   wrapped`(has|have|having|with|there is|it has|they have) ${presentValue}`,
   wrapped`((does|do|did) not (have|say)|(has|have) not got|(is|are) not [marked]|not) ${choice(invertedTest, presentValue)}`.map(
     negate,
@@ -303,7 +307,7 @@ export const explicitTest = choice(
 const implicitTest = choice(
   wrapped`(it|they|that|this) ${predicate}`.map(applyToImplicit),
   wrapped`its ${choice(content, textEquality)}`.map(applyToImplicit),
-  wrapped`${HAVE} ${content}`.map(applyToImplicit).withCost(2),
+  wrapped`${HAVE} [at] ${content}`.map(applyToImplicit).withCost(2),
   predicate.map(applyToImplicit).withCost(3),
 );
 

@@ -110,6 +110,9 @@ const countQuery = choice<RowQuery>(
   pattern`${leadingCondition} ['s] ${rowNoun} ${ARE_THERE} ${optionalFilter}`
     .map(([found, , filter]) => countRows(found, filter))
     .withCost(1),
+  pattern`${textEquality} ['s] ${ARE_THERE} ${trailingFilter}`
+    .map(([found, filter]) => countRows(applyToImplicit(found), filter))
+    .withCost(5),
   pattern`${kindOfCell} ['s] ${optional(cellNoun)} ${IN} ${rangeField} ${ARE_THERE} ${trailingFilter}`.map(
     ([found, , counted, filter]) => countIn([found, counted, filter]),
   ),

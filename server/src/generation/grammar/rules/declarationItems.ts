@@ -25,6 +25,10 @@ const name = freeLabel.filter(
 
 const noun = choice(
   wrapped`[a|an|all|each|their|its|matching|corresponding|[a] list of] ${name} [column|cell|list|no|#|for ${TIER}|i (want|need)|to (look up|find)|i am looking for]`,
+  pattern`[a|an|each] ${name} 's ${name}`.map(([owner, owned]) =>
+    createLabel(`${owner.text} ${owned.text}`),
+  ),
+  wrapped`a (dropdown|drop down) (of|with|for) ${name}`,
   wrapped`(what|how much) (they|i|we) [have] ${freeLabel}`,
   phrase(
     `(lowest|starting) (mark|score|amount|value) [for (grade|band|tier|${TIER})]|where ${TIER} (starts|begins)`,
@@ -35,7 +39,7 @@ const noun = choice(
 const knownNoun = noun.filter(({ words, isPlural }) => isPlural || words.some(isKnownNoun));
 
 export const ASCENDING =
-  '[sorted|in] (ascending [order]|low to high|lowest (first|to highest)|smallest (first|to (largest|biggest))|increasing [order])';
+  '[sorted|in] (ascending [order]|low to high|lowest to highest|smallest to (largest|biggest)|increasing [order])';
 
 const location = choice(
   area,
@@ -70,7 +74,7 @@ const declaration = choice(
   pattern`${area} [is|are|=|:|-|contains|contain|shows] ${knownNoun}`
     .map(toReversedDeclaration)
     .withCost(1),
-  pattern`(i|we) [will] (type|enter|put|pick|select|choose|scan|write) ${noun} (in|into) ${cell}`.map(
+  pattern`[when|if|whenever] (i|we) [will] (type|enter|put|pick|select|choose|scan|write) ${noun} (in|into) ${cell}`.map(
     toDeclaration,
   ),
   pattern`${noun} (start|starts|begin|begins|starting) (in|at|from) ${cell}`.map(([label, start]) =>

@@ -1,8 +1,10 @@
-import { choice } from '../parser/combinators.ts';
+import { choice, optional, tokenRuns } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { isCell, isSingleColumn } from '../semantics/areas.ts';
 import { createOption } from '../semantics/facts.ts';
+import { createLabel } from '../semantics/labels.ts';
+import { freeLabel } from './labels.ts';
 import { ASCENDING, declarationList } from './declarationItems.ts';
 import type { Category } from './nonterminals.ts';
 import { area, cell, OWN_SHEET, sheetName } from './references.ts';
@@ -19,12 +21,31 @@ const unlabelledColumn = choice(
   wrapped`[in|from] ${rangeArea}`.withCost(5),
 );
 
+/** In "B3 in Table 2", the sheet is that of the cell. */
+const notAfterCell = tokenRuns(({ tokens }, index) =>
+  tokens[index - 1]?.kind === 'reference' ? [] : [{ result: true, tokenCount: 0 }],
+);
+
+const tableLayout =
+  pattern`[${I_HAVE}] [a] ${optional(freeLabel)} table [is] (in|at) ${tableArea} (has|with|:|, with) ${declarationList}`.withFacts(
+    ([, block, columns]) =>
+      [{ label: createLabel('table'), area: block }, ...columns].map((declaration) => ({
+        kind: 'declaration',
+        ...declaration,
+      })),
+  );
+
 export const declarations: Category = {
   remarks: [
     wrapped`[${I_HAVE}|with|given|${HERE}] ${declarationList} [here]`
       .withFacts((found) => found.map((declaration) => ({ kind: 'declaration', ...declaration })))
       .withCost(1),
     wrapped`[${I_HAVE}|from|using] [a] ${sheetLayout}`,
+    pattern`${freeLabel} (is|are|live|lives) [kept] (on|in) ${sheetLayout}`.withCost(2),
+    tableLayout,
+    pattern`for ${freeLabel} in ${cell}`
+      .withFacts(([label, found]) => ({ kind: 'declaration', label, area: found }))
+      .withCost(6),
     unlabelledColumn.withFacts((found) => ({ kind: 'declaration', label: null, area: found })),
     wrapped`(data|table|range|everything) [is|are|=|:] [in] ${tableArea}`
       .withFacts((found) => ({ kind: 'table', area: found }))
@@ -33,8 +54,8 @@ export const declarations: Category = {
     wrapped`[data|it] (starts|starting|begins|beginning|start) (at|in|from|with) ${cell}`.withFacts(
       ({ firstRow }) => [{ kind: 'rows', firstRow, lastRow: null }, { kind: 'fillDown' }],
     ),
-    wrapped`(on|in|from|using|(data|it|everything) is (on|in)|its (on|in)|they are (on|in)|all (on|in)) ${sheetName}`
-      .withFacts((name) => ({ kind: 'sheet', name }))
+    pattern`${notAfterCell} (on|in|from|using|(data|it|everything) is (on|in)|its (on|in)|they are (on|in)|all (on|in)) ${sheetName}`
+      .withFacts(([, name]) => ({ kind: 'sheet', name }))
       .withCost(1),
     phrase(`[it is|its|they are|table is] ${ASCENDING}`)
       .withFacts(() => createOption('ascendingKeys'))

@@ -6,6 +6,7 @@ import type { Condition } from '../semantics/conditions.ts';
 import type { Fact } from '../semantics/facts.ts';
 import type { Label, Step, Value } from '../semantics/values.ts';
 import { getLabelType, isKnownLabelWord, isMoneyLabel } from '../vocabulary/nouns.ts';
+import { heading } from './headings.ts';
 import { freeLabel } from './labels.ts';
 import { condition, remark, request, rowFilter, step } from './nonterminals.ts';
 import { rowNoun } from './rowFilters.ts';
@@ -25,19 +26,19 @@ const OBTAIN = `what (is|are|was|were|would be)|calculate|calculates|compute|wor
 /** What comes before a request and adds nothing to it. */
 const OPENING = `[${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;
 
+/** "Names in A" is far more often a declaration than a request for the name. */
+function getRequestCost(found: Value): number {
+  return found.kind === 'field' && found.area ? 5 : 0;
+}
+
 function createTitleFact([title]: [Label, Value]): Fact {
   return { kind: 'title', label: title };
 }
 
-const titleLabel = choice(
-  freeLabel,
-  wrapped`(how (many|much)|amount|what) (to|is left to|left to) ${freeLabel}`,
-  wrapped`${freeLabel} (left|remaining|to (pay|order)|check)`,
-);
-
 /** "commission = ...": a name for the result. */
 const titledRequest = choice(
-  pattern`${OPENING} ${titleLabel} [column|formula|per row|for each row] (:|=|-) ${OPENING} ${request}`,
+  pattern`${OPENING} ${freeLabel} [column|formula|per row|for each row] (:|=|-) ${OPENING} ${request}`,
+  pattern`${heading} ${OPENING} ${request}`.withCost(6),
   pattern`${freeLabel} (is|are|should be|equals|costs|cost|pays) ${request}`.withCost(2),
 )
   .withFacts(createTitleFact)
@@ -91,10 +92,12 @@ const trailingFilter = toFilterClause(
 
 const clause = choice<Clause>(
   remarkClause,
-  choice(wrapped`${OPENING} ${request}`, titledRequest.withCost(2)).map((found) => ({
-    kind: 'request',
-    value: found,
-  })),
+  choice(wrapped`${OPENING} ${request.withCost(getRequestCost)}`, titledRequest.withCost(2)).map(
+    (found) => ({
+      kind: 'request',
+      value: found,
+    }),
+  ),
   step.map((apply) => ({ kind: 'step', apply })),
 );
 

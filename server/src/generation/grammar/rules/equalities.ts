@@ -25,7 +25,7 @@ import type { Token } from '../tokens/token.ts';
 import { isCategoryLabel } from '../vocabulary/nouns.ts';
 import { field } from './fields.ts';
 import { value } from './nonterminals.ts';
-import { number, UNIT } from './numbers.ts';
+import { number, unit } from './numbers.ts';
 import { isCodeLikeCell } from './references.ts';
 import { judgementText, letterText, lowerCaseText, markedText } from './texts.ts';
 
@@ -86,7 +86,7 @@ const certainAlternative = choice<Value>(
   booleanLiteral,
   comparedValue,
   wrapped`(a|exactly) ${number}`,
-  wrapped`${number} ${UNIT}`,
+  wrapped`${number} ${unit}`,
 ).map((operand): Alternative => ({ operand }));
 
 const lowerCaseAlternative = lowerCaseText.map((operand): Alternative => ({
@@ -207,6 +207,6 @@ export const bareEquality =
   wrapped`[either|both] ${createList(literalAlternative, 'or|and|/')}`.map(equalsAny);
 
 /** Text only, so that a value can start with it: "North total". */
-export const textEquality = wrapped`[either|both] ${createList(textAlternative, 'or|and|/')}`.map(
+export const textEquality = wrapped`[either|both] ${createList(textAlternative, 'or|and|/|+')}`.map(
   equalsAny,
 );

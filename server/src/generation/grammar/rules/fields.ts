@@ -3,7 +3,8 @@ import type { ParseInput, Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { type Area, isCell } from '../semantics/areas.ts';
 import { createAreaField, type Field, type Label } from '../semantics/values.ts';
-import { areSynonyms } from '../vocabulary/nouns.ts';
+import { areSynonyms, isKnownLabelWord } from '../vocabulary/nouns.ts';
+import { isQualifierWord } from '../vocabulary/reservedWords.ts';
 import { toSingular } from '../vocabulary/wordSet.ts';
 import { freeLabel, label } from './labels.ts';
 import { area } from './references.ts';
@@ -30,7 +31,10 @@ function createLabelledField(noun: Parser<Label>, location: Parser<Area>): Parse
   return choice(
     pattern`${noun} [column|cell|no|#] ${LOCATED_IN} ${location}`.map(toField),
     pattern`${noun} [column|cell] \( [in|it is in|its in|they are in] ${location} \)`.map(toField),
-    pattern`${noun} ${location}`.map(toField).withCost(1),
+    // Directly before a reference, an unknown word is as likely a verb: "protect column C".
+    pattern`${noun.filter(({ words }) => words.every((word) => isKnownLabelWord(word) || isQualifierWord(word)))} ${location}`
+      .map(toField)
+      .withCost(1),
     pattern`${location} \( ${noun} [column] \)`.map(([found, name]) => toField([name, found])),
   );
 }
@@ -63,7 +67,9 @@ function canBePlaced(name: Label, { tokens, headerColumns }: ParseInput): boolea
 
   const relatedWords = tokens
     .map(({ key }) => toSingular(key))
-    .filter((word) => name.words.some((own) => own === word || areSynonyms(own, word)));
+    .filter((word) =>
+      name.words.some((own) => own === word || areSynonyms(own, word) || word === 'name'),
+    );
   return relatedWords.length > name.words.length;
 }
 

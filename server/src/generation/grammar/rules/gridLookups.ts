@@ -215,6 +215,9 @@ export const gridLookups: Category = {
     wrapped`((${TWO_WAY}) [:|,|.|-|for|of|with|using] [find|look up|match]|look up|find|match|intersection of|where) ${gridKeys} [meet|cross|intersect] [[,] [and] (return|give|get) [me] (value|number|cell|intersection|it) [where they (meet|cross|intersect)|at intersection]]`.map(
       lookUpInGrid,
     ),
+    pattern`${gridKeys} [,|.] [and] [return|give me|get] ${gridResult}`
+      .map(([keys]) => lookUpInGrid(keys))
+      .withCost(2),
     phrase(`${TWO_WAY}|(value|number|cell) where they (meet|cross|intersect)`).map(() =>
       lookUpInGrid(),
     ),

@@ -39,9 +39,7 @@ function createLabelParser(isLabel: (words: Token[]) => boolean): Parser<Label> 
     for (let tokenCount = 1; tokenCount <= maxCount; tokenCount += 1) {
       const words = tokens.slice(index, index + tokenCount);
       const isCompound = COMPOUND_LABELS.test(words.map(({ key }) => key).join(' '));
-      const isInterrupted = words
-        .slice(1)
-        .some((word, offset) => word.omittedWord && words[offset]?.key !== 'of');
+      const isInterrupted = words.slice(1).some((word) => word.omittedWord !== null);
       if (isInterrupted || (!isCompound && !isLabel(words))) continue;
 
       const cost = isCompound ? 2 : words.reduce((sum, word) => sum + getWordCost(word), 0);

@@ -182,6 +182,9 @@ const resultThenSearch = choice(
   pattern`${resultField} ${rowChoice}`
     .map(([result, found]) => lookUp(result, found, { needsUniqueMatch: true }))
     .withCost(3),
+  pattern`${optional(explicitVerb)} (whole|entire|full) (row|record) [from|of|in] ${rangeField} (for|of) ${keyedSearch}`.map(
+    ([, result, search]) => lookUp(result, search.condition, { returnsRow: true }),
+  ),
   pattern`${label} looked up for ${key} in ${searchedField} ${returnClause} [,]`.map(
     ([, found, place, complete]) => complete(matchIn(found, place)),
   ),

@@ -130,7 +130,7 @@ const alreadyMet = phrase(`
   |exact [match|matches] [only]|(does not matter|no matter) (which|what) year|(any|in any|of any|regardless of) year|all years|(headers|header|headings) [is|are] (in|on) row 1|row 1 (is|has) (headers|header [row]|headings)
   |[with|has|there is|it has] [a] header row|(with|has) headers|first row is [a] (header|headers)|(skip|ignore|not|excluding|without|no|do not count|not counting) header [row]
   |(do not|without) (count|counting) [a|any] (row|rows|anyone|them|one) twice|(no|without|do not) double (count|counting)|count each row [only] once
-  |in (excel|google sheets|sheets|apple numbers)|on (ipad|iphone|phone|mac)|in total|altogether|overall
+  |in (excel|google sheets|sheets|apple numbers)|on (ipad|iphone|phone|mac)|in total|altogether|overall|to (appear|show up|pop up|come up) [automatically]|automatically|[reverse|left|simple] look up
 `);
 
 export const modifiers: Category = {

@@ -1,5 +1,8 @@
 import { choice, token, tokenRuns } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
+import { phrase } from '../parser/phrase.ts';
+import { isReservedWord } from '../vocabulary/reservedWords.ts';
+import { toSingular } from '../vocabulary/wordSet.ts';
 import { createNumberLiteral, type NumberLiteral } from '../semantics/values.ts';
 
 const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
@@ -11,6 +14,33 @@ const CURRENCY = 'dollar|dollars|euro|euros|pound|pounds|quid|bucks|usd|eur|gbp'
 /** Units that only repeat what a column holds. Days and hours have rules of their own. */
 export const UNIT = `units|unit|items|item|points|point|pts|marks|stars|star|pieces|pcs|kg|kilos|g|grams
   |lb|lbs|km|miles|mile|degrees|steps|calories|people|guests|nights|orders|sales|credits|pages|kwh`;
+
+const STEM_LENGTH = 3;
+const TIME_UNIT = /^(day|week|month|year)s?$/;
+
+/** A noun that only repeats the label of the number's column: "bedrooms in G2 ... 2 beds". */
+const repeatedNoun = tokenRuns(({ tokens }, index) => {
+  const noun = tokens[index];
+  if (
+    noun?.kind !== 'word' ||
+    noun.isCapitalized ||
+    noun.key.length < STEM_LENGTH ||
+    isReservedWord(noun.key) ||
+    TIME_UNIT.test(noun.key)
+  )
+    return [];
+
+  const stem = toSingular(noun.key);
+  const isRepeated = tokens.some(
+    (other, otherIndex) =>
+      other.key.startsWith(stem) &&
+      otherIndex !== index &&
+      tokens[otherIndex - 1]?.kind !== 'number',
+  );
+  return isRepeated ? [{ result: true, tokenCount: 1, cost: 2 }] : [];
+});
+
+export const unit = choice(phrase(UNIT), repeatedNoun);
 
 const unsignedNumber = token<NumberLiteral>((current) => {
   if (current.kind === 'number') {

@@ -6,14 +6,15 @@ import { createNumberLiteral, EMPTY_TEXT, type Value } from '../semantics/values
 import { SHOW } from '../vocabulary/phrases.ts';
 import { pronoun } from './arithmetic.ts';
 import { booleanLiteral } from './equalities.ts';
+import { freeLabel } from './labels.ts';
 import { calculation, step } from './nonterminals.ts';
 import { number, UNIT } from './numbers.ts';
 import { letterText, lowerCaseText, resultText, unmarkedResultText } from './texts.ts';
 
 const IT = '[it|them|that|cell|row|result]';
 
-const VERB = `${SHOW}|(mark|flag|label|tag|call|set|make|class) ${IT} [as|to]|(it is|its|they are|that is|it should be|should be)
-  |[they|it|you|i|we] (get|gets|pay|pays|earn|earns)|use|charge|[answer|result] (is|should be)|i (want|need)|do|calculate`;
+const VERB = `${SHOW}|(mark|flag|label|tag|set|make|class) ${IT} [as|to]|call (it|them)|(it is|its|they are|that is|it should be|should be)
+  |[they|it|you|i|we] (get|gets|pay|pays|earn|earns)|use|charge|[answer|result] (is|should be)|i (want|need) [word|text]|do|calculate`;
 
 const blank =
   phrase(`(leave|keep|stay|stays|make) ${IT} (blank|empty)|[a|an] (blank|empty) [cell|string]|nothing [at all]
@@ -21,6 +22,11 @@ const blank =
 
 const bareLetter = (found: Value): boolean =>
   found.kind === 'field' && found.label === null && found.area?.firstRow === null;
+
+const amountName = freeLabel.filter(({ words }) =>
+  /^(fee|bonus|charge|shipping|postage|fine|penalty|deposit|delivery)$/.test(words.at(-1) ?? ''),
+);
+const fixedAmount = number.filter(({ isPercent }) => !isPercent);
 
 /** Unlike the other results, it needs no other branch to be understood. */
 export const plainResult = choice<Value>(
@@ -32,6 +38,10 @@ export const plainResult = choice<Value>(
     .filter((found) => !bareLetter(found)),
   pattern`${phrase('column')} ${calculation.filter(bareLetter)}`.map(([, found]) => found),
   wrapped`[a] [flat] ${number} [flat|${UNIT}]`.withCost(1),
+  choice(
+    pattern`${amountName} [of] ${fixedAmount}`.map(([, found]) => found),
+    pattern`${fixedAmount} ${amountName}`.map(([found]) => found),
+  ).withCost(2),
   wrapped`(free|nothing|none) \( ${number} \)`,
   wrapped`${number} \( (free|nothing|none) \)`,
   pattern`[a] (dash|hyphen) ${resultText}`.map(([text]) => (text.value === '-' ? text : null)),

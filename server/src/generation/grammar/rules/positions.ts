@@ -30,7 +30,7 @@ function findPosition({ value }: Key, range: Field, origin: 'sheet' | 'range'): 
   });
 }
 
-const keyInLine = pattern`${key} [is|appears|sits|first appears] [on|at|in] (in|within|on|of) ${line}`;
+const keyInLine = pattern`${key} [is|appears|sits|first appears] [on|at|in] (in|within|on|of) ${line} [on|in]`;
 
 const FILLED = '[not (blank|empty)|filled [in]]';
 const ENTRY = '[value|entry|cell|thing|item|one] [entered|typed|filled in]';
@@ -58,6 +58,12 @@ export const positions: Category = {
     )
       .filter(([, { area }]) => area !== null && isSingleColumn(area))
       .map(([found, range]) => findPosition(found, range, 'sheet')),
+    choice(
+      wrapped`column number (of|for|where) ${keyInLine}`,
+      wrapped`(what|which) column number [is|has] ${keyInLine}`,
+    )
+      .filter(([, { area }]) => area?.firstColumn === 1 && isSingleRow(area))
+      .map(([found, range]) => findPosition(found, range, 'range')),
     wrapped`(position of|what position is) ${keyInLine}`.map(([found, range]) =>
       findPosition(found, range, 'range'),
     ),

@@ -10,23 +10,40 @@ import { quotedText } from './texts.ts';
 
 const FIRST_CODE_COLUMN = 16;
 const FIRST_CODE_ROW = 100;
+const WORDS_AFTER_COLUMN =
+  /^(is|are|has|holds|contains|equals|says|and|or|where|when|if|for|with|times|plus|minus|column)$/;
 const SHEET_WORDS = ['sheet', 'table'];
 const MAX_SHEET_NAME_WORD_COUNT = 3;
 
-function createLetterParser(letters: RegExp): Parser<Area> {
-  return token(({ kind, text }) =>
-    kind === 'word' && letters.test(text) ? createColumnArea(toColumnIndex(text)) : null,
-  );
-}
-
-const letterAfterColumn = createLetterParser(/^([A-Za-z]|[A-H][A-Z]|a[a-l])$/);
-
-/** "A" and "I" are words too, above all in lower case. */
-const bareLetter = choice(
-  createLetterParser(/^[A-Z]$/),
-  createLetterParser(/^[b-hj-m]$/).withCost(1),
-  createLetterParser(/^[ai]$/).withCost(3),
+const letterAfterColumn = token(({ kind, text }) =>
+  kind === 'word' && /^([A-Za-z]|[A-H][A-Z]|a[a-l])$/.test(text)
+    ? createColumnArea(toColumnIndex(text))
+    : null,
 );
+
+/** "A" and "I" are words too, and so is any lower-case letter where columns have capitals. */
+const bareLetter = tokenRuns(({ tokens }, index) => {
+  const [current, next] = tokens.slice(index, index + 2);
+  if (current?.kind !== 'word' || !/^[A-Za-m]$/.test(current.text)) return [];
+
+  const usesCapitals = tokens.some(
+    ({ text, startsSentence }) => /^[B-H]$/.test(text) && !startsSentence,
+  );
+  const isLowerCase = current.text === current.key;
+  const canBeWord = current.key === 'i' || current.text === 'a';
+  const precedesWord = next?.kind === 'word' && !WORDS_AFTER_COLUMN.test(next.key);
+  const isPronoun =
+    current.key === 'i' && precedesWord && !/^(in|from|\(|of)$/.test(tokens[index - 1]?.key ?? '');
+  if (
+    isPronoun ||
+    (isLowerCase && usesCapitals && canBeWord) ||
+    (current.text === 'a' && next?.kind === 'number')
+  )
+    return [];
+
+  const cost = isLowerCase ? 1 + 2 * Number(canBeWord) : 0;
+  return [{ result: createColumnArea(toColumnIndex(current.text)), tokenCount: 1, cost }];
+});
 
 export const column = choice(
   bareLetter,
@@ -89,7 +106,7 @@ const spelledRange = choice(
 const localArea = choice(
   column,
   cell,
-  wrapped`[whole|entire] [range|cells|column|columns|table|grid|block|row] ${typedReference.filter((area) => !isCell(area))}`,
+  wrapped`[whole|entire] [range|cells|column|columns|table|grid|block] ${typedReference.filter((area) => !isCell(area))}`,
   spelledRange,
 );
 

@@ -39,7 +39,7 @@ const bareSelection = choice(
 const selection = choice(
   wrapped`${WHERE} ${condition}`,
   wrapped`(with|having) ${condition}`.withCost(1),
-  wrapped`(for|from|by|in|on|of|at|to) ${explicitTest}`.withCost(1),
+  wrapped`(for|from|by|in|on|of|at|to|among) ${explicitTest}`.withCost(1),
   explicitTest.withCost(3),
   wrapped`[that] [did|does|has|have] ${choice(explicitTest, textEquality.map(applyToImplicit).withCost(2))} (${ACTION})`.withCost(
     3,

@@ -10,6 +10,7 @@ import { createOption } from '../semantics/facts.ts';
 import { getApproximation, getDeclaredRanges } from '../semantics/keyColumns.ts';
 import { findByLabel } from '../semantics/labels.ts';
 import { assertValid, type Reading } from '../semantics/Reading.ts';
+import type { Scope } from '../semantics/scope.ts';
 import { getBindings } from '../semantics/resolveField.ts';
 import {
   createAreaField,
@@ -18,11 +19,11 @@ import {
   type Field,
   type Value,
 } from '../semantics/values.ts';
-import { isEntityLabel } from '../vocabulary/nouns.ts';
+import { getLabelType, isEntityLabel } from '../vocabulary/nouns.ts';
 import { field, rangeField } from './fields.ts';
 import { label } from './labels.ts';
 import { matchIn, searchedField } from './lookupSearches.ts';
-import { returnClause } from './lookups.ts';
+import { returnClause, singularField } from './lookups.ts';
 import type { Category } from './nonterminals.ts';
 import { number } from './numbers.ts';
 import { key } from './keys.ts';
@@ -70,6 +71,38 @@ function findTierColumns(
   return [bounds, results];
 }
 
+/** An amount that the request leaves out is the only field outside the table. */
+function findAmount(amount: Value, bounds: Field, { reading }: Scope): Value {
+  if (amount.kind !== 'implicit') return amount;
+
+  const [found, ...others] = getBindings(reading, ['declaration', 'mention']).filter(
+    ({ area: place, label: name }) =>
+      place.sheetName === null &&
+      getLabelType(name) !== 'text' &&
+      (isCell(place) ||
+        (bounds.area?.sheetName === null
+          ? place.lastRow !== bounds.area.lastRow && !isInTable(place, reading)
+          : true)),
+  );
+  const cells = reading
+    .getFacts('mention')
+    .flatMap(({ area: place }) => (place && isCell(place) ? createAreaField(place) : []));
+  const candidates = found ? [found, ...others] : cells;
+  assertValid(candidates[0] && candidates.length === 1, 'no single amount');
+  return candidates[0];
+}
+
+function isInTable(place: Area, reading: Reading): boolean {
+  return reading
+    .getFacts('declaration')
+    .some(
+      ({ area: block }) =>
+        !isSingleColumn(block) &&
+        block.firstColumn <= place.firstColumn &&
+        place.lastColumn <= block.lastColumn,
+    );
+}
+
 function lookUpTier(result: Field | undefined, amount: Value): Value {
   return createScalar('unknown', (scope) => {
     // One rate applies to the whole amount in any case.
@@ -77,16 +110,19 @@ function lookUpTier(result: Field | undefined, amount: Value): Value {
     const [bounds, results] = findTierColumns(result, scope.reading);
     const approximation =
       getStatedApproximation(scope.reading) ?? getApproximation(bounds.label) ?? 'smaller';
-    const query = { values: [results], condition: compare(bounds, '=', inCurrentRow(amount)) };
+    const query = {
+      values: [results],
+      condition: compare(bounds, '=', inCurrentRow(findAmount(amount, bounds, scope))),
+    };
     return compileValue(createLookup({ query, approximation }), scope);
   });
 }
 
-const amount = wrapped`[each|a] ${choice<Value>(field, number)}`;
+const amount = wrapped`[each|a] ${choice<Value>(field, number.withCost(4))}`;
 const IMPLICIT_AMOUNT = createImplicitField('unknown');
 
 const tierRequest = choice(
-  pattern`[look up|assign|matching|right] ${rangeField} (for|of|based on|from|that (applies to|goes with)) ${amount}`.map(
+  pattern`[look up|assign|matching|right] ${singularField} (for|of|based on|from|that (applies to|goes with)) ${amount}`.map(
     ([result, found]) => lookUpTier(result, found),
   ),
   pattern`(which|what) ${rangeField} (is|does|do) ${amount} [in|(fall|falls|land|lands|go|belong) (in|into|under|to)|get|earn|qualify for]`.map(
@@ -98,6 +134,12 @@ const tierRequest = choice(
   pattern`(give|assign) (each|every) ${label.filter(isEntityLabel)} (their|its|a) ${rangeField}`.map(
     ([, result]) => lookUpTier(result, IMPLICIT_AMOUNT),
   ),
+  pattern`(which|what) ${rangeField} (does|do|is) (each|every) ${label.filter(isEntityLabel)} (get|in|earn|fall (in|into))`.map(
+    ([result]) => lookUpTier(result, IMPLICIT_AMOUNT),
+  ),
+  wrapped`[look up] ${singularField.filter(({ area: found }) => !found)}`
+    .map((result) => lookUpTier(result, IMPLICIT_AMOUNT))
+    .withCost(6),
   wrapped`${rangeField} for (its|their|that) (${TIER})`.map((result) =>
     lookUpTier(result, IMPLICIT_AMOUNT),
   ),
@@ -123,7 +165,7 @@ const boundSearch = choice(
 const BOUND = '[one|value|match|threshold|tier|band|bracket|row|size]';
 
 const TIER_CUES =
-  /^(threshold|cutoff|cut-off|boundar|breakpoint|min|max|low|upper|floor|ceiling|tier|band|bracket|ascending|increasing|smallest|approx|next|closest|nearest|start)/;
+  /^(threshold|cutoff|cut-off|boundar|breakpoint|min$|minimum|max|low|upper|floor|ceiling|tier|band|bracket|ascending|increasing|smallest|approx|next|closest|nearest|start)/;
 
 function mentionsTiers(_result: unknown, { tokens }: ParseInput): boolean {
   return tokens.some(({ key: word }) => TIER_CUES.test(word));

@@ -13,6 +13,7 @@ import {
   compare,
   type Comparison,
   type Condition,
+  getConditionValues,
   getMembers,
   getTests,
   type TextMatch,
@@ -38,6 +39,8 @@ export interface Lookup {
   fallback?: Value;
   /** True if the words could also ask for the total of several rows. */
   needsUniqueMatch?: boolean;
+  /** True if the request asks for the whole row of a block. */
+  returnsRow?: boolean;
 }
 
 const MATCH_MODES = { exact: 0, smaller: -1, larger: 1, wildcard: 2 };
@@ -221,7 +224,18 @@ function compileLookup(statedLookup: Lookup, scope: Scope): FormulaNode {
     result && rowSet.condition && dependsOnRows(result, rowSet.columnScope),
     'nothing to look up',
   );
-  assertValid(areas.every(isSingleColumn) || areas.every(isSingleRow), 'a lookup in a block');
+  const isWholeRow = getRangeAreas(result, rowSet.columnScope).some(
+    (area) => !isSingleColumn(area) && !isSingleRow(area),
+  );
+  const keyAreas = getConditionValues(rowSet.condition).flatMap((value) =>
+    getRangeAreas(value, rowSet.columnScope),
+  );
+  assertValid(
+    (isWholeRow ? keyAreas : areas).every(isSingleColumn) || areas.every(isSingleRow),
+    'a lookup in a block',
+  );
+  assertValid(!isWholeRow || statedLookup.returnsRow, 'a block as the result');
+  scope.reading.isSpill ||= isWholeRow;
 
   const { reading } = scope;
   const [lookup, condition] = applyMatchOptions(statedLookup, rowSet.condition, rowSet.columnScope);

@@ -93,7 +93,9 @@ export function compileReading(
   );
   const isSingleCell =
     reading.takeOption('singleCell') ||
-    reading.getFacts('title').some(({ label }) => label.words[0] === 'total');
+    reading
+      .getFacts('title')
+      .some(({ label }) => label.words.includes('total') && !label.words.includes('line'));
   assertValid(
     !isSingleCell || reading.rowColumns.length === 0 || reading.getFacts('fillDown').length > 0,
     'a total or a result for each row',

@@ -1,12 +1,15 @@
 import { getWordKeys } from '../tokens/spelling.ts';
-import { areSynonyms, getHeadNoun, isGenericLabel } from '../vocabulary/nouns.ts';
+import { areSynonyms, getHeadNoun, isEntityLabel, isGenericLabel } from '../vocabulary/nouns.ts';
 import { toSingular } from '../vocabulary/wordSet.ts';
 import type { Label } from './values.ts';
 
 export function createLabel(text: string): Label {
   const keys = (text.match(/[\p{L}\p{N}'’-]+/gu) ?? []).flatMap(getWordKeys);
   const words = keys.filter((key) => key !== 'the').map(toSingular);
-  return { text, words, isPlural: keys.some((key) => toSingular(key) !== key) };
+  const headKey =
+    keys.findLast((key, index) => !keys.slice(0, index + 1).includes('of') && !/ed$/.test(key)) ??
+    '';
+  return { text, words, isPlural: toSingular(headKey) !== headKey };
 }
 
 function isSubset(first: Label, second: Label): boolean {
@@ -29,6 +32,8 @@ const LABEL_MATCHERS: ((mention: Label, candidate: Label) => boolean)[] = [
     !isGenericLabel(mention) &&
     [mention, candidate].some((label) => label.words.length === 1) &&
     areSynonyms(getHeadNoun(mention), getHeadNoun(candidate)),
+  // "Which student ...? Names are in A."
+  (mention, candidate) => isEntityLabel(mention) && candidate.words.join() === 'name',
 ];
 
 /** The candidates whose labels are closest to `mention`. */

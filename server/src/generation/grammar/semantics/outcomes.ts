@@ -14,7 +14,7 @@ import {
 } from './values.ts';
 import { createColumnArea, isCell } from './areas.ts';
 import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
-import { isMoneyLabel } from '../vocabulary/nouns.ts';
+import { mentionsMoney } from '../vocabulary/nouns.ts';
 import { createLabel } from './labels.ts';
 
 /** What a branch yields. All but "value" depend on the other branches. */
@@ -108,7 +108,7 @@ function applyPercentageBase(values: Value[], scope: Scope): Value[] {
       isPercentage(value) ? applyOperator('number', '*', base, value) : value,
     );
 
-  const asksForAmount = scope.reading.getFacts('title').some(({ label }) => isMoneyLabel(label));
+  const asksForAmount = scope.reading.getFacts('title').some(({ label }) => mentionsMoney(label));
   const hasAmount = values.some(
     (value) => value.kind === 'number' && !value.isPercent && value.value !== 0,
   );

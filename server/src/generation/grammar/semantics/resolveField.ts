@@ -71,7 +71,11 @@ function assumeColumn(label: Label, { reading, rows }: Scope): Binding {
   // Beside stated columns, an unplaced noun is more likely something that was not understood.
   const canAssume =
     statedAreas.length === 0 ||
-    (rows !== null && statedAreas.length === 1 && statedAreas.every(isCell));
+    (rows !== null &&
+      statedAreas.length === 1 &&
+      getBindings(reading, ['mention']).some(
+        (key) => isCell(key.area) && getFieldType(key) === 'text',
+      ));
   const isColumnName = !isGenericLabel(label) && label.words.every(isKnownLabelWord);
   assertValid(canAssume && isColumnName && reading.headerColumns.length === 0, 'unplaced noun');
 
@@ -98,7 +102,10 @@ function findUnlabelledDeclaration(label: Label, reading: Reading): Binding | nu
   const declarations = reading.getFacts('declaration').filter((fact) => fact.label === null);
   const unplacedMentions = reading.getFacts('mention').filter((fact) => fact.area === null);
   const [declaration] = declarations;
-  const isUnique = declaration && declarations.length === 1 && unplacedMentions.length === 1;
+  const isUnique =
+    declaration &&
+    declarations.length === 1 &&
+    new Set(unplacedMentions.map((fact) => fact.label?.words.join())).size === 1;
   return isUnique ? { kind: 'field', label, area: declaration.area } : null;
 }
 

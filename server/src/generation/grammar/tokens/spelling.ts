@@ -38,6 +38,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   'not blank': 'non-blank nonblank',
   'not empty': 'non-empty nonempty',
   'not zero': 'non-zero nonzero',
+  not: 'non',
   'two way': 'two-way 2-way',
   'index match': 'index-match indexmatch',
   'case sensitive': 'case-sensitive',

@@ -46,6 +46,7 @@ const DATE_NOUNS = toWordSet(`
 export const DATE_VERBS = toWordSet(`
   due dated hired joined started opened closed created placed made ordered booked shipped delivered
   received issued raised logged born added submitted sent expiring expires expire signed registered
+  end ends ending start starts starting renew renews renewing paid completed finished
 `);
 
 const BOOLEAN_NOUNS = toWordSet('checkbox tickbox box');
@@ -57,7 +58,7 @@ const CATEGORY_NOUNS = toWordSet(`
   severity stage phase tier band grade letter gender colour color brand model make genre subject
   course role title position shift kind plan currency language platform campaign label tag flag
   outcome size area venue table room section segment industry sector carrier courier mode reason quarter
-  house form species breed flavour flavor variety condition membership meal activity sport service
+  house form species purpose side breed flavour flavor variety condition membership meal activity sport service
 `);
 
 const TEXT_NOUNS = toWordSet(`
@@ -182,6 +183,13 @@ export function isCategoryLabel(label: Label): boolean {
 
 export function isMoneyLabel(label: Label): boolean {
   return MONEY_NOUNS.has(getHeadNoun(label));
+}
+
+/** True for "commission" and "bonus due", and false for "commission rate". */
+export function mentionsMoney({ words }: Label): boolean {
+  return (
+    words.some((word) => MONEY_NOUNS.has(word)) && !words.some((word) => PERCENT_NOUNS.has(word))
+  );
 }
 
 export function areSynonyms(first: string, second: string): boolean {

@@ -6,7 +6,7 @@ export const IS =
 export const IF = '[only] (if|when|whenever)|as long as|provided [that]|in case';
 
 export const SHOW = `[it] [should|to|i (want|need|would like) [it] to]
-  (say|says|show|shows|display|displays|write|print|put|return|returns|output|give|gives|enter)
+  (say|says|read|reads|show|shows|display|displays|write|print|put|return|returns|output|give|gives|enter)
   [me] [word|text|message|label]`;
 
 export const EACH_ROW = '(each|every) (row|line|one|entry|record)';
