@@ -16,6 +16,7 @@ export const CANONICAL_FORMULAS = {
     ['=XLOOKUP(1,(A2:A9="North")*(B2:B9>0),C2:C9,"none",0,-1)'],
     ['=XLOOKUP(700,F2:F5,A2:A5,,-1)'],
     ['=XLOOKUP(100,F2:F5,C2:C5,,-1)'],
+    ['=XLOOKUP(B5,F2:F5,C2:C5,,-1)'],
     ['=XLOOKUP(700,F2:F5,A2:A5,,1)'],
     ['=XLOOKUP(-5,F2:F5,A2:A5,"below",-1)'],
     ['=IFNA(XLOOKUP(5000,F2:F5,A2:A5,,1),"above")'],

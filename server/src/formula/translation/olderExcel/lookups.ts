@@ -45,9 +45,13 @@ function isUnsortedApproximate({ matchMode, searchMode }: Search): boolean {
 /** MATCH's own approximate modes need sorted keys, so this finds the nearest number first. */
 function buildNearestKey({ value, keys, matchMode }: Search): FormulaNode | null {
   if (keys.type !== 'reference' || value.type === 'string') return null;
+
+  // An empty cell must be joined to the operator as 0.
+  const bound = value.type === 'reference' ? buildTree`${value}+0` : value;
+
   return matchMode === MATCH_MODES.nextSmaller
-    ? buildTree`SMALL(${keys},COUNTIF(${keys},"<="&${value}))`
-    : buildTree`LARGE(${keys},COUNTIF(${keys},">="&${value}))`;
+    ? buildTree`SMALL(${keys},COUNTIF(${keys},"<="&${bound}))`
+    : buildTree`LARGE(${keys},COUNTIF(${keys},">="&${bound}))`;
 }
 
 function buildPosition(search: Search): FormulaNode | null {
