@@ -28,7 +28,7 @@ defineScene('paywall', async ({ page, translate, capture }) => {
 
   await stallRequests(page, /purchases$/);
   await getButton(page, translate('paywall.activate')).click();
-  await capture('paywall-restoring');
+  await capture('paywall-purchasing');
 });
 
 defineScene('paywall offline', async ({ page, capture }) => {

@@ -13,7 +13,7 @@ import {
 import { recordRequests } from '../support/network';
 import { callApi, createUser } from '../support/users';
 
-const MEMBER_DESCRIPTION = 'Sum B where A is North';
+const MEMBER_DESCRIPTION = 'Sum D where A is South';
 const GUEST_DESCRIPTION = 'Average of column C';
 const NEW_PASSWORD = 'amber-pivot-77';
 
@@ -98,7 +98,8 @@ test('check 9: sign-out empties History and Convert, and revokes the token', asy
   await getButton(page, 'Sign out').click();
 
   await expect(getDescriptionField(page)).toHaveValue('');
-  await expectHistory(page, []);
+  await openTab(page, 'History');
+  await expect(getVisibleText(page, 'Your conversions will appear here.')).toBeVisible();
   await revoked;
   await expect(callApi('GET', '/me', member.token)).rejects.toThrow('401');
 });

@@ -19,7 +19,7 @@ export function useExportData(): ExportAction {
       await fileSharing.shareJsonFile('formulark-export.json', await request.unwrap());
     } catch (error) {
       // Ending the session aborts the request, which is no failure to report.
-      if (!(error as Error).name?.startsWith('Abort')) showErrorToast(error);
+      if ((error as Error).name !== 'AbortError') showErrorToast(error);
     } finally {
       // Removes the document from the store.
       request.reset();

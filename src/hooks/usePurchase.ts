@@ -1,9 +1,12 @@
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useRecordPurchaseMutation } from '../redux/billingEndpoints';
 import { useAppDispatch } from '../redux/hooks';
 import { ensureSession } from '../redux/sessionThunks';
 import type { Purchase } from '../services/BillingService';
 import { useServices } from './useServices';
+import { useShowToast } from './useShowToast';
+import { useTranslate } from './useTranslate';
 
 export type PurchaseOutcome =
   | 'cancelled'
@@ -15,12 +18,14 @@ export type PurchaseOutcome =
 
 type PurchaseState =
   | { status: 'idle' | 'purchasing' | 'restoring' }
-  | { status: 'ended'; outcome: PurchaseOutcome; error?: unknown };
+  | { status: 'ended'; outcome: PurchaseOutcome; purchase?: Purchase | null; error?: unknown };
 
 export interface PurchaseActions {
   state: PurchaseState;
   purchasePlan: (planId: string) => Promise<void>;
   restorePurchases: () => Promise<void>;
+  /** Sends the receipt of a purchase whose activation failed again. */
+  retryActivation: (purchase: Purchase) => Promise<void>;
 }
 
 const OUTCOMES = {
@@ -28,9 +33,15 @@ const OUTCOMES = {
   restoring: { withoutPurchase: 'nothingToRestore', withError: 'restoreFailed' },
 } as const;
 
-/** Gets a subscription from the store, and calls `onActivated` once the server has accepted it. */
+/**
+ * Gets a subscription from the store, and calls `onActivated` once the server has accepted it.
+ * If the user has closed the screen by then, only a toast reports the result.
+ */
 export function usePurchase(onActivated: () => void): PurchaseActions {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const translate = useTranslate();
   const { billing } = useServices();
   const [recordPurchase] = useRecordPurchaseMutation();
   const [state, setState] = useState<PurchaseState>({ status: 'idle' });
@@ -53,10 +64,14 @@ export function usePurchase(onActivated: () => void): PurchaseActions {
 
       await recordPurchase(purchase).unwrap();
       setState({ status: 'idle' });
-      onActivated();
+      showToast({ message: translate('paywall.active') });
+      if (navigation.isFocused()) onActivated();
     } catch (error) {
       const outcome = purchase ? 'notActivated' : OUTCOMES[status].withError;
-      setState({ status: 'ended', outcome, error });
+      setState({ status: 'ended', outcome, purchase, error });
+      if (purchase && !navigation.isFocused()) {
+        showToast({ message: translate('paywall.restoreLater'), isError: true });
+      }
     }
   }
 
@@ -64,5 +79,6 @@ export function usePurchase(onActivated: () => void): PurchaseActions {
     state,
     purchasePlan: (planId) => activatePremium('purchasing', () => billing.purchasePlan(planId)),
     restorePurchases: () => activatePremium('restoring', () => billing.restorePurchases()),
+    retryActivation: (purchase) => activatePremium('purchasing', async () => purchase),
   };
 }

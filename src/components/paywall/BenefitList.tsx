@@ -16,7 +16,7 @@ export function BenefitList(): ReactElement {
   const isCompact = useIsCompactHeight();
 
   return (
-    <View style={{ gap: isCompact ? 6 : 14 }}>
+    <View style={isCompact ? styles.compactList : styles.list}>
       {BENEFITS.map(({ name, icon }) => (
         <View key={name} accessible style={styles.benefit}>
           <IconTile name={icon} size={isCompact ? 28 : 40} />
@@ -37,6 +37,8 @@ export function BenefitList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  list: { gap: 16, marginVertical: 6 },
+  compactList: { gap: 6 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1 },
 });

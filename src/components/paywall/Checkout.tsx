@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { PurchaseActions, PurchaseOutcome } from '../../hooks/usePurchase';
 import { useTranslate } from '../../hooks/useTranslate';
 import { selectIsOffline } from '../../redux/deviceSlice';
@@ -25,7 +26,8 @@ function CheckoutNotice({ state }: Pick<PurchaseActions, 'state'>): ReactElement
   const translate = useTranslate();
   const isOffline = useAppSelector(selectIsOffline);
 
-  if (state.status === 'ended') {
+  // Being offline is what disables Subscribe, so it replaces the outcome of an unpaid attempt.
+  if (state.status === 'ended' && (!isOffline || state.purchase)) {
     const { outcome, error } = state;
 
     return (
@@ -59,18 +61,22 @@ interface CheckoutProps {
 
 /** The main action, with the last outcome above it and the renewal terms below it. */
 export function Checkout({ plan, purchase }: CheckoutProps): ReactElement {
-  const { state, purchasePlan, restorePurchases } = purchase;
+  const { state, purchasePlan, retryActivation } = purchase;
   const translate = useTranslate();
   const isOffline = useAppSelector(selectIsOffline);
+  const isCompact = useIsCompactHeight();
 
   // The user has paid, so the button must not offer a second purchase.
-  const needsActivation = state.status === 'ended' && state.outcome === 'notActivated';
+  const inactivePurchase = state.status === 'ended' && state.purchase;
 
   return (
     <View style={styles.checkout}>
       <CheckoutNotice state={state} />
-      {needsActivation ? (
-        <Button label={translate('paywall.activate')} onPress={restorePurchases} />
+      {inactivePurchase ? (
+        <Button
+          label={translate('paywall.activate')}
+          onPress={() => retryActivation(inactivePurchase)}
+        />
       ) : (
         <Button
           label={translate(`paywall.action.${state.status === 'ended' ? 'idle' : state.status}`)}
@@ -82,7 +88,7 @@ export function Checkout({ plan, purchase }: CheckoutProps): ReactElement {
       <View style={styles.terms}>
         <Text variant="caption" color="textSecondary" isCentered>
           {plan &&
-            `${translate(`paywall.plans.${plan.period}.terms`, { price: plan.formattedPrice })} `}
+            `${translate(`paywall.plans.${plan.period}.terms`, { price: plan.formattedPrice })}${isCompact ? ' ' : '\n'}`}
           {translate('paywall.optional')}
         </Text>
         <LegalLinks />

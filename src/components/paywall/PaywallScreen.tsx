@@ -1,14 +1,13 @@
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { usePurchase } from '../../hooks/usePurchase';
-import { useShowToast } from '../../hooks/useShowToast';
 import { useTranslate } from '../../hooks/useTranslate';
 import { useGetPlansQuery } from '../../redux/billingEndpoints';
+import { selectIsOffline } from '../../redux/deviceSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { useGetMeQuery } from '../../redux/profileEndpoints';
-import { selectHasSession } from '../../redux/sessionSlice';
 import { goBack } from '../navigation/navigate';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -31,14 +30,10 @@ interface PaywallScreenProps {
 
 export function PaywallScreen({ conversionId }: PaywallScreenProps): ReactElement {
   const translate = useTranslate();
-  const navigation = useNavigation();
-  const showToast = useShowToast();
   const isPremium = useIsPremium();
-  const hasSession = useAppSelector(selectHasSession);
+  const isOffline = useAppSelector(selectIsOffline);
+  const isCompact = useIsCompactHeight();
   const isFooterFixed = useWindowDimensions().fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
-
-  // The cached plan is out of date if a 403 opened this screen.
-  useGetMeQuery(undefined, { skip: !hasSession, refetchOnMountOrArgChange: true });
 
   const { data: plans, isError, isFetching, refetch } = useGetPlansQuery();
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
@@ -49,12 +44,10 @@ export function PaywallScreen({ conversionId }: PaywallScreenProps): ReactElemen
     else goBack();
   }
 
-  const purchase = usePurchase(() => {
-    // The user may have closed the screen during the request.
-    if (navigation.isFocused()) leavePaywall();
-    showToast({ message: translate('paywall.active') });
-  });
+  const purchase = usePurchase(leavePaywall);
   const isBusy = purchase.state.status === 'purchasing' || purchase.state.status === 'restoring';
+  // On a short phone, a notice takes the room of the benefits, so that the plans stay in view.
+  const hasNotice = isOffline || purchase.state.status === 'ended';
   const canRestore = !isPremium && !isBusy && selectedPlan !== undefined;
 
   function renderPlans(): ReactNode {
@@ -104,7 +97,7 @@ export function PaywallScreen({ conversionId }: PaywallScreenProps): ReactElemen
       footer={isFooterFixed && renderFooter()}
     >
       <PaywallHero />
-      <BenefitList />
+      {!(isCompact && hasNotice) && <BenefitList />}
       {renderPlans()}
       {!isFooterFixed && renderFooter()}
     </ScrollScreen>

@@ -7,7 +7,7 @@ import { useTranslate } from '../../hooks/useTranslate';
 import { selectMe } from '../../redux/cacheSlice';
 import { selectIsOffline } from '../../redux/deviceSlice';
 import { useAppSelector } from '../../redux/hooks';
-import { useGetMeQuery } from '../../redux/profileEndpoints';
+import { useGetCapabilitiesQuery, useGetMeQuery } from '../../redux/profileEndpoints';
 import { selectHasSession } from '../../redux/sessionSlice';
 import { getErrorCode } from '../../services/api/ApiError';
 import { openPaywall } from '../navigation/navigate';
@@ -22,6 +22,8 @@ import { AccountSummary, AccountSummarySkeleton } from './AccountSummary';
 
 function SignUpOffer(): ReactElement {
   const translate = useTranslate();
+  // Loaded ahead, so that the Google button does not move the fields after the form has opened.
+  useGetCapabilitiesQuery();
 
   return (
     <View style={styles.offer}>

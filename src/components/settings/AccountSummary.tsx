@@ -58,7 +58,15 @@ export function AccountSummary({ me }: { me: Me | null }): ReactElement {
         )}
       </View>
       <View style={styles.texts}>
-        <Text weight="semibold">{me?.email ?? translate('settings.guest')}</Text>
+        <Text
+          weight="semibold"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+        >
+          {me?.email ?? translate('settings.guest')}
+        </Text>
         <PlanLine expiresAt={me?.entitlement.expiresAt} />
       </View>
     </View>
