@@ -70,7 +70,7 @@ export function interpretDescription(
   if (ambiguousToken) return { details: { ambiguousText: ambiguousToken.text } };
 
   try {
-    return interpretTokens({ description, tokens, dialect, headerColumns: columns });
+    return interpretTokens({ description, tokens, dialect, notation, headerColumns: columns });
   } catch (error) {
     if (error instanceof AmbiguousReadingError || error instanceof StepLimitError)
       return { details: {} };

@@ -2,7 +2,7 @@ import type { ComputedValue } from '../../../formula/evaluation/types.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findNodes } from '../../../formula/syntax/traverse.ts';
 import type { Constraints, Link } from './constraints.ts';
-import { estimateValue, getTodaySerial } from './estimateValue.ts';
+import { estimateValue, getTodaySerial } from '../semantics/estimateValue.ts';
 import { type Layout, MAX_ROW_COUNT, type Series } from './Layout.ts';
 import { listCandidates, type Probe } from './listCandidates.ts';
 import type { Sample } from './samples.ts';

@@ -1,7 +1,7 @@
 import type { CellType, ComputedValue } from '../../../formula/evaluation/types.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findCalls, findNodes } from '../../../formula/syntax/traverse.ts';
-import { type Estimate, getTodaySerial } from './estimateValue.ts';
+import { type Estimate, getTodaySerial } from '../semantics/estimateValue.ts';
 
 /** Estimates `node` with `candidate` in the cell that is being filled. */
 export type Probe = (node: FormulaNode, candidate: ComputedValue) => Estimate;

@@ -150,7 +150,7 @@ function findSample(
     (type === 'text' ? findSampleByLiteral(series, source) : undefined) ??
     findSampleByLabel(findLabel(series, source.usages), type ?? 'unknown') ??
     hint ??
-    (type && type !== 'unknown' ? DEFAULT_SAMPLES[type] : undefined)
+    (type && DEFAULT_SAMPLES[type])
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Dialect } from '../../../formula/dialect.ts';
+import type { Notation } from '../../../formula/notation.ts';
 import type { NamedColumn } from '../../types.ts';
 import type { Fact } from '../semantics/facts.ts';
 import type { Token } from '../tokens/token.ts';
@@ -23,6 +24,7 @@ export interface ParseInput {
   description: string;
   tokens: Token[];
   dialect: Dialect;
+  notation: Notation;
   headerColumns: NamedColumn[];
 }
 

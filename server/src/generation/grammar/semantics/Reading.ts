@@ -1,4 +1,5 @@
 import type { Dialect } from '../../../formula/dialect.ts';
+import type { Notation } from '../../../formula/notation.ts';
 import type { Note } from '../../notes.ts';
 import type { ColumnMapping, NamedColumn } from '../../types.ts';
 import type { Area } from './areas.ts';
@@ -36,6 +37,7 @@ export class Reading {
     readonly facts: readonly Fact[],
     readonly dialect: Dialect,
     readonly headerColumns: NamedColumn[],
+    readonly notation: Notation,
   ) {}
 
   getFacts<Kind extends Fact['kind']>(kind: Kind): FactOfKind<Kind>[] {

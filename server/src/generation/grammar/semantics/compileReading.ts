@@ -1,4 +1,5 @@
 import { type Dialect, EXCEL_VERSIONS } from '../../../formula/dialect.ts';
+import type { Notation } from '../../../formula/notation.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findNodes } from '../../../formula/syntax/traverse.ts';
 import type { NamedColumn } from '../../types.ts';
@@ -8,10 +9,13 @@ import { type Area, isCell } from './areas.ts';
 import { compileJoin } from './compileLookup.ts';
 import { compileValue } from './compileValue.ts';
 import { BINDING_FACT_KINDS, type Fact, type FactOfKind } from './facts.ts';
+import { importRanges } from './imports.ts';
 import { assertValid, Reading } from './Reading.ts';
 import { getValueType } from './resolveField.ts';
 import type { Scope } from './scope.ts';
+import { spillRows } from './spillRows.ts';
 import type { Value, ValueType } from './values.ts';
+import { assertExamplesHold } from './workedExamples.ts';
 
 export interface CompiledReading extends PlacedFormula {
   reading: Reading;
@@ -76,17 +80,18 @@ function assertNothingDropped(tree: FormulaNode, reading: Reading): void {
 export function compileReading(
   request: Value,
   facts: readonly Fact[],
-  settings: { dialect: Dialect; headerColumns: NamedColumn[] },
+  settings: { dialect: Dialect; notation: Notation; headerColumns: NamedColumn[] },
 ): CompiledReading {
   const reading = new Reading(
     facts,
     getStatedDialect(facts, settings.dialect),
     settings.headerColumns,
+    settings.notation,
   );
   const plainScope: Scope = { reading, rows: null, subject: null };
   const scope: Scope = { ...plainScope, readFoundRow: (column) => compileJoin(column, plainScope) };
 
-  const tree = compileValue(request, scope);
+  const tree = importRanges(compileValue(request, scope), scope);
   assertValid(
     tree.type === 'call' || tree.type === 'binary' || tree.type === 'unary',
     'nothing to calculate',
@@ -100,7 +105,9 @@ export function compileReading(
     !isSingleCell || reading.rowColumns.length === 0 || reading.getFacts('fillDown').length > 0,
     'a total or a result for each row',
   );
+  const placed = spillRows(anchorReferences(tree, reading), reading);
   assertNothingDropped(tree, reading);
+  assertExamplesHold(tree, reading);
   reading.getFacts('note').forEach(({ note }) => reading.addNote(note.code, note.parameters));
-  return { ...anchorReferences(tree, reading), reading, resultType: getValueType(request, scope) };
+  return { ...placed, reading, resultType: getValueType(request, scope) };
 }

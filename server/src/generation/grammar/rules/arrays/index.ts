@@ -1,3 +1,5 @@
-import type { Category } from '../nonterminals.ts';
+import { mergeCategories } from '../operations.ts';
+import { lists } from './lists.ts';
+import { reshaping } from './reshaping.ts';
 
-export const arrays: Category = {};
+export const arrays = mergeCategories(lists, reshaping);

@@ -1,3 +1,18 @@
-import type { Category } from '../nonterminals.ts';
+import { mergeCategories } from '../operations.ts';
+import { boundaries } from './boundaries.ts';
+import { durations } from './durations.ts';
+import { dateFormats } from './formats.ts';
+import { holidays } from './holidays.ts';
+import { intervals } from './intervals.ts';
+import { dateParts } from './parts.ts';
+import { shifts } from './shifts.ts';
 
-export const dateCalculations: Category = {};
+export const dateCalculations = mergeCategories(
+  boundaries,
+  dateFormats,
+  dateParts,
+  durations,
+  holidays,
+  intervals,
+  shifts,
+);

@@ -1,3 +1,22 @@
-import type { Category } from '../nonterminals.ts';
+import { mergeCategories } from '../operations.ts';
+import { adjustments } from './adjustments.ts';
+import { bounds } from './bounds.ts';
+import { conversions } from './conversions.ts';
+import { finance } from './finance.ts';
+import { functions } from './functions.ts';
+import { ranks } from './ranks.ts';
+import { ratios } from './ratios.ts';
+import { rounding } from './rounding.ts';
+import { runningTotals } from './runningTotals.ts';
 
-export const math: Category = {};
+export const math = mergeCategories(
+  adjustments,
+  bounds,
+  conversions,
+  finance,
+  functions,
+  ranks,
+  ratios,
+  rounding,
+  runningTotals,
+);

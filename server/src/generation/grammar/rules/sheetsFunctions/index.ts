@@ -1,3 +1,6 @@
-import type { Category } from '../nonterminals.ts';
+import { mergeCategories } from '../operations.ts';
+import { arrayFormulas } from './arrayFormulas.ts';
+import { imports } from './imports.ts';
+import { queries } from './queries.ts';
 
-export const sheetsFunctions: Category = {};
+export const sheetsFunctions = mergeCategories(arrayFormulas, imports, queries);

@@ -1,3 +1,22 @@
-import type { Category } from '../nonterminals.ts';
+import { mergeCategories } from '../operations.ts';
+import { edits } from './edits.ts';
+import { joins } from './joins.ts';
+import { letterCases } from './letterCase.ts';
+import { measures } from './measures.ts';
+import { namedParts } from './namedParts.ts';
+import { numberFormats } from './numberFormats.ts';
+import { textParts } from './parts.ts';
+import { samples } from './samples.ts';
+import { splits } from './splits.ts';
 
-export const textOperations: Category = {};
+export const textOperations = mergeCategories(
+  edits,
+  joins,
+  letterCases,
+  measures,
+  namedParts,
+  numberFormats,
+  samples,
+  splits,
+  textParts,
+);

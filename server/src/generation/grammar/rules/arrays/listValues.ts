@@ -1,0 +1,42 @@
+import { compileQuery } from '../../semantics/compileQuery.ts';
+import { join, type Condition } from '../../semantics/conditions.ts';
+import { isImported } from '../../semantics/imports.ts';
+import { compileList, type List, type ListValue, toList } from '../../semantics/lists.ts';
+import { createScalar, type Step } from '../../semantics/values.ts';
+
+/** Returns null if the clause does not fit the list. */
+export type Refinement = (list: List) => List | null;
+
+export function createListValue(list: List): ListValue {
+  const calculation = createScalar('unknown', (scope) => {
+    const { reading } = scope;
+    reading.isSpill = true;
+    reading.takeOption('listed');
+    if (!list.sortKeys) reading.takeOption('originalOrder');
+    if (!list.isDistinct) reading.takeOption('keepsDuplicates');
+
+    const needsQuery = reading.isFunctionRequired('QUERY') || isImported(reading);
+    return needsQuery ? compileQuery(list, scope) : compileList(list, scope, 'spilled');
+  });
+  return {
+    ...calculation,
+    list,
+    withFallback: (fallback) => createListValue({ ...list, fallback }),
+  };
+}
+
+export function toListStep(refine: Refinement): Step {
+  return (input) => {
+    const list = toList(input);
+    const refined = list && refine(list);
+    return refined && createListValue(refined);
+  };
+}
+
+export function addCondition(list: List, condition: Condition | undefined): List {
+  if (!condition) return list;
+  return {
+    ...list,
+    condition: list.condition ? join('and', [list.condition, condition]) : condition,
+  };
+}

@@ -1,0 +1,158 @@
+import { choice, optional } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import type { List } from '../../semantics/lists.ts';
+import { createImplicitField, type Field, type Value } from '../../semantics/values.ts';
+import { getLabelType } from '../../vocabulary/nouns.ts';
+import { EXCLUDING } from '../../vocabulary/phrases.ts';
+import { rangeField } from '../fields.ts';
+import { condition } from '../nonterminals.ts';
+import { integer } from '../numbers.ts';
+import { defineOptions, mergeCategories } from '../operations.ts';
+import { rowNoun } from '../rowFilters.ts';
+import { addCondition, createListValue, type Refinement, toListStep } from './listValues.ts';
+import { type Direction, extreme, ordering, sortBy } from './orders.ts';
+import { columns, filter, isPlural, LIST, people, toFilteredList } from './selections.ts';
+
+const DISTINCT = 'unique|distinct|different|deduplicated|deduped';
+const DUPLICATES = 'duplicates|dupes|repeats|duplicate (values|rows|entries|names)|doubles';
+const SORT = 'sort|order|arrange|reorder';
+const SORTED = 'sorted|ordered|arranged|ranked|listed';
+
+const shown = choice(columns, people);
+const implicitColumn = phrase('it|them|ones').map((): Value[] => [createImplicitField('unknown')]);
+
+const filteredList = choice<List>(
+  pattern`(${LIST}) [me] [all [of]|every|each] ${shown} ${optional(filter)}`.map(toFilteredList),
+  pattern`(all [of]|every) ${shown} ${filter}`.map(toFilteredList).withCost(-1),
+  pattern`${columns.filter((found) => found.length === 0 || isPlural(found))} ${optional(filter)}`
+    .map(toFilteredList)
+    .withCost(2),
+  pattern`(which|what) ${columns.filter(isPlural)} ${condition}`.map(toFilteredList),
+  pattern`(${LIST}) [me] who ${condition}`.map(([found]) =>
+    toFilteredList([[createImplicitField('text')], found]),
+  ),
+);
+
+const distinctList = choice(
+  pattern`[${LIST}] [all] (${DISTINCT}) [list|values|entries|items] [of|from|in] ${choice(columns, implicitColumn)} ${optional(filter)}`,
+  pattern`[${LIST}] (each|every) ${columns} [only] once ${optional(filter)}`,
+  pattern`((remove|drop|delete|strip|get rid of|take out) (${DUPLICATES}) (from|in|out of)|dedupe|deduplicate|de-dupe) ${columns} ${optional(filter)}`,
+).map((found): List => ({ ...toFilteredList(found), isDistinct: true }));
+
+const sortedList = choice<List>(
+  pattern`(${SORT}|put|rank) ${choice(columns, implicitColumn)} ${optional(filter)} [,] ${ordering}`.map(
+    ([found, rows, keys]) => sortBy(keys)(toFilteredList([found, rows])),
+  ),
+  pattern`(sort|alphabetize|alphabetise|sorted [list of]|alphabetical list of) ${choice(columns, implicitColumn)} ${optional(filter)}`
+    .map((found): List => ({
+      ...toFilteredList(found),
+      sortKeys: [{ key: createImplicitField('unknown'), isDescending: false }],
+    }))
+    .withCost(4),
+  wrapped`(sorted|alphabetical) [list of] ${distinctList}`
+    .map(sortBy([{ key: createImplicitField('unknown'), isDescending: false }]))
+    .withCost(4),
+);
+
+interface Ranking extends Direction {
+  limit: number;
+}
+
+const limit = integer.filter((found) => found > 1);
+
+const ranking = choice<Ranking>(
+  pattern`[top] ${limit} ${extreme}`.map(([count, found]) => ({ ...found, limit: count })),
+  pattern`${extreme} ${limit}`.map(([found, count]) => ({ ...found, limit: count })),
+  wrapped`bottom ${limit}`.map((count) => ({ isDescending: false, type: 'number', limit: count })),
+);
+
+function rankRows(
+  found: Value[],
+  { isDescending, type, limit: count }: Ranking,
+  key: Value | undefined,
+): List {
+  return {
+    columns: found,
+    sortKeys: [{ key: key ?? createImplicitField(type), isDescending }],
+    limit: count,
+  };
+}
+
+/** "The 3 newest orders in A" are not the 3 highest values of A. */
+function canBeRanked({ label }: Field, { type }: Ranking): boolean {
+  return label === null || [type, 'unknown', 'percent'].includes(getLabelType(label));
+}
+
+const RANKED_BY = 'by|based on|ranked by|according to|going by';
+const RANKED_ROWS = '[paid|scoring|selling|rated|priced|earning|spending|performing|ranked]';
+const rankedBy = wrapped`[,] (${RANKED_BY}) ${rangeField}`;
+
+const rankedRows = choice<readonly [Ranking, Value | undefined]>(
+  pattern`${ranking} [in|of] ${rangeField}`.filter(([found, key]) => canBeRanked(key, found)),
+  pattern`${ranking} ${RANKED_ROWS} ${optional(choice<unknown>(rowNoun, phrase('earners|scorers|sellers|spenders|performers')))} [i (sell|have)] ${optional(rankedBy)}`.map(
+    ([found, , key]) => [found, key],
+  ),
+);
+
+const topList = choice<List>(
+  pattern`${ranking} [values|numbers] [in|of|from] ${rangeField} ${optional(filter)}`.map(
+    ([found, key, rows]) =>
+      addCondition(
+        canBeRanked(key, found) ? rankRows([key], found, key) : rankRows([key], found, undefined),
+        rows,
+      ),
+  ),
+  pattern`${ranking} ${RANKED_ROWS} [of|from|in] ${columns} ${rankedBy} ${optional(filter)}`.map(
+    ([found, shownColumns, key, rows]) => addCondition(rankRows(shownColumns, found, key), rows),
+  ),
+  pattern`${ranking} ${RANKED_ROWS} ${columns.filter((found) => found.length === 0)}`.map(
+    ([found, shownColumns]) => rankRows(shownColumns, found, undefined),
+  ),
+  pattern`${shown} (of|for|with|behind|who (have|has|got)|that have) ${rankedRows} ${optional(filter)}`.map(
+    ([shownColumns, [found, key], rows]) => addCondition(rankRows(shownColumns, found, key), rows),
+  ),
+  rankedRows.map(([found, key]) => rankRows([], found, key)).withCost(3),
+);
+
+const refinement = choice<Refinement>(
+  wrapped`[(${SORT}|${SORTED}|sorting|put) [it|them|list|result|results]] ${ordering}`.map(sortBy),
+  phrase(`(sort|sorted) [it|them|list]|in order`)
+    .map(() => sortBy([{ key: createImplicitField('unknown'), isDescending: false }]))
+    .withCost(4),
+  phrase(
+    `[with] (no|without [any]|remove|removing|minus) (${DUPLICATES})|[with] (${DUPLICATES}) removed|[${LIST}|show] each [one|name|value|item] [listed] [only] once [only]|[only] once each|(${DISTINCT}) [ones|values] only|deduped|deduplicated`,
+  ).map((): Refinement => (found) => (found.limit ? null : { ...found, isDistinct: true })),
+  wrapped`([only] [show|keep|take] [only] (first|top)|limit [it] [to]|limited to|max) ${limit} [rows|results] [only]`.map(
+    (count): Refinement =>
+      (found) =>
+        found.limit ? null : { ...found, limit: count },
+  ),
+);
+
+/** Names the columns of a list whose request had none: "the 3 cheapest. I want the whole row". */
+const columnChoice =
+  wrapped`[[i] [only] (want|need)|show [me]|showing|return|returning|give me|with|${LIST}] ${columns} [back]`.map(
+    (found): Refinement =>
+      (current) =>
+        current.columns.length === 0 && !current.summaries ? { ...current, columns: found } : null,
+  );
+
+export const lists = mergeCategories(
+  {
+    decisions: [
+      choice(filteredList, distinctList, sortedList, wrapped`[${LIST}] ${topList}`).map(
+        createListValue,
+      ),
+    ],
+    steps: [refinement.map(toListStep), columnChoice.map(toListStep).withCost(1)],
+  },
+  defineOptions({
+    listed: `[listed|going|spilled|spilling] (down [a|one] column|downwards|vertically)|(listed|going|spilling) down|[as|in] a (list|column)|one (under|below) (another|other)|[(it|that) [should]] (spill|spills) [down]
+      |[with] no gaps|(that|which|it should) (updates|update) (automatically|itself)|(with|using|by) [a] formula`,
+    originalOrder:
+      '[keep|keeping|in] [their] (same|original|sheet) order [[as] they [first] (appear|come|are)|as (sheet|list|now)]|in order [that] they [first] appear|in order of [first] appearance|no sorting|(do not|no need to) sort [them|it]|unsorted',
+    keepsDuplicates: `(${DUPLICATES}) are (fine|ok|okay)|(keep|keeping|including) (${DUPLICATES})`,
+    skipsBlanks: `(${EXCLUDING}|no|with no|remove|drop) [any] (blanks|empties|(blank|empty) (cells|ones|rows|values))|(blanks|empties) (skipped|removed|left out|ignored)`,
+  }),
+);

@@ -1,0 +1,79 @@
+import { choice, optional } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { isVertical, toReferenceNode } from '../../semantics/areas.ts';
+import { callFunction } from '../../semantics/compileValue.ts';
+import type { ResolvedField } from '../../semantics/resolveField.ts';
+import { acceptOptions, asSpill, computeNumber } from '../../semantics/templates.ts';
+import { type Calculation, createScalar, type Value } from '../../semantics/values.ts';
+import { createList } from '../equalities.ts';
+import { rangeField } from '../fields.ts';
+import type { Category } from '../nonterminals.ts';
+import { integer } from '../numbers.ts';
+
+// Lists that change the shape of their ranges, or have no range.
+
+const boundedField = rangeField.map((found): ResolvedField | null =>
+  found.area?.lastRow ? { ...found, area: found.area } : null,
+);
+const boundedColumn = boundedField.filter(({ area }) => isVertical(area));
+
+function toRange({ area, label }: ResolvedField): Value {
+  return createScalar('unknown', ({ reading }) => {
+    reading.usages.push({ area, label, type: 'unknown' });
+    return toReferenceNode(area);
+  });
+}
+
+function spill(calculation: Calculation): Value {
+  return asSpill(acceptOptions(calculation, 'listed'));
+}
+
+function callOnRanges(name: string, fields: ResolvedField[]): Calculation {
+  return callFunction('unknown', name, fields.map(toRange));
+}
+
+const ACROSS =
+  '(into|to|as|across) [a] (row|columns)|horizontal|horizontally|sideways|(so it goes|to go) across';
+const DOWN = '(into|to|as|down) [a] (column|rows)|vertical|vertically|(so it goes|to go) down';
+
+const transposed = choice(
+  wrapped`transpose ${boundedField} [${ACROSS}|${DOWN}]`,
+  wrapped`(turn|flip|convert|show|lay out) ${boundedColumn} (${ACROSS})`,
+  wrapped`(turn|flip|convert|show|list) ${boundedField.filter(({ area }) => area.firstRow === area.lastRow)} (${DOWN})`,
+  wrapped`(swap|switch|flip) rows and columns (of|in) ${boundedField}`,
+).map((range) => callOnRanges('TRANSPOSE', [range]));
+
+const ONE_LIST =
+  '(into|in|as) (one|a single) [long] (list|column)|on top of each other|one (under|below|after) (another|other)';
+const stackedColumns = createList(boundedColumn, 'and').filter((found) => found.length > 1);
+
+const stacked = choice(
+  wrapped`stack ${stackedColumns} [${ONE_LIST}]`,
+  wrapped`(combine|merge|put|join) ${stackedColumns} (${ONE_LIST})`,
+  pattern`(stack|put) ${boundedColumn} (on top of|above) ${boundedColumn}`,
+).map((ranges) => callOnRanges('VSTACK', ranges));
+
+const reversed = choice(
+  wrapped`(reverse|flip) [order of] ${boundedColumn} [upside down|[,] (bottom to top|last [one|row] first)]`,
+  wrapped`[list] ${boundedColumn} (in reverse [order]|backwards|upside down|reversed)`,
+).map((range) => computeNumber`SORTBY(${toRange(range)},SEQUENCE(ROWS(${toRange(range)})),-1)`);
+
+const sequence =
+  pattern`[list [of]|generate|make a list of|sequence of|spill] [whole] numbers [from] ${integer} (to|through|-) ${integer} ${optional(wrapped`in steps of ${integer}`)}`.map(
+    ([first, last, step = 1]) => {
+      const count = Math.floor((last - first) / step) + 1;
+      if (last <= first || step === 0) return null;
+      return first === 1 && step === 1
+        ? computeNumber`SEQUENCE(${count})`
+        : computeNumber`SEQUENCE(${count},1,${first},${step})`;
+    },
+  );
+
+const lastRows =
+  pattern`[list] last ${integer.filter((count) => count > 1)} rows (of|from|in) ${boundedField}`.map(
+    ([count, range]) => computeNumber`TAKE(${toRange(range)},${-count})`,
+  );
+
+export const reshaping: Category = {
+  decisions: [choice(transposed, stacked, reversed, sequence, lastRows).map(spill)],
+};

@@ -1,0 +1,67 @@
+import { choice, optional } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { isSingleColumn } from '../../semantics/areas.ts';
+import type { Condition } from '../../semantics/conditions.ts';
+import type { List } from '../../semantics/lists.ts';
+import { createImplicitField, type Field, type Value } from '../../semantics/values.ts';
+import { createList } from '../equalities.ts';
+import { rangeField } from '../fields.ts';
+import { condition, rowFilter } from '../nonterminals.ts';
+import { area } from '../references.ts';
+import { rowNoun, statedRows } from '../rowFilters.ts';
+
+// What a list shows, and which rows it keeps.
+
+export const LIST = `list [out|of]|(make|build|create|generate) [me] a list of|filter [for|out]|pull [out|up|over]|extract|bring (back|over|up)|spill|output|copy [over]|select|keep|fetch|grab`;
+
+/** "out of A1:H12": the table that the other columns belong to. */
+export const table = area
+  .filter((found) => !isSingleColumn(found))
+  .withFacts((found) => ({ kind: 'table', area: found }));
+
+const fromTable = wrapped`(from|of|in|out of|on) ${table}`;
+
+const WHOLE_ROWS =
+  '[whole|full|entire|complete] (rows|row|records|lines)|(all|every) (columns|column)|everything';
+
+const fields = wrapped`[only] [columns] ${createList(rangeField, 'and|&')} [columns] [only]`;
+
+export const columns = choice<Value[]>(
+  pattern`${fields} ${optional(fromTable)}`.map(([found]) => found),
+  pattern`[only] (${WHOLE_ROWS}) ${optional(fromTable)}`.map(() => []),
+  pattern`${rowNoun} ${fromTable}`.map(() => []).withCost(1),
+);
+
+const PEOPLE = 'everyone|everybody|anyone|anybody|who|those|people';
+
+/** "everyone" shows the declared column of names. */
+export const people = phrase(PEOPLE)
+  .map((): Value[] => [createImplicitField('text')])
+  .withCost(2);
+
+const rowCondition = choice<Condition>(
+  rowFilter,
+  pattern`(of|for) [all|every|any] ${rowNoun} ${rowFilter}`.map(([, found]) => found),
+  wrapped`[,] [but] [only] (keeping|keep|showing|show|to|down to|for) [only] ${pattern`${rowNoun} ${rowFilter}`.map(([, found]) => found)}`,
+  wrapped`[,] [but] only ${condition}`.withCost(1),
+);
+
+export const filter = choice(
+  rowCondition,
+  pattern`${statedRows} [,] ${rowCondition}`.map(([, found]) => found),
+);
+
+export function isPlural(found: Value[]): boolean {
+  return (
+    found.every(({ kind }) => kind === 'field') &&
+    found.some((column) => {
+      const { label, area: location } = column as Field;
+      return label ? label.isPlural : location !== null && !isSingleColumn(location);
+    })
+  );
+}
+
+export function toFilteredList([found, rows]: readonly [Value[], Condition | undefined]): List {
+  return { columns: found, condition: rows };
+}

@@ -1,0 +1,146 @@
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import { computeDate } from '../../semantics/templates.ts';
+import { createNumberLiteral, type Step, type Value } from '../../semantics/values.ts';
+import { TODAY, weekdayName } from '../dates.ts';
+import { integer } from '../numbers.ts';
+import { applyStep, defineNoun, mergeCategories } from '../operations.ts';
+import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
+import { callWithHolidays } from './holidays.ts';
+import { getWeekType } from './parts.ts';
+
+// The first and last day of the month, quarter, year or week that a date lies in.
+
+type Edge = 'start' | 'end' | 'firstWorkday' | 'lastWorkday';
+
+const SUNDAY = 7;
+
+function getMonthEdge(date: Value, edge: Edge, monthOffset: number, scope: Scope): Value {
+  const end = computeDate`EOMONTH(${date},${monthOffset})`;
+  const previousEnd = computeDate`EOMONTH(${date},${monthOffset - 1})`;
+
+  switch (edge) {
+    case 'end':
+      return end;
+    case 'start':
+      return monthOffset === 0
+        ? computeDate`DATE(YEAR(${date}),MONTH(${date}),1)`
+        : computeDate`${previousEnd}+1`;
+    case 'firstWorkday':
+      return callWithHolidays('WORKDAY', [previousEnd, createNumberLiteral(1)], scope);
+    case 'lastWorkday':
+      return callWithHolidays('WORKDAY', [computeDate`${end}+1`, createNumberLiteral(-1)], scope);
+  }
+}
+
+const START = '(first|1st) [day|date]|start|beginning';
+const END = '(last|final) (day|date)|end';
+
+const edge = phraseTable<Edge>({
+  start: START,
+  end: END,
+  firstWorkday: `first (${WORKDAYS})`,
+  lastWorkday: `last (${WORKDAYS})`,
+});
+
+const relativeMonth = phraseTable({
+  0: '[that|same|its] month',
+  1: '(next|following) month',
+  '-1': '(previous|prior|preceding) month',
+}).map(Number);
+
+function toMonthStep([found, monthOffset]: readonly [Edge, number]): Step {
+  return createDateStep('date', (date, scope) => getMonthEdge(date, found, monthOffset, scope));
+}
+
+function getWeekStart(date: Value, weekType: number): Value {
+  return computeDate`${date}-WEEKDAY(${date},${weekType})+1`;
+}
+
+const BOUNDARIES: Record<string, (date: Value, scope: Scope) => Value> = {
+  [`(${START}) of [that|its] quarter|quarter start [date]`]: (date) =>
+    computeDate`DATE(YEAR(${date}),ROUNDUP(MONTH(${date})/3,0)*3-2,1)`,
+  [`(${END}) of [that|its] quarter|quarter end [date]`]: (date) =>
+    computeDate`EOMONTH(${date},MOD(-MONTH(${date}),3))`,
+  [`(${START}) of [that|its] year`]: (date) => computeDate`DATE(YEAR(${date}),1,1)`,
+  [`(${END}) of [that|its] year`]: (date) => computeDate`DATE(YEAR(${date}),12,31)`,
+  [`(${START}) of [that|its] week|week (commencing|beginning|starting|start) [date]`]: (
+    date,
+    scope,
+  ) => getWeekStart(date, getWeekType(scope, 2)),
+};
+
+/** Whether Sunday ends or starts its week decides the result, so it is left out. */
+const dayInWeek =
+  wrapped`[date of] ${weekdayName.filter((day) => day !== SUNDAY)} (of|in|that starts) [that|same|its] week`.map(
+    (day) =>
+      createDateStep('date', (date, { reading }) => {
+        if (!reading.takeOption('mondayFirst')) reading.addNote('week_starts_on_monday');
+        return computeDate`${date}-WEEKDAY(${date},2)+${day}`;
+      }),
+  );
+
+const boundary = choice(
+  pattern`${edge} of ${relativeMonth}`.map(toMonthStep),
+  phraseTable({ start: 'month start [date]', end: 'month end [date]|month-end [date]' }).map(
+    (found) => toMonthStep([found, 0]),
+  ),
+  dayInWeek,
+  ...Object.entries(BOUNDARIES).map(([names, build]) =>
+    phrase(names).map(() => createDateStep('date', build)),
+  ),
+);
+
+const monthOffset = choice(
+  phraseTable({
+    1: 'month (after|following)|(next|following) month after',
+    '-1': 'month before|(previous|prior) month (before|to)',
+  }).map(Number),
+  wrapped`month [that is] ${integer} (months|month) (after|from)`,
+);
+
+function findWeekday(
+  date: Value,
+  day: number,
+  direction: 'after' | 'before',
+  includesDate: boolean,
+): Value {
+  if (direction === 'after') {
+    return includesDate
+      ? computeDate`${date}+MOD(${day}-WEEKDAY(${date},2),7)`
+      : computeDate`${date}+7-MOD(WEEKDAY(${date},2)-${day},7)`;
+  }
+  return includesDate
+    ? computeDate`${date}-MOD(WEEKDAY(${date},2)-${day},7)`
+    : computeDate`${date}-7+MOD(${day}-WEEKDAY(${date},2),7)`;
+}
+
+const nearestWeekday =
+  pattern`[date of] [next|first|last|previous|most recent] ${weekdayName} ${choice(
+    phrase('on or').map(() => true),
+    phrase('[strictly]').map(() => false),
+  )} ${phraseTable({ after: 'after|following', before: 'before' })}`.map(
+    ([day, includesDate, direction]) =>
+      createDateStep('date', (date) => findWeekday(date, day, direction, includesDate)),
+  );
+
+const currentMonth = phraseTable({
+  0: '(this|current) month',
+  1: 'next month',
+  '-1': 'last month',
+}).map(Number);
+
+export const boundaries = mergeCategories(
+  defineNoun(boundary, 'of|for|from|in|containing|based on'),
+  {
+    operands: [
+      pattern`${boundary} [that] ${moment} (is|falls) in`.map(applyStep),
+      pattern`${pattern`${edge} of ${monthOffset}`.map(toMonthStep)} ${moment}`.map(applyStep),
+      pattern`${edge.map((found) => toMonthStep([found, 0]))} of ${moment} 's month`.map(applyStep),
+      pattern`${nearestWeekday} ${moment}`.map(applyStep),
+      pattern`${edge} of ${currentMonth}`.map((found) => toMonthStep(found)(TODAY)).withCost(4),
+    ],
+  },
+);

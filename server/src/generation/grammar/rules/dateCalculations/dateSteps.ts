@@ -1,0 +1,37 @@
+import { assertValid } from '../../semantics/Reading.ts';
+import { getValueType } from '../../semantics/resolveField.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import { deferValue } from '../../semantics/templates.ts';
+import type { Step, Value, ValueType } from '../../semantics/values.ts';
+import { restrictStep, source } from '../operations.ts';
+
+export const WORKDAYS = '(working|business|work|week) (day|days)|workday|workdays|weekday|weekdays';
+
+type MomentType = 'date' | 'time';
+
+/** Gives a field the role of a date or time, and rejects one whose noun names an amount. */
+export function toMoment(input: Value, scope: Scope, type: MomentType = 'date'): Value {
+  const moment = input.kind === 'field' ? { ...input, type } : input;
+  assertValid(
+    ['date', 'time', 'unknown'].includes(getValueType(moment, scope)),
+    'neither a date nor a time',
+  );
+  return moment;
+}
+
+export function createDateStep(
+  resultType: ValueType,
+  build: (date: Value, scope: Scope) => Value,
+): Step {
+  return restrictStep(['date', 'time'], (input) =>
+    deferValue(resultType, [input], (scope) => build(toMoment(input, scope), scope)),
+  );
+}
+
+/** A value that can be a date or a time. */
+export const moment = source.filter(
+  (found) =>
+    found.kind === 'field' ||
+    found.kind === 'implicit' ||
+    (found.kind === 'calculation' && ['date', 'time', 'unknown'].includes(found.type)),
+);

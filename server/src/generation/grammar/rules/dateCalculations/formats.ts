@@ -1,0 +1,104 @@
+import { hasTranslatedFormatCode } from '../../../../formula/rules/regionalText.ts';
+import { choice } from '../../parser/combinators.ts';
+import { wrapped } from '../../parser/pattern.ts';
+import { phraseTable } from '../../parser/phrase.ts';
+import { callFunction } from '../../semantics/compileValue.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import { computeNumber, computeText } from '../../semantics/templates.ts';
+import { createTextLiteral, type Value } from '../../semantics/values.ts';
+import { MONTH_NAMES, WEEKDAY_NAMES } from '../../vocabulary/cellTexts.ts';
+import { defineForm } from '../operations.ts';
+import { LIKE, rawText } from '../textOperations/rawTexts.ts';
+import { createDateStep } from './dateSteps.ts';
+
+const ABBREVIATION_LENGTH = 3;
+
+function chooseName(index: Value, names: string[], length?: number): Value {
+  const texts = names.map((spellings) => {
+    const name = spellings.split('|')[0]?.slice(0, length) ?? '';
+    return createTextLiteral(name.charAt(0).toUpperCase() + name.slice(1));
+  });
+  return callFunction('text', 'CHOOSE', [index, ...texts]);
+}
+
+/** Each format code through functions, which work in every language of Excel. */
+const CODE_FORMULAS: Partial<Record<string, (date: Value) => Value>> = {
+  yyyy: (date) => computeNumber`YEAR(${date})`,
+  yy: (date) => computeText`RIGHT(YEAR(${date}),2)`,
+  mmmm: (date) => chooseName(computeNumber`MONTH(${date})`, MONTH_NAMES),
+  mmm: (date) => chooseName(computeNumber`MONTH(${date})`, MONTH_NAMES, ABBREVIATION_LENGTH),
+  mm: (date) => computeText`TEXT(MONTH(${date}),"00")`,
+  m: (date) => computeNumber`MONTH(${date})`,
+  dddd: (date) => chooseName(computeNumber`WEEKDAY(${date},2)`, WEEKDAY_NAMES),
+  ddd: (date) => chooseName(computeNumber`WEEKDAY(${date},2)`, WEEKDAY_NAMES, ABBREVIATION_LENGTH),
+  dd: (date) => computeText`TEXT(DAY(${date}),"00")`,
+  d: (date) => computeNumber`DAY(${date})`,
+};
+
+function splitFormat(format: string): string[] {
+  return format.match(/([a-z])\1*|[^a-z]+/g) ?? [];
+}
+
+export function formatDate(date: Value, format: string, { reading }: Scope): Value {
+  const isTranslated =
+    reading.dialect.target === 'excel' &&
+    hasTranslatedFormatCode(format, reading.notation.functionLanguage);
+  if (!isTranslated) return computeText`TEXT(${date},${format})`;
+
+  return splitFormat(format)
+    .map((code) => CODE_FORMULAS[code]?.(date) ?? createTextLiteral(code))
+    .reduce((left, right) => computeText`${left}&${right}`);
+}
+
+function getNameCode(word: string, names: string[], letter: string): string | null {
+  const fullName = names
+    .map((spellings) => spellings.split('|')[0] ?? '')
+    .find((name) => name.startsWith(word));
+  // "May" is both a full and a short name.
+  if (!fullName || fullName.length === ABBREVIATION_LENGTH) return null;
+  if (word === fullName) return letter.repeat(4);
+  return word.length === ABBREVIATION_LENGTH ? letter.repeat(3) : null;
+}
+
+/** Returns null for "15 Mar", which does not show whether the fifth is "5" or "05". */
+function getDayCode(digits: string, hasFullMonthName: boolean): string | null {
+  if (digits.startsWith('0')) return 'dd';
+  return digits.length === 1 || hasFullMonthName ? 'd' : null;
+}
+
+/** The format of a date such as "5 Mar 2024" or "2024-03", if it shows only one. */
+function inferFormat(sample: string): string | null {
+  const numeric = /^\d{4}([-/.])\d\d(\1\d\d)?$/.exec(sample);
+  if (numeric) return ['yyyy', 'mm', ...(numeric[2] ? ['dd'] : [])].join(numeric[1]);
+
+  const parts = sample.match(/[a-z]+|\d+|[^a-z\d]+/g) ?? [];
+  const monthCode = parts.map((part) => getNameCode(part, MONTH_NAMES, 'm')).find(Boolean);
+  const codes = parts.map((part, index) => {
+    if (/^[ ,/-]+$/.test(part)) return part;
+    if (/^(19|20)\d\d$/.test(part)) return 'yyyy';
+    // After a month, "24" can be a day or a year.
+    const isDay = /^\d\d?$/.test(part) && (index < parts.length - 1 || Number(part) < 10);
+    if (isDay) return getDayCode(part, monthCode === 'mmmm');
+    return getNameCode(part, MONTH_NAMES, 'm') ?? getNameCode(part, WEEKDAY_NAMES, 'd');
+  });
+  return monthCode && codes.length > 1 && !codes.includes(null) ? codes.join('') : null;
+}
+
+function readFormat(text: string): string | null {
+  const format = text.toLowerCase();
+  const codes = splitFormat(format);
+  const isFormat =
+    codes.length > 1 && codes.every((code) => code in CODE_FORMULAS || /^[ ,./-]+$/.test(code));
+  return isFormat ? format : inferFormat(format);
+}
+
+const format = rawText.map(readFormat);
+
+const TEXT = '[a] (text [string]|string|label)';
+
+const dateForm = choice(
+  wrapped`[${TEXT}|month and year [text|label]] [,|\(] [${LIKE}|in [format|form]|formatted [as|like]|format] ${format} [format] [\)] [[,] as ${TEXT}|${TEXT}]`,
+  phraseTable({ 'yyyy-mm-dd': `iso (format|date) [${TEXT}]` }),
+).map((found) => createDateStep('text', (date, scope) => formatDate(date, found, scope)));
+
+export const dateFormats = defineForm(dateForm);

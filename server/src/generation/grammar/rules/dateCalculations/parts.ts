@@ -1,0 +1,243 @@
+import { choice, optional, token } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { createOption } from '../../semantics/facts.ts';
+import { createArgument, getRole } from '../../semantics/roles.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import {
+  computeDate,
+  computeNumber,
+  computeText,
+  computeTime,
+  deferValue,
+} from '../../semantics/templates.ts';
+import {
+  createNumberLiteral,
+  type Step,
+  type Value,
+  type ValueType,
+} from '../../semantics/values.ts';
+import { MONTH_NAMES, WEEKDAY_NAMES } from '../../vocabulary/cellTexts.ts';
+import { monthName, weekdayName } from '../dates.ts';
+import {
+  applyStep,
+  defineCommand,
+  defineForm,
+  defineNoun,
+  defineOptions,
+  mergeCategories,
+} from '../operations.ts';
+import { LIKE } from '../textOperations/rawTexts.ts';
+import { createDateStep, moment } from './dateSteps.ts';
+import { formatDate } from './formats.ts';
+
+type Part = (date: Value, scope: Scope) => Value;
+
+function getName(letter: 'd' | 'm'): Part {
+  return (date, scope) => {
+    const isShort = scope.reading.takeOption('shortName');
+    if (!isShort) scope.reading.takeOption('fullName');
+    return formatDate(date, letter.repeat(isShort ? 3 : 4), scope);
+  };
+}
+
+function hasNameOption({ reading }: Scope): boolean {
+  return reading.takeOption('shortName') || reading.takeOption('fullName');
+}
+
+/** The type argument of WEEKDAY and WEEKNUM: 2 if weeks start on Monday, 1 for Sunday. */
+export function getWeekType({ reading }: Scope, defaultType: 1 | 2): number {
+  if (reading.takeOption('mondayFirst')) return 2;
+  if (reading.takeOption('sundayFirst')) return 1;
+  reading.addNote(defaultType === 2 ? 'week_starts_on_monday' : 'week_starts_on_sunday');
+  return defaultType;
+}
+
+const getWeekdayNumber: Part = (date, scope) =>
+  computeNumber`WEEKDAY(${date},${getWeekType(scope, 1)})`;
+
+const getWeekday: Part = (date, scope) => {
+  const isNumbered =
+    scope.reading.takeOption('mondayFirst') || scope.reading.takeOption('sundayFirst');
+  return isNumbered ? getWeekdayNumber(date, scope) : getName('d')(date, scope);
+};
+
+function toQuarter(month: Value, { reading }: Scope): Value {
+  const quarter = computeNumber`ROUNDUP(${month}/3,0)`;
+  if (reading.takeOption('quarterLabel')) return computeText`"Q"&${quarter}`;
+
+  reading.takeOption('quarterNumber');
+  return quarter;
+}
+
+const getFiscalYear: Part = (date, scope) => {
+  const firstMonth = getRole('firstMonth', null, scope);
+  if (scope.reading.takeOption('namedAfterEnd'))
+    return computeNumber`YEAR(${date})+IF(MONTH(${date})>=${firstMonth},1,0)`;
+
+  assertValid(
+    scope.reading.takeOption('namedAfterStart'),
+    'a fiscal year that has two possible names',
+  );
+  return computeNumber`YEAR(${date})-IF(MONTH(${date})<${firstMonth},1,0)`;
+};
+
+const FISCAL = 'fiscal|financial|tax|academic|school';
+const WEEKDAY = 'day of week|weekday|week day';
+
+/** "unknown" is the type of a part that is a name or a number, depending on the options. */
+const PARTS: [names: string, type: ValueType, part: Part][] = [
+  ['[4 digit] year [number|part]', 'number', (date) => computeNumber`YEAR(${date})`],
+  ['month number|number of month', 'number', (date) => computeNumber`MONTH(${date})`],
+  ['[full] (month name|name of month)', 'text', getName('m')],
+  [
+    'month [part]',
+    'unknown',
+    (date, scope) =>
+      hasNameOption(scope) ? getName('m')(date, scope) : computeNumber`MONTH(${date})`,
+  ],
+  [
+    '(short|abbreviated|(3|three) [-] letter) month [name]|month abbreviation',
+    'text',
+    (date, scope) => formatDate(date, 'mmm', scope),
+  ],
+  ['day of month|day number', 'number', (date) => computeNumber`DAY(${date})`],
+  [`[full] ((${WEEKDAY}|day) name|name of (${WEEKDAY}|day))`, 'text', getName('d')],
+  [
+    `(short|abbreviated|(3|three) [-] letter) (${WEEKDAY}|day) [name]`,
+    'text',
+    (date, scope) => formatDate(date, 'ddd', scope),
+  ],
+  [`(${WEEKDAY}) (number|as a number)`, 'number', getWeekdayNumber],
+  [WEEKDAY, 'unknown', getWeekday],
+  [
+    'day [number] of year',
+    'number',
+    (date) => computeNumber`DAYS(${date},DATE(YEAR(${date}),1,1))+1`,
+  ],
+  ['iso week [number|of year]', 'number', (date) => computeNumber`ISOWEEKNUM(${date})`],
+  [
+    'week number|week of year',
+    'number',
+    (date, scope) => computeNumber`WEEKNUM(${date},${getWeekType(scope, 1)})`,
+  ],
+  [
+    '[calendar] quarter [number|of year]',
+    'unknown',
+    (date, scope) => toQuarter(computeNumber`MONTH(${date})`, scope),
+  ],
+  [
+    `(${FISCAL}) quarter [number]`,
+    'unknown',
+    (date, scope) =>
+      toQuarter(
+        computeNumber`MOD(MONTH(${date})-${getRole('firstMonth', null, scope)},12)+1`,
+        scope,
+      ),
+  ],
+  [`(${FISCAL}) year`, 'number', getFiscalYear],
+  [
+    '(number of|how many) days [are] [there] in [that] month',
+    'number',
+    (date) => computeNumber`DAY(EOMONTH(${date},0))`,
+  ],
+  [
+    '[number of|how many] days [are] (left|remaining) in [that] month',
+    'number',
+    (date) => computeNumber`DAYS(EOMONTH(${date},0),${date})`,
+  ],
+  ['hour [of day|number|part]', 'number', (date) => computeNumber`HOUR(${date})`],
+  ['(minute|minutes) part', 'number', (date) => computeNumber`MINUTE(${date})`],
+];
+
+const part = choice(
+  ...PARTS.map(([names, type, build]) => phrase(names).map(() => createDateStep(type, build))),
+);
+
+/** In Numbers a date is no number, so it has no integer part. */
+const removeTime = createDateStep('date', (date, { reading }) =>
+  reading.dialect.target === 'numbers'
+    ? computeDate`DATE(YEAR(${date}),MONTH(${date}),DAY(${date}))`
+    : computeDate`INT(${date})`,
+);
+
+const keepTime = createDateStep(
+  'time',
+  (date) => computeTime`TIME(HOUR(${date}),MINUTE(${date}),SECOND(${date}))`,
+);
+
+const timestampPart = choice<Step>(
+  phrase('date (part|portion|only|without time)').map(() => removeTime),
+  phrase('time (part|portion|only|of day|without date)').map(() => keepTime),
+);
+
+const FALLS = 'is|was|falls|fall|lands|land|belongs|belong';
+
+const sampleName = token(({ key }) => {
+  const names = [...MONTH_NAMES, ...WEEKDAY_NAMES].map(
+    (spellings) => spellings.split('|')[0] ?? '',
+  );
+  if (names.includes(key)) return key.length > 3 ? 'fullName' : null;
+  return names.some((name) => name.slice(0, 3) === key) ? 'shortName' : null;
+});
+
+const nameSample =
+  pattern`[${LIKE}|as|so] ${sampleName} ${optional(pattern`[,|or|/] ${sampleName} ${optional(pattern`[,|/] ${sampleName}`)}`)} [,] [etc|and so on]`.withFacts(
+    ([name]) => createOption(name),
+  );
+
+const firstMonth =
+  wrapped`[(${FISCAL}) year|it] [that|which] (starts|starting|begins|beginning|runs from) [on|in] [1|1st] [of] ${monthName.filter((month) => month > 1)} [1|1st]`.withFacts(
+    (month) => createArgument('firstMonth', createNumberLiteral(month)),
+  );
+
+const weekStart = choice(
+  wrapped`[with] [week|weeks] (start|starts|starting|begin|begins|beginning) [on] [a] ${weekdayName}`,
+  wrapped`[with|where] ${weekdayName} (=|is|as|being) [day] (1|first day [of week]|start of week) [[,|and|to|through] (sunday|sun|saturday|sat) [=|is|as] 7]`,
+  wrapped`1 (=|is|for) ${weekdayName} [[,|and|to|through] 7 (=|is|for) (sunday|sun|saturday|sat)]`,
+)
+  .filter((day) => day === 1 || day === 7)
+  .withFacts((day) => createOption(day === 1 ? 'mondayFirst' : 'sundayFirst'));
+
+const dateFromParts = phrase(
+  `(make|build|create|combine|turn|put|join|merge) [it|them|these|those] [together] [into|as] (a|one) [single|proper|real|actual|full] date [from|out of|using|with]`,
+).map(() =>
+  deferValue('date', [], (scope) => {
+    const year = getRole('year', /^year$/, scope);
+    const month = getRole('month', /^month( number)?$/, scope);
+    const day = getRole('day', /^day( number| of month)?$/, scope);
+    return computeDate`DATE(${year},${month},${day})`;
+  }),
+);
+
+export const dateParts = mergeCategories(
+  defineNoun(part, 'of|from|for|out of'),
+  defineNoun(timestampPart),
+  defineForm(wrapped`[its] ${part}`.withCost(2)),
+  defineCommand(
+    phrase('(remove|strip [off|out]|drop|get rid of|lose|without) time [part|portion]').map(
+      () => removeTime,
+    ),
+    'from|off|in|of',
+  ),
+  {
+    requests: [
+      pattern`(what|which) ${part} (is|does|did|was) ${moment} [${FALLS}] [in|on|into|to]`.map(
+        applyStep,
+      ),
+      pattern`[what|which] ${part} [that] ${moment} (${FALLS}) [in|on|into|to]`.map(applyStep),
+    ],
+    decisions: [dateFromParts],
+    remarks: [nameSample, firstMonth, weekStart],
+  },
+  defineOptions({
+    fullName:
+      '(spelled|spelt|written) out [in full]|in (full|words)|as a (word|name)|full name|not [a] number',
+    shortName: 'abbreviated|shortened|short (form|version|name)|[as] [first] (3|three) letters',
+    quarterLabel: `(${LIKE}|as|[shown|written|formatted] (as|like)) (q1|q2|q3|q4) [(,|/|or) q2 [[,|/] q3 [[,|/|or] q4]]|(to|-) q4] [etc]|with [a] q in front`,
+    quarterNumber: '[as] [a number] [from] 1 (to|-|through) 4',
+    namedAfterEnd: '[it] [is] (named|numbered) (after|for|by) year it ends [in]',
+    namedAfterStart: '[it] [is] (named|numbered) (after|for|by) year it (starts|begins) [in]',
+  }),
+);

@@ -1,0 +1,167 @@
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { applyOperator } from '../../semantics/compileValue.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import { computeDate, computeNumber, computeTime } from '../../semantics/templates.ts';
+import {
+  createAreaField,
+  createNumberLiteral,
+  type Step,
+  type Value,
+} from '../../semantics/values.ts';
+import { field } from '../fields.ts';
+import { integer } from '../numbers.ts';
+import { applyStep, defineStep, IT, mergeCategories } from '../operations.ts';
+import { area, cell } from '../references.ts';
+import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
+import { callWithHolidays } from './holidays.ts';
+
+type Unit = 'minute' | 'hour' | 'day' | 'workday' | 'week' | 'month' | 'year';
+type Sign = '+' | '-';
+
+interface Offset {
+  unit: Unit;
+  amount: Value;
+}
+
+const HOURS_PER_DAY = 24;
+const MINUTES_PER_DAY = 1440;
+
+function scale(amount: Value, factor: number): Value {
+  return amount.kind === 'number'
+    ? createNumberLiteral(amount.value * factor)
+    : computeNumber`${amount}*${factor}`;
+}
+
+function applySign(amount: Value, sign: Sign): Value {
+  if (sign === '+') return amount;
+  return amount.kind === 'number' ? scale(amount, -1) : computeNumber`-${amount}`;
+}
+
+function shiftTime(time: Value, { unit, amount }: Offset, sign: Sign, { reading }: Scope): Value {
+  const unitsPerDay = unit === 'hour' ? HOURS_PER_DAY : MINUTES_PER_DAY;
+  // TIME wraps around after a day and drops fractions. Numbers gets a DURATION, which does neither.
+  const fitsTime =
+    reading.dialect.target === 'numbers' ||
+    (amount.kind === 'number' && amount.value < unitsPerDay);
+  if (!fitsTime) return applyOperator('time', sign, time, computeNumber`${amount}/${unitsPerDay}`);
+  return applyOperator(
+    'time',
+    sign,
+    time,
+    unit === 'hour' ? computeTime`TIME(${amount},0,0)` : computeTime`TIME(0,${amount},0)`,
+  );
+}
+
+function shift(date: Value, offset: Offset, sign: Sign, scope: Scope): Value {
+  const { unit, amount } = offset;
+  if (unit === 'workday' || (unit === 'day' && scope.reading.takeOption('skipsWeekends'))) {
+    return callWithHolidays('WORKDAY', [date, applySign(amount, sign)], scope);
+  }
+
+  switch (unit) {
+    case 'day':
+      return applyOperator('date', sign, date, amount);
+    case 'week':
+      return applyOperator('date', sign, date, scale(amount, 7));
+    case 'month':
+      return computeDate`EDATE(${date},${applySign(amount, sign)})`;
+    case 'year':
+      return computeDate`EDATE(${date},${applySign(scale(amount, 12), sign)})`;
+    default:
+      return shiftTime(date, offset, sign, scope);
+  }
+}
+
+function toStep([found, sign]: readonly [Offset, Sign]): Step {
+  const isTime = found.unit === 'hour' || found.unit === 'minute';
+  return createDateStep(isTime ? 'time' : 'date', (date, scope) => {
+    // "B2 plus 8 hours" may add to a number of hours.
+    const isKnownTime = date.kind !== 'field' || date.label !== null;
+    assertValid(
+      !isTime || isKnownTime || found.unit === 'minute',
+      'hours added to a field of unknown type',
+    );
+    return shift(
+      date.kind === 'field' && isTime ? { ...date, type: 'time' } : date,
+      found,
+      sign,
+      scope,
+    );
+  });
+}
+
+const unit = phraseTable<Unit>({
+  minute: 'minute|minutes|min|mins',
+  hour: 'hour|hours|hr|hrs',
+  day: '[calendar] (day|days)',
+  workday: WORKDAYS,
+  week: 'week|weeks',
+  month: '[calendar] (month|months)',
+  year: 'year|years',
+});
+
+const amount = choice<Value>(
+  integer.map(createNumberLiteral),
+  phrase('a|an').map(() => createNumberLiteral(1)),
+  cell.map(createAreaField).withCost(1),
+);
+
+const offset = choice<Offset>(
+  pattern`[exactly] ${amount} ${unit}`.map(([found, name]) => ({ unit: name, amount: found })),
+  pattern`[number of|however many] ${unit} [are|is|given] (in|from) ${area}`
+    .map(([name, location]) => ({ unit: name, amount: createAreaField(location) }))
+    .withCost(-1),
+);
+
+const relation = phraseTable<Sign>({
+  '+': 'after|from|later than|on from|past',
+  '-': 'before|prior to|earlier than|ahead of',
+});
+const operator = phraseTable<Sign>({
+  '+': 'plus|+|add [on]',
+  '-': 'minus|-|less|subtract|take off',
+});
+const direction = phraseTable<Sign>({
+  '+': 'later|after [that|it]|forward|on',
+  '-': 'earlier|before [that|it]|back',
+});
+
+const DATE =
+  '[(what|which) date (is|will it be|falls)|[due|new|end|expiry|renewal|delivery] date [that is|which is|that falls]|same (day|date)]';
+
+const trailingOffset = choice(
+  pattern`${operator} ${offset} [to (${IT})]`.map(([sign, found]) => toStep([found, sign])),
+  pattern`${DATE} ${offset} ${direction}`.map(toStep),
+);
+
+export const shifts = mergeCategories(
+  {
+    operands: [
+      pattern`${DATE} ${pattern`${offset} ${relation}`.map(toStep)} ${moment}`.map(applyStep),
+      pattern`${field} ${pattern`${operator} ${offset}`.map(([sign, found]) => toStep([found, sign]))}`
+        .map(([date, apply]) => apply(date))
+        .withCost(-1),
+      pattern`(next|first|following) (${WORKDAYS}) (after|following) ${moment}`.map(([date]) =>
+        toStep([{ unit: 'workday', amount: createNumberLiteral(1) }, '+'])(date),
+      ),
+      pattern`(previous|last) (${WORKDAYS}) before ${moment}`.map(([date]) =>
+        toStep([{ unit: 'workday', amount: createNumberLiteral(1) }, '-'])(date),
+      ),
+    ],
+    requests: [
+      pattern`add ${offset} (to|onto|on to) ${moment}`
+        .map(([found, date]) => toStep([found, '+'])(date))
+        .withCost(-1),
+      pattern`(subtract|take [away]|deduct|go back) ${offset} (from|off) ${moment}`
+        .map(([found, date]) => toStep([found, '-'])(date))
+        .withCost(-1),
+      pattern`(move|push|shift) ${moment} ${phraseTable<Sign>({ '+': 'forward|out|on', '-': 'earlier' })} [by] ${offset}`.map(
+        ([date, sign, found]) => toStep([found, sign])(date),
+      ),
+    ],
+  },
+  defineStep(trailingOffset),
+);

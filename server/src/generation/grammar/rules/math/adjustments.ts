@@ -1,0 +1,141 @@
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
+import { computeNumber, deferValue } from '../../semantics/templates.ts';
+import type { Step, Value } from '../../semantics/values.ts';
+import { applyArithmetic } from '../arithmetic.ts';
+import { field } from '../fields.ts';
+import type { Category } from '../nonterminals.ts';
+import { number } from '../numbers.ts';
+import { applyStep, defineStep, IT, mergeCategories, source } from '../operations.ts';
+import { createNumericStep } from './numericSteps.ts';
+import { rate } from './rates.ts';
+
+// Prices and other amounts, raised or lowered by a percentage.
+
+const TAX = 'vat|gst|[sales] tax|hst';
+const SURCHARGE = `${TAX}|tip|gratuity|markup|mark up|service (charge|fee)|surcharge|fee|raise|[pay|price] (rise|increase)|pay raise|uplift|bonus|inflation`;
+const REDUCTION = 'discount|off|reduction|markdown|[pay|price] cut|decrease';
+const RAISE = 'increase|raise|bump [up]|put up|mark up|markup|uplift|inflate|boost|grow';
+const LOWER = 'decrease|reduce|lower|discount|cut|mark down|drop';
+const AMOUNT =
+  '[final|new|sale|discounted|net|gross|total] (price|total|amount|cost|salary|pay|value|bill)';
+
+function raiseBy(percent: Value): Step {
+  return createNumericStep((input) => computeNumber`${input}*(1+${percent})`);
+}
+
+function lowerBy(percent: Value): Step {
+  return createNumericStep((input) => computeNumber`${input}*(1-${percent})`);
+}
+
+/** The amount before `percent` was added to it. */
+function undoRaise(percent: Value): Step {
+  return createNumericStep((input) => computeNumber`${input}/(1+${percent})`);
+}
+
+function createNamedRate(names: string): typeof rate {
+  return choice(
+    wrapped`${rate} [for|in] (${names})`,
+    wrapped`[a] (${names}) [at|of] ${rate}`,
+    wrapped`(${names}) \( ${rate} \)`,
+  );
+}
+
+const tax = createNamedRate(TAX);
+const surcharge = createNamedRate(SURCHARGE);
+const reduction = createNamedRate(REDUCTION);
+const plainAmount = number.filter(({ isPercent }) => !isPercent);
+
+const changeBy = choice<{ byRate: (percent: Value) => Step; operator: '+' | '-' }>(
+  phrase(RAISE).map(() => ({ byRate: raiseBy, operator: '+' })),
+  phrase(LOWER).map(() => ({ byRate: lowerBy, operator: '-' })),
+);
+
+/** What follows an amount: "with 20% off", "plus 8% tax". */
+const adjustment = choice(
+  wrapped`(plus|with|including|incl|inc|after|add [on]|adding|after adding|+) ${surcharge} [added [on]|on top|included|to (${IT})]`.map(
+    raiseBy,
+  ),
+  wrapped`(with|add|plus) ${rate} (added [on]|on top|extra)`.map(raiseBy),
+  wrapped`[with|after|less|minus|at|apply|applying|take|taking|knock|give|-] ${reduction} [applied|taken off|(${IT})]`.map(
+    lowerBy,
+  ),
+  wrapped`(after|less|minus) ${createNamedRate('[income] tax|fee|fees|commission|deduction')} [is] [deducted|taken (off|out)]`.map(
+    lowerBy,
+  ),
+  wrapped`(with|after) ${rate} (taken off|deducted|knocked off)`.map(lowerBy),
+  wrapped`(increased|raised|marked up|bumped up|up|(${RAISE}) [${IT}]) by ${rate}`.map(raiseBy),
+  wrapped`(decreased|reduced|lowered|discounted|marked down|down|(${LOWER}) [${IT}]) by ${rate}`.map(
+    lowerBy,
+  ),
+);
+
+const REMOVE = 'remove|strip [out|off]|back out|take out';
+const BEFORE = 'before|without|excluding|excl|ex|net of|pre [-]';
+
+/** "E2 includes 20% VAT", for the requests below that ask for one part of it. */
+const grossAmount = choice(
+  pattern`${field} [already] (includes|include|is (including|inclusive of|inc|incl)|has|contains|(which|that) [already] includes) ${tax} [in it|included|already]`,
+  pattern`${field} is [a] (${AMOUNT}) (including|with|inclusive of|inc|incl|that includes) ${tax} [included]`,
+).withFacts(([amount, percent]) => [
+  createArgument('gross', amount),
+  createArgument('taxRate', percent),
+]);
+
+const discountedAmount =
+  pattern`${field} (is [(${AMOUNT})] after|was after|already (has|includes)) ${reduction}`.withFacts(
+    ([amount, percent]) => [
+      createArgument('discounted', amount),
+      createArgument('discountRate', percent),
+    ],
+  );
+
+const netAmount = deferValue('number', [], (scope) => {
+  const discounted = findRole('discounted', null, scope);
+  return discounted
+    ? computeNumber`${discounted}/(1-${getRole('discountRate', null, scope)})`
+    : computeNumber`${getRole('gross', null, scope)}/(1+${getRole('taxRate', null, scope)})`;
+});
+
+const includedTax = deferValue(
+  'number',
+  [],
+  (scope) => computeNumber`${getRole('gross', null, scope)}-${netAmount}`,
+);
+
+const commands: Category = {
+  requests: [
+    pattern`${changeBy} ${source} by ${rate}`.map(([{ byRate }, input, percent]) =>
+      byRate(percent)(input),
+    ),
+    pattern`${changeBy} ${source} by ${plainAmount}`.map(([{ operator }, input, amount]) =>
+      applyArithmetic(operator, input, amount),
+    ),
+    pattern`(add [on]|apply|put) ${surcharge.map(raiseBy)} (to|on|onto|on top of) ${source}`.map(
+      applyStep,
+    ),
+    pattern`[take|knock] ${rate.map(lowerBy)} off [of] ${source}`.map(applyStep),
+    pattern`(take|apply|give) ${reduction.map(lowerBy)} (to|on|from|off) ${source}`.map(applyStep),
+    pattern`give ${source} ${choice(surcharge.map(raiseBy), reduction.map(lowerBy))}`.map(
+      ([input, apply]) => apply(input),
+    ),
+    pattern`${rate.map(raiseBy)} (more than|above|higher than|on top of) ${source}`.map(applyStep),
+    pattern`${rate.map(lowerBy)} (less than|below|lower than) ${source}`.map(applyStep),
+    pattern`(${AMOUNT}) ${adjustment} (on|for|to|of|from) ${source}`.map(applyStep),
+    pattern`(${AMOUNT}) (of|for) ${source} ${adjustment}`.map(([input, apply]) => apply(input)),
+    pattern`(${REMOVE}) ${tax.map(undoRaise)} (from|out of) ${source}`.map(applyStep),
+    pattern`(${AMOUNT}) (${BEFORE}) ${tax.map(undoRaise)} (from|for|of) ${source}`.map(applyStep),
+  ],
+  decisions: [
+    phrase(`[${AMOUNT}|it] (${BEFORE}) (${TAX}|discount)|(net|original|pre-tax|ex-vat|pre-vat|pre-discount|full) (price|amount|figure)|net
+      |(${REMOVE}) (${TAX})|take (${TAX}) (off|out)`).map(() => netAmount),
+    phrase(
+      `how much [of (it|that)] is (${TAX})|how much (${TAX}) is (that|in it|in there|included)|[only] (${TAX}) [amount|part|portion|element] [only]`,
+    ).map(() => includedTax),
+  ],
+  remarks: [grossAmount, discountedAmount],
+};
+
+export const adjustments = mergeCategories(commands, defineStep(adjustment));

@@ -1,0 +1,122 @@
+import { choice } from '../../parser/combinators.ts';
+import type { Parser } from '../../parser/Parser.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phraseTable } from '../../parser/phrase.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { getLabelText } from '../../semantics/roles.ts';
+import { computeNumber, deferValue } from '../../semantics/templates.ts';
+import { createImplicitField, type Value } from '../../semantics/values.ts';
+import type { Category } from '../nonterminals.ts';
+import { CONVERT, source } from '../operations.ts';
+import { field } from '../fields.ts';
+import { asNumber } from './numericSteps.ts';
+
+interface Unit {
+  names: string;
+  dimension: string;
+  /** In the smallest unit of its dimension. */
+  size: number;
+}
+
+function listUnits(dimension: string, sizes: Record<string, number>): Unit[] {
+  return Object.entries(sizes).map(([names, size]) => ({ names, dimension, size }));
+}
+
+/** Gallons, pints and tons are missing because their size depends on the country. */
+const UNITS: Unit[] = [
+  ...listUnits('length', {
+    'mm|millimeter|millimeters|millimetre|millimetres': 1,
+    'cm|centimeter|centimeters|centimetre|centimetres': 10,
+    'meter|meters|metre|metres': 1000,
+    'km|kms|kilometer|kilometers|kilometre|kilometres': 1_000_000,
+    'inch|inches': 25.4,
+    'foot|feet|ft': 304.8,
+    'yard|yards': 914.4,
+    'mile|miles': 1_609_344,
+  }),
+  ...listUnits('mass', {
+    'gram|grams': 1,
+    'kg|kgs|kilo|kilos|kilogram|kilograms': 1000,
+    'ounce|ounces|oz': 28.349523125,
+    'pound|pounds|lb|lbs': 453.59237,
+  }),
+  ...listUnits('volume', {
+    'ml|milliliter|milliliters|millilitre|millilitres': 1,
+    'liter|liters|litre|litres': 1000,
+  }),
+  ...listUnits('time', {
+    'second|seconds|secs': 1,
+    'minute|minutes|mins': 60,
+    '[decimal] (hour|hours|hrs)': 3600,
+  }),
+  ...listUnits('money', { 'cent|cents': 1, 'dollar|dollars': 100 }),
+  ...listUnits('temperature', {
+    '[degrees|°] (celsius|centigrade)|(degrees|°) c': 1,
+    '[degrees|°] fahrenheit|(degrees|°) f': 1.8,
+  }),
+];
+
+const unit: Parser<Unit> = phraseTable(
+  Object.fromEntries(UNITS.map(({ names }, index) => [index, names])),
+).map((index) => UNITS[Number(index)] ?? null);
+
+function countDigits(factor: number): number {
+  return String(factor).replace(/^[0.]+/, '').length;
+}
+
+function convert(input: Value, from: Unit, to: Unit): Value | null {
+  if (from.dimension !== to.dimension || from === to) return null;
+
+  const amount = asNumber(input);
+  if (from.dimension === 'temperature') {
+    return to.size > from.size
+      ? computeNumber`${amount}*9/5+32`
+      : computeNumber`(${amount}-32)*5/9`;
+  }
+  // Of a factor and its inverse, the shorter one is the exact definition.
+  const factor = Number((from.size / to.size).toPrecision(14));
+  const divisor = Number((to.size / from.size).toPrecision(14));
+  const isFactorExact =
+    countDigits(factor) < countDigits(divisor) ||
+    (countDigits(factor) === countDigits(divisor) && factor > 1);
+  return isFactorExact && !(Number.isInteger(divisor) && divisor > 1)
+    ? computeNumber`${amount}*${factor}`
+    : computeNumber`${amount}/${divisor}`;
+}
+
+/** "Convert the miles in A2 to km": the label of the field names its unit. */
+function convertByLabel([input, to]: readonly [Value, Unit]): Value {
+  return deferValue('number', [input], (scope) => {
+    const lastWord = getLabelText(input, scope).split(' ').at(-1) ?? '';
+    const from = UNITS.find(({ names }) => names.split(/[|() ]/).includes(lastWord));
+    const converted = from && lastWord !== '' && convert(input, from, to);
+    assertValid(converted, 'a conversion from an unknown unit');
+    return converted;
+  });
+}
+
+const TO = 'to|into|in|as|->';
+const sourceUnit = choice(
+  wrapped`[from|in|is in|is|which is in] ${unit}`,
+  wrapped`\( [in] ${unit} \)`,
+);
+
+export const conversions: Category = {
+  requests: [
+    pattern`[${CONVERT}] ${field} ${sourceUnit} [,|.] [[(${CONVERT}|i (want|need)) [it]] (${TO})] ${unit}`.map(
+      ([input, from, to]) => convert(input, from, to),
+    ),
+    pattern`[${CONVERT}] ${unit} (${TO}) ${unit} (for|in|of|on|from) ${source}`.map(
+      ([from, to, input]) => convert(input, from, to),
+    ),
+    pattern`[${CONVERT}] ${unit} in ${field} (${TO}) ${unit}`.map(([from, input, to]) =>
+      convert(input, from, to),
+    ),
+  ],
+  decisions: [
+    pattern`(${CONVERT}) ${source} (${TO}) ${unit}`.map(convertByLabel).withCost(2),
+    wrapped`(${CONVERT}) (${TO}) ${unit}`
+      .map((to) => convertByLabel([createImplicitField('unknown'), to]))
+      .withCost(2),
+  ],
+};

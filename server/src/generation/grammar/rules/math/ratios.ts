@@ -1,0 +1,169 @@
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { compileRange } from '../../semantics/compileValue.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { getLabelText, getRole } from '../../semantics/roles.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import {
+  acceptOptions,
+  computeNumber,
+  computePercent,
+  deferValue,
+} from '../../semantics/templates.ts';
+import {
+  type Calculation,
+  createImplicitField,
+  createScalar,
+  type Step,
+  type Value,
+} from '../../semantics/values.ts';
+import { field, rangeField } from '../fields.ts';
+import { operand, value } from '../nonterminals.ts';
+import { integer } from '../numbers.ts';
+import { defineOptions, mergeCategories } from '../operations.ts';
+import { toColumn } from './columns.ts';
+import { createNumericStep } from './numericSteps.ts';
+import { PERCENT } from './rates.ts';
+
+const OLD_LABELS =
+  /\b(old|last|previous|prior|original|start|starting|before|initial|opening|purchase|buy|budget|baseline)\b/;
+const NEW_LABELS = /\b(new|this|current|end|ending|after|final|closing|latest|sale|actual)\b/;
+const COST_LABELS = /\b(cost|cog|buy|buying|purchase|wholesale|expense)\b/;
+const PRICE_LABELS = /^((selling|sale|sell|retail|unit) )?price$|^(revenue|sale|retail)$/;
+
+const SHARE = `${PERCENT}|share|fraction|proportion|(${PERCENT}) share`;
+const WITH_INPUTS = '[from|using|given|with|for|where|if|when|based on|on]';
+
+type Change = 'increase' | 'decrease';
+
+function computeChange(kind: Change, oldValue: Value, newValue: Value): Calculation {
+  return kind === 'decrease'
+    ? computePercent`(${oldValue}-${newValue})/${oldValue}`
+    : acceptOptions(computePercent`(${newValue}-${oldValue})/${oldValue}`, 'signed');
+}
+
+/** "Between this year and last year" names the new value first. */
+function orderByAge(first: Value, second: Value, scope: Scope): [Value, Value] {
+  const isReversed =
+    NEW_LABELS.test(getLabelText(first, scope)) || OLD_LABELS.test(getLabelText(second, scope));
+  return isReversed ? [second, first] : [first, second];
+}
+
+const change = phraseTable<Change>({
+  increase: `(${PERCENT}) [of] (change|increase|growth|gain|rise|return|(increase or decrease))|growth [rate|${PERCENT}]|(change|increase) (${PERCENT}|in (${PERCENT}))
+    |(yoy|year (on|over) year|month (on|over) month) (growth|(${PERCENT}) change)|[by] what (${PERCENT}) did it (change|grow|go up)`,
+  decrease: `(${PERCENT}) (decrease|drop|reduction|discount|saved|saving|off)|discount (${PERCENT})`,
+});
+
+const percentChange = choice<Value>(
+  pattern`${change} [going] from ${operand} to ${operand}`.map((parts) => computeChange(...parts)),
+  pattern`${change} between ${operand} and ${operand}`.map(([kind, first, second]) =>
+    deferValue('percent', [first, second], (scope) =>
+      computeChange(kind, ...orderByAge(first, second, scope)),
+    ),
+  ),
+  pattern`${change} (of|in|for) ${operand} (vs|versus|over|against|compared (to|with)|from) ${operand}`.map(
+    ([kind, newValue, oldValue]) => computeChange(kind, oldValue, newValue),
+  ),
+);
+
+const declaredChange = wrapped`${change} ${WITH_INPUTS}`.map((kind) =>
+  deferValue('percent', [], (scope) =>
+    computeChange(kind, getRole('old', OLD_LABELS, scope), getRole('new', NEW_LABELS, scope)),
+  ),
+);
+
+const growthRate =
+  pattern`(cagr|compound annual growth [rate]|average (annual|yearly) growth rate) (from|between) ${operand} (to|and) ${operand} [,] (over|across|in) ${choice<Value | number>(integer, field)} [years|periods]`.map(
+    ([first, last, yearCount]) => computePercent`(${last}/${first})^(1/${yearCount})-1`,
+  );
+
+/** Each row's value divided by the total of its column. */
+function computeShare(part: Value): Calculation {
+  return deferValue('percent', [part], (scope) => {
+    const column = toColumn(part, scope);
+    const range = createScalar('number', () => compileRange(column, scope, 'wholeColumn'));
+    return computePercent`${part}/SUM(${range})`;
+  });
+}
+
+const EACH = "(each|every) (row|one|line|value|item|amount) ['s]";
+const TOTAL = '[grand|column|overall] total|whole [column]|column';
+
+const shareOfTotal = choice(
+  wrapped`[${EACH}] [as a] (${SHARE}) of (${TOTAL}) [of|in|for|for each [row] (in|of)] ${rangeField}`.map(
+    computeShare,
+  ),
+  wrapped`[each|every] ${field} (as a|'s) (${SHARE}) of (${TOTAL}) [of (that|its) column]`.map(
+    computeShare,
+  ),
+  wrapped`what (${SHARE}) of (${TOTAL}) (is|does) [each] ${field} [make up|represent]`.map(
+    computeShare,
+  ),
+  phrase(`[${EACH}] [as a] (${SHARE}) of (${TOTAL})`).map(() =>
+    computeShare(createImplicitField('number')),
+  ),
+);
+
+const ratio = choice<readonly [Value, Value]>(
+  pattern`${field} (as a|'s) (${SHARE}) of ${value}`,
+  pattern`${field} out of ${value} as a (${SHARE})`,
+  pattern`what (${SHARE}) is ${operand} [out] of ${value}`,
+  pattern`${field} is what (${SHARE}) of ${value}`,
+  pattern`(${PERCENT}) [score|for|of] [:] ${field} out of ${value}`,
+  pattern`what (${SHARE}) of ${operand} (is|does) ${field} [make up|represent]`.map(
+    ([whole, part]) => [part, whole] as const,
+  ),
+).map(([part, whole]) =>
+  deferValue('percent', [part, whole], (scope) => {
+    const partLabel = getLabelText(part, scope);
+    assertValid(partLabel === '' || partLabel !== getLabelText(whole, scope), 'a share of itself');
+    return computePercent`${part}/${whole}`;
+  }),
+);
+
+const profitRatio = wrapped`${phraseTable({
+  margin: `[gross] [profit] margin [${PERCENT}]`,
+  markup: `(markup|mark up) [${PERCENT}]`,
+})} ${WITH_INPUTS}`.map((kind) =>
+  deferValue('percent', [], (scope) => {
+    scope.reading.takeOption(kind);
+    const cost = getRole('cost', COST_LABELS, scope);
+    const price = getRole('price', PRICE_LABELS, scope);
+    return computePercent`(${price}-${cost})/${kind === 'margin' ? price : cost}`;
+  }),
+);
+
+function retype(type: 'number' | 'percent'): Step {
+  return createNumericStep((input) => (input.kind === 'calculation' ? { ...input, type } : null));
+}
+
+const FORMAT_LATER = `(i|we) (can|will) format [it|cell] (as [a] (${PERCENT})|myself|later) [myself|later]|to format as [a] (${PERCENT})`;
+
+export const ratios = mergeCategories(
+  {
+    operands: [percentChange, shareOfTotal],
+    requests: [ratio.withCost(1), growthRate],
+    decisions: [declaredChange, profitRatio],
+    steps: [
+      phrase(
+        `[(show|give|return) it|expressed|shown|result] as a [plain] (decimal [fraction]|fraction|ratio) [[that|so] ${FORMAT_LATER}]|decimal is fine`,
+      ).map(() => retype('number')),
+      phrase(
+        `[(show|give|return) it|expressed|shown|result] (as [a]|in) (${PERCENT})|${FORMAT_LATER}`,
+      ).map(() => retype('percent')),
+      phrase(`(as a (number|score|figure)|on a scale) (out of|from 0 to|of 0 to) 100`).map(() =>
+        createNumericStep((input) =>
+          input.kind === 'calculation' && input.type === 'percent'
+            ? computeNumber`${input}*100`
+            : null,
+        ),
+      ),
+    ],
+  },
+  defineOptions({
+    margin: 'not (markup|mark up)|(on|of) [selling] price',
+    markup: 'not margin|on cost',
+  }),
+);

@@ -1,0 +1,171 @@
+import { choice, optional, token } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { callFunction } from '../../semantics/compileValue.ts';
+import { acceptOptions, computeNumber } from '../../semantics/templates.ts';
+import { createNumberLiteral, type Step, type Value } from '../../semantics/values.ts';
+import { value } from '../nonterminals.ts';
+import { integer, number } from '../numbers.ts';
+import {
+  cellField,
+  defineCommand,
+  defineNoun,
+  defineOptions,
+  defineStep,
+  IT,
+  mergeCategories,
+} from '../operations.ts';
+import { createNumericStep } from './numericSteps.ts';
+
+type Direction = 'nearest' | 'up' | 'down';
+
+type Precision = { decimalCount: Value } | { multiple: Value } | { significantCount: number };
+
+const DIGIT_FUNCTIONS = { nearest: 'ROUND', up: 'ROUNDUP', down: 'ROUNDDOWN' };
+
+const DECIMALS =
+  'decimal|decimals|decimal (place|places|point|points)|dp|d . p [.]|places|digits after [decimal] point';
+const CURRENCY = 'dollar|dollars|pound|pounds|euro|euros';
+
+const NAMED_MULTIPLES = {
+  1: `(whole|full) [number|numbers|${CURRENCY}|unit|units|hour|hours|day|days|box|boxes|point|kg|mile|year|years]|integer|${CURRENCY}|one|unit`,
+  0.01: 'cent|cents|penny|pence|hundredth|whole (cent|cents|penny)',
+  0.05: 'nickel',
+  0.1: 'tenth|dime',
+  0.25: 'quarter',
+  0.5: 'half [point|dollar|star|mark]',
+  100: 'hundred|hundreds',
+  1000: 'thousand|thousands|grand',
+  1_000_000: 'million',
+};
+
+function toPrecision(multiple: number): Precision | null {
+  if (multiple <= 0) return null;
+  const exponent = Math.log10(multiple);
+  return Number.isInteger(exponent)
+    ? { decimalCount: createNumberLiteral(-exponent || 0) }
+    : { multiple: createNumberLiteral(multiple) };
+}
+
+const minorUnits = choice(
+  wrapped`${integer} (cents|cent|pence|p|c)`,
+  token(({ kind, key }) => (kind === 'code' && /^\d+[pc]$/.test(key) ? parseInt(key) : null)),
+);
+
+const multiple = choice<Precision>(
+  phraseTable(NAMED_MULTIPLES).map((size) => toPrecision(Number(size))),
+  wrapped`[multiple of] ${number.filter(({ isPercent }) => !isPercent)}`.map((size) =>
+    toPrecision(size.value),
+  ),
+  minorUnits.map((size) => toPrecision(size / 100)),
+  wrapped`[multiple of] ${cellField}`.map((size) => ({ multiple: size })),
+);
+
+export const decimalCount = choice(
+  wrapped`${integer} (${DECIMALS})`,
+  token(({ key }) => (/^\ddp$/.test(key) ? parseInt(key) : null)),
+  phrase(`no (${DECIMALS})`).map(() => 0),
+);
+
+const digits = choice<Precision>(
+  decimalCount.map((found) => ({ decimalCount: createNumberLiteral(found) })),
+  wrapped`number of (${DECIMALS}) [given] in ${cellField}`.map((found) => ({
+    decimalCount: found,
+  })),
+  wrapped`${integer} (significant (figures|digits)|sig (figs|fig)|sf)`.map((significantCount) => ({
+    significantCount,
+  })),
+);
+
+const precision = choice(
+  wrapped`(to|at|with) ${digits}`,
+  wrapped`to (nearest|closest) ${multiple}`,
+  wrapped`to [a|an] ${phraseTable(NAMED_MULTIPLES).map((size) => toPrecision(Number(size)))}`,
+  wrapped`to [a] ${pattern`multiple of ${multiple}`.map(([found]) => found)}`,
+);
+
+function round(input: Value, direction: Direction, target: Precision): Value {
+  const name = DIGIT_FUNCTIONS[direction];
+  if ('decimalCount' in target) {
+    return { ...callFunction('number', name, [input, target.decimalCount]), supportsArrays: true };
+  }
+  if ('significantCount' in target) {
+    const decimals = computeNumber`${target.significantCount - 1}-INT(LOG10(ABS(${input})))`;
+    return callFunction('number', name, [input, decimals]);
+  }
+
+  if (direction === 'up') return computeNumber`CEILING(${input},${target.multiple})`;
+  if (direction === 'down') return computeNumber`FLOOR(${input},${target.multiple})`;
+  // MROUND gives an error for a negative number.
+  return computeNumber`ROUND(${input}/${target.multiple},0)*${target.multiple}`;
+}
+
+const WHOLE_NUMBER: Precision = { decimalCount: createNumberLiteral(0) };
+
+function toStep(direction: Direction, target: Precision = WHOLE_NUMBER): Step {
+  return createNumericStep((input) => {
+    // "One decimal" of a percentage could refer to the fraction or to the displayed figure.
+    const isAmbiguous = input.kind === 'calculation' && input.type === 'percent';
+    const rounded = round(input, direction, target);
+    if (isAmbiguous || rounded.kind !== 'calculation') return null;
+    return acceptOptions(rounded, `rounds ${direction}`);
+  });
+}
+
+const direction = phraseTable({ up: '[always] (up|upwards)', down: '[always] (down|downwards)' });
+
+/** What follows "round": "down to the nearest 100". */
+const manner = choice(
+  wrapped`[off] ${precision}`.map((target) => toStep('nearest', target)),
+  pattern`${direction} ${optional(precision)}`.map(([way, target]) => toStep(way, target)),
+  pattern`${precision} [,] [rounding|rounded] ${direction}`.map(([target, way]) =>
+    toStep(way, target),
+  ),
+  wrapped`[up] to next [highest] ${multiple}`.map((target) => toStep('up', target)),
+  wrapped`down to (previous|last|next lowest) ${multiple}`.map((target) => toStep('down', target)),
+);
+
+const FRACTION = `(${DECIMALS}|decimal part|cents|pence|fraction)`;
+
+export const rounding = mergeCategories(
+  {
+    requests: [
+      pattern`[always] round [off] ${value} ${manner}`.map(([input, apply]) => apply(input)),
+      pattern`[always] round ${direction} ${value} ${optional(precision)}`.map(
+        ([way, input, target]) => toStep(way, target)(input),
+      ),
+      pattern`(truncate|chop|cut [off]) ${value} [off] ${precision}`.map(([input, target]) =>
+        toStep('down', target)(input),
+      ),
+    ],
+    decisions: [wrapped`round [off] ${value} [off]`.map(toStep('nearest')).withCost(3)],
+    steps: [
+      wrapped`(truncate|truncated|cut off) [${IT}] ${precision}`.map((target) =>
+        toStep('down', target),
+      ),
+      choice(precision, digits)
+        .map((target) => toStep('nearest', target))
+        .withCost(1),
+    ],
+  },
+  defineStep(wrapped`[always] (round|rounded|rounding) [${IT}|total] ${manner}`),
+  defineCommand(
+    phrase(`(drop|remove|chop off|cut off|get rid of|lose|strip [off]) ${FRACTION}`).map(() =>
+      toStep('down'),
+    ),
+    'from|of|off|in|on',
+  ),
+  defineNoun(phrase('(whole number|integer) (part|portion)').map(() => toStep('down'))),
+  defineNoun(
+    phrase('(decimal|fractional) (part|portion)').map(() =>
+      createNumericStep((input) => computeNumber`${input}-TRUNC(${input})`),
+    ),
+  ),
+  defineOptions({
+    'rounds nearest':
+      '(normal|standard|regular|ordinary) rounding|up or down|(halves|halfway) (round|rounds|go|goes) up',
+    'rounds up': 'always up|(never|not) down',
+    'rounds down':
+      '(no|without [any]) rounding [up]|(do not|never) round [it] [up]|always down|(never|not) up',
+  }),
+);

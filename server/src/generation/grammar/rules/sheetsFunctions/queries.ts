@@ -1,0 +1,96 @@
+import { choice, optional } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import type { Fact } from '../../semantics/facts.ts';
+import type { List, Summary } from '../../semantics/lists.ts';
+import { createImplicitField, type Value } from '../../semantics/values.ts';
+import { addCondition, createListValue, toListStep } from '../arrays/listValues.ts';
+import { columns, filter, table } from '../arrays/selections.ts';
+import { createList } from '../equalities.ts';
+import { rangeField } from '../fields.ts';
+import type { Category } from '../nonterminals.ts';
+import { sheetName } from '../references.ts';
+import { rowNoun } from '../rowFilters.ts';
+
+// A list becomes a QUERY when the description asks for one. These rules add what only QUERY has.
+
+const REQUIRES_QUERY: Fact = { kind: 'requiredFunction', name: 'QUERY' };
+
+const summaryName = phraseTable<Summary['name']>({
+  sum: 'sum|total|add up|summing|totalling|totals',
+  avg: 'average|mean',
+  max: 'max|maximum|highest|biggest|largest|latest',
+  min: 'min|minimum|lowest|smallest|earliest',
+  count: 'count',
+});
+
+const summary = choice<Summary>(
+  pattern`[its|their|a] ${summaryName} [up] [of] ${rangeField}`.map(([name, measure]) => ({
+    name,
+    measure,
+  })),
+  pattern`[a] (count [of|how many]|how many|number of) ${optional(choice<unknown>(rowNoun, phrase('times')))} [there are|are there]`.map(
+    () => ({ name: 'count', measure: null }),
+  ),
+  wrapped`[its|their] ${summaryName.filter((name) => name !== 'count')}`
+    .map((name) => ({ name, measure: createImplicitField('number') }))
+    .withCost(2),
+);
+
+const summaries = createList(summary, 'and');
+const PER = '(for|in|by) (each|every)|per|by|[and] (grouped|group|broken down|split) by';
+const groups = createList<Value>(rangeField, 'and');
+const inTable = optional(wrapped`(from|in|on|over|of) ${table}`);
+
+const summaryList = choice<List>(
+  pattern`${summaries} ${inTable} ${optional(filter)} [,] (${PER}) ${groups} ${inTable} ${optional(filter)}`.map(
+    ([found, , first, keys, , second]) =>
+      addCondition({ columns: keys, summaries: found, condition: first }, second),
+  ),
+  pattern`[list|select] (each|every) ${groups} [,] (and|with|plus) ${summaries}`.map(
+    ([keys, found]) => ({ columns: keys, summaries: found }),
+  ),
+  pattern`group [rows] by ${groups} [,] [and|with] [show] ${summaries}`.map(([keys, found]) => ({
+    columns: keys,
+    summaries: found,
+  })),
+  pattern`${summaries} ${inTable} ${filter}`
+    .map(([found, , condition]) => ({ columns: [], summaries: found, condition }))
+    .withCost(2),
+);
+
+const QUERY = '[use|using|with|via|one|write|make] [a] query [formula|function]';
+const SOURCE = '[on|of|over|from|off|for|against]';
+
+/** "QUERY on A1:G12": before the request, or as the request if only conditions follow. */
+const queriedTable = choice<unknown>(
+  wrapped`${QUERY} ${SOURCE} ${table}`,
+  wrapped`${QUERY} ${SOURCE} ${sheetName}`.withFacts((name) => ({ kind: 'sheet', name })),
+).withFacts(() => REQUIRES_QUERY);
+
+export const queries: Category = {
+  decisions: [
+    summaryList
+      .map(createListValue)
+      .filter((_, { tokens }) => tokens.some(({ key }) => key === 'query')),
+    pattern`${queriedTable} ${optional(filter)}`
+      .map(([, condition]) => createListValue({ columns: [], condition }))
+      .withCost(1),
+    pattern`query ${columns} ${optional(filter)}`
+      .withFacts(() => REQUIRES_QUERY)
+      .map(([found, condition]) => createListValue({ columns: found, condition }))
+      .withCost(2),
+  ],
+  steps: [
+    wrapped`[to|that] [only] (keep|keeps|show|shows|return|returns|pull|get) [only] ${pattern`${rowNoun} ${filter}`}`.map(
+      ([, condition]) => toListStep((found) => addCondition(found, condition)),
+    ),
+  ],
+  remarks: [
+    wrapped`${queriedTable} [to|that|for]`,
+    phrase(`${QUERY} (to|that|for|which)`).withFacts(() => REQUIRES_QUERY),
+    wrapped`(from|on|in|over|out of|using|data [in]|(data|table|range) (is|are) [in]) ${table}`.withCost(
+      1,
+    ),
+  ],
+};

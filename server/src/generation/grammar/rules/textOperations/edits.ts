@@ -1,0 +1,168 @@
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { computeText } from '../../semantics/templates.ts';
+import { EMPTY_TEXT, type Step, type Value } from '../../semantics/values.ts';
+import { createList } from '../equalities.ts';
+import { ordinal } from '../numbers.ts';
+import {
+  cellField,
+  count,
+  defineCommand,
+  defineNoun,
+  defineStep,
+  IT,
+  mergeCategories,
+  source,
+} from '../operations.ts';
+import { digitsText, lowerCaseText } from '../texts.ts';
+import { brackets, characterCount, end, occurrence, PART, side, toSideStep } from './parts.ts';
+import { delimiter, fragment } from './rawTexts.ts';
+import { CHARACTER, combineSteps, createTextStep } from './textSteps.ts';
+
+// Removing and replacing parts of a text.
+
+const REMOVE =
+  'remove|removing|strip [out|off]|delete|drop|get rid of|take (out|off|away)|cut (off|out)|chop [off]|trim [off]|lose|clean (out|up)|knock off|erase';
+const FROM = 'from|in|off [of]|out of|of|on';
+
+const EXTRA_SPACES = `(extra|excess|stray|unwanted|spare|double|unnecessary|additional) (spaces|whitespace|spacing)
+  |(leading and trailing|trailing and leading|leading / trailing) (spaces|whitespace)
+  |[extra] spaces (at|from|on) (start and end|beginning and end|both ends|either end|ends)|spaces before and after`;
+
+const trim = createTextStep((text) => computeText`TRIM(${text})`);
+
+function substitute(target: Value, replacement: Value, instance?: number): Step {
+  return createTextStep((text) =>
+    instance
+      ? computeText`SUBSTITUTE(${text},${target},${replacement},${instance})`
+      : computeText`SUBSTITUTE(${text},${target},${replacement})`,
+  );
+}
+
+function removeEnd([name, length]: readonly ['LEFT' | 'RIGHT', Value | number]): Step {
+  return createTextStep((text) => {
+    if (name === 'RIGHT') return computeText`LEFT(${text},LEN(${text})-${length})`;
+    return typeof length === 'number'
+      ? computeText`MID(${text},${length + 1},LEN(${text}))`
+      : computeText`MID(${text},${length}+1,LEN(${text}))`;
+  });
+}
+
+function removePattern(regularExpression: string): Step {
+  return createTextStep((text) => computeText`REGEXREPLACE(${text},${regularExpression},"")`);
+}
+
+const keepDigits = removePattern('\\D');
+
+const target = choice<Value>(delimiter, fragment, wrapped`word ${lowerCaseText}`);
+const ALL = '[all [of]|every [single]|any|each]';
+
+const targets = createList(
+  choice<Value[]>(
+    wrapped`${ALL} ${target}`.map((found) => [found]),
+    wrapped`${ALL} ${brackets.filter(([opening, closing]) => opening !== closing)}`.map((pair) =>
+      [...pair].map((value) => ({ kind: 'text', value })),
+    ),
+  ),
+  'and|or',
+).map((found) => found.flat());
+
+/** What a text can be without. */
+const removable = choice<Step>(
+  wrapped`${ALL} ${phrase(EXTRA_SPACES)}`.map(() => trim),
+  targets.map((found) => combineSteps(found.map((text) => substitute(text, EMPTY_TEXT)))),
+  pattern`${end} ${characterCount}`.map(removeEnd),
+  pattern`(${PART}) ${side} ${occurrence} [[,] (and|including|plus) (it|that|itself)]`.map(
+    ([found, marker]) => toSideStep([found === 'after' ? 'before' : 'after', marker]),
+  ),
+  phrase('first word').map(() =>
+    createTextStep((text) => computeText`TEXTAFTER(TRIM(${text})," ")`),
+  ),
+  phrase('last word').map(() =>
+    createTextStep((text) => computeText`TEXTBEFORE(TRIM(${text})," ",-1)`),
+  ),
+  phrase('[file] extension').map(() =>
+    createTextStep((text) => computeText`TEXTBEFORE(${text},".",-1)`),
+  ),
+  phrase(`${ALL} (digits|numbers)`).map(() => removePattern('\\d')),
+  phrase(
+    `${ALL} ((non-numeric|non-digit|non numeric) characters|non-digits|(everything|anything) (but|except|that is not) [a] (digit|digits|number|numbers))`,
+  ).map(() => keepDigits),
+);
+
+const replacement = choice<Value>(
+  delimiter,
+  fragment,
+  lowerCaseText,
+  digitsText,
+  cellField,
+  phrase('nothing').map(() => EMPTY_TEXT),
+);
+const replaced = choice<Value[]>(
+  targets,
+  choice<Value>(lowerCaseText, digitsText, cellField).map((found) => [found]),
+);
+
+const REPLACE = 'replace|replacing|swap [out]|substitute|change|switch|turn|convert';
+const WITH = 'with|for|to|into|by';
+
+function replaceAll(found: Value[], text: Value): Step {
+  return combineSteps(found.map((item) => substitute(item, text)));
+}
+
+const replaceCommand = choice(
+  pattern`(${REPLACE}) ${replaced.filter(([first]) => first?.kind !== 'field')} (${WITH}) ${replacement}`.map(
+    ([found, text]) => replaceAll(found, text),
+  ),
+  pattern`(${REPLACE}) [only] ${ordinal} ${target} [only] (${WITH}) ${replacement}`.map(
+    ([instance, found, text]) => substitute(found, text, instance),
+  ),
+);
+
+const cutToLength =
+  wrapped`(to|at|after) [a (max|maximum) of|first] ${count} (${CHARACTER}) [max]`.map((length) =>
+    createTextStep((text) => computeText`LEFT(${text},${length})`),
+  );
+
+const CUT = 'cut|truncate|shorten|limit|trim|chop';
+
+export const edits = mergeCategories(
+  defineCommand(wrapped`(${REMOVE}) ${removable}`, FROM),
+  defineCommand(replaceCommand, 'in|for|on'),
+  defineNoun(wrapped`(everything|all) (but|except [for]|apart from) ${removable}`),
+  defineNoun(
+    phrase('digits [only]|only digits').map(() => keepDigits),
+    'from|out of|in',
+  ),
+  defineStep(phrase(`trim [${IT}|spaces]|trimmed`).map(() => trim)),
+  {
+    requests: [
+      wrapped`trim ${source}`.map(trim),
+      pattern`trim (spaces|whitespace) (${FROM}|around) ${source}`
+        .map(([text]) => trim(text))
+        .withCost(-1),
+      pattern`(${REPLACE}) ${replaced} in ${source} (${WITH}) ${replacement}`.map(
+        ([found, input, text]) => replaceAll(found, text)(input),
+      ),
+      pattern`(${REPLACE}) [only] ${ordinal} ${target} in ${source} (${WITH}) ${replacement}`.map(
+        ([instance, found, input, text]) => substitute(found, text, instance)(input),
+      ),
+      pattern`in ${source} [,|:] ${choice(replaceCommand, wrapped`(${REMOVE}) ${removable}`)}`.map(
+        ([text, apply]) => apply(text),
+      ),
+      pattern`(${CUT}) ${source} [off|down] ${cutToLength}`.map(([text, apply]) => apply(text)),
+    ],
+    steps: [
+      wrapped`(without|with no|minus|no) [its] ${removable}`.withCost(2),
+      wrapped`[with] ${removable} (removed|stripped [out]|taken (out|off)|deleted|gone|dropped|trimmed)`,
+      pattern`[with] ${targets} (replaced|swapped|changed|turned) (${WITH}) ${replacement}`.map(
+        ([found, text]) => replaceAll(found, text),
+      ),
+      pattern`[with] ${delimiter} (instead of|in place of|for) ${targets}`.map(([text, found]) =>
+        replaceAll(found, text),
+      ),
+      wrapped`(${CUT}) [${IT}] [off|down] ${cutToLength}`,
+    ],
+  },
+);

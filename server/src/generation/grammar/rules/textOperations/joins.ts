@@ -1,0 +1,268 @@
+import { choice, list } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
+import { callFunction, compileValue } from '../../semantics/compileValue.ts';
+import { compileList, type List, toList } from '../../semantics/lists.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { getValueType } from '../../semantics/resolveField.ts';
+import { createArgument, findRole, getLabelText, getRole } from '../../semantics/roles.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import { computeText, deferValue } from '../../semantics/templates.ts';
+import {
+  createScalar,
+  createTextLiteral,
+  EMPTY_TEXT,
+  type Step,
+  type Value,
+} from '../../semantics/values.ts';
+import { trailingFilter } from '../measures.ts';
+import { createList } from '../equalities.ts';
+import { field, rangeField } from '../fields.ts';
+import { operand } from '../nonterminals.ts';
+import {
+  count,
+  defineCommand,
+  defineOptions,
+  defineStep,
+  IT,
+  mergeCategories,
+  source,
+} from '../operations.ts';
+import { letterCase } from './letterCase.ts';
+import { FIRST_NAME_LABELS, LAST_NAME_LABELS, nameOrder } from './namedParts.ts';
+import { brackets } from './parts.ts';
+import { delimiter, fragment } from './rawTexts.ts';
+
+const JOIN = 'join|combine|concatenate|concat|merge|stick|glue|string|put together|textjoin';
+const TOGETHER =
+  '[together] [(in|into) (one|a single) (cell|string|text|line)|(into|as|to make) [a|one] [full] (name|address|code|key|id)]';
+const BETWEEN =
+  '[in] between [them|each [one|name|value|item]|two]|in middle|as (separator|delimiter)|separating them';
+
+/** A date would show as its serial number. */
+function toJoinable(piece: Value, scope: Scope): Value {
+  assertValid(
+    !['date', 'time', 'percent'].includes(getValueType(piece, scope)),
+    'a date joined without a format',
+  );
+  return piece;
+}
+
+function concatenate(pieces: Value[]): Value {
+  return deferValue('text', pieces, (scope) => {
+    scope.reading.takeOption('noSeparator');
+    return pieces
+      .map((piece) => toJoinable(piece, scope))
+      .reduce((left, right) => computeText`${left}&${right}`);
+  });
+}
+
+function isName(piece: Value, scope: Scope): boolean {
+  const label = getLabelText(piece, scope);
+  return FIRST_NAME_LABELS.test(label) || LAST_NAME_LABELS.test(label);
+}
+
+function findSeparator(pieces: Value[], isPlain: boolean, scope: Scope): Value | null {
+  const separator = findRole('separator', null, scope);
+  if (separator || scope.reading.takeOption('noSeparator')) return separator;
+  if (pieces.some((piece) => isName(piece, scope))) return createTextLiteral(' ');
+
+  assertValid(
+    isPlain || pieces.some(({ kind }) => kind === 'text'),
+    'a join that may or may not need a separator',
+  );
+  return null;
+}
+
+/** `isPlain` is true after "concatenate", which implies no separator. */
+function joinPieces(pieces: Value[], isPlain: boolean): Value {
+  return deferValue('text', pieces, (scope) => {
+    const separator = findSeparator(pieces, isPlain, scope);
+    if (!separator) return concatenate(pieces);
+    if (!scope.reading.takeOption('skipsBlanks')) {
+      return concatenate(
+        pieces.flatMap((piece, index) => (index === 0 ? piece : [separator, piece])),
+      );
+    }
+    const texts = pieces.map((piece) => toJoinable(piece, scope));
+    return callFunction('text', 'TEXTJOIN', [
+      separator,
+      { kind: 'boolean', value: true },
+      ...texts,
+    ]);
+  });
+}
+
+function joinList(found: List): Value {
+  return deferValue('text', [], (scope) => {
+    const [column] = found.columns;
+    const area = column?.kind === 'field' ? column.area : null;
+    const isRow = area && isSingleRow(area) && !isSingleColumn(area);
+    const separator =
+      findRole('separator', null, scope) ??
+      (scope.reading.takeOption('noSeparator') ? EMPTY_TEXT : null);
+    assertValid(
+      separator && column && found.columns.length === 1,
+      'a list joined without a separator',
+    );
+
+    scope.reading.takeOption('skipsBlanks');
+    scope.reading.takeOption('singleCell');
+    const values = createScalar('text', () =>
+      isRow ? compileValue(column, { ...scope, rows: area }) : compileList(found, scope, 'joined'),
+    );
+    return computeText`TEXTJOIN(${separator},TRUE,${values})`;
+  });
+}
+
+const joinedValue = operand.filter(
+  (found) =>
+    found.kind !== 'number' &&
+    !(found.kind === 'field' && found.area?.lastRow && found.area.firstRow !== found.area.lastRow),
+);
+
+const enclosed = pattern`${joinedValue} in ${brackets}`.map(
+  ([text, [opening = '', closing = '']]) => computeText`${opening}&${text}&${closing}`,
+);
+
+/** A letter case that directly follows a piece applies to that piece only. */
+const piece = choice<Value>(
+  joinedValue,
+  pattern`${joinedValue} ${choice(wrapped`in ${letterCase}`, wrapped`\( ${letterCase} \)`)}`
+    .map(([text, apply]) => apply(text))
+    .withCost(-1),
+  enclosed,
+  delimiter,
+  fragment.withCost(1),
+);
+
+const THEN = '[,] ([and] then|followed by|&)';
+
+const sequence =
+  pattern`${piece} ${list(wrapped`(${THEN}|,|+|plus) ${piece}`, wrapped`(${THEN}|,|+|plus|[,] and) ${piece}`)}`
+    .map(([first, rest]) => [first, ...rest])
+    // Without a text among them, "A2 plus B2" and "A2, B2" are no sequence.
+    .filter((pieces) => pieces.length > 2 && pieces.some((found) => found.kind === 'text'));
+
+const pair = pattern`${piece} [,] (followed by|&) ${piece}`;
+
+const separatorRemark = choice(
+  wrapped`(with|using|put|and) [only] ${delimiter} [${BETWEEN}]`,
+  wrapped`${delimiter} (${BETWEEN}|separated|delimited)`,
+  wrapped`(separated|split|divided|delimited) (by|with) ${delimiter}`,
+  phrase('[as a] comma-separated [list]').map(() => createTextLiteral(', ')),
+  phrase('[each [one]] on (its own|a new|separate|their own) (line|lines)').map(
+    () => computeText`CHAR(10)`,
+  ),
+).withFacts((found) => createArgument('separator', found));
+
+const pieces = createList(piece, 'and|&|with').filter((found) => found.length > 1);
+
+const nameJoin = choice(
+  wrapped`[(${JOIN}|put|show|write|(need|want|needs)) [them|these] [together]] ${nameOrder}`,
+  phrase(`(${JOIN}|put) (them|these|those) ${TOGETHER}|[make|build|create] [a] full name`).map(
+    () => 'surnameLast',
+  ),
+).map((order) =>
+  deferValue('text', [], (scope) => {
+    const [first, last] = [
+      getRole('firstName', FIRST_NAME_LABELS, scope),
+      getRole('lastName', LAST_NAME_LABELS, scope),
+    ];
+    return order === 'surnameLast'
+      ? joinPieces([first, last], false)
+      : computeText`${last}&", "&${first}`;
+  }),
+);
+
+function prepend(prefix: Value): Step {
+  return (text) => concatenate([prefix, text]);
+}
+
+function append(suffix: Value): Step {
+  return (text) => concatenate([text, suffix]);
+}
+
+const literal = choice<Value>(
+  delimiter,
+  fragment,
+  pattern`${fragment} (and|plus|then) a space`.map(([{ value }]) => createTextLiteral(`${value} `)),
+);
+const ADD = 'add|put|stick|tack|insert';
+const AT_START = '(in|at|to|on|onto) [very] (front|start|beginning)|before';
+const AT_END = '(at|to|on|onto) [very] end|after';
+
+const affix = choice(
+  wrapped`(${ADD}) ${literal} (${AT_START})`.map(prepend),
+  wrapped`(${ADD}) ${literal} (${AT_END})`.map(append),
+);
+
+const enclose = brackets.map(
+  ([opening = '', closing = '']): Step =>
+    (text) =>
+      concatenate([createTextLiteral(opening), text, createTextLiteral(closing)]),
+);
+
+const joinedList =
+  pattern`(${JOIN}|put|list) [all] ${rangeField} ${TOGETHER} ${trailingFilter} ${TOGETHER}`.map(
+    ([column, condition]) => joinList({ columns: [column], condition }),
+  );
+
+const inOneCell = phrase(
+  `[all] [(${JOIN}|put|joined|combined) [them]] [all] (in|into) (one|a single) (cell|string)|(joined|(${JOIN}) them) [together]`,
+).map((): Step => (input) => {
+  const found = toList(input);
+  return found && joinList(found);
+});
+
+export const joins = mergeCategories(
+  defineCommand(affix, '[of]'),
+  defineStep(wrapped`(wrap|wrapped|enclose|surround|put) [${IT}] (in|with|inside) ${enclose}`),
+  {
+    requests: [
+      wrapped`(${JOIN}|put) [together] ${pieces} ${TOGETHER}`.map((found) =>
+        joinPieces(found, false),
+      ),
+      wrapped`(concatenate|concat) ${pieces} ${TOGETHER}`
+        .map((found) => joinPieces(found, true))
+        .withCost(-1),
+      wrapped`${pieces} [joined|combined|merged|concatenated|stuck] ${TOGETHER}`
+        .map((found) => joinPieces(found, false))
+        .withCost(6),
+      wrapped`[${JOIN}] ${choice(sequence, pair)}`.map(concatenate),
+      pattern`(prefix|prepend) ${source} with ${literal}`.map(([text, prefix]) =>
+        prepend(prefix)(text),
+      ),
+      pattern`(prepend|prefix) ${literal} to ${source}`.map(([prefix, text]) =>
+        prepend(prefix)(text),
+      ),
+      pattern`append ${literal} (to|onto) [end of] ${source}`.map(([suffix, text]) =>
+        append(suffix)(text),
+      ),
+      pattern`(wrap|enclose|surround|put) ${source} (in|with|inside) ${enclose}`.map(
+        ([text, apply]) => apply(text),
+      ),
+      pattern`(put|add) ${enclose} (around|round) ${source}`.map(([apply, text]) => apply(text)),
+      pattern`repeat ${choice<Value>(literal, field)} ${count} times`.map(
+        ([text, times]) => computeText`REPT(${text},${times})`,
+      ),
+    ],
+    decisions: [nameJoin.withCost(2), joinedList.withCost(1)],
+    steps: [
+      wrapped`[with] ${literal} [added] (in front|at (start|front|beginning)) [of (${IT})]`.map(
+        prepend,
+      ),
+      wrapped`(prefixed (with|by)|prefix (${IT}) with|with prefix) ${literal}`.map(prepend),
+      wrapped`[with] ${literal} [added] ((at|on) end|after it)`.map(append),
+      wrapped`(followed by|append) ${piece}`.map(append).withCost(2),
+      wrapped`add ${delimiter}`.map(append).withCost(2),
+      inOneCell,
+    ],
+    remarks: [separatorRemark],
+  },
+  defineOptions({
+    noSeparator:
+      '[with] (no (space|spaces|separator|gap|dots [or spaces]|spaces or dots)|nothing) [[in] between [them]]|without (a space|spaces|a separator|dots)',
+  }),
+);

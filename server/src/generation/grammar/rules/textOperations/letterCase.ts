@@ -1,0 +1,73 @@
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { computeText } from '../../semantics/templates.ts';
+import {
+  applyStep,
+  defineCommand,
+  defineForm,
+  defineNoun,
+  defineStep,
+  IT,
+  mergeCategories,
+  source,
+} from '../operations.ts';
+import { createTextStep } from './textSteps.ts';
+
+const UPPER =
+  'uppercase|upper case|upper-case|caps|capitals|capital letters|block capitals|uppercased';
+const LOWER = 'lowercase|lower case|lower-case|small letters|lowercased';
+const CAPITALIZE = 'capitalize|capitalise|uppercase';
+const CAPITALIZED = 'capitalized|capitalised|[a] capital|uppercase|upper case';
+const EACH_WORD = '(each|every) (word|name)';
+const REST_LOWER = `[,] [and|with|but] [make] (rest|everything else) [in] (${LOWER}|lower|small)`;
+
+const toUpper = createTextStep((text) => computeText`UPPER(${text})`);
+const toLower = createTextStep((text) => computeText`LOWER(${text})`);
+const toProper = createTextStep((text) => computeText`PROPER(${text})`);
+const toSentence = createTextStep(
+  (text) => computeText`UPPER(LEFT(${text},1))&LOWER(MID(${text},2,LEN(${text})))`,
+);
+const capitalizeFirst = createTextStep(
+  (text) => computeText`UPPER(LEFT(${text},1))&MID(${text},2,LEN(${text}))`,
+);
+
+export const letterCase = choice(
+  phrase(`[all] [in] (${UPPER})`).map(() => toUpper),
+  phrase(`[all] [in] (${LOWER})`).map(() => toLower),
+  phrase(
+    `(proper|title) case|[with] [only] (first letter of ${EACH_WORD}|${EACH_WORD}) (${CAPITALIZED}) [${REST_LOWER}]`,
+  ).map(() => toProper),
+  phrase(`sentence case|[with] [only] [very] first letter (${CAPITALIZED}) ${REST_LOWER}`).map(
+    () => toSentence,
+  ),
+);
+
+const command = choice(
+  phrase(`(${CAPITALIZE}) [only] (first letter of ${EACH_WORD}|${EACH_WORD}) [${REST_LOWER}]`).map(
+    () => toProper,
+  ),
+  phrase(`(${CAPITALIZE}) [only] [very] first letter ${REST_LOWER}`).map(() => toSentence),
+);
+
+const REST_UNCHANGED =
+  '[,] [and|but] (leave|leaving|keep|keeping) (rest|everything else) (alone|as [it] is|unchanged|same)';
+
+export const letterCases = mergeCategories(
+  defineForm(letterCase),
+  defineCommand(command, 'in|of|for'),
+  defineNoun(wrapped`${letterCase} [version]`, 'of'),
+  defineStep(
+    wrapped`(make|convert|change|put) [${IT}|everything] [to|into] ${letterCase}`.withCost(1),
+  ),
+  defineStep(wrapped`${letterCase} (${IT})`),
+  {
+    requests: [
+      pattern`${letterCase} ${source}`.map(applyStep),
+      wrapped`(${CAPITALIZE}) [only] first letter (of|in) ${source} ${REST_LOWER}`.map(toSentence),
+      wrapped`(${CAPITALIZE}) [only] first letter (of|in) ${source} ${REST_UNCHANGED}`.map(
+        capitalizeFirst,
+      ),
+    ],
+  },
+);

@@ -1,0 +1,178 @@
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { getLabelText, getRole } from '../../semantics/roles.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import { acceptOptions, computeText, deferValue } from '../../semantics/templates.ts';
+import type { Step, Value } from '../../semantics/values.ts';
+import { createList } from '../equalities.ts';
+import { field } from '../fields.ts';
+import {
+  applyStep,
+  defineForm,
+  defineNoun,
+  defineOptions,
+  defineStep,
+  EXTRACT,
+  mergeCategories,
+  source,
+} from '../operations.ts';
+import { extractItem } from './parts.ts';
+import { LIKE, rawText } from './rawTexts.ts';
+import { createTextStep } from './textSteps.ts';
+
+// Parts of names, email addresses and file names.
+
+export const FIRST_NAME_LABELS = /^(first|given)( name)?$|^(firstname|forename)$/;
+export const LAST_NAME_LABELS = /^(last|family)( name)?$|^(lastname|surname)$/;
+
+const FIRST_NAME = '(first|given) (name|names)|firstname|forename';
+const LAST_NAME = '(last|family) (name|names)|lastname|surname|surnames';
+
+/** True if the description shows that a name is written as "Lopez, Maria". */
+function isSurnameFirst({ reading }: Scope): boolean {
+  const samples = reading.getFacts('sample').map(({ text }) => text);
+  const hasComma = samples.some((text) => text.includes(','));
+  assertValid(
+    hasComma || !samples.some((text) => /^(last|surname|mrs?|ms|dr)\b|[@_-]/i.test(text)),
+    'a name in another form',
+  );
+  return hasComma;
+}
+
+function getNamePart(name: Value, part: 'first' | 'last', scope: Scope): Value {
+  assertValid(
+    /^$|\bname$/.test(getLabelText(name, scope)),
+    'a part of something other than a name',
+  );
+  if (!isSurnameFirst(scope))
+    return extractItem(computeText`TRIM(${name})`, ' ', part === 'first' ? 1 : -1);
+  return part === 'first'
+    ? computeText`TRIM(TEXTAFTER(${name},","))`
+    : computeText`TEXTBEFORE(${name},",")`;
+}
+
+const namePart = choice<Step>(
+  phrase(FIRST_NAME).map(() => createTextStep((name, scope) => getNamePart(name, 'first', scope))),
+  phrase(LAST_NAME).map(() => createTextStep((name, scope) => getNamePart(name, 'last', scope))),
+);
+
+function createEmailStep(build: (email: Value) => Value, needsLabel: boolean): Step {
+  return createTextStep((email, scope) => {
+    const isEmail =
+      /\b(e-?mail|address)\b/.test(getLabelText(email, scope)) ||
+      scope.reading.getFacts('sample').some(({ text }) => text.includes('@'));
+    assertValid(isEmail || !needsLabel, 'not known to be an email address');
+    scope.reading.takeOption('withoutMarker');
+    return build(email);
+  });
+}
+
+const emailPart = choice(
+  phrase('domain [name|part] [\\( after @ \\)]').map(() =>
+    createEmailStep((email) => computeText`TEXTAFTER(${email},"@")`, true),
+  ),
+  phrase('email domain').map(() =>
+    createEmailStep((email) => computeText`TEXTAFTER(${email},"@")`, false),
+  ),
+  phrase('(username|user name) [part]').map(() =>
+    createEmailStep((email) => computeText`TEXTBEFORE(${email},"@")`, true),
+  ),
+);
+
+const filePart = choice(
+  phrase('[file] extension').map(() =>
+    createTextStep((name, scope) => {
+      assertValid(!/phone/.test(getLabelText(name, scope)), 'the extension of a telephone number');
+      return acceptOptions(computeText`TEXTAFTER(${name},".",-1)`, 'withoutMarker');
+    }),
+  ),
+  phrase('(file name|filename|name) without [its] extension').map(() =>
+    createTextStep((name) => computeText`TEXTBEFORE(${name},".",-1)`),
+  ),
+);
+
+function joinInitials(names: Value[], { reading }: Scope): Value {
+  const hasDots = reading.takeOption('withDots');
+  if (!hasDots) reading.takeOption('noSeparator');
+  reading.takeOption('firstLetters');
+  return names
+    .map((name) => (hasDots ? computeText`LEFT(${name},1)&"."` : computeText`LEFT(${name},1)`))
+    .reduce((left, right) => computeText`${left}&${right}`);
+}
+
+const initials = choice(
+  wrapped`(initials|first (letter|letters) of each) (from|of|for|using) ${createList(field, 'and|&').filter((names) => names.length > 1)}`.map(
+    (names) => deferValue('text', names, (scope) => joinInitials(names, scope)),
+  ),
+  phrase('initials').map(() =>
+    deferValue('text', [], (scope) =>
+      joinInitials(
+        [
+          getRole('firstName', FIRST_NAME_LABELS, scope),
+          getRole('lastName', LAST_NAME_LABELS, scope),
+        ],
+        scope,
+      ),
+    ),
+  ),
+);
+
+/** "Lopez, Maria" or "Last, First" shows the surname first; "First Last" shows it last. */
+export const nameOrder = wrapped`[${LIKE}|as|in (format|form)] ${choice(
+  rawText.map((text) =>
+    /^\p{Lu}\p{L}+, \p{Lu}\p{L}+$/u.test(text) && !/^(first|given)/i.test(text)
+      ? 'surnameFirst'
+      : null,
+  ),
+  phrase(`(${LAST_NAME}|last) (,|comma [space]) (${FIRST_NAME}|first)`)
+    .map(() => 'surnameFirst')
+    .withCost(-6),
+  phrase(`(${FIRST_NAME}|first) [space] (${LAST_NAME}|last)`)
+    .map(() => 'surnameLast')
+    .withCost(-6),
+)} [format|order]`;
+
+const reorderName = nameOrder.map((order) =>
+  createTextStep((name, scope) => {
+    assertValid(
+      isSurnameFirst(scope) === (order === 'surnameLast'),
+      'a name that already has this order',
+    );
+    const [first, last] = [getNamePart(name, 'first', scope), getNamePart(name, 'last', scope)];
+    assertValid(
+      order === 'surnameLast' || scope.reading.getFacts('sample').length > 0,
+      'a name of unknown form',
+    );
+    return order === 'surnameLast'
+      ? computeText`${first}&" "&${last}`
+      : computeText`${last}&", "&${first}`;
+  }),
+);
+
+export const namedParts = mergeCategories(
+  defineNoun(choice(emailPart, filePart)),
+  defineForm(reorderName),
+  defineStep(
+    wrapped`(flip|swap|switch|reverse|change|convert|turn|make) [it|them] [around|round] [to|into] ${reorderName}`,
+  ),
+  {
+    operands: [initials],
+    // Inside a larger request, "the first name from A2" names the cell instead of a part of it.
+    decisions: [
+      pattern`[${EXTRACT}] ${namePart} [only] (from|of|out of) ${source}`
+        .map(applyStep)
+        .withCost(-1),
+      wrapped`[${EXTRACT}] [their] ${namePart} [only|out]`
+        .map((apply) => apply({ kind: 'implicit', type: 'unknown' }))
+        .withCost(2),
+    ],
+  },
+  defineOptions({
+    withDots:
+      'with (dots|periods|full stops)|[with] a (dot|period|full stop) after each [one|letter]',
+    firstLetters: 'first (letter|letters) of (each|both) [one|name]',
+    withoutMarker: '(without|no|not including) (@ [sign|symbol]|dot)',
+  }),
+);

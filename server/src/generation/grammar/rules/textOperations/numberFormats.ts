@@ -1,0 +1,128 @@
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { getValueType } from '../../semantics/resolveField.ts';
+import { computeNumber, computeText, deferValue } from '../../semantics/templates.ts';
+import type { Step, Value } from '../../semantics/values.ts';
+import { field } from '../fields.ts';
+import { freeLabel } from '../labels.ts';
+import { integer } from '../numbers.ts';
+import {
+  CONVERT,
+  defineForm,
+  defineStep,
+  IT,
+  mergeCategories,
+  restrictStep,
+  source,
+} from '../operations.ts';
+import { LIKE, rawText } from './rawTexts.ts';
+import { CHARACTER, createTextStep } from './textSteps.ts';
+
+// Between numbers and text: padding, masking and conversion.
+
+const MAX_WIDTH = 15;
+const ZEROS = "[leading] (zeros|zeroes|0s|0 's) [in front|at (front|start|beginning)|on left]";
+
+const width = wrapped`${integer.filter((found) => found > 1 && found <= MAX_WIDTH)} (${CHARACTER}) [long|wide|in total]`;
+const targetWidth = wrapped`([out|up] to|so [that] (its|it is|it has|they are) [all|always]|until (its|it is)|to make (it|them) [all]) ${width}`;
+
+/** TEXT leaves a code with letters unchanged, which REPT does not. */
+function padDigits(input: Value, digitCount: number): Value {
+  return deferValue('text', [input], (scope) =>
+    getValueType(input, scope) === 'text'
+      ? computeText`REPT("0",MAX(0,${digitCount}-LEN(${input})))&${input}`
+      : computeText`TEXT(${input},${'0'.repeat(digitCount)})`,
+  );
+}
+
+const padding = choice(
+  wrapped`with ${ZEROS} ${targetWidth}`,
+  wrapped`${targetWidth} [,] (with|using|by adding) ${ZEROS}`,
+  wrapped`${targetWidth.filter((_, { tokens }) => tokens.some(({ key }) => key === 'digits'))}`,
+);
+
+function toPadStep(digitCount: number): Step {
+  return restrictStep(['number', 'text'], (input) => padDigits(input, digitCount));
+}
+
+/** "42 becomes INV-00042" shows a prefix and a width. The leading zero proves the padding. */
+const paddedCode =
+  pattern`[${LIKE}|so [that]] ${integer} [should] (becomes|become|gives|turns into|->|shows as|is) ${rawText}`.map(
+    ([digits, output]): Step | null => {
+      const [, prefix, padded = ''] = /^(\D*)(0\d+)$/.exec(output) ?? [];
+      if (prefix === undefined || Number(padded) !== digits) return null;
+      return (input) => {
+        if (input.kind !== 'field' && input.kind !== 'implicit') return null;
+        const text = computeText`TEXT(${input},${'0'.repeat(padded.length)})`;
+        return prefix === '' ? text : computeText`${prefix}&${text}`;
+      };
+    },
+  );
+
+const mask = wrapped`with ${choice(
+  phrase('[a|an] (asterisk|asterisks|stars|*)').map(() => '*'),
+  rawText.filter((text) => /^[xX#*]$/.test(text)),
+)}`;
+
+const visibleCount = wrapped`(all|everything|every character) (but|except [for]|apart from) last ${integer} [${CHARACTER}]`;
+
+function maskText(text: Value, visible: number, character: string): Value | null {
+  return createTextStep(
+    (input) => computeText`REPT(${character},LEN(${input})-${visible})&RIGHT(${input},${visible})`,
+  )(text);
+}
+
+const toNumber: Step = (input) => {
+  if (input.kind === 'calculation' && input.type !== 'text')
+    return ['number', 'unknown'].includes(input.type) ? input : null;
+
+  return deferValue('number', [input], (scope) => {
+    const isText =
+      input.kind === 'calculation' ||
+      scope.reading.takeOption('storedAsText') ||
+      getValueType(input, scope) === 'text';
+    assertValid(
+      isText &&
+        scope.reading
+          .getFacts('sample')
+          .every(({ text }) => input.kind === 'calculation' || /^[\d.]+$/.test(text)),
+      'not known to be digits',
+    );
+    return computeNumber`VALUE(${input})`;
+  });
+};
+
+const NUMBER =
+  '[real|actual|proper|plain|normal|regular] (number|numbers) [i can (sum|add up|use|do maths with)] [[,] not (text|a (date|duration))]';
+
+export const numberFormats = mergeCategories(
+  defineForm(phrase(NUMBER).map(() => toNumber)),
+  defineForm(wrapped`${width} with ${ZEROS}`.map(toPadStep)),
+  defineStep(
+    wrapped`(pad|padded|zero-pad|zero-padded|zero padded) [${IT}] ${padding}`.map(toPadStep),
+  ),
+  defineStep(wrapped`add ${ZEROS} ${targetWidth}`.map(toPadStep)),
+  defineStep(paddedCode),
+  {
+    requests: [
+      pattern`(pad|zero-pad|zero pad|left pad) [out] ${source} ${padding}`.map(
+        ([input, digitCount]) => toPadStep(digitCount)(input),
+      ),
+      pattern`(add|put) ${ZEROS} (to|on|of|before) ${source} ${targetWidth}`.map(
+        ([input, digitCount]) => toPadStep(digitCount)(input),
+      ),
+      pattern`(make|create|build|generate) [a|an] ${freeLabel} from ${field} [,] ${paddedCode}`.map(
+        ([, input, apply]) => apply(input),
+      ),
+      pattern`(${CONVERT}) ${source} [,] ${paddedCode}`.map(([input, apply]) => apply(input)),
+      pattern`(mask|hide|replace) ${visibleCount} (of|in) ${source} ${mask}`.map(
+        ([visible, text, character]) => maskText(text, visible, character),
+      ),
+      pattern`(mask|hide) ${source} ${mask} [,] (except [for]|but (show|keep|leave)|showing [only]|leaving [only]|keeping) last ${integer} [${CHARACTER}]`.map(
+        ([text, character, visible]) => maskText(text, visible, character),
+      ),
+    ],
+  },
+);
