@@ -9,7 +9,12 @@ const RESULTS = [
   ['single', 'Sum sales where region is North and units is over 10', {}],
   ['fill-down', 'If D2 is at least 50 then Pass, otherwise Fail', { target: 'numbers' }],
   ['spill', 'Unique values in A, sorted', { target: 'excel' }],
-  ['second-sheet', 'Look up A2 in Prices column A and return B', { target: 'sheets' }],
+  ['spill-columns', 'List A and B where C is over 100', { target: 'sheets' }],
+  [
+    'second-sheet',
+    'Look up A2 in column A of the Prices sheet and return column B',
+    { target: 'sheets' },
+  ],
   ['warning', '=VLOOKUP(E2,A:C,3)+MAX(IF(A2:A9="North",B2:B9))', { excelVersion: '2016' }],
 ] as const;
 
@@ -72,9 +77,12 @@ defineScene('result placeholders', async ({ page, capture }) => {
 
 defineScene('explanation', async ({ page, capture }) => {
   const user = await createUser({ isPremium: true });
-  const lookup = await user.addConversion('Look up E2 in A and return C, or "Not found"', {
-    excelVersion: '2016',
-  });
+  const lookup = await user.addConversion(
+    'Look up E2 in A and return C, show "Not found" if missing',
+    {
+      excelVersion: '2016',
+    },
+  );
   const nested = await user.addConversion(`=${NESTED_FORMULA}`);
 
   await openApp(page, `/conversions/${lookup.id}/explanation`, user);

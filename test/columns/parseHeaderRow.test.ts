@@ -14,6 +14,7 @@ test.each([
   ['a delimiter declaration', 'sep=;\r\nRegion;Units;Sales'],
   ['data rows below', 'Region\tUnits\tSales\nNorth\t12\t1,200\nSouth\t3\t1,900'],
   ['a title and empty rows above', 'Report, March\t\t\n\t\t\nRegion\tUnits\tSales\nNorth\t1\t2'],
+  ['a code fence', '```csv\nRegion,Units,Sales\n```'],
   ['a Markdown table', '| Region | Units | Sales |\n| --- | --- | --- |\n| North | 1 | 2 |'],
 ])('a header row with %s gives the plain names', (_name, text) => {
   expect(parseHeaderRow(text)).toEqual(['Region', 'Units', 'Sales']);

@@ -28,10 +28,18 @@ test('a nested call moves to the next line as a whole', () => {
 
 test('the argument after a broken one starts a line of its own', () => {
   expect(layOut('=IF(AND(A2>100,B2>100,C2>100),1,0)', 24)).toEqual([
-    '=IF(',
-    '  AND(A2>100, B2>100,',
+    '=IF(AND(A2>100, B2>100,',
     '    C2>100),',
     '  1, 0)',
+  ]);
+});
+
+test('a chain of IF calls keeps one indent', () => {
+  expect(layOut('=IF(A2>=90,"A",IF(A2>=80,"B",IF(A2>=70,"C",IF(A2>=60,"D","F"))))', 28)).toEqual([
+    '=IF(A2>=90, "A",',
+    '  IF(A2>=80, "B",',
+    '  IF(A2>=70, "C",',
+    '  IF(A2>=60, "D", "F"))))',
   ]);
 });
 

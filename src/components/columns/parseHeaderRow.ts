@@ -15,7 +15,8 @@ function normalizeText(text: string): string {
       .replace(/，/g, ',')
       // The delimiter declaration that some CSV exports start with.
       .replace(/^\s*"?sep=."?\n/i, '')
-      // The outer bars of a Markdown table.
+      // A Markdown code fence, and the outer bars of a Markdown table.
+      .replace(/^```.*\n?/gm, '')
       .replace(/^ *\|(.*)\| *$/gm, '$1')
       // The parser recognizes a quote only directly after a delimiter.
       .replace(/(^|[\t;|,]) +"/gm, '$1"')

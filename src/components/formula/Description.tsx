@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '../../hooks/useTranslate';
 import { Text } from '../ui/Text';
@@ -8,6 +8,13 @@ import { TextButton } from '../ui/TextButton';
 const MAX_UNCOLLAPSED_LENGTH = 160;
 const MAX_HEADING_LENGTH = 80;
 const COLLAPSED_LINE_COUNT = 3;
+
+function getTextStyle(text: string, isProminent: boolean): ComponentProps<typeof Text> {
+  // A pasted formula must not compete with the checked one below it.
+  if (text.startsWith('=')) return { variant: 'code', color: 'textSecondary' };
+  if (isProminent && text.length <= MAX_HEADING_LENGTH) return { variant: 'heading' };
+  return { variant: 'subheading', weight: 'medium' };
+}
 
 interface DescriptionProps {
   text: string;
@@ -19,14 +26,12 @@ export function Description({ text, isProminent = false }: DescriptionProps): Re
   const translate = useTranslate();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = text.length > MAX_UNCOLLAPSED_LENGTH;
-  const isHeading = isProminent && text.length <= MAX_HEADING_LENGTH;
 
   return (
     <View>
       <Text
         selectable
-        variant={isHeading ? 'heading' : 'subheading'}
-        weight={isHeading ? 'bold' : 'medium'}
+        {...getTextStyle(text, isProminent)}
         numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
       >
         {text}

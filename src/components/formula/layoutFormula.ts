@@ -1,72 +1,19 @@
 import type { FormulaToken } from '../../services/api/schema';
-import { getDisplayText } from './displayText';
+import { splitIntoChunks, type Chunk, type FormulaSegment } from './splitIntoChunks';
 
 const INDENT_WIDTH = 2;
-
-export interface FormulaSegment {
-  text: string;
-  tokenIndex: number;
-}
 
 export interface FormulaLine {
   indent: number;
   segments: FormulaSegment[];
 }
 
-/** A run of tokens without a break opportunity inside. */
-interface Chunk {
-  segments: FormulaSegment[];
-  width: number;
-  /** The number of parentheses that are open where the chunk starts. */
-  depth: number;
-  /** True if the chunk starts with a binary operator, false if it starts an argument. */
-  continuesArgument: boolean;
-}
+/** The width of the whole argument or operand that starts with `first`. */
+function measureExpression(first: Chunk, following: Chunk[]): number {
+  let width = first.width;
 
-function startsArgument(previous: FormulaToken, token: FormulaToken): boolean {
-  return ['open', 'separator'].includes(previous.kind) && token.kind !== 'close';
-}
-
-function isBinaryOperator(previous: FormulaToken, token: FormulaToken): boolean {
-  const followsOperand = !['open', 'separator', 'operator'].includes(previous.kind);
-  return token.kind === 'operator' && followsOperand && !['%', '#', ':'].includes(token.text);
-}
-
-function splitIntoChunks(tokens: FormulaToken[]): Chunk[] {
-  const chunks: Chunk[] = [];
-  let chunk: Chunk | undefined;
-  let depth = 0;
-
-  tokens.forEach((token, tokenIndex) => {
-    const previous = tokens[tokenIndex - 1];
-    const continuesArgument = previous !== undefined && isBinaryOperator(previous, token);
-
-    if (!chunk || continuesArgument || (previous && startsArgument(previous, token))) {
-      chunk = { segments: [], width: 0, depth, continuesArgument };
-      chunks.push(chunk);
-    }
-
-    const text = getDisplayText(token).replace(/\s/g, ' ');
-    chunk.segments.push({ text, tokenIndex });
-    chunk.width += text.length;
-    if (token.kind === 'open') depth += 1;
-    if (token.kind === 'close') depth -= 1;
-  });
-
-  return chunks;
-}
-
-/** A break of a lower rank is preferred: outer before inner, arguments before operators. */
-function getRank({ depth, continuesArgument }: Chunk): number {
-  return 2 * depth + Number(continuesArgument);
-}
-
-/** The width of the whole argument or operand that starts with the chunk at `startIndex`. */
-function measureExpression(chunks: Chunk[], startIndex: number, rank: number): number {
-  let width = 0;
-
-  for (const [offset, chunk] of chunks.slice(startIndex).entries()) {
-    if (offset > 0 && getRank(chunk) <= rank) break;
+  for (const chunk of following) {
+    if (chunk.rank <= first.rank) break;
     width += chunk.width;
   }
   return width;
@@ -74,6 +21,7 @@ function measureExpression(chunks: Chunk[], startIndex: number, rank: number): n
 
 /** Splits text that is wider than a line: after spaces, and inside a word only if it must. */
 function splitText(text: string, maxWidth: number): string[] {
+  if (text.length <= maxWidth) return [text];
   return text.match(new RegExp(`[^ ]{1,${maxWidth}} ?| `, 'gu')) ?? [];
 }
 
@@ -83,7 +31,7 @@ function splitText(text: string, maxWidth: number): string[] {
  */
 export function layoutFormula(tokens: FormulaToken[], columnCount: number): FormulaLine[] {
   const chunks = splitIntoChunks(tokens);
-  const maxIndent = Math.floor(columnCount / 3);
+  const maxIndent = INDENT_WIDTH * Math.max(Math.floor(columnCount / 3 / INDENT_WIDTH), 1);
 
   let line: FormulaLine = { indent: 0, segments: [] };
   const lines = [line];
@@ -96,24 +44,31 @@ export function layoutFormula(tokens: FormulaToken[], columnCount: number): Form
     column = indent;
   }
 
-  chunks.forEach((chunk, index) => {
-    const rank = getRank(chunk);
-    const depth = Math.max(chunk.depth, 1);
-    const indent = Math.min(depth * INDENT_WIDTH, maxIndent);
-    const isTooWide = column + measureExpression(chunks, index, rank) > columnCount;
-    const followsBrokenArgument = lastBreakRank > rank;
-    // After "(" alone, a break would gain no more room than one indent.
-    const wouldGainRoom = column > indent;
+  function shouldBreakBefore(chunk: Chunk, index: number, indent: number): boolean {
+    const followsBrokenArgument = lastBreakRank > chunk.rank;
+    if (followsBrokenArgument) return true;
 
-    if (index > 0 && (followsBrokenArgument || (isTooWide && wouldGainRoom))) {
+    // More chunks than columns cannot fit, whatever follows them.
+    const following = chunks.slice(index + 1, index + 1 + columnCount);
+    const width = measureExpression(chunk, following);
+    if (column + width <= columnCount || column <= indent) return false;
+
+    // An expression that breaks anyway starts here, so that "ROUND(" is not alone on its line.
+    const fitsNextLine = indent + width <= columnCount;
+    const isLineShort = column - line.indent < columnCount / 2;
+    const canStartHere = chunk.kind !== 'nextArgument' && column + chunk.width <= columnCount;
+    return fitsNextLine || !isLineShort || !canStartHere;
+  }
+
+  chunks.forEach((chunk, index) => {
+    const indent = Math.min(Math.max(chunk.indentLevel, 1) * INDENT_WIDTH, maxIndent);
+    if (shouldBreakBefore(chunk, index, indent)) {
       startLine(indent);
-      lastBreakRank = rank;
+      lastBreakRank = chunk.rank;
     }
 
     for (const { text, tokenIndex } of chunk.segments) {
-      const maxWidth = columnCount - indent;
-
-      for (const piece of text.length > maxWidth ? splitText(text, maxWidth) : [text]) {
+      for (const piece of splitText(text, columnCount - indent)) {
         if (column + piece.trimEnd().length > columnCount && piece !== ' ') startLine(indent);
         line.segments.push({ text: piece, tokenIndex });
         column += piece.length;

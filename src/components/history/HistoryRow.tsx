@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { useCopyFormula } from '../../hooks/useCopyFormula';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -41,14 +41,15 @@ export const HistoryRow = memo(function HistoryRow({
     if (nativeEvent.actionName === 'delete') onDelete?.(id);
   }
 
-  return (
-    <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
-      <SwipeToDelete onDelete={onDelete && (() => onDelete(id))}>
+  function renderContent(isSwiped: boolean): ReactElement {
+    return (
+      <>
         <Touchable
           accessibilityActions={
             onDelete && [{ name: 'delete', label: translate('history.delete') }]
           }
           onAccessibilityAction={runAccessibilityAction}
+          disabled={isSwiped}
           onPress={() => openResult(id)}
           style={styles.row}
           pressedStyle={styles.pressedRow}
@@ -69,10 +70,17 @@ export const HistoryRow = memo(function HistoryRow({
         <IconButton
           icon="copy-outline"
           label={translate('common.copyFormula')}
+          isDisabled={isSwiped}
           onPress={() => copyFormula(formula)}
           style={styles.copyButton}
         />
-      </SwipeToDelete>
+      </>
+    );
+  }
+
+  return (
+    <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
+      <SwipeToDelete onDelete={onDelete && (() => onDelete(id))}>{renderContent}</SwipeToDelete>
     </View>
   );
 });

@@ -10,7 +10,8 @@ import { Touchable } from '../ui/Touchable';
 interface SwipeToDeleteProps {
   /** Swiping is disabled without it. */
   onDelete?: () => void;
-  children: ReactNode;
+  /** While `isSwiped`, the row must ignore presses: the end of a swipe can arrive as one. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
@@ -37,10 +38,11 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       overshootRight={false}
       rightThreshold={32}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      {children}
+      {children(isOpen)}
     </Swipeable>
   );
 }

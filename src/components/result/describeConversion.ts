@@ -3,10 +3,18 @@ import type { Conversion, Placement } from '../../services/api/schema';
 
 type Columns = Conversion['columns'];
 
+/** An assumed name is a word of the description, and the example shows it as a header. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** "Region is column A, Units is B and Sales is C" */
 function describeMapping(columns: Columns, translate: TFunction): string {
-  const phrases = columns.map(({ name, letter }, index) =>
-    translate(index === 0 ? 'result.columns.first' : 'result.columns.next', { name, letter }),
+  const phrases = columns.map(({ name, letter, isAssumed }, index) =>
+    translate(index === 0 ? 'result.columns.first' : 'result.columns.next', {
+      name: isAssumed ? capitalizeText(name) : name,
+      letter,
+    }),
   );
   const last = phrases.pop() ?? '';
 

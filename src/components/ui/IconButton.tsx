@@ -11,6 +11,7 @@ interface IconButtonProps {
   onPress: () => void;
   size?: number;
   color?: ColorName;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,10 +21,16 @@ export function IconButton({
   onPress,
   size = 20,
   color = 'textSecondary',
+  isDisabled,
   style,
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, style]}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+    >
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
