@@ -29,7 +29,14 @@ import { ACTION } from '../vocabulary/phrases.ts';
 import { applyToImplicit, explicitTest } from './conditions.ts';
 import { createList, textEquality } from './equalities.ts';
 import { label } from './labels.ts';
-import { IMPLICIT_MEASURE, query, selection, toQuery, trailingFilter } from './measures.ts';
+import {
+  IMPLICIT_MEASURE,
+  query,
+  type Selection,
+  selection,
+  toQuery,
+  trailingFilter,
+} from './measures.ts';
 import { type Category, condition, operand, rowFilter } from './nonterminals.ts';
 
 export { trailingFilter };
@@ -150,16 +157,26 @@ function restrict(found: RowQuery, restriction: Condition | undefined): RowQuery
   return { ...found, condition: joinOptional([restriction, found.condition]) };
 }
 
+function isAdditive({ measure }: Selection): boolean {
+  return (
+    measure.kind === 'field' &&
+    /^(sales|revenue|income|spend|spending|turnover|takings|mileage)$/i.test(
+      measure.label?.text ?? '',
+    )
+  );
+}
+
 const owner = choice(explicitTest, textEquality.map(applyToImplicit));
 
 /** "how much did Ann spend in March". */
-const howMuch = pattern`how much ${optional(selection)} (did|do|does|have|has|was|is) ${choice(
-  phrase('i|we').map(() => undefined),
-  owner,
-)} (${ACTION}) [in total|altogether|so far] ${trailingFilter}`.map(
-  ([found = { measure: IMPLICIT_MEASURE }, subject, filter]) =>
-    restrict(toQuery(found, filter), subject),
-);
+const howMuch =
+  pattern`how (much|far) ${optional(selection)} (did|do|does|have|has|was|is) ${choice(
+    phrase('i|we').map(() => undefined),
+    owner,
+  )} (${ACTION}) [in total|altogether|so far] ${trailingFilter}`.map(
+    ([found = { measure: IMPLICIT_MEASURE }, subject, filter]) =>
+      restrict(toQuery(found, filter), subject),
+  );
 
 /** "multiply B by C and add it all up". */
 const sumOfRows: Step = (input) =>
@@ -206,6 +223,10 @@ export const aggregates: Category = {
     )
       .map((name) => createAggregate(name, toQuery({ measure: IMPLICIT_MEASURE })))
       .withCost(7),
+    // With one matching row, the sum is also what a lookup would return.
+    pattern`${selection.filter(isAdditive)} ${lookahead((next) => /^(for|from|in|by|on|up|since|before|after|between|this|last)$/.test(next?.key ?? ''))} ${rowFilter}`
+      .map(([found, , filter]) => createAggregate('SUM', toQuery(found, filter)))
+      .withCost(5),
     howMuch.map((found) => createAggregate('SUM', found)),
     wrapped`how much (is [there]|was|went|came in) ${choice(rowFilter, owner)}`
       .map((filter) => createAggregate('SUM', toQuery({ measure: IMPLICIT_MEASURE }, filter)))

@@ -3,12 +3,14 @@ import { choice, list, Nonterminal } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import type { Branch } from '../semantics/compileConditional.ts';
-import { compare, type Condition, getTests } from '../semantics/conditions.ts';
+import { compare, type Condition, getTests, negate } from '../semantics/conditions.ts';
 import type { Outcome } from '../semantics/outcomes.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { createImplicitField, type Value } from '../semantics/values.ts';
 import { IF } from '../vocabulary/phrases.ts';
 import { applyToImplicit } from './conditions.ts';
+import { isSameSubject } from '../semantics/resolveCondition.ts';
+import { field } from './fields.ts';
 import { bareEquality } from './equalities.ts';
 import { complement, condition } from './nonterminals.ts';
 import { rowNoun } from './rowFilters.ts';
@@ -16,11 +18,11 @@ import { outcome } from './outcomes.ts';
 
 export const THEN = '[,] [then] [,]|. then|->|=|:|-';
 
-const ARROW = `->|=|:|-|is|are|gets|get|means|gives|becomes|equals|[,|.] then|earns|pays|costs|should be|is worth|(count|counts) as|to|as`;
+const ARROW = `->|=|:|-|is|are|gets|get|means|gives|result is|becomes|equals|[,|.] then|earns|pays|costs|should be|is worth|(count|counts) as|to|as`;
 
 const ELSE = `otherwise|else|or else|if not|if (it is|its|they are|there is|it does|it has|they do) not|if no|failing that|if neither
-  |[for] (anything|everything|everyone|anyone|everybody|all) else|[for] [all] (rest|others|other (rows|values|cases|ones))
-  |[for] any other (value|case)|in (all|any) other (case|cases)|[if|when|for] [anything] in between|default`;
+  |[for] (anything|everything|everyone|anyone|everybody|anybody|all) else|[for] [all] (rest|others|other (rows|values|cases|ones))
+  |[for] any other (value|case)|in [all|any] other (case|cases)|[if|when|for] [anything] in between|default`;
 
 const BEYOND = `[anything|everything] (below|under|above|over|less than|more than|lower than|higher than|after|before|beyond) that
   |anything (lower|higher|less|more|below|above|under|over|bigger|smaller|heavier|longer)`;
@@ -34,6 +36,7 @@ export const nestedConditional = new Nonterminal<Value>();
 
 const relativeOperator = phraseTable({
   '=': '[exactly] (equal|same)|match|tied|a tie|level',
+  '<>': 'different|not (equal|same)|differ|do not match',
   '<': 'less|lower|smaller|below|under|earlier|before',
   '>': 'more|higher|bigger|greater|above|over|later|after',
   '<=': 'on or before|at or (below|under)|equal or (less|lower|below)',
@@ -41,13 +44,18 @@ const relativeOperator = phraseTable({
 });
 
 /** "..., Level if they are equal": the comparison of the branch before, with another operator. */
-function repeatComparison(operator: ComparisonOperator): Condition {
+function repeatComparison(operator: ComparisonOperator, statedSubject?: Value): Condition {
   return {
     kind: 'deferred',
     subject: createImplicitField('unknown'),
-    resolve: ({ previousCondition }) => {
-      assertValid(previousCondition?.kind === 'comparison', 'no comparison to continue');
-      return compare(previousCondition.subject, operator, previousCondition.operand);
+    resolve: (scope) => {
+      assertValid(scope.previousCondition?.kind === 'comparison', 'no comparison to continue');
+      const { subject, operand } = scope.previousCondition;
+      if (!statedSubject || isSameSubject(statedSubject, subject, scope))
+        return compare(subject, operator, operand);
+
+      assertValid(isSameSubject(statedSubject, operand, scope), 'a field outside the comparison');
+      return compare(operand, operator, subject);
     },
   };
 }
@@ -61,8 +69,11 @@ const branchCondition = choice(
   pattern`${rowNoun} [in|with|from|who|that|whose|on|at] ${choice(condition, choice(bareEquality, complement).map(applyToImplicit))}`
     .map(([, found]) => found)
     .withCost(3),
-  wrapped`[it is|its|they are|they|anything|both are] ${relativeOperator} [it|that]`
-    .map(repeatComparison)
+  pattern`${field} is ${relativeOperator}`
+    .map(([subject, operator]) => repeatComparison(operator, subject))
+    .withCost(2),
+  wrapped`[it is|its|it was|they are|they|anything|both are] ${relativeOperator} [it|that]`
+    .map((operator) => repeatComparison(operator))
     .withCost(2),
 );
 
@@ -93,6 +104,9 @@ const branch = choice(
     .map(([found, nested]) => toExplicitBranch([found, { kind: 'value', value: nested }]))
     .withCost(3),
   pattern`${outcome} [,] [but] ${IF} ${branchCondition}`.map(swap).map(toExplicitBranch),
+  pattern`unless ${condition} ${THEN} ${literalOutcome}`.map(([found, result]) =>
+    toExplicitBranch([negate(found), result]),
+  ),
   pattern`${outcome} (for|where) ${branchCondition}`.map(swap).map(toTerseBranch).withCost(1),
   pattern`${literalOutcome} [at] [anything] ${complement.map(applyToImplicit)}`
     .map(swap)
@@ -105,7 +119,8 @@ const branch = choice(
 export const branches = list(
   branch,
   choice(
-    wrapped`(,|.|/|[,|.] (and|or|else|otherwise [,])) ${branch}`,
+    wrapped`(,|.|/|[,|.] (and|or)) ${branch}`,
+    wrapped`[,|.] (else|otherwise [,]) ${branch.filter(({ isExplicit }) => isExplicit)}`,
     branch.withCost(1),
     wrapped`[,|.] (but|except|however [,]) ${branch.filter(({ isExplicit }) => isExplicit)}`.map(
       (found) => ({ ...found, isException: true }),

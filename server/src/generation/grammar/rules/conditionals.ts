@@ -40,6 +40,7 @@ export const subjectHeader = choice(
   ),
   wrapped`(${CLASSIFY}|based on|depending on|for|from|using) [each] ${value} [as|into|:|,|.|-]`,
   wrapped`${value} (:|,|-|.)`.withCost(1),
+  wrapped`(turn|convert|map|change) ${field} (so [that]|where|:)`,
   pattern`[give|assign] [a|an] ${title} (${BASED_ON}) ${value} (:|,|.|-|is)`.map(
     ([, found]) => found,
   ),
@@ -70,6 +71,9 @@ export const conditional = choice<Conditional>(
   ),
   pattern`${outcome} (next to|beside|for|on) ${extremeCell} ${otherwise}`.map(([yes, found, no]) =>
     decide(found, yes, no),
+  ),
+  pattern`compare ${value} (with|to|and|against) ${value} [:|,|.|-] ${branchList}`.map(
+    ([subject, other, found]) => ({ ...found, subject, comparison: compare(subject, '=', other) }),
   ),
   pattern`${outcome} [,] unless ${condition} [,] [then|in which case] ${outcome}`.map(
     ([usual, found, exception]) => decide(found, exception, usual),
@@ -121,6 +125,9 @@ const answers = choice<Answers>(
     toOutcome(yes),
     toOutcome(no),
   ]),
+  pattern`[${SHOW}|answer] ${resultText} (or|/) ${resultText.filter(({ value: text }) => !/^(yes|pass|ok|found|true|good|valid|match)$/i.test(text))}`
+    .map(([yes, no]): Answers => [toOutcome(yes), toOutcome(no)])
+    .withCost(2),
   pattern`${outcome} (${AFFIRMATIVE}|for yes) ${otherwise}`,
   pattern`${outcome} for yes [,|and] ${outcome} for no`,
   pattern`${AFFIRMATIVE} [,] [then] ${outcome} ${otherwise}`,

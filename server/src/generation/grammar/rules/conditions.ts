@@ -36,7 +36,7 @@ import { area } from './references.ts';
 
 /** Verbs that link a row to the value in one of its columns: "scored over 60 in C". */
 export const HAVE = `has|have|had|having|with|has got|have got|got|get|gets|scored|score|scores|scoring
-  |earn|earns|earned|earning|sold|spent|worked|cost|costs|costing|priced|rated|aged|worth|weigh|weighing`;
+  |gave|donated|ordered|bought|made|drove|logged|said|answered|voted|chose|picked|earn|earns|earned|earning|sold|spent|worked|cost|costs|costing|priced|rated|aged|worth|weigh|weighing`;
 
 function applyTo([subject, found]: readonly [Value, Predicate]): Condition {
   return found.apply(subject);
@@ -108,6 +108,12 @@ const invertedTest = choice(
   pattern`${containsAny} (appears|occurs|is found) in ${field.filter((found) => found.area !== null && isCell(found.area))}`
     .map(([found, column]) => found.apply(column))
     .withCost(2),
+  pattern`${choice(bareEquality, content)} in both ${field} and ${field}`.map(
+    ([found, ...columns]) => join('and', columns.map(found.apply)),
+  ),
+  pattern`${choice(bareEquality, content)} in (either|any of) ${createList(field, 'or')}`.map(
+    ([found, columns]) => join('or', columns.map(found.apply)),
+  ),
   pattern`word ${containsAny} [anywhere|somewhere] in ${field}`.map(([found, column]) =>
     found.apply(column),
   ),
@@ -192,7 +198,7 @@ const sharedTest = choice(
   pattern`[both|all [of]] ${fieldList} [both|all] ${sharedPredicate}`.map(([fields, found]) =>
     join('and', fields.map(found.apply)),
   ),
-  pattern`[either|(any|either|one|at least one) of] ${fieldAlternatives} ${predicate}`.map(
+  pattern`[either|(any|either|one|(at least|minimum) one) of] ${fieldAlternatives} ${predicate}`.map(
     ([fields, found]) => join('or', fields.map(found.apply)),
   ),
   pattern`(any|either|at least one) of ${fieldList} ${predicate}`.map(([fields, found]) =>
@@ -293,7 +299,7 @@ const datedTest = choice(
 export const explicitTest = choice(
   pattern`[its|their|a|an] ${subject} [that|which|who] ${predicate}`.map(applyTo),
   datedTest,
-  wrapped`[${HAVE}|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to] [a|an|at] ${choice(invertedTest, presenceTest)}`,
+  wrapped`[[they|i|it] (${HAVE})|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to] [a|an|at] ${choice(invertedTest, presenceTest)}`,
   wrapped`(has|have|having|with|there is|it has|they have) ${presentValue}`,
   wrapped`((does|do|did) not (have|say)|(has|have) not got|(is|are) not [marked]|not) ${choice(invertedTest, presentValue)}`.map(
     negate,

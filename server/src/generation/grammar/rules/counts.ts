@@ -66,7 +66,7 @@ const countFilter = choice(
   wrapped`(did|does|do|was|were|is|are) ${condition}`.withCost(1),
 );
 
-const countedNoun = choice<unknown>(rowNoun, phrase('times|days|weeks|months|years|nights'));
+const countedNoun = choice<unknown>(rowNoun, phrase('times|time|nights'));
 
 const kindOfCell = choice<Predicate>(
   complement,
@@ -192,6 +192,20 @@ export const counts: Category = {
       },
     ),
     wrapped`${SHARE} ${countQuery}`.map(createShareOfRows),
+    pattern`(${SHARE}|what (percent|percentage|fraction)|${COUNT}) ${countQuery} [,] out of [all] [of] ${countedField.filter(({ area }) => area !== null)}`
+      .map(([query, population]) =>
+        applyOperator(
+          'percent',
+          '/',
+          createCount(query),
+          createCount({ values: [population], condition: undefined }),
+        ),
+      )
+      .filter((_share, { tokens }) =>
+        tokens.some(({ key }) =>
+          /^(percent|percentage|fraction|proportion|share|rate|decimal|%)$/.test(key),
+        ),
+      ),
     pattern`${SHARE} [total] [in|of] ${selection} (is|was|comes|came|went|goes) ${choice(rowFilter, condition)}`
       .map(([found, filter]) => {
         const isMeasure =

@@ -21,7 +21,7 @@ const FORMULA =
   '[write|make|create|give|build] [me] [a|an|one] [excel|sheets|numbers] (formula|function) [to|that|which|for|:] [will|can]';
 
 const OBTAIN = `what (is|are|was|were|would be)|calculate|calculates|compute|work out|works out|figure out|find [out]|finds|get|gets|give|gives
-  |show|shows|display|tell|tells|return|returns|know|see|do|use`;
+  |show|shows|display|tell|tells|return|returns|know|see|do|use|provide|make`;
 
 /** What comes before a request and adds nothing to it. */
 const OPENING = `[${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;

@@ -86,8 +86,8 @@ const statedExtreme = choice<Extreme>(
     needsDates: true,
   })),
   pattern`${rangeField} is ${direction}`.map(([measure, name]) => ({ name, measure })),
-  pattern`${rangeField} [is] (closest|nearest) to ${key}`.map(([range, { value }]) =>
-    toNearest([value, range]),
+  pattern`${rangeField} [that|which] [is] (closest|nearest|most near) to ${key}`.map(
+    ([range, { value }]) => toNearest([value, range]),
   ),
   pattern`(closest|nearest) ${rangeField} to ${key}`.map(([range, { value }]) =>
     toNearest([value, range]),
@@ -161,6 +161,12 @@ export const extremeLookups: Category = {
       .map(([result, found, , condition]) => lookUpExtreme(result, found, condition))
       .withCost(2),
     pattern`${impliedExtreme} ${namingField} ${filter}`.map(describeExtreme).withCost(3),
+    pattern`${rangeField} [that|which] [is] (closest|nearest|most near) to ${key}`.map(
+      ([range, { value }]) => lookUpExtreme(range, toNearest([value, range])),
+    ),
+    pattern`(closest|nearest) [value|number] to ${key} in ${rangeField}`.map(([{ value }, range]) =>
+      lookUpExtreme(range, toNearest([value, range])),
+    ),
     pattern`${dateDirection} ${singularField} ${rowFilter}`
       .map(([name, result, condition]) => lookUpExtreme(result, { name, measure: DATE }, condition))
       .withCost(4),

@@ -20,7 +20,7 @@ const ON_ERROR = `(if|when|where|on|for|in case of) [it is|its|there is|it gives
   |if (it|that|this) (errors [out]|fails|breaks|goes wrong)|(instead of|rather than|in place of|not) [showing] ${ERROR}`;
 
 const ABSENT =
-  '(not (found|there|listed|on (list|there)|in (list|there|table|it)|present|matched) [at all]|missing)';
+  '(not (found|there|listed|on (list|there)|in (list|there|table|it)|present|matched|available) [at all]|missing)';
 
 const NO_MATCH = `[there (is|are)] (no (match|matches|result|results)|no one|nobody|none|nothing) [is found|found|matches|match|does|is|qualifies]
   |there (is|are) not (any|one|a match)|(it|you|i) (can|does) not find (it|one|anything|them|a match)|(it|they) (does|do) not (exist|match)

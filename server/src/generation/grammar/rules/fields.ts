@@ -20,7 +20,7 @@ export const LOCATED_IN = `in|at|under|down|across|along|(which|that) (is|are) i
   |[that|which] i [have] (${TYPE}) (in|into)`;
 
 /** Words before a reference that add nothing to it. */
-const CONTENT = `(what|whatever|whichever) (is|i [have] (${TYPE})) (in|into)|contents of|value of
+const CONTENT = `(what|whatever|whichever|whoever) (is|i [have] (${TYPE})) (in|into)|contents of|value of
   |(everything|anything|all|stuff|those|ones|any) (in|from)|all [of]|whole of|their|its`;
 
 function toField([fieldLabel, fieldArea]: [Label, Area]): Field {
@@ -46,7 +46,10 @@ const rangeArea = area.filter((found) => !isCell(found));
 export const locatedField = choice(
   area.map(createAreaField),
   wrapped`${CONTENT} ${area}`.map(createAreaField),
-  createLabelledField(wrapped`[all [of]|their|its] ${label} [there]`, rangeArea),
+  createLabelledField(
+    wrapped`[all [of]|their|its] [two|three|four|five] ${label} [there]`,
+    rangeArea,
+  ),
   pattern`${label} [no|#] from ${area}`.map(toField).withCost(1),
   pattern`${area} ${label}`.map(([found, name]) => toField([name, found])).withCost(4),
   createLabelledField(wrapped`[whatever|whichever] ${freeLabel}`, cellArea),

@@ -110,5 +110,8 @@ export const rowSearch = choice<RowSearch>(
   pattern`[find|look up] first (match|occurrence|instance|time) [of|for] ${key} [appears] in ${searchedField}`.map(
     ([found, place]) => matchIn(found, place),
   ),
+  pattern`(look up|find|match) [with|on|using] [(two|2|three|3|multiple) (criteria|conditions)] [:|,|-] ${condition.filter(({ kind }) => kind === 'and')}`
+    .map(([found]) => ({ condition: found }))
+    .withCost(3),
   horizontalSearch,
 );

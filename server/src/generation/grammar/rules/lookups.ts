@@ -1,5 +1,5 @@
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { choice, lookahead, optional } from '../parser/combinators.ts';
+import { choice, lookahead, optional, token } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { isSingleRow } from '../semantics/areas.ts';
@@ -17,7 +17,7 @@ import {
   type ImplicitField,
   type Value,
 } from '../semantics/values.ts';
-import { getHeadNoun, isEntityLabel, isNameLabel } from '../vocabulary/nouns.ts';
+import { DATE_VERBS, getHeadNoun, isEntityLabel, isNameLabel } from '../vocabulary/nouns.ts';
 import { toWordSet } from '../vocabulary/wordSet.ts';
 import { conditional } from './conditionals.ts';
 import { explicitTest } from './conditions.ts';
@@ -43,7 +43,7 @@ const ADDITIVE_NOUNS = toWordSet(
 );
 
 const RETURN = `return|returns|returning|give|gives|giving|get|gets|bring (back|over|in|across)|brings back|bring|pull [back|in|out|over|through|across]|pulls
-  |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)|spit out|read`;
+  |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)|spit out|read|result [is]`;
 const MATCHING = '[me] [back] [its|their|that|his|her] [matching|corresponding|associated]';
 const FROM_THAT_ROW =
   '[(from|in|on|for|of) (that|same|matching) (row|line)|next to it|beside it|for it|there|back|(under|below) it]';
@@ -151,7 +151,7 @@ const rowChoice = choice(
 
 const explicitVerb = choice<unknown>(
   phrase(
-    `(look up|looks up|find|fetch|pull [in|over|through|up]|bring (back|in|over)|retrieve|grab|fill in|return|get) ${MATCHING}`,
+    `(look up|looks up|find|fetch|pull [in|over|through|up]|bring [back|in|over]|retrieve|grab|fill in|return|get) ${MATCHING}`,
   ),
   requireFunction('VLOOKUP'),
   requireFunction('XLOOKUP'),
@@ -219,6 +219,16 @@ const question = choice(
     wrapped`(who|whose) ${condition}`,
     wrapped`who (drove|worked|sold|ordered|booked|was|is) ${rowFilter}`,
   ).map((found) => lookUp(PERSON, found)),
+  pattern`when (is|was|does|did) ${keyedSearch} ${optional(token(({ key: verb }) => (DATE_VERBS.has(verb) ? verb : null)))}`.map(
+    ([search, verb]) =>
+      lookUp(
+        {
+          ...createImplicitField('date'),
+          isPreferred: ({ words }) => words.some((word) => word.slice(0, 3) === verb?.slice(0, 3)),
+        },
+        search.condition,
+      ),
+  ),
   wrapped`who (is|has|owns) ${keyedSearch}`
     .map((search) => lookUp(PERSON, search.condition))
     .withCost(1),

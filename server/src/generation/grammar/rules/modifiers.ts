@@ -95,7 +95,7 @@ const ON =
   '[i am|we are] [still|stuck] (on|using|in|with|running)|(i|we) [only] (have|use)|for|(needs to|has to|must|should) work (in|on)';
 
 const excelVersion = choice(
-  wrapped`[${ON}] [old] (excel|office) ${version} [here|at work|only]`,
+  wrapped`[${ON}] [old] (excel|office|version) [version] [is] ${version} [here|at work|only]`,
   phrase(`[${ON}] [an] (old|older) (excel [version]|version [of excel]) [here|at work]`).map(
     () => EXCEL_VERSIONS[0],
   ),
@@ -130,7 +130,8 @@ const alreadyMet = phrase(`
   |exact [match|matches] [only]|(does not matter|no matter) (which|what) year|(any|in any|of any|regardless of) year|all years|(headers|header|headings) [is|are] (in|on) row 1|row 1 (is|has) (headers|header [row]|headings)
   |[with|has|there is|it has] [a] header row|(with|has) headers|first row is [a] (header|headers)|(skip|ignore|not|excluding|without|no|do not count|not counting) header [row]
   |(do not|without) (count|counting) [a|any] (row|rows|anyone|them|one) twice|(no|without|do not) double (count|counting)|count each row [only] once
-  |in (excel|google sheets|sheets|apple numbers)|on (ipad|iphone|phone|mac)|in total|altogether|overall|to (appear|show up|pop up|come up) [automatically]|automatically|[reverse|left|simple] look up
+  |in (excel|google sheets|sheets|apple numbers)|on (ipad|iphone|phone|mac)|in total|altogether|overall|to (appear|show up|pop up|come up) [automatically]|automatically|[reverse|left|simple|(two|2|multi|multiple) (criteria|condition)] look up
+  |(some|a few|one|a couple) [cells|rows|of them] (are|is|may be|might be) (blank|empty|missing)|[with|there are|it has] [some|a few] (gaps|blanks)
 `);
 
 export const modifiers: Category = {

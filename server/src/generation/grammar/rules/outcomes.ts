@@ -42,7 +42,7 @@ export const plainResult = choice<Value>(
     pattern`${amountName} [of] ${fixedAmount}`.map(([, found]) => found),
     pattern`${fixedAmount} ${amountName}`.map(([found]) => found),
   ).withCost(2),
-  wrapped`(free|nothing|none) \( ${number} \)`,
+  wrapped`(free|nothing|none|nil|zero) \( ${number} \)`,
   wrapped`${number} \( (free|nothing|none) \)`,
   pattern`[a] (dash|hyphen) ${resultText}`.map(([text]) => (text.value === '-' ? text : null)),
   phrase('[a] (dash|hyphen)').map(() => ({ kind: 'text', value: '-' })),

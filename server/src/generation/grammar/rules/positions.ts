@@ -7,12 +7,13 @@ import { compileRange, compileValue } from '../semantics/compileValue.ts';
 import type { Key } from '../semantics/keyColumns.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { getFieldType } from '../semantics/resolveField.ts';
-import { createScalar, type Field, type Value } from '../semantics/values.ts';
-import { IS_FILLED } from './complements.ts';
+import { createNumberLiteral, createScalar, type Field, type Value } from '../semantics/values.ts';
+import { compareWith, IS_FILLED } from './complements.ts';
 import { rangeField } from './fields.ts';
 import { key } from './keys.ts';
-import type { Category } from './nonterminals.ts';
-import { ordinal } from './numbers.ts';
+import { phrase } from '../parser/phrase.ts';
+import { type Category, complement } from './nonterminals.ts';
+import { integer, ordinal } from './numbers.ts';
 
 const line = rangeField.filter(
   ({ area }) => area !== null && (isSingleColumn(area) || isSingleRow(area)),
@@ -52,7 +53,7 @@ export const positions: Category = {
     choice(
       wrapped`row [number] (of|for|where) ${keyInLine}`,
       wrapped`(what|which) row [number] [is|does|has] ${keyInLine}`,
-      pattern`(what|which) row [number] (in|of) ${line} (has|contains) ${key}`.map(
+      pattern`[in|on] (what|which) row [number] (in|of) ${line} (has|contains|is) ${key} [in|on]`.map(
         ([range, found]): [Key, Field] => [found, range],
       ),
     )
@@ -66,6 +67,25 @@ export const positions: Category = {
       .map(([found, range]) => findPosition(found, range, 'range')),
     wrapped`(position of|what position is) ${keyInLine}`.map(([found, range]) =>
       findPosition(found, range, 'range'),
+    ),
+    pattern`${choice<1 | 'last'>(
+      phrase('first').map(() => 1),
+      phrase('last').map(() => 'last'),
+    )} ${choice(
+      complement,
+      phrase('not zero').map(() => compareWith('<>', createNumberLiteral(0))),
+    )} ${ENTRY} [in|of|from] ${line}`.map(([occurrence, found, range]) =>
+      createLookup({ query: { values: [range], condition: found.apply(range) }, occurrence }),
+    ),
+    pattern`[value|cell|number] (in|at) ${choice(wrapped`row ${integer}`, wrapped`${ordinal} row`)} [,|and] ${choice(wrapped`column ${integer}`, wrapped`${ordinal} column`)} (of|in) ${rangeField.filter(({ area }) => area !== null && area.firstRow !== null)}`.map(
+      ([row, column, block]) =>
+        createScalar('unknown', (scope) =>
+          createCall('INDEX', [
+            compileRange(block, scope, 'wholeColumn'),
+            createNumber(row),
+            createNumber(column),
+          ]),
+        ),
     ),
     wrapped`(last|final|bottom) ${entryLine}`.map((range) => findEntry(range, 'last')).withCost(1),
     wrapped`first (not (blank|empty)|filled [in]) ${ENTRY} (in|of|from) ${line}`.map((range) =>

@@ -1,9 +1,12 @@
-import { createCall } from '../../../formula/syntax/builders.ts';
+import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import { chain, choice, optional } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { compileRange } from '../semantics/compileValue.ts';
+import { anchorEndpoint } from '../semantics/anchorReferences.ts';
+import { assertValid } from '../semantics/Reading.ts';
+import { integer } from './numbers.ts';
 import { isCell } from '../semantics/areas.ts';
 import {
   joinPredicates,
@@ -53,7 +56,7 @@ function matchText(position: TextMatch['position'], operand: Value): Predicate {
 const textPosition = phraseTable({
   anywhere: 'contains|contain|containing|includes|include|mentions|mention|mentioning',
   start: '(starts|start|starting|begins|begin|beginning) with',
-  end: '(ends|end|ending) (with|in)',
+  end: '(ends|end|ending|finish|finishes|finishing) (with|in)',
 });
 
 const ANYWHERE = '(anywhere|somewhere) [in (it|them|text|cell)]|in (it|them) [anywhere|somewhere]';
@@ -96,6 +99,11 @@ const repetition = wrapped`([a] (duplicate|dupe)|duplicated|repeated|duplicates)
   isRepeatedIn,
 );
 
+const rankEnd = phraseTable({
+  LARGE: 'top|highest|biggest|largest|best',
+  SMALL: 'bottom|lowest|smallest|worst',
+});
+
 /** "C2 is the highest in C2:C12". */
 const columnExtreme =
   pattern`${phraseTable({ MAX: 'highest|biggest|largest|top|max', MIN: 'lowest|smallest|cheapest|min' })} [one|value] (in|of) ${listField}`.map(
@@ -108,6 +116,34 @@ const columnExtreme =
       ),
   );
 
+/** "B2 is in the top 3 of B2:B12". */
+const topRank = pattern`(in|one of|among) ${choice(
+  pattern`${rankEnd} ${integer}`,
+  pattern`${integer} ${rankEnd}`.map(([count, end]): ['LARGE' | 'SMALL', number] => [end, count]),
+)} [values|scores] (in|of) ${listField}`.map(([[name, count], range]) =>
+  compareWith(
+    name === 'LARGE' ? '>=' : '<=',
+    createScalar('number', (scope) =>
+      createCall(name, [compileRange(range, scope, 'wholeColumn'), createNumber(count)]),
+    ),
+  ),
+);
+
+/** Counts from the first row down to the current one. */
+const IS_SEEN_BEFORE: Predicate = {
+  type: 'unknown',
+  apply: (subject) => ({
+    kind: 'function',
+    subject,
+    needsBlankGuard: false,
+    compile: (node) => {
+      assertValid(node.type === 'reference' && !node.end && node.start.row, 'not a cell');
+      const rowsSoFar = { ...node, start: anchorEndpoint(node.start), end: node.start };
+      return createBinary('>', createCall('COUNTIF', [rowsSoFar, node]), createNumber(1));
+    },
+  }),
+};
+
 /** What can follow "is" or "is not". */
 const description = choice(
   complement,
@@ -115,6 +151,9 @@ const description = choice(
   membership,
   repetition,
   columnExtreme,
+  topRank,
+  phrase('a repeat|already (above|listed above|in list above)').map(() => IS_SEEN_BEFORE),
+  phrase('first (occurrence|time it appears|instance)').map(() => negatePredicate(IS_SEEN_BEFORE)),
   wrapped`unique ${inList}`.map((range) => negatePredicate(isRepeatedIn(range))),
   wrapped`([exactly] equal to|[exactly] same as|identical to) ${equalityAfterOperator}`,
   wrapped`(set to|marked [as]|listed as|labelled|labeled|tagged [as]|flagged [as]|showing) ${equalityAfterSays}`,
@@ -152,6 +191,12 @@ const verbPhrase = choice(
   phrase(
     `(has|have|contains) (nothing|no (value|entry|date|data)) [in (it|them)|entered] [yet]`,
   ).map(() => IS_BLANK),
+  phrase(
+    '[has] [already] (appeared|appears|come up|shown up|been (seen|listed|used)) (above|before|earlier|already|higher up|further up) [in [that|same] (column|list)]',
+  ).map(() => IS_SEEN_BEFORE),
+  pattern`(appears|comes [up]|shows up|occurs) for first time ${inList}`.map(() =>
+    negatePredicate(IS_SEEN_BEFORE),
+  ),
   phrase('(has|have) [already] (passed|gone by)').map(() => IS_PAST),
 );
 

@@ -2,7 +2,13 @@ import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
 import { choice, lookahead, token, tokenRuns } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
-import { type Area, createColumnArea, isCell, type RowSpan } from '../semantics/areas.ts';
+import {
+  type Area,
+  createColumnArea,
+  isCell,
+  isSingleRow,
+  type RowSpan,
+} from '../semantics/areas.ts';
 import type { Token } from '../tokens/token.ts';
 import { isReservedWord } from '../vocabulary/reservedWords.ts';
 import { integer } from './numbers.ts';
@@ -107,6 +113,7 @@ const localArea = choice(
   column,
   cell,
   wrapped`[whole|entire] [range|cells|column|columns|table|grid|block] ${typedReference.filter((area) => !isCell(area))}`,
+  wrapped`row ${typedReference.filter(isSingleRow)}`,
   spelledRange,
 );
 

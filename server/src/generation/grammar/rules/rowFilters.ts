@@ -18,12 +18,13 @@ import { verbalPredicate, withMorePredicates } from './predicates.ts';
 import { rowSpan } from './references.ts';
 
 const WHERE =
-  'where|were|when|whenever|wherever|if|whose|(for|in) which|as long as|provided|that|which|who';
+  'where|were|when|whenever|wherever|if|whose|(for|in) which|as long as|provided|that|which|who|[all] what';
 
 /** A noun for the rows themselves, which needs no column: "the orders that ...". */
 export const rowNoun = choice<unknown>(
   phrase(`${ROWS}|everyone|everybody|anyone|anybody|everything|anything|values|things`),
   wrapped`[all|any|every] ${label.filter(isEntityLabel)}`,
+  phrase('days|weeks|months|years').withCost(2),
 );
 
 const sameAsCurrentRow = choice(
@@ -59,13 +60,15 @@ const selection = choice(
 );
 
 const excludedKind = choice(
-  phrase("[any|all] (zeros|zeroes|0s|0 's|zero (values|amounts|cells|scores))").map(() =>
+  phrase("[any|all] (zeros|zeroes|zero|0|0s|0 's|zero (values|amounts|cells|scores))").map(() =>
     compareWith('=', createNumberLiteral(0)),
   ),
   phrase('[any|all] (negatives|negative (values|numbers|amounts|ones))').map(() =>
     compareWith('<', createNumberLiteral(0)),
   ),
-  phrase('[any|all] (blanks|empties|(blank|empty) (cells|ones|rows|values))').map(() => IS_BLANK),
+  phrase('[any|all|those] (blanks|empties|blank|empty|(blank|empty) (cells|ones|rows|values))').map(
+    () => IS_BLANK,
+  ),
 );
 
 const excluded = choice(
@@ -89,6 +92,9 @@ const filterItem = choice(
     ([, found]) => found,
   ),
   wrapped`(${EXCLUDING}|but not|unless) ${excluded}`.map(negate),
+  pattern`[for|of] ${rowNoun} (${EXCLUDING}|but [not]) ${excluded}`.map(([, found]) =>
+    negate(found),
+  ),
 );
 
 /** "in rows 2 to 12" can stand between the conditions. */

@@ -139,6 +139,14 @@ function getResultCost({ words, keys }: WordRun): number | null {
       ? 1
       : null;
   }
+  if (
+    words.length === 2 &&
+    isNameWord(first) &&
+    /^(top|tier|band|level|grade|group|zone|class|phase)$/.test(first.key) &&
+    rest.every(isNameSuffix)
+  )
+    return 1;
+
   const isListed = STATUS_TEXTS.has(keys) || RESULT_TEXTS.has(keys);
   if (isListed && (first.isCapitalized || first.omittedWord === null))
     return first.isCapitalized ? 1 : 3;

@@ -21,7 +21,7 @@ function hasAnchor({ start, end }: ReferenceNode): boolean {
   return Boolean(start.row?.isAbsolute || end?.row?.isAbsolute);
 }
 
-function anchorEndpoint({ column, row }: Endpoint): Endpoint {
+export function anchorEndpoint({ column, row }: Endpoint): Endpoint {
   return {
     ...(column && { column: { ...column, isAbsolute: true } }),
     ...(row && { row: { ...row, isAbsolute: true } }),

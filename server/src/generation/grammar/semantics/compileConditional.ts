@@ -2,7 +2,14 @@ import { createCall } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { compileCondition } from './compileCondition.ts';
 import { compileValue } from './compileValue.ts';
-import { type Condition, getConditionValues, getMembers, getTests, negate } from './conditions.ts';
+import {
+  type Condition,
+  getConditionValues,
+  getMembers,
+  getTests,
+  isOrdering,
+  negate,
+} from './conditions.ts';
 import { findSharedSubject, type Outcome, resolveOutcomes } from './outcomes.ts';
 import { assertUnambiguous, assertValid } from './Reading.ts';
 import { isSameSubject, resolveCondition } from './resolveCondition.ts';
@@ -20,14 +27,27 @@ export interface Branch {
 export interface Conditional {
   /** The subject of conditions that name none: H2 in "turn H2 into a number: High is 3". */
   subject?: Value;
+  /** What "if higher" refers to after "compare B2 with C2". */
+  comparison?: Condition;
   branches: Branch[];
   otherwise?: Outcome;
 }
 
 /** A condition without a subject continues with the subject of the branch before it. */
-function resolveConditions({ branches }: Conditional, scope: Scope): Condition[] {
-  let current = scope;
+function resolveConditions({ branches, comparison }: Conditional, scope: Scope): Condition[] {
+  let current: Scope = { ...scope, previousCondition: comparison };
   return branches.map(({ condition }) => {
+    // After "B2 is over 100", a bare word is not a text that B2 might hold.
+    const isBareText = getTests(condition).some(
+      ({ subject }) => subject.kind === 'implicit' && subject.type === 'text',
+    );
+    assertValid(
+      !isBareText ||
+        !current.previousCondition ||
+        !getTests(current.previousCondition).some(isOrdering),
+      'text after numbers',
+    );
+
     const resolved = resolveCondition(condition, current);
     const subject = findSharedSubject([resolved], current) ?? scope.subject;
     current = { ...scope, subject, previousCondition: resolved };

@@ -71,6 +71,14 @@ export function compare(subject: Value, operator: ComparisonOperator, operand: V
   return { kind: 'comparison', subject, operator, operand };
 }
 
+export function isOrdering(
+  condition: Condition,
+): condition is Comparison & { operator: '<' | '<=' | '>' | '>=' } {
+  return (
+    condition.kind === 'comparison' && condition.operator !== '=' && condition.operator !== '<>'
+  );
+}
+
 export function isJunction(condition: Condition): condition is Junction {
   return condition.kind === 'and' || condition.kind === 'or';
 }

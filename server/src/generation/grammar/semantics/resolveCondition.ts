@@ -3,7 +3,9 @@ import {
   type Comparison,
   type Condition,
   getMembers,
+  getTests,
   isJunction,
+  isOrdering,
   join,
   type Negation,
   type Test,
@@ -45,15 +47,16 @@ function assertSatisfiable(condition: Condition, scope: Scope): void {
   }
 }
 
-function assertComparable({ subject, operator, operand }: Comparison, scope: Scope): void {
+function assertComparable(comparison: Comparison, scope: Scope): void {
+  const { subject, operand } = comparison;
   const subjectType = getValueType(subject, scope);
-  const isOrdering = operator !== '=' && operator !== '<>';
 
   assertValid(!isSameSubject(subject, operand, scope), 'a field compared with itself');
   if (operand.kind === 'number') {
     assertValid(subjectType !== 'date' && subjectType !== 'time', 'a date compared with a number');
   }
-  if (operand.kind === 'text') assertValid(!isOrdering && subjectType !== 'date', 'text in order');
+  if (operand.kind === 'text')
+    assertValid(!isOrdering(comparison) && subjectType !== 'date', 'text in order');
 }
 
 function resolveTest(test: Test, scope: Scope): Test {
@@ -78,7 +81,20 @@ export function resolveCondition(condition: Condition, scope: Scope): Condition 
   }
   if (!isJunction(condition)) return resolveTest(condition, scope);
 
-  const members = condition.conditions.map((member) => resolveCondition(member, scope));
+  const members: Condition[] = [];
+  for (const member of condition.conditions) {
+    // In "over 100 in B but under 500", the second bound is on B too.
+    const previous = members.flatMap(getTests).at(-1);
+    const continuesBounds =
+      previous &&
+      isOrdering(previous) &&
+      isOrdering(member) &&
+      member.subject.kind === 'implicit' &&
+      previous.operand.kind === member.operand.kind;
+    members.push(
+      resolveCondition(continuesBounds ? { ...member, subject: previous.subject } : member, scope),
+    );
+  }
   const junction = join(condition.kind, members);
   assertSatisfiable(junction, scope);
   return junction;

@@ -1,5 +1,10 @@
 import { toColumnIndex, toColumnLetter } from '../../../formula/syntax/columnLetters.ts';
-import { getLabelType, isGenericLabel, isKnownLabelWord } from '../vocabulary/nouns.ts';
+import {
+  getLabelType,
+  isCalendarLabel,
+  isGenericLabel,
+  isKnownLabelWord,
+} from '../vocabulary/nouns.ts';
 import {
   type Area,
   createColumnArea,
@@ -76,7 +81,8 @@ function assumeColumn(label: Label, { reading, rows }: Scope): Binding {
       getBindings(reading, ['mention']).some(
         (key) => isCell(key.area) && getFieldType(key) === 'text',
       ));
-  const isColumnName = !isGenericLabel(label) && label.words.every(isKnownLabelWord);
+  const isColumnName =
+    !isGenericLabel(label) && !isCalendarLabel(label) && label.words.every(isKnownLabelWord);
   assertValid(canAssume && isColumnName && reading.headerColumns.length === 0, 'unplaced noun');
 
   const assumedBindings = reading.columnMappings.map(({ name, letter }) => ({
@@ -208,6 +214,8 @@ export function resolveImplicit(value: Value, scope: Scope): Exclude<Value, Impl
 
   const { subject, reading, rows } = scope;
   if (!subject || subject.kind === 'implicit') return inferField(value, scope);
+
+  if (!rows && value.type !== 'date') return subject;
 
   // "Count A in March, dates in C": a column that was declared for the purpose comes first.
   const hasDeclaredField =

@@ -97,7 +97,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   value: 'vaule valeu',
   where: 'wher whre wehre',
   which: 'wich whcih',
-  with: 'wiht wth',
+  with: 'wiht wth w',
   you: 'u',
 };
 

@@ -64,7 +64,7 @@ const CATEGORY_NOUNS = toWordSet(`
 const TEXT_NOUNS = toWordSet(`
   name surname firstname lastname email address phone id code sku barcode isbn ref reference
   description memo note comment text word url link username postcode zip header heading detail
-  remark feedback initial extension domain serial plate key rsvp
+  remark feedback initial extension domain serial plate key rsvp mail medal signup
 `);
 
 /** What a row stands for, so "how many orders" counts rows. */
@@ -175,6 +175,10 @@ export function isProseLabel(label: Label): boolean {
   return /^(memo|description|note|comment|remark|feedback|detail|address|text|url|message)$/.test(
     getHeadNoun(label),
   );
+}
+
+export function isCalendarLabel(label: Label): boolean {
+  return /^(day|week|month|year)$/.test(getHeadNoun(label));
 }
 
 export function isCategoryLabel(label: Label): boolean {
