@@ -1,7 +1,9 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { selectWasDeletionRequested } from '../redux/accountEndpoints';
-import { useAppSelector } from '../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { selectIsTokenRejected } from '../redux/sessionSlice';
+import { endSession } from '../redux/sessionThunks';
 import { useEndSession } from './useEndSession';
 import { useShowToast } from './useShowToast';
 import { useTranslate } from './useTranslate';
@@ -10,15 +12,28 @@ import { useTranslate } from './useTranslate';
 export function useTokenRejection(): void {
   const isTokenRejected = useAppSelector(selectIsTokenRejected);
   const wasDeletionRequested = useAppSelector(selectWasDeletionRequested);
-  const endSession = useEndSession();
+  const isOnSharedFormula = usePathname().startsWith('/s/');
+  const dispatch = useAppDispatch();
+  const endSessionAndNavigate = useEndSession();
   const showToast = useShowToast();
   const translate = useTranslate();
 
   useEffect(() => {
     if (!isTokenRejected) return;
-    void endSession();
+
+    // A shared formula belongs to no session, so its reader stays on it.
+    void (isOnSharedFormula ? dispatch(endSession()) : endSessionAndNavigate());
+
     // After a lost response, a 401 is consistent with a deletion but does not confirm it.
     const key = wasDeletionRequested ? 'account.deletion.sessionEnded' : 'errors.unauthorized';
     showToast({ message: translate(key), isError: true });
-  }, [isTokenRejected, wasDeletionRequested, endSession, showToast, translate]);
+  }, [
+    isTokenRejected,
+    wasDeletionRequested,
+    isOnSharedFormula,
+    dispatch,
+    endSessionAndNavigate,
+    showToast,
+    translate,
+  ]);
 }

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import type { Notation } from '../services/api/operations';
 import type { Conversion, Me } from '../services/api/schema';
 import { billingApi } from './billingEndpoints';
@@ -36,7 +36,8 @@ function limitEntries(entries: CachedConversion[]): CachedConversion[] {
 }
 
 function omitEntry(state: CacheState, conversionId: string): CachedConversion[] {
-  return (state.entries ?? []).filter((entry) => entry.conversion.id !== conversionId);
+  // Without `original`, measuring the entries would create a draft proxy for every token.
+  return (original(state)?.entries ?? []).filter((entry) => entry.conversion.id !== conversionId);
 }
 
 const { convert, listConversions, deleteConversion } = conversionApi.endpoints;

@@ -30,6 +30,16 @@ describe('a session that was revoked on another device', () => {
     expect(screen.queryByText('salary of Dana', { includeHiddenElements: true })).toBeNull();
   });
 
+  test('keeps a shared formula open', async () => {
+    const app = await renderResult();
+    app.server.account.token = null;
+
+    await app.restart(`/s/${app.conversion.id}`);
+
+    expect(await screen.findByLabelText(app.conversion.formula)).toBeOnTheScreen();
+    expect(await app.services.tokenStorage.readToken()).toBeNull();
+  });
+
   test('leaves an empty history after a restart', async () => {
     const app = await revokeOnResult();
 

@@ -1,24 +1,39 @@
 import type { FormulaToken, Step } from '../../services/api/schema';
 import { getDisplayText } from '../formula/displayText';
 
+type TokenRange = Step['tokenRange'];
+
+function getLength({ start, end }: TokenRange): number {
+  return end - start;
+}
+
+/** A call that occurs several times has only one step, so its repeats are matched by their text. */
+function occursAt(range: TokenRange, index: number, tokens: FormulaToken[]): boolean {
+  if (range.start === index) return true;
+
+  const partTokens = tokens.slice(range.start, range.end);
+  const isCall = partTokens[0]?.kind === 'function' && partTokens.at(-1)?.kind === 'close';
+  return isCall && partTokens.every(({ text }, offset) => text === tokens[index + offset]?.text);
+}
+
 /** The text of a step's part, with "…" for each part that an earlier step has explained. */
 export function abbreviatePart(step: Step, steps: Step[], tokens: FormulaToken[]): string {
   const { start, end } = step.tokenRange;
-  const innerRanges = steps
+  const explainedRanges = steps
     .filter((other) => other.order < step.order)
     .map((other) => other.tokenRange)
-    .filter((range) => range.start >= start && range.end <= end)
-    .filter((range) => range.end - range.start > 1 && range.end - range.start < end - start);
+    .filter((range) => getLength(range) > 1 && getLength(range) < end - start)
+    .sort((left, right) => getLength(right) - getLength(left));
 
-  function isInner(index: number): boolean {
-    return innerRanges.some((range) => index >= range.start && index < range.end);
+  let text = '';
+  let index = start;
+  while (index < end) {
+    const token = tokens[index];
+    const range = explainedRanges.find((candidate) => occursAt(candidate, index, tokens));
+
+    if (range) text += '…';
+    else if (token) text += getDisplayText(token);
+    index += range ? getLength(range) : 1;
   }
-
-  return tokens
-    .slice(start, end)
-    .map((token, offset) => {
-      if (!isInner(start + offset)) return getDisplayText(token);
-      return isInner(start + offset - 1) ? '' : '…';
-    })
-    .join('');
+  return text;
 }

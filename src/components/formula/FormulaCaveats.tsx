@@ -23,7 +23,7 @@ export function FormulaCaveats({ formula }: { formula: SharedFormula }): ReactEl
         <Notice key={warning} icon="warning-outline" tone="premium" message={warning} />
       ))}
       {formula.minimumVersion && (
-        <NoteRow icon="apps-outline">{describeVersion(formula, translate)}</NoteRow>
+        <NoteRow icon="laptop-outline">{describeVersion(formula, translate)}</NoteRow>
       )}
       {formula.needsArrayEntry && (
         <NoteRow icon="return-down-back-outline">{translate('result.needsArrayEntry')}</NoteRow>

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useFormulaSettings } from '../../hooks/useFormulaSettings';
 import { useTranslate } from '../../hooks/useTranslate';
 import type { Target } from '../../services/api/schema';
@@ -29,11 +28,6 @@ export function FormulaSettingsButton({
     .filter(Boolean)
     .join(' · ');
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   return (
     <>
       <TextButton
@@ -42,7 +36,7 @@ export function FormulaSettingsButton({
         variant="caption"
         color="textSecondary"
         trailingIcon="chevron-down"
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
         style={{ flexShrink: 1 }}
       />
       <FormulaSettingsSheet

@@ -4,10 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../hooks/useTranslate';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useColors } from '../ui/theme';
+import { TAB_BAR_HEIGHT, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-
-const TAB_BAR_HEIGHT = 58;
 
 const TABS = [
   { routeName: 'index', titleKey: 'common.tabs.convert', icon: 'sparkles' },

@@ -43,6 +43,10 @@ function SharedFormulaDetails({ formula }: { formula: SharedFormula }): ReactEle
         </View>
       </View>
       <FormulaCaveats formula={formula} />
+      <View style={styles.actions}>
+        <CopyFormulaButton formula={formula.formula} />
+        <Button variant="secondary" label={translate('share.makeYourOwn')} onPress={goToConvert} />
+      </View>
     </>
   );
 }
@@ -81,20 +85,7 @@ export function SharedFormulaScreen({ slug }: { slug: string }): ReactElement {
   }
 
   return (
-    <ScrollScreen
-      footer={
-        formula && (
-          <>
-            <CopyFormulaButton formula={formula.formula} />
-            <Button
-              variant="secondary"
-              label={translate('share.makeYourOwn')}
-              onPress={goToConvert}
-            />
-          </>
-        )
-      }
-    >
+    <ScrollScreen>
       <BrandHeader
         action={
           <IconButton
@@ -116,5 +107,6 @@ const styles = StyleSheet.create({
   closeButton: { marginRight: -12 },
   request: { gap: 10, marginTop: 8 },
   origin: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  actions: { gap: 12 },
   settings: { flexDirection: 'row', marginBottom: -12 },
 });

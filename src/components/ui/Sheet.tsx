@@ -1,10 +1,19 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useRevealFocusedInput } from '../../hooks/useRevealFocusedInput';
 import { useTranslate } from '../../hooks/useTranslate';
 import { Text } from './Text';
 import { CONTENT_COLUMN, createStyles, MOTION_DURATION_MS, RADII, SCREEN_MARGIN } from './theme';
@@ -31,12 +40,17 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
   const progress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
 
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  useRevealFocusedInput(scrollRef, contentRef);
+
   // Stays true during the closing animation.
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) setIsMounted(true);
 
   useEffect(() => {
     if (!isMounted) return;
+    Keyboard.dismiss();
     progress.set(
       withTiming(isVisible ? 1 : 0, TIMING, (isFinished) => {
         if (isFinished && !isVisible) scheduleOnRN(setIsMounted, false);
@@ -90,11 +104,13 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
               </View>
             </GestureDetector>
             <ScrollView
+              ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
             >
-              {children}
+              <View ref={contentRef} collapsable={false} style={styles.content}>
+                {children}
+              </View>
             </ScrollView>
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>

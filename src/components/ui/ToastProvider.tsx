@@ -1,12 +1,19 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext, type Toast } from '../../hooks/useShowToast';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { createStyles, MIN_TOUCH_SIZE, MOTION_DURATION_MS, SCREEN_MARGIN } from './theme';
+import {
+  createStyles,
+  MIN_TOUCH_SIZE,
+  MOTION_DURATION_MS,
+  SCREEN_MARGIN,
+  TAB_BAR_HEIGHT,
+} from './theme';
 
 function getDurationMs({ action, isError }: Toast): number {
   if (action) return 8000;
@@ -16,6 +23,7 @@ function getDurationMs({ action, isError }: Toast): number {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -25,6 +33,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
+  // A toast with an action is within reach of the thumb, unless the keyboard would cover it.
+  const position =
+    toast?.action && !isKeyboardVisible
+      ? { bottom: insets.bottom + TAB_BAR_HEIGHT + 12 }
+      : { top: Math.max(insets.top, 8) + 4 };
+
   function runAction(): void {
     setToast(null);
     toast?.action?.onPress();
@@ -33,11 +47,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={setToast}>
       {children}
-      <View style={[styles.overlay, { top: insets.top + 4 }]}>
+      <View style={[styles.overlay, position]}>
         {toast && (
           <Animated.View
             role="status"
-            entering={FadeInUp.duration(MOTION_DURATION_MS)}
+            entering={FadeIn.duration(MOTION_DURATION_MS)}
             exiting={FadeOut.duration(MOTION_DURATION_MS)}
             style={styles.toast}
           >

@@ -127,6 +127,7 @@ export const TYPOGRAPHY = {
 export const RADII = { small: 10, input: 14, button: 16, card: 18, sheet: 28, pill: 999 };
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;
+export const TAB_BAR_HEIGHT = 58;
 export const MOTION_DURATION_MS = 220;
 
 /** Centres a column of phone proportions on a tablet. */
