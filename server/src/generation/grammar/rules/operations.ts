@@ -4,7 +4,14 @@ import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { isCell } from '../semantics/areas.ts';
 import { createOption } from '../semantics/facts.ts';
-import { createImplicitField, type Step, type Value, type ValueType } from '../semantics/values.ts';
+import {
+  type Calculation,
+  createImplicitField,
+  isField,
+  type Step,
+  type Value,
+  type ValueType,
+} from '../semantics/values.ts';
 import { field } from './fields.ts';
 import { type Category, operand } from './nonterminals.ts';
 import { integer } from './numbers.ts';
@@ -15,7 +22,7 @@ const IMPLICIT = createImplicitField('unknown');
 
 export const IT = 'it|them|that|this|result|answer|cell|each one|whole thing';
 
-export const EXTRACT = `[i] [only] (want|need) [only]|[only] (extract|pull|grab|take|get|keep|isolate|return|show|give me|strip out|pick|fetch) [out] [only]|only`;
+export const EXTRACT = `[i] [only] (want|need) [only]|[to] [only] (extract|pull|grab|take|get|keep|isolate|return|show|give me|strip out|pick|fetch) [out] [only]|only`;
 
 export const CONVERT = 'convert|turn|change|make|put|format|show|display|write|express';
 
@@ -40,9 +47,8 @@ export function applyStep([step, input]: readonly [Step, Value]): Value | null {
 /** Applies `build` unless the input is known to be of another type than one of `types`. */
 export function restrictStep(types: ValueType[], build: (input: Value) => Value | null): Step {
   return (input) => {
-    const isField = input.kind === 'field' || input.kind === 'implicit';
     const type = input.kind === 'calculation' ? input.type : input.kind;
-    const isAccepted = isField || type === 'unknown' || types.includes(type as ValueType);
+    const isAccepted = isField(input) || type === 'unknown' || types.includes(type as ValueType);
     return isAccepted ? build(input) : null;
   };
 }
@@ -62,12 +68,33 @@ export function defineStep(step: Parser<Step>): Category {
   return { steps: [step], decisions: [step.map((apply) => apply(IMPLICIT)).withCost(2)] };
 }
 
+/** The result of a noun, which a further noun more likely restates than refines. */
+interface NamedResult extends Calculation {
+  isNamed: true;
+}
+
+export function asNamedResult(result: Value | null): NamedResult | null {
+  return result?.kind === 'calculation' ? { ...result, isNamed: true } : null;
+}
+
 /** An operation that is a noun: "the last word of A2", or "keep the last word". */
 export function defineNoun(noun: Parser<Step>, prepositions = 'of|from|in|out of|for'): Category {
-  const applied = pattern`${noun} ${prepositions} ${source}`.map(applyStep);
+  const applied = pattern`${noun} ${prepositions} ${source}`.map(applyStep).map(asNamedResult);
+  const step = choice(
+    wrapped`[its|their] ${noun} [only|on its own]`.map(
+      (apply): Step =>
+        (input) =>
+          isField(input) ? asNamedResult(apply(input)) : null,
+    ),
+    wrapped`${EXTRACT} [its|their] ${noun} [only|out]`.map(
+      (apply): Step =>
+        (input) =>
+          'isNamed' in input ? null : asNamedResult(apply(input)),
+    ),
+  );
   return mergeCategories(
     { operands: [applied], requests: [wrapped`${EXTRACT} ${applied}`] },
-    defineStep(wrapped`[${EXTRACT}] [its|their] ${noun} [only|out|on its own]`.withCost(1)),
+    defineStep(step.withCost(1)),
   );
 }
 

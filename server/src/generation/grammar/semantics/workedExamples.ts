@@ -2,6 +2,7 @@ import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findNodes } from '../../../formula/syntax/traverse.ts';
 import { type Estimate, estimateValue } from './estimateValue.ts';
 import { assertValid, type Reading } from './Reading.ts';
+import { getNumberValue, listOperands } from '../../../formula/syntax/literals.ts';
 
 const TOLERANCE = 1e-9;
 
@@ -25,6 +26,25 @@ function isExpected(result: Estimate, output: string): boolean {
   return Math.abs(result - expectedNumber) < TOLERANCE;
 }
 
+/** A regular expression for the texts that one operand of "&" can yield. */
+function describePiece(node: FormulaNode): string {
+  if (node.type === 'string') return node.value.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  if (node.type === 'reference') return '[\\p{L}\\d]+';
+
+  const length =
+    node.type === 'call' && /^(LEFT|RIGHT)$/.test(node.name) ? getNumberValue(node.args[1]) : null;
+  assertValid(length !== null, 'a result whose form is unknown');
+  return `[\\p{L}\\d]{${length}}`;
+}
+
+/** Without an input, only the literals and lengths of a joined text can be compared. */
+function hasFormOf(tree: FormulaNode, output: string): boolean {
+  const pieces = listOperands(tree, '&');
+  return (
+    pieces.length > 1 && new RegExp(`^${pieces.map(describePiece).join('')}$`, 'u').test(output)
+  );
+}
+
 /** An example in a description is a clause like any other: the formula must agree with it. */
 export function assertExamplesHold(tree: FormulaNode, reading: Reading): void {
   const samples = reading.getFacts('sample').map(({ text }) => text);
@@ -32,10 +52,9 @@ export function assertExamplesHold(tree: FormulaNode, reading: Reading): void {
   for (const { input, output } of reading.getFacts('workedExample')) {
     const [onlySample] = samples.length === 1 ? samples : [];
     const stated = input ?? onlySample;
-    assertValid(
-      stated !== undefined && isExpected(runOnInput(tree, stated), output),
-      'contradicts its worked example',
-    );
+    const holds =
+      stated === undefined ? hasFormOf(tree, output) : isExpected(runOnInput(tree, stated), output);
+    assertValid(holds, 'contradicts its worked example');
   }
 
   const splitsText = findNodes(tree, 'call').some(({ name }) => /^TEXT(BEFORE|AFTER)$/.test(name));

@@ -3,6 +3,7 @@ import { join, type Condition } from '../../semantics/conditions.ts';
 import { isImported } from '../../semantics/imports.ts';
 import { compileList, type List, type ListValue, toList } from '../../semantics/lists.ts';
 import { createScalar, type Step } from '../../semantics/values.ts';
+import { assertValid } from '../../semantics/Reading.ts';
 
 /** Returns null if the clause does not fit the list. */
 export type Refinement = (list: List) => List | null;
@@ -16,7 +17,18 @@ export function createListValue(list: List): ListValue {
     if (!list.isDistinct) reading.takeOption('keepsDuplicates');
 
     const needsQuery = reading.isFunctionRequired('QUERY') || isImported(reading);
-    return needsQuery ? compileQuery(list, scope) : compileList(list, scope, 'spilled');
+    const tree = needsQuery ? compileQuery(list, scope) : compileList(list, scope, 'spilled');
+    // "Top 3 scores, names in A" may ask for the names.
+    const readsDeclaredColumns = reading
+      .getFacts('declaration')
+      .every(({ area }) =>
+        reading.usages.some(
+          ({ area: used }) =>
+            used.firstColumn <= area.firstColumn && area.firstColumn <= used.lastColumn,
+        ),
+      );
+    assertValid(!list.limit || readsDeclaredColumns, 'a top list that omits a declared column');
+    return tree;
   });
   return {
     ...calculation,

@@ -12,7 +12,15 @@ import { defineOptions, mergeCategories } from '../operations.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { addCondition, createListValue, type Refinement, toListStep } from './listValues.ts';
 import { type Direction, extreme, ordering, sortBy } from './orders.ts';
-import { columns, filter, isPlural, LIST, people, toFilteredList } from './selections.ts';
+import {
+  columns,
+  filter,
+  isPlural,
+  LIST,
+  mentionsQuery,
+  people,
+  toFilteredList,
+} from './selections.ts';
 
 const DISTINCT = 'unique|distinct|different|deduplicated|deduped';
 const DUPLICATES = 'duplicates|dupes|repeats|duplicate (values|rows|entries|names)|doubles';
@@ -25,7 +33,7 @@ const implicitColumn = phrase('it|them|ones').map((): Value[] => [createImplicit
 const filteredList = choice<List>(
   pattern`(${LIST}) [me] [all [of]|every|each] ${shown} ${optional(filter)}`.map(toFilteredList),
   pattern`(all [of]|every) ${shown} ${filter}`.map(toFilteredList).withCost(-1),
-  pattern`${columns.filter((found) => found.length === 0 || isPlural(found))} ${optional(filter)}`
+  pattern`${columns.filter((found, input) => found.length === 0 || isPlural(found) || mentionsQuery(input))} ${optional(filter)}`
     .map(toFilteredList)
     .withCost(2),
   pattern`(which|what) ${columns.filter(isPlural)} ${condition}`.map(toFilteredList),
@@ -111,6 +119,10 @@ const topList = choice<List>(
   ),
   pattern`${shown} (of|for|with|behind|who (have|has|got)|that have) ${rankedRows} ${optional(filter)}`.map(
     ([shownColumns, [found, key], rows]) => addCondition(rankRows(shownColumns, found, key), rows),
+  ),
+  pattern`${limit} ${columns} (with|who have|that have|having) ${extreme} ${rangeField} ${optional(filter)}`.map(
+    ([count, shownColumns, found, key, rows]) =>
+      addCondition(rankRows(shownColumns, { ...found, limit: count }, key), rows),
   ),
   rankedRows.map(([found, key]) => rankRows([], found, key)).withCost(3),
 );

@@ -33,8 +33,9 @@ function callOnRanges(name: string, fields: ResolvedField[]): Calculation {
 }
 
 const ACROSS =
-  '(into|to|as|across) [a] (row|columns)|horizontal|horizontally|sideways|(so it goes|to go) across';
-const DOWN = '(into|to|as|down) [a] (column|rows)|vertical|vertically|(so it goes|to go) down';
+  '(into|to|as|across) [a] (row|columns)|horizontal|horizontally|sideways|(so it (goes|runs)|to (go|run)) across [(instead of|rather than|not) down]';
+const DOWN =
+  '(into|to|as|down) [a] (column|rows)|vertical|vertically|(so it (goes|runs)|to (go|run)) down [(instead of|rather than|not) across]';
 
 const transposed = choice(
   wrapped`transpose ${boundedField} [${ACROSS}|${DOWN}]`,

@@ -10,6 +10,7 @@ import { rangeField } from '../fields.ts';
 import { condition, rowFilter } from '../nonterminals.ts';
 import { area } from '../references.ts';
 import { rowNoun, statedRows } from '../rowFilters.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
 
 // What a list shows, and which rows it keeps.
 
@@ -53,6 +54,7 @@ export const filter = choice(
 );
 
 export function isPlural(found: Value[]): boolean {
+  if (found.length > 1) return true;
   return (
     found.every(({ kind }) => kind === 'field') &&
     found.some((column) => {
@@ -64,4 +66,8 @@ export function isPlural(found: Value[]): boolean {
 
 export function toFilteredList([found, rows]: readonly [Value[], Condition | undefined]): List {
   return { columns: found, condition: rows };
+}
+
+export function mentionsQuery({ tokens }: ParseInput): boolean {
+  return tokens.some(({ key }) => key === 'query');
 }

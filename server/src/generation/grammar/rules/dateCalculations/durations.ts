@@ -1,57 +1,81 @@
-import { choice } from '../../parser/combinators.ts';
-import { pattern } from '../../parser/pattern.ts';
-import { phraseTable } from '../../parser/phrase.ts';
+import { choice, token } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { getLabelText } from '../../semantics/roles.ts';
+import type { Scope } from '../../semantics/scope.ts';
 import { computeNumber, deferValue } from '../../semantics/templates.ts';
 import type { Step, Value } from '../../semantics/values.ts';
-import { defineForm, defineStep, mergeCategories, restrictStep } from '../operations.ts';
+import { cellField, defineForm, defineStep, mergeCategories, restrictStep } from '../operations.ts';
+import { LIKE } from '../textOperations/rawTexts.ts';
+import { createMeasure } from './intervals.ts';
 
 // A time or duration as a plain number. Numbers has a type for durations; the others store days.
 
 const UNITS = {
-  days: { perDay: 1, numbersFunction: 'DUR2DAYS' },
-  hours: { perDay: 24, numbersFunction: 'DUR2HOURS' },
-  minutes: { perDay: 1440, numbersFunction: 'DUR2MINUTES' },
-  seconds: { perDay: 86_400, numbersFunction: 'DUR2SECONDS' },
+  day: { perDay: 1, numbersFunction: 'DUR2DAYS' },
+  hour: { perDay: 24, numbersFunction: 'DUR2HOURS' },
+  minute: { perDay: 1440, numbersFunction: 'DUR2MINUTES' },
+  second: { perDay: 86_400, numbersFunction: 'DUR2SECONDS' },
 };
 
 type Unit = keyof typeof UNITS;
 
+/** "7:30" is a time and "2h 30m" is a duration. */
+function findKind(input: Value, scope: Scope): 'time' | 'duration' | null {
+  const label = getLabelText(input, scope);
+  const samples = scope.reading.getFacts('sample').map(({ text }) => text);
+  if (/\btext$/.test(label)) return null;
+  if (/\bduration$/.test(label) || samples.some((text) => /^\d+[wdhm]\b/.test(text)))
+    return 'duration';
+  return /\btime$/.test(label) || samples.some((text) => /^\d+:\d\d/.test(text)) ? 'time' : null;
+}
+
 function convertDuration(duration: Value, unit: Unit): Value {
   return deferValue('number', [duration], (scope) => {
     const { perDay, numbersFunction } = UNITS[unit];
-    const label = getLabelText(duration, scope);
-    const isDuration = /\bduration$/.test(label) || scope.reading.takeOption('duration');
+    const kind = findKind(duration, scope);
     const input = duration.kind === 'field' ? { ...duration, type: 'time' as const } : duration;
 
     if (scope.reading.dialect.target === 'numbers') {
-      assertValid(isDuration, 'in Numbers, a time of day is no duration');
+      assertValid(kind === 'duration', 'in Numbers, a time of day is no duration');
       return callFunction('number', numbersFunction, [input]);
     }
-    assertValid(
-      unit !== 'days' && (isDuration || /\btime$/.test(label)),
-      'not known to hold a time',
-    );
+    // Outside Numbers, "2h 30m" is text.
+    const isText = scope.reading.getFacts('sample').some(({ text }) => /[a-z]/i.test(text));
+    assertValid(kind && unit !== 'day' && !isText, 'not known to hold a time');
     return computeNumber`${input}*${perDay}`;
   });
 }
 
-const NUMBER = '[plain|decimal|regular|normal|total] [number of]';
-
 const unit = phraseTable<Unit>({
-  days: 'days',
-  hours: 'hours|hrs',
-  minutes: 'minutes|mins',
-  seconds: 'seconds',
+  day: 'days',
+  hour: 'hours|hrs',
+  minute: 'minutes|mins',
+  second: 'seconds',
 });
 
-const durationForm = pattern`${NUMBER} ${unit}`.map(([name]): Step =>
-  restrictStep(['time'], (input) => convertDuration(input, name)),
+const durationForm = wrapped`[plain|decimal|regular|normal|total] [number of] ${unit}`.map(
+  (name): Step => restrictStep(['time'], (input) => convertDuration(input, name)),
 );
+
+const dayDuration = token(({ key }) => /^\d+d$/.test(key) || null);
+const SHOWS =
+  '[in numbers|numbers|it] (gives|shows|returns|displays|keeps (showing|giving)|comes (out|up) as|is (showing|giving)) [me]';
+const PLAIN_NUMBER = '[a] [plain|normal|regular|actual|real] number [of days]';
+
+/** "D2-C2 gives me 11d, I want a plain number". */
+const dayCount =
+  pattern`[when i (do|type|use)] [=] ${cellField} (minus|-) ${cellField} [,] ${SHOWS} ${choice<unknown>(
+    wrapped`[${LIKE}] ${dayDuration}`,
+    phrase('a duration'),
+  )} (,|.|but|and) [but] [i] [only] (want|need) [only] ([it|days] as ${PLAIN_NUMBER}|${PLAIN_NUMBER})`.map(
+    ([end, start]) => createMeasure(['day', { start, end, isOrdered: true }]),
+  );
 
 export const durations = mergeCategories(
   defineForm(durationForm),
-  defineStep(choice(durationForm).withCost(2)),
+  defineStep(durationForm.withCost(2)),
+  { decisions: [dayCount] },
 );

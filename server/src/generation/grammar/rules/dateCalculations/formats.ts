@@ -1,17 +1,19 @@
 import { hasTranslatedFormatCode } from '../../../../formula/rules/regionalText.ts';
 import { choice } from '../../parser/combinators.ts';
 import { wrapped } from '../../parser/pattern.ts';
-import { phraseTable } from '../../parser/phrase.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
 import type { Scope } from '../../semantics/scope.ts';
-import { computeNumber, computeText } from '../../semantics/templates.ts';
+import { computeDate, computeNumber, computeText, deferValue } from '../../semantics/templates.ts';
 import { createTextLiteral, type Value } from '../../semantics/values.ts';
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../../vocabulary/cellTexts.ts';
-import { defineForm } from '../operations.ts';
+import { defineForm, mergeCategories, restrictStep } from '../operations.ts';
 import { LIKE, rawText } from '../textOperations/rawTexts.ts';
 import { createDateStep } from './dateSteps.ts';
+import { assertValid } from '../../semantics/Reading.ts';
 
 const ABBREVIATION_LENGTH = 3;
+const MONTHS_PER_YEAR = 12;
 
 function chooseName(index: Value, names: string[], length?: number): Value {
   const texts = names.map((spellings) => {
@@ -101,4 +103,34 @@ const dateForm = choice(
   phraseTable({ 'yyyy-mm-dd': `iso (format|date) [${TEXT}]` }),
 ).map((found) => createDateStep('text', (date, scope) => formatDate(date, found, scope)));
 
-export const dateFormats = defineForm(dateForm);
+/** The positions of year, month and day in a text such as "20240315" or "15.03.2024". */
+function findDateLayout(sample: string): string | null {
+  if (/^(19|20)\d\d(\D?)\d\d\2\d\d$/.test(sample))
+    return sample.replace(/^\d{4}(\D?)\d\d\D?\d\d/, 'yyyy$1mm$1dd');
+
+  const [, first, separator, second] = /^(\d\d)(\D?)(\d\d)\2(?:19|20)\d\d$/.exec(sample) ?? [];
+  if (Number(first) > MONTHS_PER_YEAR) return `dd${separator}mm${separator}yyyy`;
+  if (Number(second) > MONTHS_PER_YEAR) return `mm${separator}dd${separator}yyyy`;
+  return /^(?=.*yyyy)(?=.*mm)(?=.*dd)[ymd./-]{8,10}$/.test(sample) ? sample : null;
+}
+
+/** Only a sample shows where the parts of the date are. */
+const parseDate = restrictStep(['text'], (text) =>
+  deferValue('date', [text], ({ reading }) => {
+    const [layout, ...others] = reading
+      .getFacts('sample')
+      .map((sample) => findDateLayout(sample.text.toLowerCase()));
+    assertValid(
+      layout && others.every((other) => other === layout),
+      'a date text of unknown layout',
+    );
+
+    const extract = (code: string): Value =>
+      computeText`MID(${text},${layout.indexOf(code) + 1},${code.length})`;
+    return computeDate`DATE(VALUE(${extract('yyyy')}),VALUE(${extract('mm')}),VALUE(${extract('dd')}))`;
+  }),
+);
+
+const realDate = phrase('[real|proper|actual|normal] (date|dates)').map(() => parseDate);
+
+export const dateFormats = mergeCategories(defineForm(dateForm), defineForm(realDate));

@@ -126,7 +126,7 @@ function measure(unit: Unit, stated: Interval, scope: Scope): Value {
   return computeNumber`DATEDIF(${start},${end},${unit === 'year' ? 'Y' : 'M'})`;
 }
 
-function createMeasure([unit, interval]: readonly [Unit, Interval]): Calculation {
+export function createMeasure([unit, interval]: readonly [Unit, Interval]): Calculation {
   return deferValue('number', [interval.start, interval.end], (scope) =>
     measure(unit, interval, scope),
   );

@@ -1,11 +1,12 @@
-import { choice, optional, token } from '../../parser/combinators.ts';
+import { choice, lookahead, optional, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { createOption } from '../../semantics/facts.ts';
-import { createArgument, getRole } from '../../semantics/roles.ts';
+import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import {
+  acceptOptions,
   computeDate,
   computeNumber,
   computeText,
@@ -34,16 +35,23 @@ import { formatDate } from './formats.ts';
 
 type Part = (date: Value, scope: Scope) => Value;
 
-function getName(letter: 'd' | 'm'): Part {
+function getName(letter: 'd' | 'm', isAbbreviated = false): Part {
   return (date, scope) => {
-    const isShort = scope.reading.takeOption('shortName');
+    const isShort = scope.reading.takeOption('shortName') || isAbbreviated;
     if (!isShort) scope.reading.takeOption('fullName');
     return formatDate(date, letter.repeat(isShort ? 3 : 4), scope);
   };
 }
 
-function hasNameOption({ reading }: Scope): boolean {
-  return reading.takeOption('shortName') || reading.takeOption('fullName');
+/** A bare "month" or "weekday" is a name or a number, depending on one of `optionNames`. */
+function requireOption(optionNames: string[], part: Part): Part {
+  return (date, scope) => {
+    assertValid(
+      optionNames.some((name) => scope.reading.takeOption(name)),
+      'a part in another form',
+    );
+    return part(date, scope);
+  };
 }
 
 /** The type argument of WEEKDAY and WEEKNUM: 2 if weeks start on Monday, 1 for Sunday. */
@@ -57,19 +65,17 @@ export function getWeekType({ reading }: Scope, defaultType: 1 | 2): number {
 const getWeekdayNumber: Part = (date, scope) =>
   computeNumber`WEEKDAY(${date},${getWeekType(scope, 1)})`;
 
-const getWeekday: Part = (date, scope) => {
-  const isNumbered =
-    scope.reading.takeOption('mondayFirst') || scope.reading.takeOption('sundayFirst');
-  return isNumbered ? getWeekdayNumber(date, scope) : getName('d')(date, scope);
+const getQuarter: Part = (date, scope) => {
+  const firstMonth = findRole('firstMonth', null, scope);
+  const month = firstMonth
+    ? computeNumber`MOD(MONTH(${date})-${firstMonth},12)+1`
+    : computeNumber`MONTH(${date})`;
+  assertValid(firstMonth || !scope.reading.takeOption('fiscal'), 'a fiscal year without its start');
+  scope.reading.takeOption('fiscal');
+  return acceptOptions(computeNumber`ROUNDUP(${month}/3,0)`, 'quarterNumber');
 };
 
-function toQuarter(month: Value, { reading }: Scope): Value {
-  const quarter = computeNumber`ROUNDUP(${month}/3,0)`;
-  if (reading.takeOption('quarterLabel')) return computeText`"Q"&${quarter}`;
-
-  reading.takeOption('quarterNumber');
-  return quarter;
-}
+const getQuarterLabel: Part = (date, scope) => computeText`"Q"&${getQuarter(date, scope)}`;
 
 const getFiscalYear: Part = (date, scope) => {
   const firstMonth = getRole('firstMonth', null, scope);
@@ -84,33 +90,22 @@ const getFiscalYear: Part = (date, scope) => {
 };
 
 const FISCAL = 'fiscal|financial|tax|academic|school';
+const SHORT = 'short|abbreviated|(3|three) [-] letter|3-letter|three-letter';
+const QUARTER = '[calendar] quarter [number|of year]';
 const WEEKDAY = 'day of week|weekday|week day';
 
-/** "unknown" is the type of a part that is a name or a number, depending on the options. */
 const PARTS: [names: string, type: ValueType, part: Part][] = [
   ['[4 digit] year [number|part]', 'number', (date) => computeNumber`YEAR(${date})`],
-  ['month number|number of month', 'number', (date) => computeNumber`MONTH(${date})`],
+  ['month [number|part]|number of month', 'number', (date) => computeNumber`MONTH(${date})`],
   ['[full] (month name|name of month)', 'text', getName('m')],
-  [
-    'month [part]',
-    'unknown',
-    (date, scope) =>
-      hasNameOption(scope) ? getName('m')(date, scope) : computeNumber`MONTH(${date})`,
-  ],
-  [
-    '(short|abbreviated|(3|three) [-] letter) month [name]|month abbreviation',
-    'text',
-    (date, scope) => formatDate(date, 'mmm', scope),
-  ],
+  ['month', 'text', requireOption(['shortName', 'fullName'], getName('m'))],
+  [`(${SHORT}) month [name]|month abbreviation`, 'text', getName('m', true)],
   ['day of month|day number', 'number', (date) => computeNumber`DAY(${date})`],
-  [`[full] ((${WEEKDAY}|day) name|name of (${WEEKDAY}|day))`, 'text', getName('d')],
-  [
-    `(short|abbreviated|(3|three) [-] letter) (${WEEKDAY}|day) [name]`,
-    'text',
-    (date, scope) => formatDate(date, 'ddd', scope),
-  ],
+  [`${WEEKDAY}|[full] ((${WEEKDAY}|day) name|name of (${WEEKDAY}|day))`, 'text', getName('d')],
+  ['day', 'text', requireOption(['shortName', 'fullName'], getName('d'))],
+  [`(${SHORT}) (${WEEKDAY}|day) [name]`, 'text', getName('d', true)],
   [`(${WEEKDAY}) (number|as a number)`, 'number', getWeekdayNumber],
-  [WEEKDAY, 'unknown', getWeekday],
+  [WEEKDAY, 'number', requireOption(['mondayFirst', 'sundayFirst'], getWeekdayNumber)],
   [
     'day [number] of year',
     'number',
@@ -122,20 +117,8 @@ const PARTS: [names: string, type: ValueType, part: Part][] = [
     'number',
     (date, scope) => computeNumber`WEEKNUM(${date},${getWeekType(scope, 1)})`,
   ],
-  [
-    '[calendar] quarter [number|of year]',
-    'unknown',
-    (date, scope) => toQuarter(computeNumber`MONTH(${date})`, scope),
-  ],
-  [
-    `(${FISCAL}) quarter [number]`,
-    'unknown',
-    (date, scope) =>
-      toQuarter(
-        computeNumber`MOD(MONTH(${date})-${getRole('firstMonth', null, scope)},12)+1`,
-        scope,
-      ),
-  ],
+  [QUARTER, 'number', getQuarter],
+  [QUARTER, 'text', requireOption(['quarterLabel'], getQuarterLabel)],
   [`(${FISCAL}) year`, 'number', getFiscalYear],
   [
     '(number of|how many) days [are] [there] in [that] month',
@@ -151,8 +134,15 @@ const PARTS: [names: string, type: ValueType, part: Part][] = [
   ['(minute|minutes) part', 'number', (date) => computeNumber`MINUTE(${date})`],
 ];
 
-const part = choice(
+const calendarPart = choice(
   ...PARTS.map(([names, type, build]) => phrase(names).map(() => createDateStep(type, build))),
+);
+
+const part = choice(
+  calendarPart,
+  pattern`(${FISCAL}) ${lookahead((next) => next?.key === 'quarter')} ${calendarPart}`
+    .map(([, apply]) => apply)
+    .withFacts(() => createOption('fiscal')),
 );
 
 /** In Numbers a date is no number, so it has no integer part. */

@@ -152,6 +152,9 @@ export const shifts = mergeCategories(
       ),
     ],
     requests: [
+      pattern`same (date|day) as ${moment} [,] [but] ${offset} ${direction}`.map(
+        ([date, found, sign]) => toStep([found, sign])(date),
+      ),
       pattern`add ${offset} (to|onto|on to) ${moment}`
         .map(([found, date]) => toStep([found, '+'])(date))
         .withCost(-1),

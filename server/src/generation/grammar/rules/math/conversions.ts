@@ -3,10 +3,11 @@ import type { Parser } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phraseTable } from '../../parser/phrase.ts';
 import { assertValid } from '../../semantics/Reading.ts';
-import { getLabelText } from '../../semantics/roles.ts';
+import { createArgument, findRole, getLabelText } from '../../semantics/roles.ts';
 import { computeNumber, deferValue } from '../../semantics/templates.ts';
-import { createImplicitField, type Value } from '../../semantics/values.ts';
+import { createImplicitField, type NumberLiteral, type Value } from '../../semantics/values.ts';
 import type { Category } from '../nonterminals.ts';
+import { number } from '../numbers.ts';
 import { CONVERT, source } from '../operations.ts';
 import { field } from '../fields.ts';
 import { asNumber } from './numericSteps.ts';
@@ -64,10 +65,7 @@ function countDigits(factor: number): number {
   return String(factor).replace(/^[0.]+/, '').length;
 }
 
-function convert(input: Value, from: Unit, to: Unit): Value | null {
-  if (from.dimension !== to.dimension || from === to) return null;
-
-  const amount = asNumber(input);
+function applyDefinition(amount: Value, from: Unit, to: Unit): Value {
   if (from.dimension === 'temperature') {
     return to.size > from.size
       ? computeNumber`${amount}*9/5+32`
@@ -82,6 +80,24 @@ function convert(input: Value, from: Unit, to: Unit): Value | null {
   return isFactorExact && !(Number.isInteger(divisor) && divisor > 1)
     ? computeNumber`${amount}*${factor}`
     : computeNumber`${amount}/${divisor}`;
+}
+
+function getFactorRole(from: Unit, to: Unit): string {
+  return `factor from ${from.names} to ${to.names}`;
+}
+
+/** A factor that the description states replaces the exact one. */
+function convert(input: Value, from: Unit, to: Unit): Value | null {
+  if (from.dimension !== to.dimension || from === to) return null;
+
+  const amount = asNumber(input);
+  return deferValue('number', [amount], (scope) => {
+    const factor = findRole(getFactorRole(from, to), null, scope);
+    if (factor) return computeNumber`${amount}*${factor}`;
+
+    const divisor = findRole(getFactorRole(to, from), null, scope);
+    return divisor ? computeNumber`${amount}/${divisor}` : applyDefinition(amount, from, to);
+  });
 }
 
 /** "Convert the miles in A2 to km": the label of the field names its unit. */
@@ -101,7 +117,15 @@ const sourceUnit = choice(
   wrapped`\( [in] ${unit} \)`,
 );
 
+const statedFactor = choice(
+  pattern`[use|using|at|where] (1|one|a) ${unit} (=|is|equals) ${number} ${unit}`,
+  pattern`[use|using|at|there are] ${number} ${unit} (per|in a|in an|to a|to) ${unit}`.map(
+    ([factor, to, from]): [Unit, NumberLiteral, Unit] => [from, factor, to],
+  ),
+).withFacts(([from, factor, to]) => createArgument(getFactorRole(from, to), factor));
+
 export const conversions: Category = {
+  remarks: [statedFactor],
   requests: [
     pattern`[${CONVERT}] ${field} ${sourceUnit} [,|.] [[(${CONVERT}|i (want|need)) [it]] (${TO})] ${unit}`.map(
       ([input, from, to]) => convert(input, from, to),

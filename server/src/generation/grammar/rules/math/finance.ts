@@ -112,6 +112,8 @@ const namedFormula =
       }),
   );
 
+const GROWS_TO = '(grows|grow|grown) to|(be|is) worth|(becomes|become|ends up as)';
+
 const bareCell = cell.map(createAreaField);
 const amount = choice<Value>(
   number.filter(({ isPercent }) => !isPercent),
@@ -149,8 +151,13 @@ const term = choice<readonly [role: string, input: Value]>(
   pattern`(over|for|after) [number of] ${unit} in ${bareCell}`,
 ).withFacts(([role, input]) => createArgument(role, input));
 
+const grownAmount =
+  wrapped`[what|how much] [will|would|does] ${choice(amount, cellField)} [will|would] (${GROWS_TO}|invested|compounded)`
+    .withFacts((input) => createArgument('principal', input))
+    .map(() => deferValue('number', [], computeFutureValue));
+
 export const finance = mergeCategories(
-  { decisions: [namedFormula], remarks: [term] },
+  { decisions: [namedFormula, grownAmount], remarks: [term] },
   defineOptions({
     'compounded yearly':
       '[interest] (compounded|compounding|compounds) (yearly|annually|once a year)|(annual|yearly) compounding',

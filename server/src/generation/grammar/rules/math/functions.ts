@@ -88,6 +88,12 @@ export const functions = mergeCategories(
             : acceptOptions(computeNumber`RANDBETWEEN(${lowest},${highest})`, 'inclusive'),
       ),
     ],
+    // Anywhere else, "over" compares.
+    decisions: [
+      pattern`${cellField} over ${cellField}`
+        .map(([dividend, by]) => applyArithmetic('/', dividend, by))
+        .withCost(4),
+    ],
     requests: [
       quotient,
       pattern`raise ${source} to power [of] ${operand}`.map(

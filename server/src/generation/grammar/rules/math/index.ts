@@ -4,6 +4,7 @@ import { bounds } from './bounds.ts';
 import { conversions } from './conversions.ts';
 import { finance } from './finance.ts';
 import { functions } from './functions.ts';
+import { packs } from './packs.ts';
 import { ranks } from './ranks.ts';
 import { ratios } from './ratios.ts';
 import { rounding } from './rounding.ts';
@@ -15,6 +16,7 @@ export const math = mergeCategories(
   conversions,
   finance,
   functions,
+  packs,
   ranks,
   ratios,
   rounding,

@@ -1,4 +1,4 @@
-import { choice } from '../../parser/combinators.ts';
+import { choice, list } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { compileRange } from '../../semantics/compileValue.ts';
@@ -20,8 +20,8 @@ import {
 } from '../../semantics/values.ts';
 import { field, rangeField } from '../fields.ts';
 import { operand, value } from '../nonterminals.ts';
-import { integer } from '../numbers.ts';
-import { defineOptions, mergeCategories } from '../operations.ts';
+import { integer, percentage } from '../numbers.ts';
+import { cellField, defineOptions, mergeCategories } from '../operations.ts';
 import { toColumn } from './columns.ts';
 import { createNumericStep } from './numericSteps.ts';
 import { PERCENT } from './rates.ts';
@@ -135,6 +135,23 @@ const profitRatio = wrapped`${phraseTable({
   }),
 );
 
+const weightedPart = pattern`${cellField} (is worth|worth|counts [for|as]|is weighted [at]|weighted [at]|makes up|is) ${percentage}`;
+const FINAL_MARK = '[what is] (final|overall|weighted|total) (mark|grade|score|average|total)';
+
+/** Weights that add up to 100% leave no doubt that they are weights. */
+const weightedSum =
+  wrapped`[${FINAL_MARK} [:|,|where|if]] ${list(weightedPart, wrapped`(,|[,] and) ${weightedPart}`)} [[,|.] ${FINAL_MARK}]`
+    .filter(
+      (parts) =>
+        parts.length > 1 &&
+        Math.abs(parts.reduce((sum, [, weight]) => sum + weight.value, 0) - 1) < 1e-9,
+    )
+    .map((parts) =>
+      parts
+        .map(([score, weight]) => computeNumber`${score}*${weight}`)
+        .reduce((left, right) => computeNumber`${left}+${right}`),
+    );
+
 function retype(type: 'number' | 'percent'): Step {
   return createNumericStep((input) => (input.kind === 'calculation' ? { ...input, type } : null));
 }
@@ -145,7 +162,7 @@ export const ratios = mergeCategories(
   {
     operands: [percentChange, shareOfTotal],
     requests: [ratio.withCost(1), growthRate],
-    decisions: [declaredChange, profitRatio],
+    decisions: [declaredChange, profitRatio, weightedSum],
     steps: [
       phrase(
         `[(show|give|return) it|expressed|shown|result] as a [plain] (decimal [fraction]|fraction|ratio) [[that|so] ${FORMAT_LATER}]|decimal is fine`,

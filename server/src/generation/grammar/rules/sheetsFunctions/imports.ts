@@ -5,10 +5,17 @@ import { isImported, LINK_ROLE } from '../../semantics/imports.ts';
 import type { ListValue } from '../../semantics/lists.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { createArgument } from '../../semantics/roles.ts';
-import { createAreaField, createTextLiteral, type Value } from '../../semantics/values.ts';
+import {
+  createAreaField,
+  createScalar,
+  createTextLiteral,
+  type Value,
+} from '../../semantics/values.ts';
 import { createListValue } from '../arrays/listValues.ts';
 import type { Category } from '../nonterminals.ts';
 import { area, cell, sheetName } from '../references.ts';
+import { compileValue } from '../../semantics/compileValue.ts';
+import { cellField } from '../operations.ts';
 
 const FILE =
   '[this|that|a|an] [other|another|different|separate|external|second|source] [google] (spreadsheet|file|workbook|sheet|doc)';
@@ -55,8 +62,17 @@ const importedRange = wrapped`(${IMPORT}) [everything in|all of|only] ${area}`.m
   },
 );
 
+/** "Show B4 from Table 2" needs no function. */
+const linkedCell =
+  wrapped`[${IMPORT}|link [to]|reference|refer to|mirror] ${cellField.filter(({ area: location }) => Boolean(location?.sheetName))} [here|(into|in|on) this (cell|table|sheet)]`.map(
+    (found) => createScalar('unknown', (scope) => compileValue(found, scope)),
+  );
+
 export const imports: Category = {
-  decisions: [importedRange.filter((_, { dialect }) => dialect.target === 'sheets')],
+  decisions: [
+    importedRange.filter((_, { dialect }) => dialect.target === 'sheets').withCost(-1),
+    linkedCell,
+  ],
   remarks: [
     link,
     wrapped`(of|on|in|from) its ${sheetName}`.withFacts((name) => ({ kind: 'sheet', name })),

@@ -5,7 +5,7 @@ import type { Fact } from '../../semantics/facts.ts';
 import type { List, Summary } from '../../semantics/lists.ts';
 import { createImplicitField, type Value } from '../../semantics/values.ts';
 import { addCondition, createListValue, toListStep } from '../arrays/listValues.ts';
-import { columns, filter, table } from '../arrays/selections.ts';
+import { columns, filter, mentionsQuery, table } from '../arrays/selections.ts';
 import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
@@ -70,9 +70,7 @@ const queriedTable = choice<unknown>(
 
 export const queries: Category = {
   decisions: [
-    summaryList
-      .map(createListValue)
-      .filter((_, { tokens }) => tokens.some(({ key }) => key === 'query')),
+    summaryList.map(createListValue).filter((_, input) => mentionsQuery(input)),
     pattern`${queriedTable} ${optional(filter)}`
       .map(([, condition]) => createListValue({ columns: [], condition }))
       .withCost(1),

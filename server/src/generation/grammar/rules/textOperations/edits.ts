@@ -1,11 +1,18 @@
 import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { phrase } from '../../parser/phrase.ts';
-import { computeText } from '../../semantics/templates.ts';
-import { EMPTY_TEXT, type Step, type Value } from '../../semantics/values.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { computeNumber, computeText } from '../../semantics/templates.ts';
+import {
+  createNumberLiteral,
+  EMPTY_TEXT,
+  type Step,
+  type TextLiteral,
+  type Value,
+} from '../../semantics/values.ts';
 import { createList } from '../equalities.ts';
 import { ordinal } from '../numbers.ts';
 import {
+  applyStep,
   cellField,
   count,
   defineCommand,
@@ -17,12 +24,13 @@ import {
 } from '../operations.ts';
 import { digitsText, lowerCaseText } from '../texts.ts';
 import { brackets, characterCount, end, occurrence, PART, side, toSideStep } from './parts.ts';
-import { delimiter, fragment } from './rawTexts.ts';
+import { delimiter, fragment, symbol } from './rawTexts.ts';
 import { CHARACTER, combineSteps, createTextStep } from './textSteps.ts';
+import { callFunction } from '../../semantics/compileValue.ts';
 
 // Removing and replacing parts of a text.
 
-const REMOVE =
+export const REMOVE =
   'remove|removing|strip [out|off]|delete|drop|get rid of|take (out|off|away)|cut (off|out)|chop [off]|trim [off]|lose|clean (out|up)|knock off|erase';
 const FROM = 'from|in|off [of]|out of|of|on';
 
@@ -40,20 +48,20 @@ function substitute(target: Value, replacement: Value, instance?: number): Step 
   );
 }
 
-function removeEnd([name, length]: readonly ['LEFT' | 'RIGHT', Value | number]): Step {
+function cutEnd(text: Value, name: 'LEFT' | 'RIGHT', length: Value | number): Value {
+  if (name === 'RIGHT') return computeText`LEFT(${text},LEN(${text})-${length})`;
+  const start = typeof length === 'number' ? length + 1 : computeNumber`${length}+1`;
+  return computeText`MID(${text},${start},LEN(${text}))`;
+}
+
+/** Leaves a text that lacks the affix unchanged. */
+function removeAffix([affix, name]: readonly [TextLiteral, 'LEFT' | 'RIGHT']): Step {
   return createTextStep((text) => {
-    if (name === 'RIGHT') return computeText`LEFT(${text},LEN(${text})-${length})`;
-    return typeof length === 'number'
-      ? computeText`MID(${text},${length + 1},LEN(${text}))`
-      : computeText`MID(${text},${length}+1,LEN(${text}))`;
+    const { length } = affix.value;
+    const actual = callFunction('text', name, [text, createNumberLiteral(length)]);
+    return computeText`IF(${actual}=${affix},${cutEnd(text, name, length)},${text})`;
   });
 }
-
-function removePattern(regularExpression: string): Step {
-  return createTextStep((text) => computeText`REGEXREPLACE(${text},${regularExpression},"")`);
-}
-
-const keepDigits = removePattern('\\D');
 
 const target = choice<Value>(delimiter, fragment, wrapped`word ${lowerCaseText}`);
 const ALL = '[all [of]|every [single]|any|each]';
@@ -68,11 +76,28 @@ const targets = createList(
   'and|or',
 ).map((found) => found.flat());
 
+const affix = choice(symbol, fragment).filter(({ value }) => value !== ' ');
+
+const atEnd = phraseTable({
+  LEFT: '(from|off|at|on) (front|start|beginning|left)',
+  RIGHT: '(from|off|at|on) (end|back|right)',
+});
+
 /** What a text can be without. */
 const removable = choice<Step>(
   wrapped`${ALL} ${phrase(EXTRA_SPACES)}`.map(() => trim),
   targets.map((found) => combineSteps(found.map((text) => substitute(text, EMPTY_TEXT)))),
-  pattern`${end} ${characterCount}`.map(removeEnd),
+  pattern`${end} ${characterCount}`.map(([name, length]) =>
+    createTextStep((text) => cutEnd(text, name, length)),
+  ),
+  pattern`${characterCount} ${atEnd}`.map(([length, name]) =>
+    createTextStep((text) => cutEnd(text, name, length)),
+  ),
+  pattern`${affix} ${atEnd}`.map(removeAffix),
+  pattern`${affix} ${phraseTable({ LEFT: 'prefix', RIGHT: 'suffix' })}`.map(removeAffix),
+  pattern`${phraseTable({ LEFT: 'leading', RIGHT: 'trailing' })} ${affix}`.map(([name, text]) =>
+    removeAffix([text, name]),
+  ),
   pattern`(${PART}) ${side} ${occurrence} [[,] (and|including|plus) (it|that|itself)]`.map(
     ([found, marker]) => toSideStep([found === 'after' ? 'before' : 'after', marker]),
   ),
@@ -85,10 +110,6 @@ const removable = choice<Step>(
   phrase('[file] extension').map(() =>
     createTextStep((text) => computeText`TEXTBEFORE(${text},".",-1)`),
   ),
-  phrase(`${ALL} (digits|numbers)`).map(() => removePattern('\\d')),
-  phrase(
-    `${ALL} ((non-numeric|non-digit|non numeric) characters|non-digits|(everything|anything) (but|except|that is not) [a] (digit|digits|number|numbers))`,
-  ).map(() => keepDigits),
 );
 
 const replacement = choice<Value>(
@@ -121,7 +142,7 @@ const replaceCommand = choice(
 );
 
 const cutToLength =
-  wrapped`(to|at|after) [a (max|maximum) of|first] ${count} (${CHARACTER}) [max]`.map((length) =>
+  wrapped`(to|at|after) [a (max|maximum) of|first] ${count} [${CHARACTER}] [max]`.map((length) =>
     createTextStep((text) => computeText`LEFT(${text},${length})`),
   );
 
@@ -131,13 +152,12 @@ export const edits = mergeCategories(
   defineCommand(wrapped`(${REMOVE}) ${removable}`, FROM),
   defineCommand(replaceCommand, 'in|for|on'),
   defineNoun(wrapped`(everything|all) (but|except [for]|apart from) ${removable}`),
-  defineNoun(
-    phrase('digits [only]|only digits').map(() => keepDigits),
-    'from|out of|in',
-  ),
   defineStep(phrase(`trim [${IT}|spaces]|trimmed`).map(() => trim)),
   {
     requests: [
+      pattern`(take|cut|knock) ${removable} [off|out] (of|off|from) ${source}`
+        .filter((_, { tokens }) => tokens.some(({ key }) => key === 'off'))
+        .map(applyStep),
       wrapped`trim ${source}`.map(trim),
       pattern`trim (spaces|whitespace) (${FROM}|around) ${source}`
         .map(([text]) => trim(text))

@@ -6,6 +6,7 @@ import { measures } from './measures.ts';
 import { namedParts } from './namedParts.ts';
 import { numberFormats } from './numberFormats.ts';
 import { textParts } from './parts.ts';
+import { patterns } from './patterns.ts';
 import { samples } from './samples.ts';
 import { splits } from './splits.ts';
 
@@ -16,6 +17,7 @@ export const textOperations = mergeCategories(
   measures,
   namedParts,
   numberFormats,
+  patterns,
   samples,
   splits,
   textParts,

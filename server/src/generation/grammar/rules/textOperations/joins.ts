@@ -34,7 +34,8 @@ import { FIRST_NAME_LABELS, LAST_NAME_LABELS, nameOrder } from './namedParts.ts'
 import { brackets } from './parts.ts';
 import { delimiter, fragment } from './rawTexts.ts';
 
-const JOIN = 'join|combine|concatenate|concat|merge|stick|glue|string|put together|textjoin';
+const JOIN =
+  'join|joins|joining|combine|combines|combining|concatenate|concatenates|concat|merge|stick|glue|string|put together|textjoin';
 const TOGETHER =
   '[together] [(in|into) (one|a single) (cell|string|text|line)|(into|as|to make) [a|one] [full] (name|address|code|key|id)]';
 const BETWEEN =
@@ -46,6 +47,10 @@ function toJoinable(piece: Value, scope: Scope): Value {
     !['date', 'time', 'percent'].includes(getValueType(piece, scope)),
     'a date joined without a format',
   );
+  const { reading } = scope;
+  const isPerRow = reading.getFacts('spill').length + reading.getFacts('fillDown').length > 0;
+  const isBoundedRange = piece.kind === 'field' && piece.area?.lastRow && !isSingleRow(piece.area);
+  assertValid(!isBoundedRange || isPerRow || scope.rows, 'ranges joined by row or into one cell');
   return piece;
 }
 
@@ -56,6 +61,10 @@ function concatenate(pieces: Value[]): Value {
       .map((piece) => toJoinable(piece, scope))
       .reduce((left, right) => computeText`${left}&${right}`);
   });
+}
+
+function isSymbol(found: Value | undefined): boolean {
+  return found?.kind === 'text' && /^[\s\p{P}|]+$/u.test(found.value);
 }
 
 function isName(piece: Value, scope: Scope): boolean {
@@ -109,6 +118,7 @@ function joinList(found: List): Value {
 
     scope.reading.takeOption('skipsBlanks');
     scope.reading.takeOption('singleCell');
+    if (!found.isDistinct) scope.reading.takeOption('keepsDuplicates');
     const values = createScalar('text', () =>
       isRow ? compileValue(column, { ...scope, rows: area }) : compileList(found, scope, 'joined'),
     );
@@ -116,11 +126,7 @@ function joinList(found: List): Value {
   });
 }
 
-const joinedValue = operand.filter(
-  (found) =>
-    found.kind !== 'number' &&
-    !(found.kind === 'field' && found.area?.lastRow && found.area.firstRow !== found.area.lastRow),
-);
+const joinedValue = operand.filter((found) => found.kind !== 'number');
 
 const enclosed = pattern`${joinedValue} in ${brackets}`.map(
   ([text, [opening = '', closing = '']]) => computeText`${opening}&${text}&${closing}`,
@@ -157,10 +163,14 @@ const separatorRemark = choice(
   ),
 ).withFacts((found) => createArgument('separator', found));
 
-const pieces = createList(piece, 'and|&|with').filter((found) => found.length > 1);
+const pieces = choice<Value[]>(
+  createList(piece, 'and|&').filter((found) => found.length > 1),
+  pattern`${joinedValue} (with|to) ${joinedValue}`,
+  // A symbol at the end is the separator: "join A2 and B2 and a dash between them".
+).filter((found) => !isSymbol(found.at(-1)));
 
 const nameJoin = choice(
-  wrapped`[(${JOIN}|put|show|write|(need|want|needs)) [them|these] [together]] ${nameOrder}`,
+  wrapped`[(${JOIN}|put|show|write|need|want) [them|these] [together]] ${nameOrder}`,
   phrase(`(${JOIN}|put) (them|these|those) ${TOGETHER}|[make|build|create] [a] full name`).map(
     () => 'surnameLast',
   ),

@@ -5,11 +5,12 @@ import { assertValid } from '../../semantics/Reading.ts';
 import { getLabelText, getRole } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { acceptOptions, computeText, deferValue } from '../../semantics/templates.ts';
-import type { Step, Value } from '../../semantics/values.ts';
+import { createImplicitField, type Step, type Value } from '../../semantics/values.ts';
 import { createList } from '../equalities.ts';
 import { field } from '../fields.ts';
 import {
   applyStep,
+  asNamedResult,
   defineForm,
   defineNoun,
   defineOptions,
@@ -21,6 +22,7 @@ import {
 import { extractItem } from './parts.ts';
 import { LIKE, rawText } from './rawTexts.ts';
 import { createTextStep } from './textSteps.ts';
+import { expectedOutput } from './samples.ts';
 
 // Parts of names, email addresses and file names.
 
@@ -58,27 +60,24 @@ const namePart = choice<Step>(
   phrase(LAST_NAME).map(() => createTextStep((name, scope) => getNamePart(name, 'last', scope))),
 );
 
-function createEmailStep(build: (email: Value) => Value, needsLabel: boolean): Step {
+function createEmailStep(side: 'beforeAtSign' | 'afterAtSign', needsLabel: boolean): Step {
   return createTextStep((email, scope) => {
     const isEmail =
       /\b(e-?mail|address)\b/.test(getLabelText(email, scope)) ||
       scope.reading.getFacts('sample').some(({ text }) => text.includes('@'));
     assertValid(isEmail || !needsLabel, 'not known to be an email address');
     scope.reading.takeOption('withoutMarker');
-    return build(email);
+    scope.reading.takeOption(side);
+    return side === 'beforeAtSign'
+      ? computeText`TEXTBEFORE(${email},"@")`
+      : computeText`TEXTAFTER(${email},"@")`;
   });
 }
 
 const emailPart = choice(
-  phrase('domain [name|part] [\\( after @ \\)]').map(() =>
-    createEmailStep((email) => computeText`TEXTAFTER(${email},"@")`, true),
-  ),
-  phrase('email domain').map(() =>
-    createEmailStep((email) => computeText`TEXTAFTER(${email},"@")`, false),
-  ),
-  phrase('(username|user name) [part]').map(() =>
-    createEmailStep((email) => computeText`TEXTBEFORE(${email},"@")`, true),
-  ),
+  phrase('domain [name|part]').map(() => createEmailStep('afterAtSign', true)),
+  phrase('email domain').map(() => createEmailStep('afterAtSign', false)),
+  phrase('(username|user name) [part]').map(() => createEmailStep('beforeAtSign', true)),
 );
 
 const filePart = choice(
@@ -134,8 +133,8 @@ export const nameOrder = wrapped`[${LIKE}|as|in (format|form)] ${choice(
     .withCost(-6),
 )} [format|order]`;
 
-const reorderName = nameOrder.map((order) =>
-  createTextStep((name, scope) => {
+function reorder(order: string): Step {
+  return createTextStep((name, scope) => {
     assertValid(
       isSurnameFirst(scope) === (order === 'surnameLast'),
       'a name that already has this order',
@@ -148,11 +147,26 @@ const reorderName = nameOrder.map((order) =>
     return order === 'surnameLast'
       ? computeText`${first}&" "&${last}`
       : computeText`${last}&", "&${first}`;
-  }),
-);
+  });
+}
+
+const reorderName = nameOrder.map(reorder);
+
+/** The worked example shows which of the two orders is meant. */
+const reorderedSample =
+  wrapped`[(flip|swap|switch|reverse) [it|them] [around|round] [,]] ${expectedOutput}`.map(
+    (output) =>
+      reorder(output.includes(',') ? 'surnameFirst' : 'surnameLast')(
+        createImplicitField('unknown'),
+      ),
+  );
 
 export const namedParts = mergeCategories(
   defineNoun(choice(emailPart, filePart)),
+  defineNoun(
+    phrase('[first] initial').map(() => createTextStep((name) => computeText`LEFT(${name},1)`)),
+    'of|from',
+  ),
   defineForm(reorderName),
   defineStep(
     wrapped`(flip|swap|switch|reverse|change|convert|turn|make) [it|them] [around|round] [to|into] ${reorderName}`,
@@ -161,15 +175,19 @@ export const namedParts = mergeCategories(
     operands: [initials],
     // Inside a larger request, "the first name from A2" names the cell instead of a part of it.
     decisions: [
+      reorderedSample.withCost(6),
       pattern`[${EXTRACT}] ${namePart} [only] (from|of|out of) ${source}`
         .map(applyStep)
+        .map(asNamedResult)
         .withCost(-1),
       wrapped`[${EXTRACT}] [their] ${namePart} [only|out]`
-        .map((apply) => apply({ kind: 'implicit', type: 'unknown' }))
+        .map((apply) => asNamedResult(apply(createImplicitField('unknown'))))
         .withCost(2),
     ],
   },
   defineOptions({
+    beforeAtSign: '[everything|part|bit] before @ [sign|symbol]',
+    afterAtSign: '[everything|part|bit] after @ [sign|symbol]',
     withDots:
       'with (dots|periods|full stops)|[with] a (dot|period|full stop) after each [one|letter]',
     firstLetters: 'first (letter|letters) of (each|both) [one|name]',

@@ -94,6 +94,11 @@ const toNumber: Step = (input) => {
   });
 };
 
+/** Digits that are cut out of a text stay text. */
+const keepText = phrase('[(keep|leave|keeping) [it|them]|it should stay] as text|text is fine').map(
+  (): Step => (input) => (input.kind === 'calculation' && input.type === 'text' ? input : null),
+);
+
 const NUMBER =
   '[real|actual|proper|plain|normal|regular] (number|numbers) [i can (sum|add up|use|do maths with)] [[,] not (text|a (date|duration))]';
 
@@ -106,6 +111,7 @@ export const numberFormats = mergeCategories(
   defineStep(wrapped`add ${ZEROS} ${targetWidth}`.map(toPadStep)),
   defineStep(paddedCode),
   {
+    steps: [keepText],
     requests: [
       pattern`(pad|zero-pad|zero pad|left pad) [out] ${source} ${padding}`.map(
         ([input, digitCount]) => toPadStep(digitCount)(input),

@@ -7,6 +7,7 @@ import type { Step, Value } from '../../semantics/values.ts';
 import { integer, ordinal } from '../numbers.ts';
 import {
   applyStep,
+  cellField,
   count,
   defineNoun,
   defineOptions,
@@ -16,6 +17,7 @@ import {
 } from '../operations.ts';
 import { delimiter, fragment } from './rawTexts.ts';
 import { CHARACTER, createTextStep } from './textSteps.ts';
+import { freeLabel } from '../labels.ts';
 
 // Parts of a text, by position or by delimiter.
 
@@ -116,8 +118,8 @@ function extractBetween([opening, closing]: readonly [Occurrence, Occurrence]): 
 }
 
 export const brackets = phraseTable({
-  '()': '[round] brackets|parentheses|parenthesis|parens|\\( \\)',
-  '[]': 'square brackets',
+  '()': '([round] brackets|parentheses|parenthesis|parens) [\\( \\)]|\\( \\)',
+  '[]': 'square brackets [\\[ \\]]',
   '{}': 'curly (brackets|braces)|braces',
   '<>': 'angle brackets',
   '""': '[straight] [double] quotes|(quote|quotation) marks',
@@ -227,6 +229,15 @@ const WHOLE =
 
 export const textParts = mergeCategories(
   defineNoun(part),
-  { operands: [splitPart], requests: [wrapped`${EXTRACT} ${splitPart}`] },
+  {
+    operands: [splitPart],
+    requests: [wrapped`${EXTRACT} ${splitPart}`],
+    // The noun only names the result: "the street part of H2, everything before the comma".
+    decisions: [
+      pattern`[${EXTRACT}] ${freeLabel} [part|bit|portion] (of|from|out of) ${cellField} (,|:|-|=|.) [(it|that|which) is|its|so|ie] [always] ${part}`
+        .map(([, text, apply]) => apply(text))
+        .withCost(2),
+    ],
+  },
   defineOptions({ wholeIfAbsent: `${NOT_THERE} [,] ${WHOLE}|[or] ${WHOLE} ${NOT_THERE}` }),
 );

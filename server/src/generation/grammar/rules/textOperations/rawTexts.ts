@@ -39,7 +39,7 @@ function createRawParser(isAccepted: (run: Token[], text: string) => boolean): P
         (/^[.,)]$/.test(next?.key ?? '') && !/^\w/.test(description.charAt(last.end + 1)));
       if (
         isComplete &&
-        !/^[.,]|[.,?;:]$|[.?] /.test(text) &&
+        !/^[.,]|[.,?;:]$|(?<!\b[A-Z])[.?] /.test(text) &&
         isBalanced(text) &&
         isAccepted(run, text)
       ) {

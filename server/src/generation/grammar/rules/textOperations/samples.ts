@@ -7,12 +7,24 @@ import { freeLabel } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
 import { area } from '../references.ts';
 import { LIKE, rawText } from './rawTexts.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
 
 // Examples in a description. semantics/workedExamples.ts checks the formula against them.
 
 const LOOKS_LIKE = `[all|always] (look|looks) [something] like [this] [:]|(is|are) [all] [formatted|written|typed|stored] (${LIKE})|(is|are) (formatted|written|typed|stored) as`;
 const BECOMES =
-  '(becomes|become|gives|give|goes to|turns into|turn into|returns|be|(shows|show|comes out|come out|ends up|end up) as|rounds [up|down] to|is|->|=)';
+  '[should|would|will] (becomes|become|gives|give|goes to|turns into|turn into|returns|(shows|show|comes out|come out|ends up|end up) as|rounds [up|down] to)';
+
+/** A cell address or a column letter is part of the request instead. */
+const exampleText = rawText.filter(
+  (text) =>
+    !/(^|[\s(])([a-z]|[a-z]\d{1,2})($|[\s:,)])/i.test(text) ||
+    (/\p{Lu}\p{Ll}/u.test(text) && !/\d/.test(text)),
+);
+
+function hasSample({ tokens }: ParseInput): boolean {
+  return tokens.some(({ key }) => /^(like|eg|example|such)$/.test(key));
+}
 
 const sampleList = choice(
   rawText.map((text) => [text]),
@@ -20,10 +32,10 @@ const sampleList = choice(
 );
 
 const describedField = choice<readonly [label: Label | null, location: Area, samples: string[]]>(
-  pattern`${area} (has|holds|contains|is) [a|an] ${freeLabel} [,] (${LIKE}) ${sampleList}`.map(
+  pattern`${area} (has|holds|contains|is) [a|an] ${freeLabel} [[stored] as text] [,] (${LIKE}) ${sampleList}`.map(
     ([location, label, texts]) => [label, location, texts],
   ),
-  pattern`${area} (${LOOKS_LIKE}|(has|holds|contains) [stuff|things|something] (${LIKE})) ${sampleList}`.map(
+  pattern`${area} (${LOOKS_LIKE}|(has|holds|contains|says|reads|shows) [stuff|things|something] (${LIKE})) ${sampleList}`.map(
     ([location, texts]) => [null, location, texts],
   ),
   pattern`[i have] ${freeLabel} [is|are] in ${area} [and|that|which] [they|it] (${LOOKS_LIKE}|${LIKE}) ${sampleList}`,
@@ -35,15 +47,19 @@ const describedField = choice<readonly [label: Label | null, location: Area, sam
   ...texts.map((text): Fact => ({ kind: 'sample', text })),
 ]);
 
-const workedExample =
-  pattern`[${LIKE}|so [that]] [,|:] [a] ${rawText} [should|would|will] ${BECOMES} ${rawText}`.withFacts(
-    ([input, output]) => ({ kind: 'workedExample', input, output }),
-  );
+const workedExample = choice(
+  pattern`[${LIKE}|so [that]] [,|:] [a] ${exampleText} (${BECOMES}) ${exampleText}`,
+  pattern`(${LIKE}|so [that]) [,|:] [a] ${exampleText} (is|->|=|(should|would) be) ${exampleText}`,
+  pattern`\( ${exampleText} -> ${exampleText} \)`,
+).withFacts(([input, output]) => ({ kind: 'workedExample', input, output }));
 
-const expectedOutput =
-  wrapped`[${LIKE}|so|so (i|you) get|i (want|need)|(should|would) (give|be)|to get|giving|ie] [only] ${rawText} [here|part|bit]`.withFacts(
-    (output) => ({ kind: 'workedExample', input: null, output }),
-  );
+/** The result for the sample that an earlier clause gave. */
+export const expectedOutput = choice(
+  wrapped`(${LIKE}|so [(i|you) get]|i [only] (want|need) [it as]|(should|would) (give|be)|to get|giving|ie) [only] ${exampleText} [here|part|bit]`,
+  wrapped`\( ${exampleText} \)`,
+)
+  .filter((_, input) => hasSample(input))
+  .withFacts((output) => ({ kind: 'workedExample', input: null, output }));
 
 const sample = wrapped`(they|which|input) (${LOOKS_LIKE}) ${rawText}`.withFacts((text) => ({
   kind: 'sample',
@@ -51,5 +67,5 @@ const sample = wrapped`(they|which|input) (${LOOKS_LIKE}) ${rawText}`.withFacts(
 }));
 
 export const samples: Category = {
-  remarks: [describedField, workedExample.withCost(2), expectedOutput.withCost(6), sample],
+  remarks: [describedField, workedExample.withCost(2), expectedOutput.withCost(4), sample],
 };
