@@ -7,6 +7,9 @@ import { showStorePrompt } from './storePrompt';
 /** The store account's subscription, which outlives the app's sessions as a real one does. */
 const STORAGE_KEY = 'formulark.dev.subscription';
 
+/** Holds "empty", "failure" or "pending" to select the result of `getPlans`. */
+const PLANS_RESULT_KEY = 'formulark.dev.plansResult';
+
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const PERIODS_MS = { year: 365 * DAY_MS, month: 30 * DAY_MS };
@@ -52,7 +55,12 @@ function toPurchase({ id, expiryMs }: Subscription): Purchase {
 
 /** Stands in for the app stores. The person at the screen chooses each outcome on a sheet. */
 export const fakeBillingService: BillingService = {
-  getPlans: async () => PLANS,
+  async getPlans() {
+    const result = await AsyncStorage.getItem(PLANS_RESULT_KEY);
+    if (result === 'failure') throw new Error(`${PLANS_RESULT_KEY} is "failure".`);
+    if (result === 'pending') return new Promise(() => undefined);
+    return result === 'empty' ? [] : PLANS;
+  },
 
   async purchasePlan(planId) {
     const plan = PLANS.find(({ id }) => id === planId);
@@ -62,7 +70,7 @@ export const fakeBillingService: BillingService = {
       `Formulark Premium, ${plan.formattedPrice} a ${plan.period}`,
       {
         confirm: 'Confirm purchase',
-        confirmBriefly: 'Confirm with a 1-minute period',
+        confirmBriefly: 'Confirm for 1 minute',
         fail: 'Fail purchase',
       },
     );

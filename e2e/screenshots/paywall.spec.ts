@@ -42,3 +42,16 @@ defineScene('paywall with Premium', async ({ page, translate, capture }) => {
   await expect(getButton(page, translate('paywall.continue'))).toBeVisible();
   await capture('paywall-active');
 });
+
+defineScene('paywall without plans', async ({ page, capture }) => {
+  await openApp(page);
+
+  for (const result of ['pending', 'failure', 'empty']) {
+    await page.evaluate(
+      (value) => localStorage.setItem('formulark.dev.plansResult', value),
+      result,
+    );
+    await openApp(page, '/paywall');
+    await capture(`paywall-plans-${result}`);
+  }
+});

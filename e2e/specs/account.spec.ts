@@ -146,6 +146,7 @@ test("Google sign-up keeps the guest's history", async ({ page }) => {
   await answerGoogle(page, email, 'Continue');
 
   await expect(getVisibleText(page, email)).toBeVisible();
+  await expect(getButton(page, 'Change password')).toBeHidden();
   await expectHistory(page, [GUEST_DESCRIPTION]);
 });
 

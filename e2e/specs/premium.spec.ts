@@ -36,8 +36,8 @@ test('a purchase from Explain goes on to the explanation', async ({ page }) => {
 });
 
 for (const { storeChoice, expectedText } of [
-  { storeChoice: 'Cancel', expectedText: 'Purchase cancelled' },
-  { storeChoice: 'Fail purchase', expectedText: "The purchase didn't go through" },
+  { storeChoice: 'Cancel', expectedText: 'Purchase cancelled.' },
+  { storeChoice: 'Fail purchase', expectedText: "The purchase didn't go through." },
 ]) {
   test(`"${storeChoice}" in the test store leaves the plan free`, async ({ page }) => {
     await openApp(page, '/paywall');
@@ -73,4 +73,20 @@ test("an expired entitlement is renewed from the store's subscription", async ({
   await page.reload();
 
   await expect.poll(() => getEntitlement(page)).toMatchObject({ tier: 'premium' });
+});
+
+test('the deletion sheet leads to the store, where the renewal can be stopped', async ({
+  page,
+}) => {
+  await openApp(page, '/settings', await createUser());
+  await getButton(page, 'Upgrade to Premium').click();
+  await subscribe(page);
+  await getButton(page, 'Delete my data').click();
+  await expect(getButton(page, 'Keep my data')).toBeVisible();
+
+  await getButton(page, 'Manage subscription').click();
+  await getButton(page, 'Stop renewing').click();
+  await getButton(page, 'Manage subscription').click();
+
+  await expect(getButton(page, 'Resume renewing')).toBeVisible();
 });

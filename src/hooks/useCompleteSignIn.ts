@@ -1,23 +1,18 @@
-import { useNavigation } from 'expo-router';
-import { goBack } from '../components/navigation/navigate';
 import { useAppDispatch } from '../redux/hooks';
 import { startSession } from '../redux/sessionThunks';
-import { useShowToast } from './useShowToast';
+import { useFinishScreen } from './useFinishScreen';
 import { useTranslate } from './useTranslate';
 
 type CompleteSignIn = (token: string, messageKey: 'signedIn' | 'signedUp') => Promise<void>;
 
-/** Adopts a member's token, and returns to the tabs. */
+/** Adopts a member's token, and returns to the previous screen. */
 export function useCompleteSignIn(): CompleteSignIn {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const showToast = useShowToast();
+  const finishScreen = useFinishScreen();
   const translate = useTranslate();
 
   return async function completeSignIn(token, messageKey) {
     await dispatch(startSession(token));
-    // The user may have closed the screen during the request.
-    if (navigation.isFocused()) goBack();
-    showToast({ message: translate(`account.${messageKey}`) });
+    finishScreen(translate(`account.${messageKey}`));
   };
 }

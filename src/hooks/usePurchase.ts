@@ -4,6 +4,7 @@ import { useRecordPurchaseMutation } from '../redux/billingEndpoints';
 import { useAppDispatch } from '../redux/hooks';
 import { ensureSession } from '../redux/sessionThunks';
 import type { Purchase } from '../services/BillingService';
+import { useFinishScreen } from './useFinishScreen';
 import { useServices } from './useServices';
 import { useShowToast } from './useShowToast';
 import { useTranslate } from './useTranslate';
@@ -24,7 +25,7 @@ export interface PurchaseActions {
   state: PurchaseState;
   purchasePlan: (planId: string) => Promise<void>;
   restorePurchases: () => Promise<void>;
-  /** Sends the receipt of a purchase whose activation failed again. */
+  /** Resends the receipt of a purchase whose activation failed. */
   retryActivation: (purchase: Purchase) => Promise<void>;
 }
 
@@ -40,6 +41,7 @@ const OUTCOMES = {
 export function usePurchase(onActivated: () => void): PurchaseActions {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const finishScreen = useFinishScreen();
   const showToast = useShowToast();
   const translate = useTranslate();
   const { billing } = useServices();
@@ -64,8 +66,7 @@ export function usePurchase(onActivated: () => void): PurchaseActions {
 
       await recordPurchase(purchase).unwrap();
       setState({ status: 'idle' });
-      showToast({ message: translate('paywall.active') });
-      if (navigation.isFocused()) onActivated();
+      finishScreen(translate('paywall.active'), onActivated);
     } catch (error) {
       const outcome = purchase ? 'notActivated' : OUTCOMES[status].withError;
       setState({ status: 'ended', outcome, purchase, error });

@@ -1,10 +1,8 @@
-import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccountForm } from '../../hooks/useAccountForm';
-import { useShowToast } from '../../hooks/useShowToast';
+import { useFinishScreen } from '../../hooks/useFinishScreen';
 import { useTranslate } from '../../hooks/useTranslate';
 import { useChangePasswordMutation } from '../../redux/authEndpoints';
-import { goBack } from '../navigation/navigate';
 import { IconTile } from '../ui/IconTile';
 import { FormScreen } from './FormScreen';
 import { PasswordField } from './PasswordField';
@@ -13,8 +11,7 @@ import { SubmitButton } from './SubmitButton';
 
 export function ChangePasswordScreen(): ReactElement {
   const translate = useTranslate();
-  const navigation = useNavigation();
-  const showToast = useShowToast();
+  const finishScreen = useFinishScreen();
   const [changePassword] = useChangePasswordMutation();
   const form = useAccountForm({
     schema: passwordChangeSchema,
@@ -23,8 +20,7 @@ export function ChangePasswordScreen(): ReactElement {
     messagesByErrorCode: { invalid_credentials: translate('account.change.wrongPassword') },
     async onSubmit(passwords) {
       await changePassword(passwords).unwrap();
-      if (navigation.isFocused()) goBack();
-      showToast({ message: translate('account.change.done') });
+      finishScreen(translate('account.change.done'));
     },
   });
 

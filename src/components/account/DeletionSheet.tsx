@@ -87,16 +87,15 @@ export function DeletionSheet({ isGuest, isVisible, onClose }: DeletionSheetProp
         </>
       }
     >
-      {error ? (
+      {error !== undefined && (
         <Notice
           icon="alert-circle"
           tone="danger"
           title={translate('account.deletion.unconfirmed')}
           message={`${translate('account.deletion.unconfirmedHint')} ${translate(`errors.${getErrorCode(error)}`)}`}
         />
-      ) : (
-        <DeletedDataList isGuest={isGuest} />
       )}
+      <DeletedDataList isGuest={isGuest} />
       <SubscriptionWarning />
     </Sheet>
   );

@@ -1,8 +1,8 @@
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccountForm } from '../../hooks/useAccountForm';
-import { useShowToast } from '../../hooks/useShowToast';
+import { useFinishScreen } from '../../hooks/useFinishScreen';
 import { useTranslate } from '../../hooks/useTranslate';
 import { useConfirmPasswordResetMutation } from '../../redux/authEndpoints';
 import { IconTile } from '../ui/IconTile';
@@ -25,8 +25,7 @@ export function ResetConfirmationForm({
   onRequestNewCode,
 }: ResetConfirmationFormProps): ReactElement {
   const translate = useTranslate();
-  const navigation = useNavigation();
-  const showToast = useShowToast();
+  const finishScreen = useFinishScreen();
   const [confirmReset] = useConfirmPasswordResetMutation();
   const form = useAccountForm({
     schema: resetConfirmationSchema,
@@ -34,8 +33,9 @@ export function ResetConfirmationForm({
     fieldsByErrorCode: { invalid_code: 'code', weak_password: 'newPassword' },
     async onSubmit(values) {
       await confirmReset({ email, ...values }).unwrap();
-      if (navigation.isFocused()) router.dismissTo({ pathname: '/sign-in', params: { email } });
-      showToast({ message: translate('account.reset.done') });
+      finishScreen(translate('account.reset.done'), () =>
+        router.dismissTo({ pathname: '/sign-in', params: { email } }),
+      );
     },
   });
 

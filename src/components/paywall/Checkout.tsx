@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
@@ -22,6 +23,15 @@ const OUTCOME_STYLES: Record<PurchaseOutcome, { icon: IconName; tone?: Tone }> =
   notActivated: { icon: 'alert-circle', tone: 'premium' },
 };
 
+function describeOutcome(outcome: PurchaseOutcome, error: unknown, translate: TFunction): string {
+  const advice = translate(`paywall.outcomes.${outcome}.message`);
+  if (!isApiError(error)) return advice;
+
+  // The advice of the other outcomes concerns the store, which is not what failed.
+  const reason = translate(`errors.${error.code}`);
+  return outcome === 'notActivated' ? `${reason} ${advice}` : reason;
+}
+
 function CheckoutNotice({ state }: Pick<PurchaseActions, 'state'>): ReactElement | null {
   const translate = useTranslate();
   const isOffline = useAppSelector(selectIsOffline);
@@ -34,11 +44,7 @@ function CheckoutNotice({ state }: Pick<PurchaseActions, 'state'>): ReactElement
       <Notice
         {...OUTCOME_STYLES[outcome]}
         title={translate(`paywall.outcomes.${outcome}.title`)}
-        message={
-          isApiError(error)
-            ? translate(`errors.${error.code}`)
-            : translate(`paywall.outcomes.${outcome}.message`)
-        }
+        message={describeOutcome(outcome, error, translate)}
       />
     );
   }

@@ -13,7 +13,7 @@ export function PaywallHero(): ReactElement {
   return (
     <View style={[styles.hero, isCompact && styles.compactHero]}>
       <Text
-        aria-hidden
+        aria-label="Formulark Premium"
         variant="code"
         maxFontSizeMultiplier={1.2}
         style={[styles.punctuation, !isCompact && styles.formula]}

@@ -52,6 +52,8 @@ export function PaywallScreen({ conversionId }: PaywallScreenProps): ReactElemen
 
   function renderPlans(): ReactNode {
     if (isPremium) return <Notice icon="star" tone="premium" title={translate('paywall.active')} />;
+    // A plan has been paid for, so there is none to choose.
+    if (purchase.state.status === 'ended' && purchase.state.purchase) return null;
 
     if (plans && selectedPlan) {
       return (
@@ -87,6 +89,7 @@ export function PaywallScreen({ conversionId }: PaywallScreenProps): ReactElemen
           action={
             canRestore && (
               <TextButton
+                variant={isCompact ? 'secondary' : 'body'}
                 label={translate('paywall.restore')}
                 onPress={purchase.restorePurchases}
               />

@@ -51,15 +51,15 @@ export function PlanPicker({
               size={24}
               color={isSelected ? 'accent' : 'textSecondary'}
             />
-            <View style={styles.name}>
-              <Text weight="semibold">{translate(`paywall.plans.${plan.period}.name`)}</Text>
-              {percent > 0 && (
-                <Badge tone="accent" label={translate('paywall.savings', { percent })} />
-              )}
+            <View style={styles.texts}>
+              <View style={styles.name}>
+                <Text weight="semibold">{translate(`paywall.plans.${plan.period}.name`)}</Text>
+                {percent > 0 && (
+                  <Badge tone="accent" label={translate('paywall.savings', { percent })} />
+                )}
+              </View>
+              <Text variant="subheading">{plan.formattedPrice}</Text>
             </View>
-            <Text variant="subheading" maxFontSizeMultiplier={1.5}>
-              {plan.formattedPrice}
-            </Text>
           </Touchable>
         );
       })}
@@ -88,5 +88,20 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.accent,
   },
-  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  // With large text, the price moves below the name.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  name: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
 }));

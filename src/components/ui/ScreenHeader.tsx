@@ -22,7 +22,7 @@ export function ScreenHeader({
 
   return (
     <View style={styles.header}>
-      <View style={styles.start}>
+      <View style={[styles.start, !!title && styles.balancedStart]}>
         <IconButton
           icon={dismissKind === 'back' ? 'chevron-back' : 'close'}
           label={translate(`common.${dismissKind}`)}
@@ -57,7 +57,9 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  start: { flex: 1, minWidth: 32, alignItems: 'flex-start' },
+  start: { minWidth: 32, alignItems: 'flex-start' },
+  // As wide as the end, which centres the title. Without a title, the action gets the room.
+  balancedStart: { flex: 1 },
   end: { flex: 1, minWidth: 32, alignItems: 'flex-end' },
   title: { flexShrink: 1 },
   // Aligns the glyph, not its touch target, with the screen margin.
