@@ -124,3 +124,8 @@ export function defineOptions(sources: Record<string, string>): Category {
   );
   return { remarks };
 }
+
+/** Keeps a rule that matches widely from competing in descriptions that lack any of `keys`. */
+export function requireWord<Result>(keys: RegExp, parser: Parser<Result>): Parser<Result> {
+  return parser.filter((_, { tokens }) => tokens.some(({ key }) => keys.test(key)));
+}

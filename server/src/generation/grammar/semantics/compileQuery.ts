@@ -3,7 +3,14 @@ import { createNumber, createString } from '../../../formula/syntax/builders.ts'
 import { toColumnLetter } from '../../../formula/syntax/columnLetters.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { buildTree } from '../../../formula/translation/engine/template.ts';
-import { type Area, createColumnArea, isCell, isSingleColumn, toReferenceNode } from './areas.ts';
+import {
+  type Area,
+  createColumnArea,
+  isCell,
+  isSameColumn,
+  isSingleColumn,
+  toReferenceNode,
+} from './areas.ts';
 import { joinNodes } from './compileCondition.ts';
 import { compileValue } from './compileValue.ts';
 import {
@@ -190,7 +197,8 @@ export function compileQuery(list: List, outerScope: Scope): FormulaNode {
   ];
   const table = getTable(list, values, scope);
   const context = { table, scope };
-  scope.reading.usages.push({ area: table, label: null, type: 'unknown' });
+  if (columns.length + summaries.length === 0)
+    scope.reading.usages.push({ area: table, label: null, type: 'unknown' });
 
   const columnNames = columns.map((column) => getColumnName(column, context)).join(', ');
   const selection = [
@@ -201,8 +209,11 @@ export function compileQuery(list: List, outerScope: Scope): FormulaNode {
     .join(', ');
   const isWholeTable =
     selection === '' ||
-    (selection === getColumnName({ kind: 'field', label: null, area: table }, context) &&
-      columns.length === 1);
+    (summaries.length === 0 &&
+      columns.length === 1 &&
+      columns.every((column) =>
+        isSameColumn({ ...resolveField(column, scope).area, sheetName: table.sheetName }, table),
+      ));
   const isGrouped = summaries.length > 0 && columnNames !== '';
 
   // Empty rows would form a group of their own, or come first in an ascending order.

@@ -92,8 +92,9 @@ export function compileReading(
   const scope: Scope = { ...plainScope, readFoundRow: (column) => compileJoin(column, plainScope) };
 
   const tree = importRanges(compileValue(request, scope), scope);
+  const readsOtherSheet = tree.type === 'reference' && tree.qualifier && !tree.end;
   assertValid(
-    tree.type === 'call' || tree.type === 'binary' || tree.type === 'unary',
+    tree.type === 'call' || tree.type === 'binary' || tree.type === 'unary' || readsOtherSheet,
     'nothing to calculate',
   );
   const isSingleCell =

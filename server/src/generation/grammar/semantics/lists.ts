@@ -12,6 +12,7 @@ import { type ResolvedField, resolveField } from './resolveField.ts';
 import { selectRows } from './rowSet.ts';
 import { type Scope, toRowScope, withSubject } from './scope.ts';
 import { type Calculation, createAreaField, type Value } from './values.ts';
+import { isLiteralEquality, isSameSubject } from './resolveCondition.ts';
 
 export interface SortKey {
   key: Value;
@@ -100,7 +101,19 @@ function rejectsEmptyRows(condition: Condition): boolean {
   });
 }
 
-export interface ResolvedSortKey extends SortKey {
+/** "Trips by Mina (B)" does not ask for a column that says Mina in every row. */
+function showsOnlyCriterion(
+  [column, ...others]: ResolvedField[],
+  condition: Condition | undefined,
+  scope: Scope,
+): boolean {
+  if (!column || others.length > 0 || !condition) return false;
+  return getMembers(condition, 'and').some(
+    (member) => isLiteralEquality(member) && isSameSubject(member.subject, column, scope),
+  );
+}
+
+interface ResolvedSortKey extends SortKey {
   key: ResolvedField;
 }
 
@@ -159,6 +172,10 @@ export function compileList(list: List, scope: Scope, use: 'spilled' | 'joined')
   const rowSet = selectRows(
     { values: [...columns, ...sortKeys.map(({ key }) => key)], condition: list.condition },
     scope,
+  );
+  assertValid(
+    !showsOnlyCriterion(columns, rowSet.condition, rowSet.columnScope),
+    'a list of one repeated value',
   );
   const rangeScope = rowSet.createScope(needsBoundedRows(scope) ? 'bounded' : 'belowHeader');
   const isRefined =

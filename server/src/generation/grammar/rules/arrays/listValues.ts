@@ -11,6 +11,7 @@ export type Refinement = (list: List) => List | null;
 export function createListValue(list: List): ListValue {
   const calculation = createScalar('unknown', (scope) => {
     const { reading } = scope;
+    assertValid(reading.getFacts('fillDown').length === 0, 'a list in each row');
     reading.isSpill = true;
     reading.takeOption('listed');
     if (!list.sortKeys) reading.takeOption('originalOrder');

@@ -8,17 +8,19 @@ import { EXCLUDING } from '../../vocabulary/phrases.ts';
 import { rangeField } from '../fields.ts';
 import { condition } from '../nonterminals.ts';
 import { integer } from '../numbers.ts';
-import { defineOptions, mergeCategories } from '../operations.ts';
+import { defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { addCondition, createListValue, type Refinement, toListStep } from './listValues.ts';
 import { type Direction, extreme, ordering, sortBy } from './orders.ts';
 import {
   columns,
+  FETCH,
   filter,
   isPlural,
   LIST,
   mentionsQuery,
   people,
+  table,
   toFilteredList,
 } from './selections.ts';
 
@@ -30,20 +32,27 @@ const SORTED = 'sorted|ordered|arranged|ranked|listed';
 const shown = choice(columns, people);
 const implicitColumn = phrase('it|them|ones').map((): Value[] => [createImplicitField('unknown')]);
 
+const severalValues = columns.filter(
+  (found, input) => found.length === 0 || isPlural(found) || mentionsQuery(input),
+);
+
 const filteredList = choice<List>(
   pattern`(${LIST}) [me] [all [of]|every|each] ${shown} ${optional(filter)}`.map(toFilteredList),
-  pattern`(all [of]|every) ${shown} ${filter}`.map(toFilteredList).withCost(-1),
-  pattern`${columns.filter((found, input) => found.length === 0 || isPlural(found) || mentionsQuery(input))} ${optional(filter)}`
-    .map(toFilteredList)
-    .withCost(2),
+  pattern`[${FETCH}] (all [of]|every) ${shown} ${filter}`.map(toFilteredList).withCost(-1),
+  pattern`(${FETCH}) [me] ${severalValues} ${optional(filter)}`.map(toFilteredList),
+  pattern`${severalValues} ${optional(filter)}`.map(toFilteredList).withCost(2),
+  pattern`[${FETCH}] ${people} ${filter}`.map(toFilteredList).withCost(1),
+  pattern`[${LIST}|${FETCH}] [all] ${rowNoun} ${filter} (from|in|out of) ${table}`.map(([, rows]) =>
+    toFilteredList([[], rows]),
+  ),
   pattern`(which|what) ${columns.filter(isPlural)} ${condition}`.map(toFilteredList),
-  pattern`(${LIST}) [me] who ${condition}`.map(([found]) =>
-    toFilteredList([[createImplicitField('text')], found]),
+  requireWord(/^(list|all|everyone|everybody)$/, wrapped`[(${LIST}) [me]] who ${condition}`).map(
+    (found) => toFilteredList([[createImplicitField('text')], found]),
   ),
 );
 
 const distinctList = choice(
-  pattern`[${LIST}] [all] (${DISTINCT}) [list|values|entries|items] [of|from|in] ${choice(columns, implicitColumn)} ${optional(filter)}`,
+  pattern`[${LIST}|${FETCH}] [all] (${DISTINCT}) [list|values|entries|items] [of|from|in] ${choice(columns, implicitColumn)} ${optional(filter)}`,
   pattern`[${LIST}] (each|every) ${columns} [only] once ${optional(filter)}`,
   pattern`((remove|drop|delete|strip|get rid of|take out) (${DUPLICATES}) (from|in|out of)|dedupe|deduplicate|de-dupe) ${columns} ${optional(filter)}`,
 ).map((found): List => ({ ...toFilteredList(found), isDistinct: true }));
@@ -144,7 +153,7 @@ const refinement = choice<Refinement>(
 
 /** Names the columns of a list whose request had none: "the 3 cheapest. I want the whole row". */
 const columnChoice =
-  wrapped`[[i] [only] (want|need)|show [me]|showing|return|returning|give me|with|${LIST}] ${columns} [back]`.map(
+  wrapped`[[i] [only] (want|need)|show [me]|return|give me|with|${LIST}|${FETCH}] ${columns} [back]`.map(
     (found): Refinement =>
       (current) =>
         current.columns.length === 0 && !current.summaries ? { ...current, columns: found } : null,
@@ -153,7 +162,7 @@ const columnChoice =
 export const lists = mergeCategories(
   {
     decisions: [
-      choice(filteredList, distinctList, sortedList, wrapped`[${LIST}] ${topList}`).map(
+      choice(filteredList, distinctList, sortedList, wrapped`[${LIST}|${FETCH}] ${topList}`).map(
         createListValue,
       ),
     ],
@@ -161,7 +170,7 @@ export const lists = mergeCategories(
   },
   defineOptions({
     listed: `[listed|going|spilled|spilling] (down [a|one] column|downwards|vertically)|(listed|going|spilling) down|[as|in] a (list|column)|one (under|below) (another|other)|[(it|that) [should]] (spill|spills) [down]
-      |[with] no gaps|(that|which|it should) (updates|update) (automatically|itself)|(with|using|by) [a] formula`,
+      |[with] no gaps|[i] [want|need] all of them|(that|which|it should) (updates|update) (automatically|itself)|(with|using|by) [a] formula`,
     originalOrder:
       '[keep|keeping|in] [their] (same|original|sheet) order [[as] they [first] (appear|come|are)|as (sheet|list|now)]|in order [that] they [first] appear|in order of [first] appearance|no sorting|(do not|no need to) sort [them|it]|unsorted',
     keepsDuplicates: `(${DUPLICATES}) are (fine|ok|okay)|(keep|keeping|including) (${DUPLICATES})`,

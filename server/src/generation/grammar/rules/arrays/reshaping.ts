@@ -51,7 +51,7 @@ const stackedColumns = createList(boundedColumn, 'and').filter((found) => found.
 const stacked = choice(
   wrapped`stack ${stackedColumns} [${ONE_LIST}]`,
   wrapped`(combine|merge|put|join) ${stackedColumns} (${ONE_LIST})`,
-  pattern`(stack|put) ${boundedColumn} (on top of|above) ${boundedColumn}`,
+  pattern`(stack|put) ${boundedColumn} (on top of|above) ${boundedColumn} [${ONE_LIST}]`,
 ).map((ranges) => callOnRanges('VSTACK', ranges));
 
 const reversed = choice(

@@ -14,7 +14,12 @@ import type { ParseInput } from '../../parser/Parser.ts';
 
 // What a list shows, and which rows it keeps.
 
-export const LIST = `list [out|of]|(make|build|create|generate) [me] a list of|filter [for|out]|pull [out|up|over]|extract|bring (back|over|up)|spill|output|copy [over]|select|keep|fetch|grab`;
+/** These ask for several results whatever follows. */
+export const LIST = 'list [out|of]|(make|build|create|generate) [me] a list of|filter [for]|spill';
+
+/** These can also ask for the one result of a lookup. */
+export const FETCH =
+  'pull [out|up|over]|extract|bring (back|over|up)|output|copy [over]|select|selecting|keep|fetch|grab|returning|showing';
 
 /** "out of A1:H12": the table that the other columns belong to. */
 export const table = area
@@ -37,13 +42,16 @@ export const columns = choice<Value[]>(
 const PEOPLE = 'everyone|everybody|anyone|anybody|who|those|people';
 
 /** "everyone" shows the declared column of names. */
-export const people = phrase(PEOPLE)
-  .map((): Value[] => [createImplicitField('text')])
-  .withCost(2);
+export const people = choice<Value[]>(
+  wrapped`(${PEOPLE}) (in|from) ${rangeField}`.map((names) => [names]),
+  phrase(PEOPLE)
+    .map(() => [createImplicitField('text')])
+    .withCost(2),
+);
 
 const rowCondition = choice<Condition>(
   rowFilter,
-  pattern`(of|for) [all|every|any] ${rowNoun} ${rowFilter}`.map(([, found]) => found),
+  pattern`(of|for) [only] [all|every|any] ${rowNoun} ${rowFilter}`.map(([, found]) => found),
   wrapped`[,] [but] [only] (keeping|keep|showing|show|to|down to|for) [only] ${pattern`${rowNoun} ${rowFilter}`.map(([, found]) => found)}`,
   wrapped`[,] [but] only ${condition}`.withCost(1),
 );

@@ -2,14 +2,20 @@ import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import type { Scope } from '../../semantics/scope.ts';
-import { computeDate } from '../../semantics/templates.ts';
-import { createNumberLiteral, type Step, type Value } from '../../semantics/values.ts';
+import { acceptOptions, computeDate } from '../../semantics/templates.ts';
+import {
+  type Calculation,
+  createNumberLiteral,
+  type Step,
+  type Value,
+} from '../../semantics/values.ts';
 import { TODAY, weekdayName } from '../dates.ts';
 import { integer } from '../numbers.ts';
 import { applyStep, defineNoun, mergeCategories } from '../operations.ts';
 import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
 import { getWeekType } from './parts.ts';
+import { createOption } from '../../semantics/facts.ts';
 
 // The first and last day of the month, quarter, year or week that a date lies in.
 
@@ -78,11 +84,25 @@ const dayInWeek =
     (day) =>
       createDateStep('date', (date, { reading }) => {
         if (!reading.takeOption('mondayFirst')) reading.addNote('week_starts_on_monday');
+        reading.takeOption('keepsSameDay');
         return computeDate`${date}-WEEKDAY(${date},2)+${day}`;
       }),
   );
 
+/** The day itself counts, so a date on that weekday stays. */
+const weekEnding = choice(
+  wrapped`${weekdayName} (that ends|at end of|ending) [that|its] week`,
+  wrapped`week ending [date] [on] ${weekdayName} [date]`,
+)
+  .filter((day) => day === SUNDAY)
+  .map((day) =>
+    createDateStep('date', (date) =>
+      acceptOptions(findWeekday(date, day, 'after', true), 'keepsSameDay'),
+    ),
+  );
+
 const boundary = choice(
+  weekEnding,
   pattern`${edge} of ${relativeMonth}`.map(toMonthStep),
   phraseTable({ start: 'month start [date]', end: 'month end [date]|month-end [date]' }).map(
     (found) => toMonthStep([found, 0]),
@@ -106,7 +126,7 @@ function findWeekday(
   day: number,
   direction: 'after' | 'before',
   includesDate: boolean,
-): Value {
+): Calculation {
   if (direction === 'after') {
     return includesDate
       ? computeDate`${date}+MOD(${day}-WEEKDAY(${date},2),7)`
@@ -123,7 +143,9 @@ const nearestWeekday =
     phrase('[strictly]').map(() => false),
   )} ${phraseTable({ after: 'after|following', before: 'before' })}`.map(
     ([day, includesDate, direction]) =>
-      createDateStep('date', (date) => findWeekday(date, day, direction, includesDate)),
+      createDateStep('date', (date, { reading }) =>
+        findWeekday(date, day, direction, reading.takeOption('keepsSameDay') || includesDate),
+      ),
   );
 
 const currentMonth = phraseTable({
@@ -135,6 +157,11 @@ const currentMonth = phraseTable({
 export const boundaries = mergeCategories(
   defineNoun(boundary, 'of|for|from|in|containing|based on'),
   {
+    remarks: [
+      pattern`(if|when) (it is|its) [already] a ${weekdayName} [already] [,] (keep it|leave it|use (it|that [day|date])|same (day|date))`.withFacts(
+        () => createOption('keepsSameDay'),
+      ),
+    ],
     operands: [
       pattern`${boundary} [that] ${moment} (is|falls) in`.map(applyStep),
       pattern`${pattern`${edge} of ${monthOffset}`.map(toMonthStep)} ${moment}`.map(applyStep),

@@ -20,6 +20,7 @@ import { number } from '../numbers.ts';
 import { defineOptions, mergeCategories } from '../operations.ts';
 import { moment, toMoment, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
+import { freeLabel } from '../labels.ts';
 
 const START_LABELS =
   /\b(start|started|begin|in|order|ordered|hire|hired|opened|created|arrival|check-in|clock-in|birth|invoice|issue|joined)\b/;
@@ -197,6 +198,8 @@ const PASSED =
 const declaredInterval = choice(
   wrapped`[${HOW_MANY}] ${unit} (worked|taken|elapsed|it took|stayed|between [them|two [dates|times]]|in between|apart)`,
   wrapped`(how long [it took|did it take]|duration|length of (stay|shift)|shift length|time (taken|worked)|difference) in ${unit}`,
+  pattern`(length|duration) of ${freeLabel} in ${unit}`.map(([, name]) => name),
+  pattern`${freeLabel} (length|duration) in ${unit}`.map(([, name]) => name),
   wrapped`(how many|number of) ${unit} [is that|that is]`,
 ).map((found) =>
   deferValue('number', [], (scope) =>
@@ -212,7 +215,9 @@ const declaredInterval = choice(
   ),
 );
 
-const AGE = `[current|their|his|her|someone 's|person 's] age|how old [(someone|person|he|she|they) (is|are)|(is|are) (someone|person|he|she|they)]`;
+const SOMEONE =
+  'someone|[each] (person|employee|student|child|member|pupil|patient|kid)|he|she|they|everyone';
+const AGE = `[current|their|his|her|(${SOMEONE}) 's] age|how old [(${SOMEONE}) (is|are|was|will be)|(is|are|was|were) (${SOMEONE})|will (${SOMEONE}) be]`;
 const IN_YEARS = `[in [${WHOLE}] years]`;
 
 const birthDate = choice<Value>(
@@ -258,6 +263,9 @@ export const intervals = mergeCategories(
       pattern`[${HOW_MANY}] ${unit} ${PASSED} ${interval}`.map(createMeasure).withCost(-1),
       pattern`(difference|gap|time [elapsed]|duration|how long [is it|it is]) ${interval} [,] in ${unit}`.map(
         ([found, name]) => createMeasure([name, found]),
+      ),
+      pattern`[${HOW_MANY}] ${unit} (overdue|past due) [(as of|as at) today] [,] (going by|based on|from|for|using|is) ${moment}`.map(
+        ([name, start]) => createMeasure([name, { start, end: TODAY, isOrdered: true }]),
       ),
       pattern`how many ${unit} (ago (was|is)|old is) ${moment}`.map(([name, start]) =>
         createMeasure([name, { start, end: TODAY, isOrdered: true }]),

@@ -17,6 +17,7 @@ import { applyStep, defineStep, IT, mergeCategories } from '../operations.ts';
 import { area, cell } from '../references.ts';
 import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
+import { freeLabel } from '../labels.ts';
 
 type Unit = 'minute' | 'hour' | 'day' | 'workday' | 'week' | 'month' | 'year';
 type Sign = '+' | '-';
@@ -137,6 +138,21 @@ const trailingOffset = choice(
   pattern`${DATE} ${offset} ${direction}`.map(toStep),
 );
 
+const HAPPENS =
+  'ends|end|expires|expire|starts|start|begins|renews|falls|(is|are) due|(has|have|needs|need) to (go out|be (sent|paid|done))|goes out';
+
+/** "Probation ends three months after E2" names the result and states it. */
+const statedDate =
+  pattern`[a|an|each] ${freeLabel} (${HAPPENS}) [on|at] ${moment.filter((found) => found.kind === 'calculation' && found.type === 'date')}`.map(
+    ([, date]) => date,
+  );
+
+const dateQuestion = phrase(
+  `when is (that|it)|(what|which) (date|day) is (that|it)|[what is|[i] (need|want)|give me|work out|calculate] ([that] [due|end|expiry|renewal] date|deadline)`,
+).map(
+  (): Step => (input) => (input.kind === 'calculation' && input.type === 'date' ? input : null),
+);
+
 export const shifts = mergeCategories(
   {
     operands: [
@@ -151,6 +167,8 @@ export const shifts = mergeCategories(
         toStep([{ unit: 'workday', amount: createNumberLiteral(1) }, '-'])(date),
       ),
     ],
+    decisions: [statedDate],
+    steps: [dateQuestion],
     requests: [
       pattern`same (date|day) as ${moment} [,] [but] ${offset} ${direction}`.map(
         ([date, found, sign]) => toStep([found, sign])(date),

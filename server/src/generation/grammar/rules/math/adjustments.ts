@@ -1,6 +1,6 @@
 import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { phrase } from '../../parser/phrase.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
 import { computeNumber, deferValue } from '../../semantics/templates.ts';
 import type { Step, Value } from '../../semantics/values.ts';
@@ -8,9 +8,10 @@ import { applyArithmetic } from '../arithmetic.ts';
 import { field } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
 import { number } from '../numbers.ts';
-import { applyStep, defineStep, IT, mergeCategories, source } from '../operations.ts';
+import { applyStep, defineStep, IT, mergeCategories, requireWord, source } from '../operations.ts';
 import { createNumericStep } from './numericSteps.ts';
 import { rate } from './rates.ts';
+import { freeLabel } from '../labels.ts';
 
 // Prices and other amounts, raised or lowered by a percentage.
 
@@ -105,6 +106,26 @@ const includedTax = deferValue(
   (scope) => computeNumber`${getRole('gross', null, scope)}-${netAmount}`,
 );
 
+const WHEN = '[next (year|month)|this year]';
+
+/** "Rents go up 4%", for the request "the new rent from C2". */
+const announcedChange =
+  pattern`[all] ${freeLabel} [is|are] (go|goes|going) ${phraseTable({ up: 'up', down: 'down' })} [by] ${rate} ${WHEN}`.withFacts(
+    ([, way, percent]) => createArgument(way, percent),
+  );
+
+const changedAmount = requireWord(
+  /^(up|down)$/,
+  pattern`new ${freeLabel} (from|for|based on) ${field}`,
+).map(([, amount]) =>
+  deferValue('number', [amount], (scope) => {
+    const increase = findRole('up', null, scope);
+    return increase
+      ? computeNumber`${amount}*(1+${increase})`
+      : computeNumber`${amount}*(1-${getRole('down', null, scope)})`;
+  }),
+);
+
 const commands: Category = {
   requests: [
     pattern`${changeBy} ${source} by ${rate}`.map(([{ byRate }, input, percent]) =>
@@ -129,13 +150,19 @@ const commands: Category = {
     pattern`(${AMOUNT}) (${BEFORE}) ${tax.map(undoRaise)} (from|for|of) ${source}`.map(applyStep),
   ],
   decisions: [
-    phrase(`[${AMOUNT}|it] (${BEFORE}) (${TAX}|discount)|(net|original|pre-tax|ex-vat|pre-vat|pre-discount|full) (price|amount|figure)|net
+    changedAmount,
+    requireWord(
+      /^(includes?|including|inclusive|incl?|included|after|has|contains)$/,
+      choice(
+        phrase(`[${AMOUNT}|it] (${BEFORE}) (${TAX}|discount)|(net|original|pre-tax|ex-vat|pre-vat|pre-discount|full) (price|amount|figure)|net
       |(${REMOVE}) (${TAX})|take (${TAX}) (off|out)`).map(() => netAmount),
-    phrase(
-      `how much [of (it|that)] is (${TAX})|how much (${TAX}) is (that|in it|in there|included)|[only] (${TAX}) [amount|part|portion|element] [only]`,
-    ).map(() => includedTax),
+        phrase(
+          `how much [of (it|that)] is (${TAX})|how much (${TAX}) is (that|in it|in there|included)|[only] (${TAX}) [amount|part|portion|element] [only]`,
+        ).map(() => includedTax),
+      ),
+    ),
   ],
-  remarks: [grossAmount, discountedAmount],
+  remarks: [announcedChange, grossAmount, discountedAmount],
 };
 
 export const adjustments = mergeCategories(commands, defineStep(adjustment));

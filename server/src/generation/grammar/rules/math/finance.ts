@@ -129,7 +129,7 @@ const term = choice<readonly [role: string, input: Value]>(
     wrapped`[on|for|of] [a|an] ${amount} (${LOAN}|borrowed|invested|investment|lump sum)`,
     wrapped`(on|for|of|[i] (borrow|borrowed|invest|invested)|borrowing|investing|[a] (${LOAN}) of) ${choice(amount, cellField)}`,
   ).map((input) => ['principal', input]),
-  wrapped`[of] [[i] (save|deposit|put in|put away|add|invest|pay in)|saving|depositing|adding|investing] ${amount} (${PER_MONTH})`.map(
+  wrapped`[of] [[if] [i] (save|deposit|put in|put away|add|invest|pay in)|saving|depositing|adding|investing] ${amount} (${PER_MONTH})`.map(
     (input) => ['deposit', input],
   ),
   choice<Value>(
@@ -166,7 +166,7 @@ export const finance = mergeCategories(
     'compounded monthly':
       '[interest] (compounded|compounding|compounds) monthly|monthly compounding',
     'compounded daily': '[interest] (compounded|compounding|compounds) daily|daily compounding',
-    paidAtEnd: '[paid|deposits|payments] [made] at end of (each|every) month',
+    paidAtEnd: '[paid|deposits|payments] [made] (at end of [each|every] month|at month end)',
     typedAsPercent:
       '[it is|its|already] [typed|entered|stored|formatted|written] as a (%|percent|percentage|decimal)',
   }),

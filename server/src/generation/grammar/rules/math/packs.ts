@@ -6,15 +6,16 @@ import { computeNumber, deferValue } from '../../semantics/templates.ts';
 import { createImplicitField, type Value } from '../../semantics/values.ts';
 import { field } from '../fields.ts';
 import { number, UNIT } from '../numbers.ts';
-import { cellField, defineOptions, mergeCategories } from '../operations.ts';
+import { cellField, defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { asNumber } from './numericSteps.ts';
+import type { WholeNumber } from './rounding.ts';
 
 // A quantity divided into boxes, tables or other containers of one size.
 
 const PACK =
-  'box|pack|case|carton|crate|pallet|bag|tray|table|bus|coach|van|batch|bundle|roll|tin|team|group';
+  'box|pack|case|carton|crate|pallet|bag|tray|table|bus|coach|car|truck|room|van|batch|bundle|roll|tin|team|group';
 const PACKS =
-  'boxes|packs|cases|cartons|crates|pallets|bags|trays|tables|buses|coaches|vans|batches|bundles|rolls|tins|teams|groups';
+  'boxes|packs|cases|cartons|crates|pallets|bags|trays|tables|buses|coaches|cars|trucks|rooms|vans|batches|bundles|rolls|tins|teams|groups';
 const HOLD = 'hold|holds|seat|seats|fit|fits|take|takes|contain|contains|come in';
 
 const size = wrapped`${choice<Value>(
@@ -42,11 +43,16 @@ const quantity = choice<Value>(
 const result = choice(
   wrapped`(how many|number of) (full|whole|complete) (${PACKS}) ${sizeSuffix.map(() => 'full' as const)} [(can i|i can) (make|fill|pack|get)|are there] [from|in|out of|with|for]`,
   wrapped`[how many|number of] (${PACKS}) ${sizeSuffix.map(() => 'needed' as const)} ([do|will] (i|we) need|[are] (needed|required)) [for|to (hold|pack|fit|seat|ship)]`,
+  requireWord(
+    /^up$/,
+    wrapped`(how many|number of) (${PACKS}) ${sizeSuffix.map(() => 'needed' as const)} for`,
+  ),
   wrapped`how many [${UNIT}] [are] ${phraseTable({ left: 'left over' })} [from|in|out of]`,
 );
 
-const packCount = pattern`${result} ${quantity}`.map(([kind, input]) =>
-  deferValue('number', [], (scope) => {
+const packCount = pattern`${result} ${quantity}`.map(([kind, input]): WholeNumber => ({
+  roundedTo: kind === 'needed' ? 'up' : 'down',
+  ...deferValue('number', [], (scope) => {
     const [amount, packSize] = [asNumber(input), getRole('packSize', null, scope)];
     if (kind === 'left') return computeNumber`MOD(${amount},${packSize})`;
     if (kind === 'full') return computeNumber`INT(${amount}/${packSize})`;
@@ -54,7 +60,7 @@ const packCount = pattern`${result} ${quantity}`.map(([kind, input]) =>
     scope.reading.takeOption('countsPartialPack');
     return computeNumber`ROUNDUP(${amount}/${packSize},0)`;
   }),
-);
+}));
 
 export const packs = mergeCategories(
   { decisions: [packCount], remarks: [sizeRemark] },

@@ -3,7 +3,12 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
 import { acceptOptions, computeNumber } from '../../semantics/templates.ts';
-import { createNumberLiteral, type Step, type Value } from '../../semantics/values.ts';
+import {
+  type Calculation,
+  createNumberLiteral,
+  type Step,
+  type Value,
+} from '../../semantics/values.ts';
 import { value } from '../nonterminals.ts';
 import { integer, number } from '../numbers.ts';
 import {
@@ -18,6 +23,11 @@ import {
 import { createNumericStep } from './numericSteps.ts';
 
 type Direction = 'nearest' | 'up' | 'down';
+
+/** A whole number by its nature, such as a count of boxes. */
+export interface WholeNumber extends Calculation {
+  roundedTo: Direction;
+}
 
 type Precision = { decimalCount: Value } | { multiple: Value } | { significantCount: number };
 
@@ -106,6 +116,9 @@ function toStep(direction: Direction, target: Precision = WHOLE_NUMBER): Step {
   return createNumericStep((input) => {
     // "One decimal" of a percentage could refer to the fraction or to the displayed figure.
     const isAmbiguous = input.kind === 'calculation' && input.type === 'percent';
+    if ('roundedTo' in input && target === WHOLE_NUMBER)
+      return input.roundedTo === direction ? input : null;
+
     const rounded = round(input, direction, target);
     if (isAmbiguous || rounded.kind !== 'calculation') return null;
     return acceptOptions(rounded, `rounds ${direction}`);

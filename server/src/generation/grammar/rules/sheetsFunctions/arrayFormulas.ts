@@ -4,20 +4,26 @@ import { phrase } from '../../parser/phrase.ts';
 import { createOption, type Fact } from '../../semantics/facts.ts';
 import type { Category } from '../nonterminals.ts';
 import { statedRows } from '../rowFilters.ts';
+import { requireWord } from '../operations.ts';
 
 // semantics/spillRows.ts turns the formula of one row into the formula of all rows.
 
 const SPILL: Fact = { kind: 'spill' };
 
-const ARRAY_FORMULA = '[use|using|with|as|in] [a|an|one] [single] (arrayformula|array formula)';
+const ARRAY_FORMULA =
+  '[use|using|with|as|in|[i] (need|want)|give me] [a|an|one] [single] (arrayformula|array formula)';
 const ONE_FORMULA =
-  '[with|using|in|as] [only] (one|a single|single|1) [spilling|spill] formula [at top]';
+  '[with|using|in|as|[i] (need|want)|give me] [only] (one|a single|single|1) [spilling|spill] formula [at top]';
 const FILLS =
   '(that|which|to) [will] (fills|fill|covers|cover|does|do|spills|spill|handles|works for) [down|in]';
 const ALL_ROWS = '(whole|entire) column|(all|every) (rows|row)|all way down';
 const DRAGGING = '(drag|dragging|fill|filling|copy|copying) [it|anything|formula|formulas] [down]';
 
 const spillRemark = choice<unknown>(
+  requireWord(
+    /^(rows|spill|spills|dragging|filling|drag|column)$/,
+    phrase(`${ONE_FORMULA} (that|which|to)`),
+  ),
   phrase(
     `${ARRAY_FORMULA} [for|to|that|which|(for|down) (${ALL_ROWS})|${FILLS} (${ALL_ROWS})] [with]`,
   ),

@@ -1,4 +1,4 @@
-import { choice, token } from '../../parser/combinators.ts';
+import { choice, optional, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { isCell, toReferenceNode } from '../../semantics/areas.ts';
 import { isImported, LINK_ROLE } from '../../semantics/imports.ts';
@@ -15,7 +15,9 @@ import { createListValue } from '../arrays/listValues.ts';
 import type { Category } from '../nonterminals.ts';
 import { area, cell, sheetName } from '../references.ts';
 import { compileValue } from '../../semantics/compileValue.ts';
-import { cellField } from '../operations.ts';
+import { cellField, requireWord } from '../operations.ts';
+import { freeLabel } from '../labels.ts';
+import { phrase } from '../../parser/phrase.ts';
 
 const FILE =
   '[this|that|a|an] [other|another|different|separate|external|second|source] [google] (spreadsheet|file|workbook|sheet|doc)';
@@ -33,6 +35,9 @@ const typedAddress = token((current) => {
 const addressCell = cell.map(createAreaField);
 
 const link = choice<Value>(
+  pattern`${optional(wrapped`${freeLabel} 's`)} ${FILE} is [at|here] [:] ${typedAddress}`.map(
+    ([, address]) => address,
+  ),
   wrapped`[from|of|in|at] [${FILE}] [,|:|-] [[with|at|whose|its] [this] (${ADDRESS}) [is]|at|here] [:] ${typedAddress}`,
   wrapped`[from|using|with|at] [(from|of|in) ${FILE} [,] [whose|using|with|at|its]] (${ADDRESS}) [(to|of|for) ${FILE}] [is|i (put|pasted)|pasted|stored] in ${addressCell}`,
   wrapped`${FILE} ['s] (${ADDRESS}) is in ${addressCell}`,
@@ -44,23 +49,24 @@ const IMPORT =
   'importrange|import range|import|(bring|pull) (in|over)|pull|bring|copy [over]|fetch|grab|get';
 
 /** The range itself, until a later clause refines it into a QUERY. */
-const importedRange = wrapped`(${IMPORT}) [everything in|all of|only] ${area}`.map(
-  (location): ListValue => {
-    const value = createListValue({ columns: [createAreaField(location)] });
-    return {
-      ...value,
-      compile(scope) {
-        const { reading } = scope;
-        assertValid(isImported(reading), 'an import without a link');
-        if (reading.getFacts('filter').length > 0) return value.compile(scope);
+const importedRange = requireWord(
+  /^(importrange|import|link|linked|url|file|spreadsheet|https:.*)$/,
+  wrapped`[${IMPORT}] [everything in|all of|only] ${area}`,
+).map((location): ListValue => {
+  const value = createListValue({ columns: [createAreaField(location)] });
+  return {
+    ...value,
+    compile(scope) {
+      const { reading } = scope;
+      assertValid(isImported(reading), 'an import without a link');
+      if (reading.getFacts('filter').length > 0) return value.compile(scope);
 
-        const [sheet] = location.sheetName === null ? reading.takeFacts('sheet') : [];
-        reading.isSpill = !isCell(location);
-        return toReferenceNode({ ...location, sheetName: sheet?.name ?? location.sheetName });
-      },
-    };
-  },
-);
+      const [sheet] = location.sheetName === null ? reading.takeFacts('sheet') : [];
+      reading.isSpill = !isCell(location);
+      return toReferenceNode({ ...location, sheetName: sheet?.name ?? location.sheetName });
+    },
+  };
+});
 
 /** "Show B4 from Table 2" needs no function. */
 const linkedCell =
@@ -76,8 +82,6 @@ export const imports: Category = {
   remarks: [
     link,
     wrapped`(of|on|in|from) its ${sheetName}`.withFacts((name) => ({ kind: 'sheet', name })),
-    pattern`(from|of|in) ${FILE}`.filter((_, { tokens }) =>
-      tokens.some(({ kind, key }) => kind === 'url' || /^(link|url)$/.test(key)),
-    ),
+    requireWord(/^(link|url|https:.*)$/, phrase(`(from|of|in) ${FILE}`)),
   ],
 };

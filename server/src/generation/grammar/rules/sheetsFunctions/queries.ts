@@ -59,7 +59,8 @@ const summaryList = choice<List>(
     .withCost(2),
 );
 
-const QUERY = '[use|using|with|via|one|write|make] [a] query [formula|function]';
+const QUERY =
+  '[use|using|with|via|one|[can you] (write|make|give) [me]|[i] (need|want)] [a] query [formula|function]';
 const SOURCE = '[on|of|over|from|off|for|against]';
 
 /** "QUERY on A1:G12": before the request, or as the request if only conditions follow. */

@@ -20,12 +20,13 @@ import {
   defineStep,
   IT,
   mergeCategories,
+  requireWord,
   source,
 } from '../operations.ts';
 import { digitsText, lowerCaseText } from '../texts.ts';
 import { brackets, characterCount, end, occurrence, PART, side, toSideStep } from './parts.ts';
 import { delimiter, fragment, symbol } from './rawTexts.ts';
-import { CHARACTER, combineSteps, createTextStep } from './textSteps.ts';
+import { CHARACTER, combineSteps, createTextStep, isJoin } from './textSteps.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
 
 // Removing and replacing parts of a text.
@@ -155,9 +156,10 @@ export const edits = mergeCategories(
   defineStep(phrase(`trim [${IT}|spaces]|trimmed`).map(() => trim)),
   {
     requests: [
-      pattern`(take|cut|knock) ${removable} [off|out] (of|off|from) ${source}`
-        .filter((_, { tokens }) => tokens.some(({ key }) => key === 'off'))
-        .map(applyStep),
+      requireWord(
+        /^(off|out)$/,
+        pattern`(take|cut|knock) ${removable} [off|out] (of|off|from) ${source}`,
+      ).map(applyStep),
       wrapped`trim ${source}`.map(trim),
       pattern`trim (spaces|whitespace) (${FROM}|around) ${source}`
         .map(([text]) => trim(text))
@@ -174,7 +176,17 @@ export const edits = mergeCategories(
       pattern`(${CUT}) ${source} [off|down] ${cutToLength}`.map(([text, apply]) => apply(text)),
     ],
     steps: [
-      wrapped`(without|with no|minus|no) [its] ${removable}`.withCost(2),
+      // After a join, "with no spaces" describes the separator.
+      wrapped`(without|with no|minus|no) [its] ${removable}`
+        .map(
+          (apply): Step =>
+            (input) =>
+              isJoin(input) ? null : apply(input),
+        )
+        .withCost(2),
+      phrase(
+        '(without|with no|no) [a] (leading space|space (in front|at (start|front))|spaces around it)',
+      ).map(() => trim),
       wrapped`[with] ${removable} (removed|stripped [out]|taken (out|off)|deleted|gone|dropped|trimmed)`,
       pattern`[with] ${targets} (replaced|swapped|changed|turned) (${WITH}) ${replacement}`.map(
         ([found, text]) => replaceAll(found, text),

@@ -27,12 +27,17 @@ import {
   defineStep,
   IT,
   mergeCategories,
+  requireWord,
   source,
 } from '../operations.ts';
 import { letterCase } from './letterCase.ts';
 import { FIRST_NAME_LABELS, LAST_NAME_LABELS, nameOrder } from './namedParts.ts';
 import { brackets } from './parts.ts';
-import { delimiter, fragment } from './rawTexts.ts';
+import { delimiter, fragment, symbol } from './rawTexts.ts';
+import { asJoin } from './textSteps.ts';
+import { integer } from '../numbers.ts';
+
+const MAX_REPEAT_COUNT = 20;
 
 const JOIN =
   'join|joins|joining|combine|combines|combining|concatenate|concatenates|concat|merge|stick|glue|string|put together|textjoin';
@@ -54,10 +59,26 @@ function toJoinable(piece: Value, scope: Scope): Value {
   return piece;
 }
 
+function deferJoin(pieces: Value[], build: (scope: Scope) => Value): Value {
+  return asJoin(deferValue('text', pieces, build));
+}
+
+/** Neighbouring literals become one. */
+function mergeLiterals(pieces: Value[]): Value[] {
+  return pieces.reduce<Value[]>((merged, next) => {
+    const last = merged.at(-1);
+    const areLiterals = last?.kind === 'text' && next.kind === 'text';
+    return areLiterals
+      ? merged.with(-1, createTextLiteral(last.value + next.value))
+      : [...merged, next];
+  }, []);
+}
+
 function concatenate(pieces: Value[]): Value {
-  return deferValue('text', pieces, (scope) => {
-    scope.reading.takeOption('noSeparator');
-    return pieces
+  return deferJoin(pieces, (scope) => {
+    const hasSpace = pieces.some((piece) => piece.kind === 'text' && piece.value.includes(' '));
+    if (!hasSpace) scope.reading.takeOption('noSeparator');
+    return mergeLiterals(pieces)
       .map((piece) => toJoinable(piece, scope))
       .reduce((left, right) => computeText`${left}&${right}`);
   });
@@ -86,7 +107,7 @@ function findSeparator(pieces: Value[], isPlain: boolean, scope: Scope): Value |
 
 /** `isPlain` is true after "concatenate", which implies no separator. */
 function joinPieces(pieces: Value[], isPlain: boolean): Value {
-  return deferValue('text', pieces, (scope) => {
+  return deferJoin(pieces, (scope) => {
     const separator = findSeparator(pieces, isPlain, scope);
     if (!separator) return concatenate(pieces);
     if (!scope.reading.takeOption('skipsBlanks')) {
@@ -104,7 +125,7 @@ function joinPieces(pieces: Value[], isPlain: boolean): Value {
 }
 
 function joinList(found: List): Value {
-  return deferValue('text', [], (scope) => {
+  return deferJoin([], (scope) => {
     const [column] = found.columns;
     const area = column?.kind === 'field' ? column.area : null;
     const isRow = area && isSingleRow(area) && !isSingleColumn(area);
@@ -117,6 +138,8 @@ function joinList(found: List): Value {
     );
 
     scope.reading.takeOption('skipsBlanks');
+    if (separator.kind === 'text' && !separator.value.includes(' '))
+      scope.reading.takeOption('noSeparator');
     scope.reading.takeOption('singleCell');
     if (!found.isDistinct) scope.reading.takeOption('keepsDuplicates');
     const values = createScalar('text', () =>
@@ -132,6 +155,11 @@ const enclosed = pattern`${joinedValue} in ${brackets}`.map(
   ([text, [opening = '', closing = '']]) => computeText`${opening}&${text}&${closing}`,
 );
 
+const repeatedSymbol =
+  pattern`${integer.filter((times) => times > 1 && times <= MAX_REPEAT_COUNT)} ${symbol}`.map(
+    ([times, { value }]) => createTextLiteral(value.repeat(times)),
+  );
+
 /** A letter case that directly follows a piece applies to that piece only. */
 const piece = choice<Value>(
   joinedValue,
@@ -140,7 +168,8 @@ const piece = choice<Value>(
     .withCost(-1),
   enclosed,
   delimiter,
-  fragment.withCost(1),
+  repeatedSymbol,
+  fragment.withCost(2),
 );
 
 const THEN = '[,] ([and] then|followed by|&)';
@@ -149,7 +178,8 @@ const sequence =
   pattern`${piece} ${list(wrapped`(${THEN}|,|+|plus) ${piece}`, wrapped`(${THEN}|,|+|plus|[,] and) ${piece}`)}`
     .map(([first, rest]) => [first, ...rest])
     // Without a text among them, "A2 plus B2" and "A2, B2" are no sequence.
-    .filter((pieces) => pieces.length > 2 && pieces.some((found) => found.kind === 'text'));
+    .filter((pieces) => pieces.length > 2 && pieces.some((found) => found.kind === 'text'))
+    .filter((pieces) => pieces.some((found) => found.kind !== 'text'));
 
 const pair = pattern`${piece} [,] (followed by|&) ${piece}`;
 
@@ -237,10 +267,20 @@ export const joins = mergeCategories(
       wrapped`(concatenate|concat) ${pieces} ${TOGETHER}`
         .map((found) => joinPieces(found, true))
         .withCost(-1),
-      wrapped`${pieces} [joined|combined|merged|concatenated|stuck] ${TOGETHER}`
+      requireWord(
+        /^(joined|combined|merged|concatenated|together|separated|between|one)$/,
+        wrapped`${pieces} [joined|combined|merged|concatenated|stuck] ${TOGETHER}`,
+      )
         .map((found) => joinPieces(found, false))
-        .withCost(6),
-      wrapped`[${JOIN}] ${choice(sequence, pair)}`.map(concatenate),
+        .withCost(3),
+      wrapped`(${JOIN}) ${choice(sequence, pair)}`.map(concatenate),
+      // In a condition, "then" and commas separate its parts.
+      choice(sequence, pair)
+        .filter(
+          (_, { tokens }) =>
+            !tokens.some(({ key }) => /^(if|otherwise|else|where|when)$/.test(key)),
+        )
+        .map(concatenate),
       pattern`(prefix|prepend) ${source} with ${literal}`.map(([text, prefix]) =>
         prepend(prefix)(text),
       ),
@@ -258,7 +298,13 @@ export const joins = mergeCategories(
         ([text, times]) => computeText`REPT(${text},${times})`,
       ),
     ],
-    decisions: [nameJoin.withCost(2), joinedList.withCost(1)],
+    decisions: [
+      nameJoin.withCost(2),
+      requireWord(
+        /^(one|single|separated|together|between|textjoin|comma-separated|with)$/,
+        joinedList,
+      ).withCost(1),
+    ],
     steps: [
       wrapped`[with] ${literal} [added] (in front|at (start|front|beginning)) [of (${IT})]`.map(
         prepend,

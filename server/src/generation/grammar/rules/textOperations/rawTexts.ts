@@ -147,4 +147,7 @@ export const delimiter = choice<Value>(
 );
 
 /** A text to add, find or remove. */
-export const fragment = wrapped`[word|text|letters|letter|prefix|suffix|string] ${choice<TextLiteral>(markedText, markedWord)}`;
+export const fragment = wrapped`[word|text|letters|letter|prefix|suffix|string] ${choice<TextLiteral>(
+  markedText.filter(({ value }) => value !== ''),
+  markedWord,
+)}`;

@@ -6,8 +6,9 @@ import type { Label } from '../../semantics/values.ts';
 import { freeLabel } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
 import { area } from '../references.ts';
-import { LIKE, rawText } from './rawTexts.ts';
+import { LIKE, rawText, symbol } from './rawTexts.ts';
 import type { ParseInput } from '../../parser/Parser.ts';
+import { phrase } from '../../parser/phrase.ts';
 
 // Examples in a description. semantics/workedExamples.ts checks the formula against them.
 
@@ -66,6 +67,20 @@ const sample = wrapped`(they|which|input) (${LOOKS_LIKE}) ${rawText}`.withFacts(
   text,
 }));
 
+/** Promises about the data, which a formula that does not rely on them meets too. */
+const assurance = choice<unknown>(
+  pattern`(there (is|are)|(it|they|each [one]) (has|have)) [only|always] [ever] [exactly|only] (one|a|1|two|2) ${symbol} [each|in (it|each [one])|per cell]`,
+  phrase(
+    '[there are|they have] no middle names|(always|exactly) (two|2) (words|names)|(length|lengths) (varies|vary)|they are (all different|different) lengths',
+  ),
+);
+
 export const samples: Category = {
-  remarks: [describedField, workedExample.withCost(2), expectedOutput.withCost(4), sample],
+  remarks: [
+    assurance,
+    describedField,
+    workedExample.withCost(2),
+    expectedOutput.withCost(4),
+    sample,
+  ],
 };
