@@ -7,7 +7,7 @@ export interface HeaderRow {
   startColumn: string;
 }
 
-export interface UnansweredRequest {
+interface UnansweredRequest {
   /** The serialized input that `requestId` belongs to. */
   inputKey: string;
   requestId: string;

@@ -48,6 +48,7 @@ test.each([
   [['Region', '', 'Sales']],
   [['', 'Sales, net', 'A;B', 'In|Out', 'Size 5"']],
   [['Sales, net']],
+  [['Region', 'Width 5"; outer']],
   [['- Discount']],
 ])('the saved names %j are unchanged by editing and saving again', (names) => {
   expect(parseHeaderRow(formatHeaderRow(names))).toEqual(names);

@@ -57,7 +57,7 @@ function splitLines(text: string): string[] {
 }
 
 function detectDelimiter(text: string): string | undefined {
-  const lines = text.replace(/(^|[\t;|,])"[^"]*"/gm, '$1""').split('\n');
+  const lines = text.replace(/(^|[\t;|,])(?:"[^"]*")+/gm, '$1""').split('\n');
   const countLines = (delimiter: string): number =>
     lines.filter((line) => line.includes(delimiter)).length;
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useReplaceDescription } from '../../hooks/useReplaceDescription';
 import { useTranslate } from '../../hooks/useTranslate';
 import { selectWasTooShort } from '../../redux/convertSlice';
@@ -17,6 +17,8 @@ import { DescriptionOptions } from './DescriptionOptions';
 
 const SHORT_DESCRIPTION_LENGTH = 100;
 const TALL_INPUT_HEIGHT = 144;
+/** Above this font scale, the toolbar's items wrap instead of shrinking. */
+const LARGE_FONT_SCALE = 1.2;
 
 /** The only component that subscribes to the description. */
 export function DescriptionCard(): ReactElement {
@@ -26,6 +28,7 @@ export function DescriptionCard(): ReactElement {
   const replaceDescription = useReplaceDescription();
   const description = useAppSelector(selectDescription);
   const wasTooShort = useAppSelector(selectWasTooShort);
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   const [isFocused, setIsFocused] = useState(false);
 
   // There is no `maxLength`: it would silently cut off the end of a pasted formula.
@@ -60,7 +63,7 @@ export function DescriptionCard(): ReactElement {
             style={styles.clearButton}
           />
         )}
-        <View style={styles.toolbar}>
+        <View style={[styles.toolbar, hasLargeText && styles.wrappingToolbar]}>
           <DescriptionOptions />
           <Text
             variant="caption"
@@ -97,6 +100,13 @@ const useStyles = createStyles((colors) => ({
   },
   tallInput: { minHeight: TALL_INPUT_HEIGHT },
   clearButton: { position: 'absolute', top: 6, right: 2 },
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16 },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingHorizontal: 16,
+    paddingBottom: 2,
+  },
+  wrappingToolbar: { flexWrap: 'wrap', paddingBottom: 8 },
   counter: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 }));

@@ -20,18 +20,24 @@ export function FormulaSettingsButton({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const isExcel = target === 'excel';
-  const summary = [
-    isExcel && hasVersionChoice && excelVersion.selectedLabel,
+  const settings = [
+    ...(isExcel && hasVersionChoice ? [excelVersion] : []),
+    separatorStyle,
+    ...(isExcel && functionLanguage.selectedValue !== 'en' ? [functionLanguage] : []),
+  ];
+  const summary = settings.map((setting) => setting.selectedLabel).join(' · ');
+
+  // "365 · Semicolons · DE": three full labels do not fit on one line of the description card.
+  const shortSummary = [
+    excelVersion.selectedValue,
     separatorStyle.selectedLabel,
-    isExcel && functionLanguage.selectedValue !== 'en' && functionLanguage.selectedLabel,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    functionLanguage.selectedValue.toUpperCase(),
+  ].join(' · ');
 
   return (
     <>
       <TextButton
-        label={summary}
+        label={settings.length === 3 ? shortSummary : summary}
         accessibleName={translate('formulaSettings.open', { summary })}
         variant="caption"
         color="textSecondary"

@@ -30,7 +30,13 @@ function ResultHeader(): ReactElement {
   return (
     <ScreenHeader
       title={translate('result.title')}
-      action={<TextButton label={translate('result.new')} onPress={startNewConversion} />}
+      action={
+        <TextButton
+          label={translate('result.new')}
+          maxFontSizeMultiplier={1.2}
+          onPress={startNewConversion}
+        />
+      }
     />
   );
 }

@@ -5,7 +5,7 @@ import { createStyles, useColors, type Tone } from './theme';
 
 const CELL_COUNT = 9;
 const CENTER_CELL_INDEX = 4;
-const CELL_WIDTH = 56;
+const CELL_WIDTH = 62;
 const CELL_GAP = 6;
 
 interface CellGridIllustrationProps {

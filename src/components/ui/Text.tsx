@@ -20,6 +20,7 @@ export function Text({
   color = 'text',
   weight,
   isCentered = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -27,7 +28,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -13,6 +13,7 @@ interface TextButtonProps {
   color?: ColorName;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,12 +25,19 @@ export function TextButton({
   color = 'accent',
   leadingIcon,
   trailingIcon,
+  maxFontSizeMultiplier,
   style,
 }: TextButtonProps): ReactElement {
   return (
     <Touchable aria-label={accessibleName} onPress={() => onPress()} style={[styles.button, style]}>
       {leadingIcon && <Icon name={leadingIcon} size={15} color={color} />}
-      <Text variant={variant} weight="semibold" color={color} style={styles.label}>
+      <Text
+        variant={variant}
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -53,7 +53,7 @@ const LIGHT_COLORS = {
   backdrop: 'rgba(8, 14, 11, 0.55)',
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 const DARK_COLORS: Colors = {
@@ -133,7 +133,7 @@ export const MOTION_DURATION_MS = 220;
 /** Centres a column of phone proportions on a tablet. */
 export const CONTENT_COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
-export function useColorSchemeName(): 'light' | 'dark' {
+function useColorSchemeName(): 'light' | 'dark' {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
