@@ -9,7 +9,10 @@ import type { Token } from './tokens/token.ts';
 import { tokenize } from './tokens/tokenize.ts';
 
 /** If the plainest parse makes no sense, one that is much more strained is not trusted either. */
-const MAX_COST_GAP = 8;
+const MAX_COST_GAP = 4;
+
+/** A reading that costs more than one for each token, plus this, is mostly guesses. */
+const COST_ALLOWANCE = 6;
 
 export type Interpretation = CompiledReading | { details: RephraseDetails };
 
@@ -17,7 +20,10 @@ export type Interpretation = CompiledReading | { details: RephraseDetails };
 function selectReading(matches: Match<Value>[], input: ParseInput): CompiledReading | null {
   let selected: { reading: CompiledReading; cost: number; formula: string } | null = null;
 
-  const costLimit = (matches[0]?.cost ?? 0) + MAX_COST_GAP;
+  const costLimit = Math.min(
+    (matches[0]?.cost ?? 0) + MAX_COST_GAP,
+    input.tokens.length + COST_ALLOWANCE,
+  );
 
   for (const { result, facts, cost } of matches) {
     if (cost > (selected?.cost ?? costLimit)) break;

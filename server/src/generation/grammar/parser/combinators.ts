@@ -143,6 +143,13 @@ export function lookahead(isAccepted: (next: Token | undefined) => boolean): Par
   );
 }
 
+/** Like lookahead, for the token before. */
+export function lookbehind(isAccepted: (previous: Token | undefined) => boolean): Parser<true> {
+  return tokenRuns(({ tokens }, index) =>
+    isAccepted(tokens[index - 1]) ? [{ result: true, tokenCount: 0 }] : [],
+  );
+}
+
 /** The results of `parser`, without consuming its tokens. */
 export function peek<Result>(parser: Parser<Result>): Parser<Result> {
   return new Parser((state, index) =>

@@ -10,8 +10,10 @@ import {
   compileRange,
   compileValue,
   getCurrentRow,
+  inCurrentRow,
 } from '../semantics/compileValue.ts';
-import { type Condition, joinOptional } from '../semantics/conditions.ts';
+import { compare, type Condition, joinOptional } from '../semantics/conditions.ts';
+import { MATCHES_DECLARED_CELL } from '../semantics/keyColumns.ts';
 import { dependsOnRows, toColumnScope } from '../semantics/rangeScope.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { getValueType, resolveField } from '../semantics/resolveField.ts';
@@ -56,7 +58,8 @@ export const functionName = phraseTable<NumericFunction>({
   MODE: 'mode',
   STDEV: '[sample] (standard deviation|std dev|std deviation)',
   STDEVP: 'population (standard deviation|std dev)',
-  VAR: 'sample variance',
+  VAR: 'sample variance|variance of',
+  VARP: 'population variance',
   PRODUCT: 'product of',
 });
 
@@ -161,7 +164,7 @@ function isAdditive({ measure }: Selection): boolean {
   return (
     measure.kind === 'field' &&
     /^(sales|revenue|income|spend|spending|turnover|takings|mileage)$/i.test(
-      measure.label?.text ?? '',
+      measure.label?.text.split(' ').at(-1) ?? '',
     )
   );
 }
@@ -191,7 +194,7 @@ export const aggregates: Category = {
       .map(([, name, found]) => createAggregate(name, found))
       .withCost(4),
     // The argument order of SUMIF puts the tested column first, so only "where" shows the measure.
-    pattern`${phraseTable({ SUM: 'sumif|sumifs', AVERAGE: 'averageif|averageifs' })} [of|on] ${selection} ${lookahead((next) => /^(where|when|if|for)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
+    pattern`${phraseTable({ SUM: 'sumif|sumifs', AVERAGE: 'averageif|averageifs' })} [of|on] ${selection} ${lookahead((next) => /^(where|when|if|for|with)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
       ([name, found, , filter]) => createAggregate(name, toQuery(found, filter)),
     ),
     pattern`(sumif|sumifs) [:] ${condition} [,] [then] (sum|add up|total) ${selection}`.map(
@@ -218,17 +221,43 @@ export const aggregates: Category = {
     choice(
       wrapped`${functionName} [[of] (them|those|these|it|that|that column|lot|ones (i|we) have)] [all]`,
       phrase(
-        'add (them|those|these|it) [all] (up|together)|what do (they|those|these) (come|add up) to',
+        'add (them|those|these|it) [all] (up|together)|(them|those) [all] (added up|totalled|summed)|what do (they|those|these) (come|add up) to',
       ).map((): NumericFunction => 'SUM'),
     )
       .map((name) => createAggregate(name, toQuery({ measure: IMPLICIT_MEASURE })))
-      .withCost(7),
+      .withCost(2),
     // With one matching row, the sum is also what a lookup would return.
     pattern`${selection.filter(isAdditive)} ${lookahead((next) => /^(for|from|in|by|on|up|since|before|after|between|this|last)$/.test(next?.key ?? ''))} ${rowFilter}`
       .map(([found, , filter]) => createAggregate('SUM', toQuery(found, filter)))
       .withCost(5),
+    pattern`${textEquality} 's ${selection.filter(isAdditive)} ${trailingFilter}`
+      .map(([found, measure, filter]) =>
+        createAggregate('SUM', restrict(toQuery(measure, filter), applyToImplicit(found))),
+      )
+      .withCost(2),
+    wrapped`multiply [together] ${query} [together]`
+      .filter(({ condition: found }) => !found)
+      .map((found) => createAggregate('PRODUCT', found))
+      .withCost(2),
+    wrapped`add [up|together] ${valueList.filter((values) => values.every((found) => found.kind !== 'field' || (found.area && isCell(found.area))))} [together|up]`
+      .map((values) => createListAggregate(['SUM', values]))
+      .withCost(1),
+    // "I type a region in H1 and want its total".
+    pattern`(its|their) ${functionName} ${optional(query)}`.map(
+      ([name, stated = toQuery({ measure: IMPLICIT_MEASURE })]) =>
+        createAggregate(name, restrict(stated, MATCHES_DECLARED_CELL)),
+    ),
+    pattern`that ${label} 's ${functionName} ${optional(query)}`.map(
+      ([name, found, stated = toQuery({ measure: IMPLICIT_MEASURE })]) => {
+        const column: Value = { kind: 'field', label: name, area: null };
+        return createAggregate(
+          found,
+          restrict(stated, compare({ ...column, isColumn: true }, '=', inCurrentRow(column))),
+        );
+      },
+    ),
     howMuch.map((found) => createAggregate('SUM', found)),
-    wrapped`how much (is [there]|was|went|came in) ${choice(rowFilter, owner)}`
+    wrapped`how much [money] (is [there]|was|went|came in|has come in|(was|has been|is) (${ACTION})) ${choice(rowFilter, owner)}`
       .map((filter) => createAggregate('SUM', toQuery({ measure: IMPLICIT_MEASURE }, filter)))
       .withCost(4),
     pattern`${functionName} [of|out of|between] ${valueList} [together|combined]`

@@ -86,8 +86,18 @@ function toValue({ first, operations }: Expression): Value {
 }
 
 /** People read "B2 minus C2 divided by C2" from left to right, and a spreadsheet does not. */
-function isAmbiguous({ operations }: Expression): boolean {
-  const precedences = operations.map(({ operator }) => PRECEDENCES[operator]);
+function isAmbiguous({ first, operations }: Expression): boolean {
+  // "80-89" is a range of values.
+  const [{ operator, right } = {}] = operations;
+  if (
+    operator === '-' &&
+    first.kind === 'number' &&
+    right?.kind === 'number' &&
+    first.value < right.value
+  )
+    return true;
+
+  const precedences = operations.map((next) => PRECEDENCES[next.operator]);
   const isSumOfProducts =
     precedences.length > 1 &&
     precedences.every((precedence, index) => precedence === (index % 2 === 0 ? 2 : 1)) &&

@@ -11,7 +11,7 @@ import {
 import { field } from './fields.ts';
 import { createLabel } from '../semantics/labels.ts';
 import { freeLabel } from './labels.ts';
-import type { Category } from './nonterminals.ts';
+import { type Category, operand } from './nonterminals.ts';
 import { number, UNIT } from './numbers.ts';
 
 /** A rate that applies to one part of an amount. */
@@ -140,12 +140,28 @@ function payOvertime([factor, start]: [number, number]): Value {
   );
 }
 
+const ABOVE = '[is|that is|goes] (above|over|beyond|past)';
+
+/** "however much D2 is above E2", which is never negative. */
+const excess = choice(
+  pattern`(however much|how much|amount [that|by which]) ${field} (is (above|over)|exceeds|goes over) ${operand}`,
+  pattern`((whatever|any) (part|portion|amount) of|(part|portion|amount) of|anything in|whatever in) ${field} ${ABOVE} ${operand}`,
+).map(([subject, start]) =>
+  callFunction('number', 'MAX', [applyOperator('number', '-', subject, start), ZERO]),
+);
+
+const ZERO_OTHERWISE =
+  '[[,|.] [and|or] ((zero|0|nothing) (if (none|not|below|under|there is none|it is (not|below|under))|otherwise)|(otherwise|else) (zero|0|nothing))]';
+
 export const brackets: Category = {
+  operands: [wrapped`${excess} ${ZERO_OTHERWISE}`.withCost(-1)],
   decisions: [
     pattern`${optional(header)} ${list(bracket, wrapped`[,|.] [and|then|plus] ${bracket}`)}`.map(
       ([subject, found]) => sumBrackets(found, subject),
     ),
-    pattern`[with] [overtime [is|at]] ${overtimeFactor} ${overtimeStart}`.map(payOvertime),
+    pattern`[with] [overtime [is|at]] ${overtimeFactor} [overtime] ${overtimeStart}`.map(
+      payOvertime,
+    ),
     pattern`[overtime] ${overtimeStart} [is|are] [paid] [at] ${overtimeFactor}`.map(
       ([start, factor]) => payOvertime([factor, start]),
     ),

@@ -10,6 +10,7 @@ import { createImplicitField, type Value } from '../semantics/values.ts';
 import { IF } from '../vocabulary/phrases.ts';
 import { applyToImplicit } from './conditions.ts';
 import { isSameSubject } from '../semantics/resolveCondition.ts';
+import { label } from './labels.ts';
 import { field } from './fields.ts';
 import { bareEquality } from './equalities.ts';
 import { complement, condition } from './nonterminals.ts';
@@ -18,11 +19,11 @@ import { outcome } from './outcomes.ts';
 
 export const THEN = '[,] [then] [,]|. then|->|=|:|-';
 
-const ARROW = `->|=|:|-|is|are|gets|get|means|gives|result is|becomes|equals|[,|.] then|earns|pays|costs|should be|is worth|(count|counts) as|to|as`;
+const ARROW = `->|=|:|-|is|are|gets|get|(is|are) a|means|gives|result is|becomes|equals|[,|.] then|earns|pays|costs|should be|is worth|(count|counts) as|to|as`;
 
 const ELSE = `otherwise|else|or else|if not|if (it is|its|they are|there is|it does|it has|they do) not|if no|failing that|if neither
-  |[for] (anything|everything|everyone|anyone|everybody|anybody|all) else|[for] [all] (rest|others|other (rows|values|cases|ones))
-  |[for] any other (value|case)|in [all|any] other (case|cases)|[if|when|for] [anything] in between|default`;
+  |[for] (anything|everything|everyone|anyone|everybody|anybody|all) else|[for|beside|next to] [all] (rest|others|other (rows|values|cases|ones))
+  |[for] any other (value|case)|in [all|any|every] other (case|cases)|[if|when|for] [anything] in between|default`;
 
 const BEYOND = `[anything|everything] (below|under|above|over|less than|more than|lower than|higher than|after|before|beyond) that
   |anything (lower|higher|less|more|below|above|under|over|bigger|smaller|heavier|longer)`;
@@ -63,9 +64,9 @@ function repeatComparison(operator: ComparisonOperator, statedSubject?: Value): 
 /** Later branches leave out the subject: "..., Silver gets 5%". */
 const branchCondition = choice(
   condition,
-  wrapped`[a|an|at|anything|its|it is] ${choice(bareEquality, complement)}`
-    .map(applyToImplicit)
-    .withCost(3),
+  wrapped`[a|an|at|anything|its|it is] ${choice(bareEquality.withCost(3), complement)}`.map(
+    applyToImplicit,
+  ),
   pattern`${rowNoun} [in|with|from|who|that|whose|on|at] ${choice(condition, choice(bareEquality, complement).map(applyToImplicit))}`
     .map(([, found]) => found)
     .withCost(3),
@@ -111,7 +112,7 @@ const branch = choice(
   pattern`${literalOutcome} [at] [anything] ${complement.map(applyToImplicit)}`
     .map(swap)
     .map(toTerseBranch)
-    .withCost(5),
+    .withCost(3),
   pattern`[for|where] ${branchCondition} ${ARROW} ${outcome}`.map(toTerseBranch).withCost(2),
   pattern`[for|where] ${branchCondition} [,] ${literalOutcome}`.map(toTerseBranch).withCost(3),
 );
@@ -131,6 +132,12 @@ export const branches = list(
 export const otherwise = choice(
   wrapped`[,|.|/] [and|but] (${ELSE}|${BEYOND}) [${ARROW}|,] ${outcome}`,
   wrapped`[,|.|/] [and|or] ${outcome} [for] (${ELSE}|${BEYOND})`,
+  choice(
+    pattern`[,|.] [and] [for] (all|any|every) other ${label} [${ARROW}] ${outcome}`.map(
+      ([, result]) => result,
+    ),
+    pattern`[,|.] [and] ${outcome} for (all|any|every) other ${label}`.map(([result]) => result),
+  ),
   wrapped`[,] or ${outcome}`.withCost(4),
   phrase(
     '[,|.] [and] (leave|keep) (others|rest|everything else) (alone|as (is|they are)|unchanged|same)',

@@ -23,6 +23,7 @@ import type { Scope } from '../semantics/scope.ts';
 import {
   createAreaField,
   createNumberLiteral,
+  type Calculation,
   type NumberLiteral,
   type Value,
   type ValueType,
@@ -34,7 +35,7 @@ import { field } from './fields.ts';
 import { value } from './nonterminals.ts';
 import { integer, number, unit } from './numbers.ts';
 
-const MORE = '(more|greater|higher|bigger|larger)';
+const MORE = '(more|greater|higher|bigger|larger|heavier|better)';
 const LESS = '(less|fewer|lower|smaller)';
 const THAN = '(than|then)';
 const EQUAL = '(equal [to]|equals)';
@@ -49,8 +50,8 @@ export const orderOperator = phraseTable({
 });
 
 const orderSuffix = phraseTable({
-  '>=': `(or|and|&) (${MORE}|over|above|up|upwards|better|older)|plus|upwards`,
-  '<=': `(or|and|&) (${LESS}|under|below|younger)`,
+  '>=': `(or|and|&) (${MORE}|over|above|up|upwards|better|older|longer|heavier)|plus|upwards`,
+  '<=': `(or|and|&) (${LESS}|under|below|younger|shorter|lighter|worse)`,
 });
 
 const anyUnit = choice(unit, phrase('hours|hour|hrs|days|day|years [old]|minutes|mins'));
@@ -100,7 +101,7 @@ function isBetween([low, high]: [Value, Value]): Predicate | null {
 const constant = quantity.filter(({ kind }) => kind === 'number');
 
 export const INCLUSIVE =
-  'inclusive|inclusively|incl|(including|counting) both [ends|dates|days]|both [ends|dates|days] (included|inclusive|count)|ends included';
+  'inclusive|inclusively|incl|(including|counting) both [ends|dates|days]|both [ends|dates|days] (included|inclusive|count)|ends included|including those (days|dates)';
 
 const between = choice(
   pattern`[in] between ${quantity} (and|to|-|&) ${quantity}`,
@@ -221,7 +222,7 @@ export const textLength = choice<readonly [ComparisonOperator, number]>(
   type: 'unknown',
   apply: (subject) =>
     compare(
-      allowArrays(callFunction('number', 'LEN', [subject])),
+      { ...allowArrays(callFunction('number', 'LEN', [subject])), measuredValue: subject },
       operator,
       createNumberLiteral(length),
     ),
@@ -236,11 +237,19 @@ function isChecked(isTrue: boolean): Predicate {
   };
 }
 
-function isNear(tolerance: NumberLiteral, centre: Value): Predicate {
+function compareDistance(
+  centre: Value,
+  operator: ComparisonOperator,
+  tolerance: NumberLiteral,
+): Predicate {
   const limit = tolerance.isPercent ? applyOperator('number', '*', centre, tolerance) : tolerance;
-  const getDistance = (subject: Value): Value =>
+  const getDistance = (subject: Value): Calculation =>
     allowArrays(callFunction('number', 'ABS', [applyOperator('number', '-', subject, centre)]));
-  return { type: 'number', apply: (subject) => compare(getDistance(subject), '<=', limit) };
+  return {
+    type: 'number',
+    apply: (subject) =>
+      compare({ ...getDistance(subject), measuredValue: subject }, operator, limit),
+  };
 }
 
 const order = choice(
@@ -251,13 +260,21 @@ const order = choice(
     compareWith(operator, operand),
   ),
   wrapped`older than ${constant}`.map((age) => compareWith('>', age)).withCost(2),
+  pattern`longer than ${number} (hours|hrs|minutes|mins|days|miles|km)`.map(([limit]) =>
+    compareWith('>', limit),
+  ),
+  pattern`(differs|differ|different|off|away|out) (from|to) ${value} by ${marginOperator} ${number} [(in either|either) (direction|way)]`.map(
+    ([centre, operator, tolerance]) => compareDistance(centre, operator, tolerance),
+  ),
   wrapped`younger than ${constant}`.map((age) => compareWith('<', age)),
   wrapped`${between} [${INCLUSIVE}]`,
   halfOpenRange,
   pattern`(outside [of] [range [of]]|out of range) ${quantity} (to|and|-) ${quantity}`
     .map(isBetween)
     .map(negatePredicate),
-  pattern`within ${number} of ${value}`.map(([tolerance, centre]) => isNear(tolerance, centre)),
+  pattern`within ${number} of ${value}`.map(([tolerance, centre]) =>
+    compareDistance(centre, '<=', tolerance),
+  ),
   margin,
 );
 

@@ -5,10 +5,10 @@ import { type Conditional, createConditional } from '../semantics/compileConditi
 import { compare, type Condition, negate } from '../semantics/conditions.ts';
 import { createOption } from '../semantics/facts.ts';
 import type { Outcome } from '../semantics/outcomes.ts';
-import type { Step, Value } from '../semantics/values.ts';
+import { EMPTY_TEXT, type Step, type Value } from '../semantics/values.ts';
 import { IF, SHOW } from '../vocabulary/phrases.ts';
 import { branches, canStandAlone, nestedConditional, otherwise, THEN } from './branches.ts';
-import { IS_BLANK } from './complements.ts';
+import { IS_BLANK, isRepeatedIn } from './complements.ts';
 import { applyToImplicit } from './conditions.ts';
 import { equalityAfterIs } from './equalities.ts';
 import { createAggregate, HIGHEST, LOWEST } from './aggregates.ts';
@@ -69,11 +69,18 @@ export const conditional = choice<Conditional>(
   pattern`${branchList} [,|.] (based on|going by|using|depending on) ${field}`.map(
     ([found, subject]) => ({ ...found, subject }),
   ),
-  pattern`${outcome} (next to|beside|for|on) ${extremeCell} ${otherwise}`.map(([yes, found, no]) =>
-    decide(found, yes, no),
+  pattern`${outcome} (next to|beside|for|on|by) ${extremeCell} ${otherwise}`.map(
+    ([yes, found, no]) => decide(found, yes, no),
   ),
   pattern`compare ${value} (with|to|and|against) ${value} [:|,|.|-] ${branchList}`.map(
     ([subject, other, found]) => ({ ...found, subject, comparison: compare(subject, '=', other) }),
+  ),
+  pattern`(map|turn|convert) ${field} (with|using) ${phraseTable({ SWITCH: 'switch', IFS: 'ifs' }).withFacts((name) => ({ kind: 'requiredFunction', name }))} (:|,) ${branchList}`.map(
+    ([subject, , found]) => ({ ...found, subject }),
+  ),
+  pattern`(flag|mark|label|tag) [any] (duplicates|dupes) in ${rangeField} (with|as) ${resultText}`.map(
+    ([range, text]) =>
+      decide(isRepeatedIn(undefined).apply(range), toOutcome(text), toOutcome(EMPTY_TEXT)),
   ),
   pattern`${outcome} [,] unless ${condition} [,] [then|in which case] ${outcome}`.map(
     ([usual, found, exception]) => decide(found, exception, usual),
@@ -88,7 +95,7 @@ nestedConditional.define(
 
 const question = choice(
   wrapped`(check|test|see|tell|find out|know) [me] (if|whether) ${condition}`,
-  wrapped`whether ${condition}`,
+  wrapped`(whether|check [that]) ${condition}`,
   pattern`(is|are|was) ${value} ${choice(predicate, equalityAfterIs)}`.map(([subject, found]) =>
     found.apply(subject),
   ),

@@ -4,10 +4,13 @@ import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { type Area, isCell } from '../semantics/areas.ts';
+import { inCurrentRow } from '../semantics/compileValue.ts';
 import { compileCount } from '../semantics/compileCount.ts';
 import {
+  compare,
   type Condition,
   getMembers,
+  getTests,
   join,
   negate,
   negatePredicate,
@@ -15,18 +18,21 @@ import {
 } from '../semantics/conditions.ts';
 import { createNoteFact } from '../semantics/facts.ts';
 import {
+  createAreaField,
   createImplicitField,
+  createNumberLiteral,
   createScalar,
   type Field,
   type Label,
   type Value,
 } from '../semantics/values.ts';
 import { isLiteralEquality, resolveCondition } from '../semantics/resolveCondition.ts';
+import { dependsOnRows } from '../semantics/rangeScope.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { getBindings, getFieldType, resolveField } from '../semantics/resolveField.ts';
 import type { Scope } from '../semantics/scope.ts';
 import { DATE_VERBS, isIdentifierLabel, isNameLabel, isProseLabel } from '../vocabulary/nouns.ts';
-import { IS_BLANK, IS_FILLED, listField } from './complements.ts';
+import { IS_BLANK, IS_FILLED, isListedIn, listField } from './complements.ts';
 import { bareEquality, createList, equalityAfterSays, textEquality } from './equalities.ts';
 import { field, withMention } from './fields.ts';
 import { freeLabel, label } from './labels.ts';
@@ -36,7 +42,7 @@ import { area } from './references.ts';
 
 /** Verbs that link a row to the value in one of its columns: "scored over 60 in C". */
 export const HAVE = `has|have|had|having|with|has got|have got|got|get|gets|scored|score|scores|scoring
-  |gave|donated|ordered|bought|made|drove|logged|said|answered|voted|chose|picked|earn|earns|earned|earning|sold|spent|worked|cost|costs|costing|priced|rated|aged|worth|weigh|weighing`;
+  |took|take|takes|taking|use|uses|using|lasted|lasting|gave|give|giving|donated|ordered|bought|made|drove|logged|said|answered|voted|chose|picked|earn|earns|earned|earning|sold|spent|worked|cost|costs|costing|priced|rated|aged|worth|weigh|weighing`;
 
 function applyTo([subject, found]: readonly [Value, Predicate]): Condition {
   return found.apply(subject);
@@ -84,6 +90,17 @@ const content = withMorePredicates(
 function testContent([found, column]: [Predicate, Field]): Condition {
   const resolve = (scope: Scope): Condition => {
     const stated = found.apply(column);
+    const [test] = getTests(stated);
+    if (
+      !scope.rows &&
+      test?.kind === 'comparison' &&
+      test.operator === '=' &&
+      test.operand.kind === 'field' &&
+      dependsOnRows(column, scope)
+    ) {
+      return isListedIn(column).apply(test.operand);
+    }
+
     const name = resolveField(column, scope).label;
     const holdsProse = name && (isProseLabel(name) || (column.label !== null && isNameLabel(name)));
     if (!holdsProse || found.type !== 'text') return stated;
@@ -99,13 +116,26 @@ function testContent([found, column]: [Predicate, Field]): Condition {
   return { kind: 'deferred', subject: column, resolve };
 }
 
+/** "Ann is in A" selects rows in an aggregate, and elsewhere asks whether any row matches. */
+function testOccurrence([found, column]: [Predicate, Field]): Condition {
+  const anyRow = testRange(['any', column, found]);
+  return {
+    kind: 'deferred',
+    subject: column,
+    resolve: ({ rows }) => (rows ? found.apply(column) : anyRow),
+  };
+}
+
+const cellField = field.filter((found) => found.area !== null && isCell(found.area));
+
 /** "North in A", "client Acme in B", "the Sales department (C)", "over 60 in C". */
 const invertedTest = choice(
   pattern`${choice(bareEquality, content)} (in|under|as|for) ${field}`.map(testContent).withCost(1),
-  pattern`${textEquality} (appears|is|shows up|occurs) in ${listField}`
-    .map(([found, column]) => found.apply(column))
+  pattern`${textEquality} (appears|is|shows up|occurs) [anywhere] in ${listField}`
+    .map(testOccurrence)
     .withCost(2),
-  pattern`${containsAny} (appears|occurs|is found) in ${field.filter((found) => found.area !== null && isCell(found.area))}`
+  pattern`${cellField} \( [in] ${listField} \)`.map(([key, column]) => compare(column, '=', key)),
+  pattern`${containsAny} (appears|occurs|is found) in ${cellField}`
     .map(([found, column]) => found.apply(column))
     .withCost(2),
   pattern`${choice(bareEquality, content)} in both ${field} and ${field}`.map(
@@ -139,7 +169,7 @@ const invertedTest = choice(
     })),
   ),
   locate(
-    pattern`${choice(textEquality, content)} ${label} ${optional(location)}`.map(
+    pattern`${choice(textEquality, content)} ${label.filter((name) => name.words.join() !== 'table')} ${optional(location)}`.map(
       ([found, name, place]) => ({ name, location: place, found }),
     ),
   ).withCost(1),
@@ -168,7 +198,7 @@ const presenceTest = choice(
   wrapped`(no|without [a|an|any]|not (a|an|any)|missing [a|an]|(a|an) (blank|empty|missing)|blank|empty) ${anyField.filter((found) => found.label !== null)} [yet]`
     .map(IS_BLANK.apply)
     .withCost(1),
-  wrapped`(nothing|not anything) [is] [entered|typed|written] in ${field} [yet]`.map(
+  wrapped`(nothing|not anything|nobody|no one) [is] [entered|typed|written|assigned|listed] in ${field} [yet]`.map(
     IS_BLANK.apply,
   ),
   wrapped`no (blanks|gaps|(empty|blank) cells) in ${boundedField}`.map((range) =>
@@ -295,17 +325,40 @@ const datedTest = choice(
   ),
 );
 
+/** "the combination of C2 and D2 appears more than once". */
+const repeatedCombination =
+  wrapped`[same] (combination|combo|pair) [of] ${fieldList} (appears|occurs|shows up|is (repeated|duplicated|a duplicate)) [more than once|(on|in) more than one row|twice or more]`.map(
+    (fields) => {
+      const matches = fields.map((found) =>
+        compare(
+          found.kind === 'field' && found.area
+            ? createAreaField({ ...found.area, firstRow: null, lastRow: null })
+            : found,
+          '=',
+          inCurrentRow(found),
+        ),
+      );
+      const query = { values: [], condition: join('and', matches) };
+      return compare(
+        createScalar('number', (scope) => compileCount(query, scope)),
+        '>',
+        createNumberLiteral(1),
+      );
+    },
+  );
+
 /** One test with its subject. */
 export const explicitTest = choice(
   pattern`[its|their|a|an] ${subject} [that|which|who] ${predicate}`.map(applyTo),
   datedTest,
-  wrapped`[[they|i|it] (${HAVE})|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to] [a|an|at] ${choice(invertedTest, presenceTest)}`,
+  wrapped`[[they|i|it|still] (${HAVE})|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to] [a|an|at] ${choice(invertedTest, presenceTest)}`,
   wrapped`(has|have|having|with|there is|it has|they have) ${presentValue}`,
   wrapped`((does|do|did) not (have|say)|(has|have) not got|(is|are) not [marked]|not) ${choice(invertedTest, presentValue)}`.map(
     negate,
   ),
   wrapped`${HAVE} [a|an] ${pattern`${subject} ${predicate}`.map(applyTo)}`,
   sharedTest,
+  repeatedCombination,
   quantifiedTest,
   wrapped`\( ${condition} \)`,
 );

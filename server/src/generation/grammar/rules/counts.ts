@@ -28,10 +28,10 @@ import { type Category, complement, condition, rowFilter } from './nonterminals.
 import { rowNoun, statedRows } from './rowFilters.ts';
 
 const HOW_MANY = 'how many [of]|[total] (number|no [.]|#) of';
-const COUNT = `count [up] [of|how many|number of]|${HOW_MANY}|counts|tally [up]|headcount [of]|countif|countifs|counting`;
+const COUNT = `count [up] [of|how many|number of]|${HOW_MANY}|counts|headcount [of]|countif|countifs|counting`;
 const ARE_THERE =
   '[are there|there are|is there|do (i|we) have|(i|we) have|have (i|we) got|in total|altogether]';
-const IN = '[are [there]|is|do i have] (in|from|across|on|within|under)';
+const IN = '[are [there|listed]|is|do i have] (in|from|across|on|within|under)';
 
 /** "How many miles" is a sum, but "how many of the miles in D are over 100" is a count. */
 function asksForSum(query: RowQuery, scope: Scope): boolean {
@@ -101,7 +101,7 @@ const countQuery = choice<RowQuery>(
   pattern`[in] ${countedField} ${ARE_THERE} ${choice(trailingFilter, countFilter)} ${ARE_THERE}`.map(
     ([counted, filter]) => ({ values: [counted], condition: filter }),
   ),
-  pattern`${rowNoun} (are [there]|do i have) in ${rangeField} ${trailingFilter}`.map(
+  pattern`${rowNoun} (are [there|listed]|do i have) in ${rangeField} ${trailingFilter}`.map(
     ([, counted, filter]) => ({ values: [counted], condition: filter }),
   ),
   pattern`${optional(countedNoun)} ${optional(statedRows)} ${ARE_THERE} [:] ${countFilter} ${ARE_THERE}`
@@ -125,7 +125,7 @@ const occurrenceQuery = choice<[Predicate, Field, Condition | undefined]>(
   pattern`(${COUNT}) times [does|do|did|is] [word|value|number] ${bareEquality} [${APPEAR}] (in|across|within) ${rangeField} ${trailingFilter}`,
   pattern`[count] how often [does|do|is] ${bareEquality} [${APPEAR}] in ${rangeField} ${trailingFilter}`,
   pattern`[${COUNT}] (occurrences|instances) of ${bareEquality} in ${rangeField} ${trailingFilter}`,
-  pattern`countif ${rangeField} [,|for] ${bareEquality} ${trailingFilter}`.map(
+  pattern`countif [on] ${rangeField} [,|for] ${choice(bareEquality, complement)} ${trailingFilter}`.map(
     ([counted, found, filter]) => [found, counted, filter],
   ),
 ).map(countIn);
@@ -140,7 +140,7 @@ const distinctField = choice<Value>(
   phrase('ones|values').map(() => createImplicitField('unknown')),
 );
 
-const SHARE = '[what] (percent|percentage|fraction|proportion|share|%) of';
+const SHARE = '[what] (percent|percentage|fraction|proportion|share|part|%) of';
 
 /** The matching rows, out of those in which the counted or the first tested column is filled. */
 function createShareOfRows(query: RowQuery): Value {

@@ -213,6 +213,12 @@ const IN = 'in|during|within|for|from|over';
 
 export const dateComplement = choice(
   pattern`${dateOperator} ${dateValue}`.map(([operator, date]) => compareDate(operator, date)),
+  wrapped`(since|from|on or after) ${dateValue} [,] (inclusive|including that (day|date))`.map(
+    (date) => compareDate('>=', date),
+  ),
+  wrapped`(until|up to|through|on or before) ${dateValue} [,] (inclusive|including that (day|date))`.map(
+    (date) => compareDate('<=', date),
+  ),
   pattern`${dateOperator} ${period}`.map(([operator, span]) => compareWithPeriod(operator, span)),
   pattern`${dateOperator} ${year}`.map(([operator, found]) => compareWithYear(operator, found)),
   pattern`[on|from] ${dateValue} ${dateSuffix}`.map(([date, operator]) =>

@@ -39,10 +39,10 @@ const noun = choice(
 const knownNoun = noun.filter(({ words, isPlural }) => isPlural || words.some(isKnownNoun));
 
 export const ASCENDING =
-  '[sorted|in] (ascending [order]|low to high|lowest to highest|smallest to (largest|biggest)|increasing [order])';
+  '[sorted|in] (ascending [order]|low to high|lowest to highest|(lowest|smallest) (first|at top)|smallest to (largest|biggest)|increasing [order])';
 
 const location = choice(
-  area,
+  wrapped`${area} [there]`,
   wrapped`${area} [,] ${ASCENDING}`.withFacts(() => createOption('ascendingKeys')),
 );
 
@@ -51,7 +51,7 @@ const sortedNoun = choice(
   wrapped`${noun} [,] ${ASCENDING}`.withFacts(() => createOption('ascendingKeys')),
 );
 
-const PLACED = `(is|are) [all|listed|stored|kept|over] [(to|on) (left|right)]|sits|sit|lives|live|goes|go|run|runs|repeat|repeats`;
+const PLACED = `(is|are|'s) [all|listed|stored|kept|over] [(to|on) (left|right)]|sits|sit|lives|live|goes|go|run|runs|repeat|repeats`;
 
 function toDeclaration([label, found]: [Label, Area]): Declaration {
   return { label, area: found };
@@ -68,15 +68,18 @@ const declaration = choice(
   pattern`${noun} (is|are|=|:|-) ${location}`.map(toDeclaration),
   pattern`${noun} \( ${location} \)`.map(toDeclaration),
   pattern`${noun} ${location}`.map(toDeclaration).withCost(1),
-  pattern`${area} (has|have|holds|hold|lists|list|stores|is for|has got|for) ${sortedNoun}`.map(
+  pattern`${area} (has|have|holds|hold|lists|list|stores|is for|has got|for|show) ${sortedNoun}`.map(
     toReversedDeclaration,
   ),
   pattern`${area} [is|are|=|:|-|contains|contain|shows] ${knownNoun}`
     .map(toReversedDeclaration)
     .withCost(1),
-  pattern`[when|if|whenever] (i|we) [will] (type|enter|put|pick|select|choose|scan|write) ${noun} (in|into) ${cell}`.map(
+  pattern`[when|if|whenever] (i|we) [will|want to|(would|should) like to] (type|enter|put|pick|select|choose|scan|write|key|paste) ${noun} (in|into) ${cell}`.map(
     toDeclaration,
   ),
+  wrapped`(i|we) [only] (type|enter|put) part of ${pattern`${noun} (in|into) ${cell}`}`
+    .map(toDeclaration)
+    .withFacts(() => createOption('partialMatch')),
   pattern`${noun} (start|starts|begin|begins|starting) (in|at|from) ${cell}`.map(([label, start]) =>
     toDeclaration([label, { ...start, lastRow: null }]),
   ),

@@ -1,4 +1,4 @@
-import { choice, optional, tokenRuns } from '../parser/combinators.ts';
+import { choice, lookbehind, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { isCell, isSingleColumn } from '../semantics/areas.ts';
@@ -8,7 +8,7 @@ import { freeLabel } from './labels.ts';
 import { ASCENDING, declarationList } from './declarationItems.ts';
 import type { Category } from './nonterminals.ts';
 import { area, cell, OWN_SHEET, sheetName } from './references.ts';
-import { statedRows } from './rowFilters.ts';
+import { rowRange } from './rowFilters.ts';
 import { I_HAVE, sheetLayout } from './sheetLayouts.ts';
 
 const HERE = `(on|in) ${OWN_SHEET} [,|:] [i have]|${OWN_SHEET} (has|:)|here [,]`;
@@ -18,16 +18,16 @@ const tableArea = area.filter((found) => !isSingleColumn(found));
 
 const unlabelledColumn = choice(
   wrapped`(they are|those are|these are|it is|its|that is|which (is|are)) [all] [in] ${area}`,
-  wrapped`[in|from] ${rangeArea}`.withCost(5),
+  pattern`${lookbehind((previous) => !previous || /^[,.:-]$/.test(previous.key))} [in|from] ${rangeArea}`
+    .map(([, found]) => found)
+    .withCost(3),
 );
 
 /** In "B3 in Table 2", the sheet is that of the cell. */
-const notAfterCell = tokenRuns(({ tokens }, index) =>
-  tokens[index - 1]?.kind === 'reference' ? [] : [{ result: true, tokenCount: 0 }],
-);
+const notAfterCell = lookbehind((previous) => previous?.kind !== 'reference');
 
 const tableLayout =
-  pattern`[${I_HAVE}] [a] ${optional(freeLabel)} table [is] (in|at) ${tableArea} (has|with|:|, with) ${declarationList}`.withFacts(
+  pattern`[${I_HAVE}|from|using|as per] [a] ${optional(freeLabel)} table [is] [in|at] ${tableArea} (has|with|:|, with|,|\() ${declarationList} [\)]`.withFacts(
     ([, block, columns]) =>
       [{ label: createLabel('table'), area: block }, ...columns].map((declaration) => ({
         kind: 'declaration',
@@ -50,14 +50,14 @@ export const declarations: Category = {
     wrapped`(data|table|range|everything) [is|are|=|:] [in] ${tableArea}`
       .withFacts((found) => ({ kind: 'table', area: found }))
       .withCost(-2),
-    pattern`[(data|it) (is|are|runs|goes|starts|begins)|(data|it) is (in|on)|they are|only] ${statedRows} [only]`,
+    pattern`[(data|it) (is|are|runs|goes|starts|begins)|(data|it) is (in|on)|they are|only] ${rowRange} [only]`,
     wrapped`[data|it] (starts|starting|begins|beginning|start) (at|in|from|with) ${cell}`.withFacts(
       ({ firstRow }) => [{ kind: 'rows', firstRow, lastRow: null }, { kind: 'fillDown' }],
     ),
     pattern`${notAfterCell} (on|in|from|using|(data|it|everything) is (on|in)|its (on|in)|they are (on|in)|all (on|in)) ${sheetName}`
       .withFacts(([, name]) => ({ kind: 'sheet', name }))
       .withCost(1),
-    phrase(`[it is|its|they are|table is] ${ASCENDING}`)
+    phrase(`[it is|its|they are|table is] (${ASCENDING})`)
       .withFacts(() => createOption('ascendingKeys'))
       .withCost(2),
   ],

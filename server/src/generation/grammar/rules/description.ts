@@ -15,7 +15,7 @@ const GREETING =
   'hi [there]|hey [there]|hello|thanks [a lot|so much|in advance]|thank you|thx|ty|cheers|ok|okay|so|help|quick (one|question)|sorry|if possible';
 
 const ASK = `(can|could|would|will) you [help me [to]]|help me [to]|how (do|can|would|should) (i|you|we)|how to|is there a way to
-  |[i|we] [only] (need|want|would like) [it] [to]|[i am] (trying|looking) (to|for)|(can|could) i (get|have)`;
+  |[i|we] [only] (need|want|(would|should) like) [it] [to]|[i am] (trying|looking) (to|for)|(can|could) i (get|have)`;
 
 const FORMULA =
   '[write|make|create|give|build] [me] [a|an|one] [excel|sheets|numbers] (formula|function) [to|that|which|for|:] [will|can]';
@@ -24,7 +24,7 @@ const OBTAIN = `what (is|are|was|were|would be)|calculate|calculates|compute|wor
   |show|shows|display|tell|tells|return|returns|know|see|do|use|provide|make`;
 
 /** What comes before a request and adds nothing to it. */
-const OPENING = `[${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;
+const OPENING = `[i mean|ie|i . e .|that is|so] [${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;
 
 /** "Names in A" is far more often a declaration than a request for the name. */
 function getRequestCost(found: Value): number {
@@ -76,7 +76,7 @@ function toFilterClause(parser: Parser<Condition>): Parser<Clause> {
 
 /** "For North in A, sum B". */
 const leadingFilter = toFilterClause(
-  pattern`${lookahead((next) => /^(for|where|if|when|in|only|excluding)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
+  pattern`${lookahead((next) => /^(for|where|if|when|in|of|among|only|excluding)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
     ([, found]) => found,
   ),
 ).withCost(6);

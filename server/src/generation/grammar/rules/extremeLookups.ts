@@ -8,13 +8,15 @@ import {
   callFunction,
   compileValue,
 } from '../semantics/compileValue.ts';
-import { compare, type Condition, join } from '../semantics/conditions.ts';
+import { compare, type Condition, join, joinOptional } from '../semantics/conditions.ts';
 import { toColumnScope } from '../semantics/rangeScope.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { findField, getValueType } from '../semantics/resolveField.ts';
 import { createImplicitField, createScalar, type Field, type Value } from '../semantics/values.ts';
 import { isEntityLabel, isNameLabel } from '../vocabulary/nouns.ts';
 import { createAggregate, EARLIEST, HIGHEST, LATEST, LOWEST } from './aggregates.ts';
+import { applyToImplicit } from './conditions.ts';
+import { textEquality } from './equalities.ts';
 import { rangeField } from './fields.ts';
 import { key } from './keys.ts';
 import { label } from './labels.ts';
@@ -85,6 +87,11 @@ const statedExtreme = choice<Extreme>(
     measure,
     needsDates: true,
   })),
+  pattern`${rank} ${direction} \( ${rangeField} \)`.map(([position, name, measure]) => ({
+    name,
+    measure,
+    rank: position,
+  })),
   pattern`${rangeField} is ${direction}`.map(([measure, name]) => ({ name, measure })),
   pattern`${rangeField} [that|which] [is] (closest|nearest|most near) to ${key}`.map(
     ([range, { value }]) => toNearest([value, range]),
@@ -110,7 +117,7 @@ const anyExtreme = choice(
   ),
 );
 
-const HAS = `with|has|had|have|got|having|where|(that|who|which) (has|had|got|is)|is|was|scored|sold|made|earns|earned|gave|spent|costs|next to|for|of|on|from`;
+const HAS = `with|has|had|have|got|having|where|(that|who|which) (has|had|got|is)|is|was|took|scored|sold|made|earns|earned|gave|spent|costs|next to|for|of|on|from`;
 
 const filter = optional(wrapped`[,] ${rowFilter}`);
 
@@ -139,8 +146,12 @@ function describeExtreme([found, noun, condition]: [Extreme, Field, Condition | 
   });
 }
 
-const namingField = singularField.filter(
-  ({ label: name }) => name !== null && (isEntityLabel(name) || isNameLabel(name)),
+const namingField = choice(
+  singularField,
+  label.map((name): Field => ({ kind: 'field', label: name, area: null })),
+).filter(
+  ({ label: name }) =>
+    name !== null && !name.isPlural && (isEntityLabel(name) || isNameLabel(name)),
 );
 
 export const extremeLookups: Category = {
@@ -160,7 +171,15 @@ export const extremeLookups: Category = {
     pattern`${resultField} (of|for) ${impliedExtreme} ${choice<unknown>(label.filter(isEntityLabel), phrase('one'))} ${filter}`
       .map(([result, found, , condition]) => lookUpExtreme(result, found, condition))
       .withCost(2),
-    pattern`${impliedExtreme} ${namingField} ${filter}`.map(describeExtreme).withCost(3),
+    pattern`${impliedExtreme} ${optional(textEquality.map(applyToImplicit).withCost(2))} ${namingField} ${filter}`
+      .map(([found, kind, noun, condition]) =>
+        describeExtreme([found, noun, joinOptional([kind, condition])]),
+      )
+      .withCost(2),
+    pattern`${resultField} (of|for|on|from) ${textEquality} 's ${dateDirection} ${label} ${optional(wrapped`[going|based] (by|on) ${rangeField}`)}`.map(
+      ([result, owner, name, , dates]) =>
+        lookUpExtreme(result, { name, measure: dates ?? DATE }, applyToImplicit(owner)),
+    ),
     pattern`${rangeField} [that|which] [is] (closest|nearest|most near) to ${key}`.map(
       ([range, { value }]) => lookUpExtreme(range, toNearest([value, range])),
     ),

@@ -35,7 +35,7 @@ const subject = choice<unknown>(
 
 const whenNotFound = choice<unknown>(
   pattern`${IF} ([it is|its|they are|anything|any|ones] ${ABSENT}|${NO_MATCH})`,
-  pattern`${IF} ${subject} ((is|are) ${ABSENT}|(does|do) not exist|can not be found|has no match)`,
+  pattern`${IF} ${subject} ((is|are|'s) ${ABSENT}|(does|do) not exist|can not be found|has no match)`,
   pattern`${IF} there is no such ${freeLabel}`,
 );
 
@@ -68,6 +68,9 @@ export const fallbacks: Category = {
   steps: [
     wrapped`[or|with] ${fallbackResult} ${ON_ERROR}`.map(catchErrors),
     wrapped`${ON_ERROR} [,] [then] ${fallbackResult} [instead]`.map(catchErrors),
+    wrapped`(no|without|avoid|avoiding|hide) ${ERROR} [,|-|:] ${fallbackResult} [instead]`.map(
+      catchErrors,
+    ),
     wrapped`(replace|replacing) ${ERROR} with ${fallbackResult}`.map(catchErrors),
     pattern`[or|with] ${fallbackResult} [(instead of|rather than|not) ${ERROR}] ${whenNotFound}`.map(
       ([fallback]) => catchNotFound(fallback),
@@ -75,6 +78,13 @@ export const fallbacks: Category = {
     pattern`${whenNotFound} [,|->|=|:] [then] ${fallbackResult} [instead|(instead of|rather than|not) ${ERROR}]`.map(
       ([, fallback]) => catchNotFound(fallback),
     ),
+    wrapped`(else|otherwise|default [to|is]|defaulting to) ${fallbackResult}`
+      .map(
+        (fallback): Step =>
+          (input) =>
+            (input.kind === 'calculation' && input.withFallback?.(fallback)) || null,
+      )
+      .withCost(3),
     wrapped`(no match|not found) (=|->|:|gives|should be) ${fallbackResult}`.map(catchNotFound),
   ],
 };

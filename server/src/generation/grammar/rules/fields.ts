@@ -15,7 +15,7 @@ const TYPE =
   'type|typed|put|enter|entered|write|wrote|pick|picked|choose|chose|select|selected|scan';
 
 /** What links a noun to its location. */
-export const LOCATED_IN = `in|at|under|down|across|along|(which|that) (is|are) in
+export const LOCATED_IN = `[anywhere] in|at|under|down|across|along|(which|that) (is|are) in
   |(listed|stored|shown|given|named|written|entered|typed|selected|picked|chosen|held) (in|into)
   |[that|which] i [have] (${TYPE}) (in|into)`;
 
@@ -54,8 +54,11 @@ export const locatedField = choice(
   pattern`${area} ${label}`.map(([found, name]) => toField([name, found])).withCost(4),
   createLabelledField(wrapped`[whatever|whichever] ${freeLabel}`, cellArea),
   pattern`(whatever|whichever) ${freeLabel} is (in|typed in|selected in) ${cellArea}`.map(toField),
+  pattern`${freeLabel} column \( ${rangeArea} \)`.map(toField).withCost(2),
   // Brackets after a name show that the whole name is the column's.
-  pattern`${freeLabel} \( ${rangeArea} \)`.map(toField).withCost(2),
+  pattern`${freeLabel.filter(({ text }) => !/\p{Lu}\p{Ll}/u.test(text))} \( ${rangeArea} \)`
+    .map(toField)
+    .withCost(2),
   pattern`${rangeArea} \( ${freeLabel} \)`
     .map(([found, name]) => toField([name, found]))
     .withCost(2),

@@ -19,6 +19,7 @@ import { assertValid, type Reading } from '../semantics/Reading.ts';
 import { getBindings } from '../semantics/resolveField.ts';
 import type { Scope } from '../semantics/scope.ts';
 import { createAreaField, createScalar, type Value } from '../semantics/values.ts';
+import { functionName } from './aggregates.ts';
 import { rangeField } from './fields.ts';
 import { key } from './keys.ts';
 import type { Category } from './nonterminals.ts';
@@ -178,7 +179,7 @@ const gridResult = choice<unknown>(rangeField, phrase('value|number|figure|cell'
 
 /** The position of a header, for INDEX with a whole column as its result. */
 const headedColumn = choice(
-  pattern`(whichever|whatever|which) column (of|in) ${rangeField} (has|with) header ${optional(axisPlace)} [that] [i (typed|type|put) in|in|matching] ${key}`.map(
+  pattern`(whichever|whatever|which) column (of|in) ${rangeField} ((has|with) header|is headed) ${optional(axisPlace)} [that] [i (typed|type|put) in|in|matching] ${key}`.map(
     ([, , found]) => found,
   ),
   pattern`column ${optional(wrapped`(of|in) ${rangeField}`)} (whose|where|with) (header|heading) ${optional(axisPlace)} ${MATCHES} ${key}`.map(
@@ -186,7 +187,7 @@ const headedColumn = choice(
   ),
 );
 
-function sumHeadedColumn(header: Key): Value {
+function aggregateHeadedColumn([name, header]: [string, Key]): Value {
   return createScalar('number', (scope) => {
     const areas = scope.reading.facts.flatMap((fact) => ('area' in fact && fact.area) || []);
     const [block, headers] = [findOnlyArea(areas, isBlock), findOnlyArea(areas, isHorizontal)];
@@ -197,7 +198,7 @@ function sumHeadedColumn(header: Key): Value {
       createNumber(0),
       compilePosition(header, headers, scope),
     ]);
-    return createCall('SUM', [column]);
+    return createCall(name, [column]);
   });
 }
 
@@ -221,6 +222,9 @@ export const gridLookups: Category = {
     phrase(`${TWO_WAY}|(value|number|cell) where they (meet|cross|intersect)`).map(() =>
       lookUpInGrid(),
     ),
-    wrapped`(sum|total|add up) [of] ${headedColumn}`.map(sumHeadedColumn),
+    pattern`${functionName} [number|value] [of|in] ${headedColumn}`.map(aggregateHeadedColumn),
+    pattern`(${TWO_WAY}) [over|on|of|in] ${rangeField} [:|,|.|-] ${gridKeys}`.map(([, keys]) =>
+      lookUpInGrid(keys),
+    ),
   ].map((parser) => pattern`${withHeaderRange} ${parser}`.map(([, found]) => found)),
 };

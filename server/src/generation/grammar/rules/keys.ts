@@ -3,7 +3,8 @@ import { pattern, wrapped } from '../parser/pattern.ts';
 import { isCell } from '../semantics/areas.ts';
 import { inCurrentRow } from '../semantics/compileValue.ts';
 import type { Key } from '../semantics/keyColumns.ts';
-import type { Field, Value } from '../semantics/values.ts';
+import { phrase } from '../parser/phrase.ts';
+import { createImplicitField, type Field, type Value } from '../semantics/values.ts';
 import { dateLiteral, monthText } from './dates.ts';
 import { codeLikeCell } from './equalities.ts';
 import { field } from './fields.ts';
@@ -30,6 +31,9 @@ const literal = choice<Value>(cellText, codeLikeCell, number, dateLiteral, month
 /** "E2", "the client in B", "Candle", "invoice 1021". */
 export const key = choice<Key>(
   wrapped`[each|every|a|this|that] ${field}`.map(toFieldKey),
+  phrase('it|that|this|that (value|number|name|code)')
+    .map(() => ({ value: inCurrentRow(createImplicitField('unknown')), label: null }))
+    .withCost(2),
   literal.map((value) => ({ value, label: null })).withCost(1),
   pattern`${label} [number|called|named|no .|#] ${literal}`
     .withFacts(([name]) => ({ kind: 'mention', label: name, area: null }))

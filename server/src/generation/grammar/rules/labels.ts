@@ -67,6 +67,9 @@ function isColumnLabel(words: Token[]): boolean {
   if (isKnown(head)) return words.some(({ key }) => isKnownNoun(toSingular(key)));
   if (/^totals?$/.test(head.key)) return true;
 
+  // "Bristol (column F)" is what the column holds, not its name.
+  if (head.isCapitalized && !head.startsSentence && /\p{Ll}/u.test(head.text)) return false;
+
   const isAdjective = isJudgementWord(head.key) || /(ed|ing)$/.test(head.key);
   return (
     !isAdjective && !isQualifierWord(head.key) && !CALENDAR_WORDS.has(head.key) && words.length < 3

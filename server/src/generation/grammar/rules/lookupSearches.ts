@@ -47,7 +47,9 @@ export function requireFunction(name: string): Parser<unknown> {
   );
 }
 
-const lookupVerb = phrase(`[exact|reverse|left] (${LOOK_UP})|exact match [of|for|on]`);
+const lookupVerb = phrase(
+  `[exact|reverse|left] (${LOOK_UP})|look up (of|for|on)|exact match [of|for|on]`,
+);
 
 export const searchVerb = choice<unknown>(
   lookupVerb,
@@ -104,7 +106,7 @@ export const rowSearch = choice<RowSearch>(
   wrapped`(find|look up|get) last (row|line) (where|with|that|which|whose|in which) ${condition}`.map(
     (found) => ({ condition: found, occurrence: 'last' as const }),
   ),
-  pattern`[find|look up] last [match|occurrence|instance|time] [of|for] ${key} [appears] in ${searchedField}`.map(
+  pattern`[find|look up] (last|final) [match|occurrence|instance|time] [of|for] ${key} [appears] in ${searchedField}`.map(
     ([found, place]) => ({ ...matchIn(found, place), occurrence: 'last' as const }),
   ),
   pattern`[find|look up] first (match|occurrence|instance|time) [of|for] ${key} [appears] in ${searchedField}`.map(

@@ -44,7 +44,7 @@ const ADDITIVE_NOUNS = toWordSet(
 
 const RETURN = `return|returns|returning|give|gives|giving|get|gets|bring (back|over|in|across)|brings back|bring|pull [back|in|out|over|through|across]|pulls
   |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)|spit out|read|result [is]`;
-const MATCHING = '[me] [back] [its|their|that|his|her] [matching|corresponding|associated]';
+const MATCHING = '[me] [back] [its|their|that [person 's|row 's]|his|her] [matching|corresponding|associated]';
 const FROM_THAT_ROW =
   '[(from|in|on|for|of) (that|same|matching) (row|line)|next to it|beside it|for it|there|back|(under|below) it]';
 
@@ -135,7 +135,7 @@ const resultField = pattern`${singularField} ${optional(wrapped`(from|on|in) ${s
 );
 
 const filterAfterNoun =
-  pattern`${lookahead((next) => /^(where|for|of|whose|with|that|which|who|when|on)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
+  pattern`${lookahead((next) => /^(where|for|of|whose|with|that|which|who|when|on|from)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
     ([, found]) => found,
   );
 
@@ -147,6 +147,7 @@ const rowChoice = choice(
     ([found, place]) => matchIn(found, place).condition,
   ),
   filterAfterNoun,
+  wrapped`(on|in|from) (row|line) ${filterAfterNoun}`.withFacts(() => createOption('uniqueMatch')),
 );
 
 const explicitVerb = choice<unknown>(
@@ -267,7 +268,7 @@ export const lookups: Category = {
       createOption('partialMatch'),
     ),
     phrase(
-      '[i (want|need)|use|take] (last|bottom) (match|one|occurrence) [not first [one]]|(search|searching) from bottom [up]',
+      '[i (want|need)|use|take] [as in] (last|bottom|bottom most|lowest) (match|one|occurrence|row [that matches]|matching row) [not first [one]]|(search|searching) from bottom [up]',
     ).withFacts(() => createOption('lastMatch')),
   ],
 };

@@ -1,7 +1,7 @@
 import { choice, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phraseTable } from '../parser/phrase.ts';
-import { applyOperator } from '../semantics/compileValue.ts';
+import { allowArrays, applyOperator, callFunction } from '../semantics/compileValue.ts';
 import { type Condition, joinOptional } from '../semantics/conditions.ts';
 import type { RowQuery } from '../semantics/rowSet.ts';
 import { createImplicitField, createNumberLiteral, type Value } from '../semantics/values.ts';
@@ -38,7 +38,7 @@ const columnOperator = phraseTable({
 });
 
 /** "quantity times price", row by row. */
-const combinedColumns = choice(
+export const combinedColumns = choice(
   pattern`${rangeField} ${columnOperator} ${rangeField}`,
   pattern`\( ${rangeField} ${columnOperator} ${rangeField} \)`,
 ).map(([left, operator, right]) => applyOperator('number', operator, left, right));
@@ -47,9 +47,12 @@ const leadingCondition = choice(textEquality, period.map(isWithin)).map(applyToI
 
 export const selection = choice<Selection>(
   wrapped`[only] ${rangeField}`.map((measure) => ({ measure })),
-  wrapped`${rangeField.filter(({ label }) => label !== null)} (${ACTION})`
+  wrapped`${rangeField.filter(({ label }) => label !== null)} [that] [(i|we|they) [have]] (${ACTION})`
     .map((measure) => ({ measure }))
     .withCost(2),
+  wrapped`absolute (value|values) (of|in) ${rangeField}`.map((range) => ({
+    measure: allowArrays(callFunction('number', 'ABS', [range])),
+  })),
   combinedColumns.map((measure) => ({ measure })).withCost(-1),
   pattern`[only] [all] ${sign} [numbers|values|ones] [in|from] ${rangeField}`.map(
     ([operator, measure]) => ({

@@ -1,8 +1,8 @@
 import { isKnownFunction } from '../../../formula/catalog/catalog.ts';
 import { EXCEL_VERSIONS } from '../../../formula/dialect.ts';
-import { choice, token } from '../parser/combinators.ts';
+import { choice, optional, token } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
-import { wrapped } from '../parser/pattern.ts';
+import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { createOption, type Fact } from '../semantics/facts.ts';
 import { isEntityLabel, isKnownNoun } from '../vocabulary/nouns.ts';
@@ -12,6 +12,7 @@ import { INCLUSIVE } from './complements.ts';
 import { createList } from './equalities.ts';
 import { label } from './labels.ts';
 import type { Category } from './nonterminals.ts';
+import { markedText } from './texts.ts';
 import { area } from './references.ts';
 
 const DRAG =
@@ -37,6 +38,7 @@ const fixedAreas = createList(area, 'and');
 const fixedReference = choice(
   wrapped`${fixedAreas} [(should|must|has to|needs to|need to|have to)] (stays|stay|is|are|be|remains|remain) (${FIXED}) ${FOR_ALL_ROWS}`,
   wrapped`${fixedAreas} (fixed|locked|anchored|(does|should|must|do) not (move|change|shift)|never (moves|changes)) ${FOR_ALL_ROWS}`,
+  wrapped`(same|always) ${fixedAreas} (for|on|in) (every|each|all) (row|rows)`,
   wrapped`(keep|keeping|with) ${fixedAreas} (${FIXED}) ${FOR_ALL_ROWS}`,
   wrapped`(lock|anchor|fix|freeze|locking) ${fixedAreas} [in place] ${FOR_ALL_ROWS}`,
 ).withFacts((areas) => areas.map((found): Fact => ({ kind: 'fixedCell', area: found })));
@@ -52,7 +54,7 @@ const functionName = choice(
   token(({ kind, key, text }) => {
     const name = key.toUpperCase();
     const isDistinctive =
-      /lookup$|ifs?$|^(sumproduct|textjoin|arrayformula|xmatch|iferror|datedif|importrange|query|lambda)$/.test(
+      /lookup$|ifs?$|^(sumproduct|textjoin|arrayformula|xmatch|iferror|datedif|importrange|query|lambda|switch)$/.test(
         key,
       ) && key !== 'if';
     const isName =
@@ -131,8 +133,20 @@ const alreadyMet = phrase(`
   |[with|has|there is|it has] [a] header row|(with|has) headers|first row is [a] (header|headers)|(skip|ignore|not|excluding|without|no|do not count|not counting) header [row]
   |(do not|without) (count|counting) [a|any] (row|rows|anyone|them|one) twice|(no|without|do not) double (count|counting)|count each row [only] once
   |in (excel|google sheets|sheets|apple numbers)|on (ipad|iphone|phone|mac)|in total|altogether|overall|to (appear|show up|pop up|come up) [automatically]|automatically|[reverse|left|simple|(two|2|multi|multiple) (criteria|condition)] look up
-  |(some|a few|one|a couple) [cells|rows|of them] (are|is|may be|might be) (blank|empty|missing)|[with|there are|it has] [some|a few] (gaps|blanks)
+  |[it is|its] [a] sample [not population]|[i] [only] (want|need) one (number|answer)|[use] absolute (refs|references)|[it is|its|data is|rows are|they are|table is] (unsorted|not (sorted|in [date|any] order))|(some|a few|one|a couple) [cells|rows|of them] (are|is|may be|might be) (blank|empty|missing)|[with|there are|it has] [some|a few] (gaps|blanks)
 `);
+
+/** "Acme, not Acme Ltd" stresses that the match is exact, unless the request searches within text. */
+const exactMatchReminder =
+  pattern`${optional(wrapped`[only|exactly] ${markedText} [,|and|but]`)} (not|(must|should|do) not (pick up|include|count|match)) ${markedText}`.filter(
+    ([, { value: excluded }], { tokens }) =>
+      tokens.filter(
+        ({ text }) => excluded.length > text.length && text.length > 2 && excluded.startsWith(text),
+      ).length > Number(excluded.includes(' ')) &&
+      !tokens.some(
+        ({ key }) => /^(contain|start|begin|includ|mention)/.test(key) && key !== 'include',
+      ),
+  );
 
 export const modifiers: Category = {
   remarks: [
@@ -144,5 +158,6 @@ export const modifiers: Category = {
     destination,
     ...options,
     alreadyMet,
+    exactMatchReminder,
   ],
 };

@@ -10,6 +10,7 @@ import { getFieldType } from '../semantics/resolveField.ts';
 import { createNumberLiteral, createScalar, type Field, type Value } from '../semantics/values.ts';
 import { compareWith, IS_FILLED } from './complements.ts';
 import { rangeField } from './fields.ts';
+import { predicate } from './predicates.ts';
 import { key } from './keys.ts';
 import { phrase } from '../parser/phrase.ts';
 import { type Category, complement } from './nonterminals.ts';
@@ -48,6 +49,11 @@ function findEntry(range: Field, occurrence: 1 | 'last'): Value {
   });
 }
 
+const firstOrLast = choice<1 | 'last'>(
+  phrase('first').map(() => 1),
+  phrase('last').map(() => 'last'),
+);
+
 export const positions: Category = {
   operands: [
     choice(
@@ -68,10 +74,7 @@ export const positions: Category = {
     wrapped`(position of|what position is) ${keyInLine}`.map(([found, range]) =>
       findPosition(found, range, 'range'),
     ),
-    pattern`${choice<1 | 'last'>(
-      phrase('first').map(() => 1),
-      phrase('last').map(() => 'last'),
-    )} ${choice(
+    pattern`${firstOrLast} ${choice(
       complement,
       phrase('not zero').map(() => compareWith('<>', createNumberLiteral(0))),
     )} ${ENTRY} [in|of|from] ${line}`.map(([occurrence, found, range]) =>
@@ -86,6 +89,10 @@ export const positions: Category = {
             createNumber(column),
           ]),
         ),
+    ),
+    pattern`${firstOrLast} ${ENTRY} [in|of|from] ${line} (that|which) ${predicate.filter(({ type }) => type !== 'text')}`.map(
+      ([occurrence, range, found]) =>
+        createLookup({ query: { values: [range], condition: found.apply(range) }, occurrence }),
     ),
     wrapped`(last|final|bottom) ${entryLine}`.map((range) => findEntry(range, 'last')).withCost(1),
     wrapped`first (not (blank|empty)|filled [in]) ${ENTRY} (in|of|from) ${line}`.map((range) =>

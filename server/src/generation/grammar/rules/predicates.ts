@@ -6,7 +6,7 @@ import { phrase, phraseTable } from '../parser/phrase.ts';
 import { compileRange } from '../semantics/compileValue.ts';
 import { anchorEndpoint } from '../semantics/anchorReferences.ts';
 import { assertValid } from '../semantics/Reading.ts';
-import { integer } from './numbers.ts';
+import { integer, number } from './numbers.ts';
 import { isCell } from '../semantics/areas.ts';
 import {
   joinPredicates,
@@ -16,6 +16,7 @@ import {
 } from '../semantics/conditions.ts';
 import { isCompatibleType } from '../semantics/resolveField.ts';
 import { createScalar, createTextLiteral, type Value } from '../semantics/values.ts';
+import { isKnownNoun } from '../vocabulary/nouns.ts';
 import { IS } from '../vocabulary/phrases.ts';
 import {
   compareWith,
@@ -32,6 +33,7 @@ import {
   equalityAfterIs,
   equalityAfterOperator,
   equalityAfterSays,
+  textEquality,
 } from './equalities.ts';
 import { field } from './fields.ts';
 import { complement, value } from './nonterminals.ts';
@@ -89,7 +91,7 @@ const textMatch = choice(
 const IN_LIST = '[anywhere|somewhere|also|already] (in|on|among|within) [list [in|of|at]]';
 
 const membership = choice(
-  wrapped`[listed|found|present|included] ${IN_LIST} ${listField}`,
+  wrapped`[listed|found|present|included] ${IN_LIST} ${listField.filter(({ label }) => label === null || label.words.some(isKnownNoun))}`,
   wrapped`(one|any) of ${listField}`,
 ).map(isListedIn);
 
@@ -150,6 +152,9 @@ const description = choice(
   equalityAfterIs,
   membership,
   repetition,
+  wrapped`(in|on) ${listField} (more than once|twice or more|multiple times)`.map(isRepeatedIn),
+  phrase('in there (more than once|twice or more)').map(() => isRepeatedIn(undefined)),
+  wrapped`(in|from|at) ${textEquality}`.withCost(2),
   columnExtreme,
   topRank,
   phrase('a repeat|already (above|listed above|in list above)').map(() => IS_SEEN_BEFORE),
@@ -176,8 +181,10 @@ const verbPhrase = choice(
   wrapped`(reaches|reach|reached|hits|hit|meets [or (exceeds|beats)]|meet|met|covers|cover) ${value}`.map(
     (limit) => compareWith('>=', limit),
   ),
-  wrapped`(falls|fall|drops|drop|goes|go|went|gets|comes [to]|lands|lies) ${complement}`,
+  wrapped`(falls|fall|drops|drop|goes|go|went|gets|comes [to|out [at]]|works out [at|to]|lands|lies) ${complement}`,
   wrapped`(has|have) ${textLength}`,
+  wrapped`(falls|fall|fell) short of ${value}`.map((limit) => compareWith('<', limit)),
+  wrapped`(at|of) ${number}`.map((found) => compareWith('=', found)).withCost(3),
   wrapped`(meets|meet|met) or (beat|exceed|exceeded) ${value}`.map((limit) =>
     compareWith('>=', limit),
   ),
@@ -209,7 +216,7 @@ const descriptionOrNegation = choice(
 export const verbalPredicate = choice(
   wrapped`${IS} [also|still|currently|already] ${descriptionOrNegation}`,
   wrapped`(has|have|must|should) not (be|been) ${description} [yet]`.map(negatePredicate),
-  wrapped`[also] ${verbPhrase}`,
+  wrapped`[also|still] ${verbPhrase}`,
   wrapped`[does|do|did] not ${verbPhrase} [yet]`.map(negatePredicate),
   wrapped`= ${choice(
     equalityAfterOperator,

@@ -17,7 +17,7 @@ import { quotedText } from './texts.ts';
 const FIRST_CODE_COLUMN = 16;
 const FIRST_CODE_ROW = 100;
 const WORDS_AFTER_COLUMN =
-  /^(is|are|has|holds|contains|equals|says|and|or|where|when|if|for|with|times|plus|minus|column)$/;
+  /^(is|are|has|holds|contains|equals|says|and|or|where|when|if|for|with|times|plus|minus|column|return|then|to|that|starts|ends|matches|but|not|does)$/;
 const SHEET_WORDS = ['sheet', 'table'];
 const MAX_SHEET_NAME_WORD_COUNT = 3;
 
@@ -33,13 +33,15 @@ const bareLetter = tokenRuns(({ tokens }, index) => {
   if (current?.kind !== 'word' || !/^[A-Za-m]$/.test(current.text)) return [];
 
   const usesCapitals = tokens.some(
-    ({ text, startsSentence }) => /^[B-H]$/.test(text) && !startsSentence,
+    ({ text, startsSentence }) => /^([B-H]|[A-Z]\d.*)$/.test(text) && !startsSentence,
   );
   const isLowerCase = current.text === current.key;
   const canBeWord = current.key === 'i' || current.text === 'a';
   const precedesWord = next?.kind === 'word' && !WORDS_AFTER_COLUMN.test(next.key);
   const isPronoun =
-    current.key === 'i' && precedesWord && !/^(in|from|\(|of)$/.test(tokens[index - 1]?.key ?? '');
+    canBeWord &&
+    precedesWord &&
+    (isLowerCase || !/^(in|from|\(|of)$/.test(tokens[index - 1]?.key ?? ''));
   if (
     isPronoun ||
     (isLowerCase && usesCapitals && canBeWord) ||

@@ -1,7 +1,7 @@
 import { chain, choice } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
-import { matchKey } from '../semantics/keyColumns.ts';
+import { MATCHES_DECLARED_CELL, matchKey } from '../semantics/keyColumns.ts';
 import { inCurrentRow } from '../semantics/compileValue.ts';
 import { compare, type Condition, join, negate } from '../semantics/conditions.ts';
 import { createImplicitField, createNumberLiteral } from '../semantics/values.ts';
@@ -15,14 +15,16 @@ import { cellKey } from './keys.ts';
 import { label } from './labels.ts';
 import { complement, condition } from './nonterminals.ts';
 import { verbalPredicate, withMorePredicates } from './predicates.ts';
-import { rowSpan } from './references.ts';
+import { rowSpan, sheetName } from './references.ts';
 
 const WHERE =
   'where|were|when|whenever|wherever|if|whose|(for|in) which|as long as|provided|that|which|who|[all] what';
 
 /** A noun for the rows themselves, which needs no column: "the orders that ...". */
 export const rowNoun = choice<unknown>(
-  phrase(`${ROWS}|everyone|everybody|anyone|anybody|everything|anything|values|things`),
+  phrase(
+    `${ROWS}|everyone|everybody|anyone|anybody|everything|anything|values|things|stuff|rows of data`,
+  ),
   wrapped`[all|any|every] ${label.filter(isEntityLabel)}`,
   phrase('days|weeks|months|years').withCost(2),
 );
@@ -40,13 +42,15 @@ const bareSelection = choice(
 const selection = choice(
   wrapped`${WHERE} ${condition}`,
   wrapped`(with|having) ${condition}`.withCost(1),
-  wrapped`(for|from|by|in|on|of|at|to|among) ${explicitTest}`.withCost(1),
+  wrapped`(for|from|by|in|on|of|at|to|among|(attributable|related|charged|paid|sold|going|went|sent) to|(made|done|handled|sold|placed|owned) by) ${explicitTest}`.withCost(
+    1,
+  ),
   explicitTest.withCost(3),
   wrapped`[that] [did|does|has|have] ${choice(explicitTest, textEquality.map(applyToImplicit).withCost(2))} (${ACTION})`.withCost(
     3,
   ),
   bareSelection,
-  wrapped`(for|from|by|in|on|at|marked [as]|labelled|labeled|tagged|(belonging|assigned) to) ${textEquality}`
+  wrapped`(for|from|by|in|on|at|to|(paid|made|sold|done|handled) (by|with|in|to)|(paid|went|going) to|marked [as]|labelled|labeled|tagged|(belonging|assigned) to) ${textEquality}`
     .map(applyToImplicit)
     .withCost(2),
   pattern`(for|from|of|on) ${choice(textEquality, complement)} ['s] ${rowNoun}`
@@ -55,7 +59,11 @@ const selection = choice(
   pattern`(for|from|of|on) ${textEquality} ${rowNoun} only \( ${field} \)`.map(
     ([found, , column]) => found.apply(column),
   ),
-  wrapped`(for|matching|on) ${cellKey}`.map(matchKey).withCost(2),
+  wrapped`(for|matching|on|with|that (uses|has|matches)) ${cellKey}`.map(matchKey).withCost(2),
+  phrase(
+    'for (it|that|that one|them|(one|whichever|whatever) [that] (is|i) (picked|selected|chosen|typed|pick|select|choose|type))',
+  ).map(() => MATCHES_DECLARED_CELL),
+  pattern`for ${cellKey} and ${cellKey}`.map((keys) => join('and', keys.map(matchKey))).withCost(2),
   wrapped`[for|with|in|within|of] ${sameAsCurrentRow} [has|had]`,
 );
 
@@ -92,14 +100,22 @@ const filterItem = choice(
     ([, found]) => found,
   ),
   wrapped`(${EXCLUDING}|but not|unless) ${excluded}`.map(negate),
+  pattern`(for|in|across) (every|all|any) ${field} (${EXCLUDING}|but [not]) ${textEquality}`.map(
+    ([column, found]) => negate(found.apply(column)),
+  ),
   pattern`[for|of] ${rowNoun} (${EXCLUDING}|but [not]) ${excluded}`.map(([, found]) =>
     negate(found),
   ),
 );
 
 /** "in rows 2 to 12" can stand between the conditions. */
-export const statedRows = wrapped`[in|for|on|over|across|of|using] [only] ${rowSpan}`.withFacts(
+export const rowRange = wrapped`[in|for|on|over|across|of|using] [only] ${rowSpan}`.withFacts(
   (span) => ({ kind: 'rows', ...span }),
+);
+
+export const statedRows = choice<unknown>(
+  rowRange,
+  wrapped`(in|on|from|of) ${sheetName}`.withFacts((name) => ({ kind: 'sheet', name })).withCost(1),
 );
 
 const onlyItem = wrapped`[but] [only] ${filterItem} [only]`;

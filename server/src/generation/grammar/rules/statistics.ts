@@ -13,14 +13,15 @@ import {
 } from '../semantics/compileValue.ts';
 import type { Condition } from '../semantics/conditions.ts';
 import { createLabel } from '../semantics/labels.ts';
-import { dependsOnRows } from '../semantics/rangeScope.ts';
+import { createRangeScope, dependsOnRows } from '../semantics/rangeScope.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { type RowQuery, selectRows } from '../semantics/rowSet.ts';
-import { createScalar, type Field, type Value } from '../semantics/values.ts';
-import { getLabelType } from '../vocabulary/nouns.ts';
+import { createScalar, type Field, type Label, type Value } from '../semantics/values.ts';
+import { getLabelType, isMoneyLabel, isUnitLabel } from '../vocabulary/nouns.ts';
 import { createAggregate, functionName, HIGHEST, LOWEST } from './aggregates.ts';
 import { rangeField, withMention } from './fields.ts';
-import { IMPLICIT_MEASURE, query, trailingFilter } from './measures.ts';
+import { label } from './labels.ts';
+import { combinedColumns, IMPLICIT_MEASURE, query, trailingFilter } from './measures.ts';
 import type { Category } from './nonterminals.ts';
 import { integer, ordinal } from './numbers.ts';
 
@@ -132,7 +133,12 @@ function createMostCommon(range: Field): Value {
   });
 }
 
-const MOST_OFTEN = '(appears|occurs|comes up|shows up) most [often|frequently]';
+function inferMeasure(isPreferred: (name: Label) => boolean): Value {
+  return { ...IMPLICIT_MEASURE, isPreferred };
+}
+
+const MOST_OFTEN =
+  '(appears|occurs|comes up|shows up) most [often|frequently]|is most (common|frequent|popular)';
 
 export const statistics: Category = {
   operands: [
@@ -161,10 +167,34 @@ export const statistics: Category = {
         createAggregate('SUM', { values: [applyOperator('number', '*', left, right)], condition }),
     ),
     weightedAverage,
+    pattern`((grand|overall) total|total) ${optional(label)} (of|for) (everything|all [stock|items|products|rows|orders|inventory]) (:|,|=|is|-) ${combinedColumns} ${trailingFilter}`.map(
+      ([, products, condition]) => createAggregate('SUM', { values: [products], condition }),
+    ),
+    pattern`(total (value of [all] (stock|inventory)|(stock|inventory) value)|value of all (stock|inventory)) ${trailingFilter}`.map(
+      ([condition]) =>
+        createAggregate('SUM', {
+          values: [
+            applyOperator('number', '*', inferMeasure(isUnitLabel), inferMeasure(isMoneyLabel)),
+          ],
+          condition,
+        }),
+    ),
+    pattern`correlation [coefficient] (between|of) ${rangeField} (and|with) ${rangeField}`.map(
+      (columns) =>
+        createScalar('number', (scope) => {
+          const rangeScope = createRangeScope(scope, columns, 'belowHeader');
+          return createCall(
+            'CORREL',
+            columns.map((column) => compileValue(column, rangeScope)),
+          );
+        }),
+    ),
     choice(
       wrapped`most (common|frequent|popular|repeated|frequently occurring) [in|of] ${rangeField}`,
       wrapped`(which|what) ${rangeField} ${MOST_OFTEN}`,
-      wrapped`(which|what) [value|one] ${MOST_OFTEN} in ${rangeField}`,
+      pattern`(which|what) ${optional(label)} ${MOST_OFTEN} in ${rangeField}`.map(
+        ([, range]) => range,
+      ),
     ).map(createMostCommon),
   ],
 };

@@ -2,6 +2,7 @@ import { choice, token, type TokenRun, tokenRuns } from '../parser/combinators.t
 import type { Parser } from '../parser/Parser.ts';
 import { wrapped } from '../parser/pattern.ts';
 import { phraseTable } from '../parser/phrase.ts';
+import { createLabel } from '../semantics/labels.ts';
 import { createTextLiteral, type TextLiteral } from '../semantics/values.ts';
 import type { Token } from '../tokens/token.ts';
 import {
@@ -12,13 +13,14 @@ import {
   RESULT_TEXTS,
   STATUS_TEXTS,
 } from '../vocabulary/cellTexts.ts';
-import { isKnownNoun } from '../vocabulary/nouns.ts';
+import { isEntityLabel, isKnownNoun } from '../vocabulary/nouns.ts';
 import {
   CONNECTIVES,
   isFunctionWord,
   isJudgementWord,
   isQualifierWord,
   isReservedWord,
+  isVerb,
 } from '../vocabulary/reservedWords.ts';
 import { toSingular } from '../vocabulary/wordSet.ts';
 
@@ -73,13 +75,15 @@ function isPlainWord({ kind, key, omittedWord }: Token): boolean {
     omittedWord === null &&
     key.length > 1 &&
     !isReservedWord(key) &&
-    !isQualifierWord(key)
+    !isQualifierWord(key) &&
+    !isVerb(key)
   );
 }
 
 /** "North East", "Store 12", "INV-001". */
 function getNameCost({ words, keys, next }: WordRun): number | null {
   if (KEYWORD_TEXTS.has(keys) || CALENDAR_WORDS.has(keys)) return null;
+  if (words[0].startsSentence && isEntityLabel(createLabel(words[0].key))) return null;
 
   const isName = (word: Token, index: number): boolean =>
     isNameWord(word) || (word.key === '&' && index > 0 && isNameWord(words[index + 1]));
@@ -91,7 +95,10 @@ function getNameCost({ words, keys, next }: WordRun): number | null {
   if (isNameSuffix(last)) return 4;
 
   // "Office supplies" is one name, but "North region" is a name and its label.
+  const endsPhrase =
+    !next || next.kind === 'symbol' || CONNECTIVES.has(next.key) || next.key === 'in';
   const isContinuation =
+    endsPhrase &&
     isPlainWord(last) &&
     !isKnownNoun(toSingular(last.key)) &&
     !isJudgementWord(last.key) &&

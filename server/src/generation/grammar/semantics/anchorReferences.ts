@@ -67,6 +67,19 @@ function findMovingReferences(references: ReferenceNode[], reading: Reading): Re
       !reference.qualifier &&
       !isDeclaredFixed(reference, reading),
   );
+  // In "D2 times H2 if D2 is over H1", the cells at the top of the last column are inputs.
+  const lastColumn = Math.max(...candidates.map(getColumn));
+  const hasInputColumn =
+    candidates.some(
+      (reference) =>
+        getColumn(reference) === lastColumn && getRow(reference) === 1 && !reference.end,
+    ) && candidates.some((reference) => getColumn(reference) < lastColumn && getRow(reference) > 1);
+  if (hasInputColumn)
+    return findMovingReferences(
+      candidates.filter((reference) => getColumn(reference) < lastColumn),
+      reading,
+    );
+
   const rows = candidates.map(getRow);
   const firstDataRow = rows.includes(FIRST_DATA_ROW) ? FIRST_DATA_ROW : rows.find((row) => row > 1);
   const currentRow = reading.rowColumns[0]?.firstRow ?? firstDataRow;

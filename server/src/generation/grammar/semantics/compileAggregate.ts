@@ -21,7 +21,17 @@ import { createAreaField, isField, type Value } from './values.ts';
 
 /** The name of the function that aggregates a plain range. */
 export type NumericFunction =
-  'SUM' | 'AVERAGE' | 'MIN' | 'MAX' | 'MEDIAN' | 'MODE' | 'STDEV' | 'STDEVP' | 'VAR' | 'PRODUCT';
+  | 'SUM'
+  | 'AVERAGE'
+  | 'MIN'
+  | 'MAX'
+  | 'MEDIAN'
+  | 'MODE'
+  | 'STDEV'
+  | 'STDEVP'
+  | 'VAR'
+  | 'VARP'
+  | 'PRODUCT';
 
 const CRITERIA_FUNCTIONS: Partial<Record<NumericFunction, { single?: string; multiple: string }>> =
   {

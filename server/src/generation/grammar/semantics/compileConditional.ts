@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { createCall } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { compileCondition } from './compileCondition.ts';
@@ -33,6 +34,19 @@ export interface Conditional {
   otherwise?: Outcome;
 }
 
+function isMeasured(condition: Condition | undefined): boolean {
+  return (
+    condition !== undefined &&
+    getTests(condition).some(
+      ({ subject }) => subject.kind === 'calculation' && subject.measuredValue,
+    )
+  );
+}
+
+function hasImplicitSubject(condition: Condition): boolean {
+  return getTests(condition).some(({ subject }) => subject.kind === 'implicit');
+}
+
 /** A condition without a subject continues with the subject of the branch before it. */
 function resolveConditions({ branches, comparison }: Conditional, scope: Scope): Condition[] {
   let current: Scope = { ...scope, previousCondition: comparison };
@@ -49,6 +63,12 @@ function resolveConditions({ branches, comparison }: Conditional, scope: Scope):
     );
 
     const resolved = resolveCondition(condition, current);
+    assertValid(
+      !isMeasured(current.previousCondition) ||
+        isMeasured(resolved) ||
+        !hasImplicitSubject(condition),
+      'a bound without its unit',
+    );
     const subject = findSharedSubject([resolved], current) ?? scope.subject;
     current = { ...scope, subject, previousCondition: resolved };
     return resolved;
@@ -137,6 +157,27 @@ function getDefaultResult(results: Value[], { reading }: Scope): Value {
   return EMPTY_TEXT;
 }
 
+function createSwitch(
+  pairs: (readonly [FormulaNode, FormulaNode])[],
+  finalNode: FormulaNode,
+): FormulaNode {
+  const equalities = pairs.flatMap(([test, result]) =>
+    test.type === 'binary' && test.operator === '=' ? { ...test, result } : [],
+  );
+  const [first] = equalities;
+  assertValid(
+    first &&
+      equalities.length === pairs.length &&
+      equalities.every(({ left }) => isDeepStrictEqual(left, first.left)),
+    'not one value to switch on',
+  );
+  return createCall('SWITCH', [
+    first.left,
+    ...equalities.flatMap(({ right, result }) => [right, result]),
+    finalNode,
+  ]);
+}
+
 function compileTiers(tiers: Tier[], otherwise: Value | undefined, scope: Scope): FormulaNode {
   const finalIndex = tiers.findIndex(({ condition }) => condition === null);
   assertValid(finalIndex < 0 || finalIndex === tiers.length - 1, 'a tier that no value reaches');
@@ -155,6 +196,7 @@ function compileTiers(tiers: Tier[], otherwise: Value | undefined, scope: Scope)
   });
   const finalNode = compileValue(finalResult, scope);
 
+  if (scope.reading.isFunctionRequired('SWITCH')) return createSwitch(pairs, finalNode);
   if (scope.reading.isFunctionRequired('IFS')) {
     return createCall('IFS', [...pairs.flat(), { type: 'boolean', value: true }, finalNode]);
   }

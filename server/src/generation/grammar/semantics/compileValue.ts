@@ -125,5 +125,7 @@ export function applyOperator(
 
 /** `value` in the row of the formula, also inside an aggregate: "that row's rep". */
 export function inCurrentRow(value: Value): Calculation {
-  return createScalar('unknown', (scope) => compileValue(value, toRowScope(scope)));
+  return createScalar('unknown', (scope) =>
+    compileValue(value, { ...toRowScope(scope), subject: scope.rows ? null : scope.subject }),
+  );
 }

@@ -2,7 +2,7 @@ import { getHeadNoun } from '../vocabulary/nouns.ts';
 import { isCell, isSameColumn, isSingleColumn, isSingleRow, isVertical } from './areas.ts';
 import { compare, type Condition } from './conditions.ts';
 import { findByLabel } from './labels.ts';
-import type { Reading } from './Reading.ts';
+import { assertValid, type Reading } from './Reading.ts';
 import {
   type Binding,
   findField,
@@ -74,6 +74,19 @@ export function matchKey(key: Key): Condition {
     resolve: (scope) => compare(findKeyColumn(key, scope) ?? implicitColumn, '=', key.value),
   };
 }
+
+/** The rows that match the only declared cell: "its total", "the one that is picked". */
+export const MATCHES_DECLARED_CELL: Condition = {
+  kind: 'deferred',
+  subject: createImplicitField('text'),
+  resolve: ({ reading }) => {
+    const [cell, ...others] = getBindings(reading, ['declaration']).filter(({ area }) =>
+      isCell(area),
+    );
+    assertValid(cell && others.length === 0, 'no single declared cell');
+    return matchKey({ value: cell, source: cell, label: cell.label });
+  },
+};
 
 function findOnlyText(bindings: Binding[]): Binding | undefined {
   const texts = bindings.filter((binding) => getFieldType(binding) === 'text');

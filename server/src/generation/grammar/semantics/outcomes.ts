@@ -31,7 +31,11 @@ export type Outcome =
 
 /** The subject of every test, or null if they have several. */
 export function findSharedSubject(conditions: Condition[], scope: Scope): Value | null {
-  const [first, ...others] = conditions.flatMap(getTests).map(({ subject }) => subject);
+  const [first, ...others] = conditions
+    .flatMap(getTests)
+    .map(({ subject }) =>
+      subject.kind === 'calculation' ? (subject.measuredValue ?? subject) : subject,
+    );
   return first && others.every((other) => isSameSubject(other, first, scope)) ? first : null;
 }
 

@@ -52,6 +52,9 @@ function assertComparable(comparison: Comparison, scope: Scope): void {
   const subjectType = getValueType(subject, scope);
 
   assertValid(!isSameSubject(subject, operand, scope), 'a field compared with itself');
+  if (operand.kind === 'text' && operand.value !== '' && subject.kind === 'calculation') {
+    assertValid(subjectType !== 'number', 'a computed number compared with text');
+  }
   if (operand.kind === 'number') {
     assertValid(subjectType !== 'date' && subjectType !== 'time', 'a date compared with a number');
   }

@@ -187,7 +187,12 @@ function inferField({ type, isPreferred }: ImplicitField, scope: Scope): Resolve
   const hasType = (field: Field): boolean =>
     getFieldType(field) !== 'unknown' && isCompatibleType(getFieldType(field), type);
 
-  const unmentioned = getUnmentionedDeclarations(reading).filter(isUsable);
+  const usable = getUnmentionedDeclarations(reading).filter(isUsable);
+  // In a row scope, "it" is a declared cell rather than a column of the table that is searched.
+  const unmentioned =
+    type === 'unknown' && !rows && usable.some(({ area }) => isCell(area))
+      ? usable.filter(({ area }) => isCell(area))
+      : usable;
   const mentioned = type === 'date' ? getBindings(reading, ['declaration', 'mention']) : [];
   const candidateGroups = [
     type === 'unknown' ? unmentioned : unmentioned.filter(hasType),

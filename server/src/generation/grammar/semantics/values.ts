@@ -62,6 +62,8 @@ export interface Calculation {
   position?: { origin: 'epoch' | 'today'; dayCount: number };
   /** On "10% of B2": B2, to which the bare "5%" of another tier applies too. */
   percentageBase?: Value;
+  /** On a measurement that a condition implies, such as a length: what "it" still refers to. */
+  measuredValue?: Value;
   /** On a lookup or list that has an argument for the case that nothing is found. */
   withFallback?(fallback: Value): Value;
 }

@@ -57,14 +57,14 @@ const CATEGORY_NOUNS = toWordSet(`
   branch store shop office site warehouse zone territory division channel source destination origin party route job vendor method priority
   severity stage phase tier band grade letter gender colour color brand model make genre subject
   course role title position shift kind plan currency language platform campaign label tag flag
-  outcome size area venue table room section segment industry sector carrier courier mode reason quarter
+  outcome size area venue room section segment industry sector carrier courier mode reason quarter
   house form species purpose side breed flavour flavor variety condition membership meal activity sport service
 `);
 
 const TEXT_NOUNS = toWordSet(`
   name surname firstname lastname email address phone id code sku barcode isbn ref reference
   description memo note comment text word url link username postcode zip header heading detail
-  remark feedback initial extension domain serial plate key rsvp mail medal signup
+  remark feedback initial extension domain serial plate key rsvp table mail medal signup
 `);
 
 /** What a row stands for, so "how many orders" counts rows. */

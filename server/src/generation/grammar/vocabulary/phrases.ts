@@ -18,9 +18,9 @@ export const BLANK = 'blank|empty|missing|null';
 
 export const EXCLUDING = `excluding|exclude|except [for]|ignoring|ignore|skipping|skip|omit|omitting
   |(leave|leaving) out|without [counting|including]|not (counting|including)|apart from|other than
-  |do not (count|include|add)|besides|disregard|disregarding|filter out|filtering out`;
+  |do not (count|include|add)|besides|disregard|disregarding|outside [of]|filter out|filtering out`;
 
 /** Verbs that say no more than that a row belongs to someone: "did Ann sell", "the miles driven". */
 export const ACTION = `spend|spent|make|made|earn|earned|sell|sold|pay|paid out|take|taken|receive|received|raise|raised|buy|bought|order|ordered
   |work|worked|log|logged|drive|driven|drove|bill|billed|invoice|invoiced|donate|donated|give|given|place|placed|book|booked|handle|handled
-  |do|done by|have|had|get|got|use|used|bring in|brought in|score|scored|run|cost`;
+  |charge|charged|collect|collected|been (billed|charged|paid|to)|visit|visited|do|done [by]|have|had|get|got|use|used|bring in|brought in|score|scored|run|cost`;

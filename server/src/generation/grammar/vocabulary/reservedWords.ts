@@ -58,6 +58,16 @@ const JUDGEMENT_WORDS = toWordSet(`
 
 const COLOUR_WORDS = toWordSet('red green yellow blue orange amber grey gray purple pink');
 
+/** Link a row to its values. Some are also nouns, so they can be labels but not the text of a cell. */
+const VERBS = toWordSet(`
+  earn earns earned spend spends spent sell sells pay pays buy buys bought owe owes drive drove gave
+  made makes took takes went came scored ordered worked said costs owns live lives belong belongs
+`);
+
+export function isVerb(word: string): boolean {
+  return VERBS.has(word);
+}
+
 export function isQualifierWord(word: string): boolean {
   return QUALIFIER_WORDS.has(toSingular(word));
 }
