@@ -44,7 +44,8 @@ const ADDITIVE_NOUNS = toWordSet(
 
 const RETURN = `return|returns|returning|give|gives|giving|get|gets|bring (back|over|in|across)|brings back|bring|pull [back|in|out|over|through|across]|pulls
   |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)|spit out|read|result [is]`;
-const MATCHING = '[me] [back] [its|their|that [person 's|row 's]|his|her] [matching|corresponding|associated]';
+const MATCHING =
+  "[me] [back] [its|their|that [person 's|row 's]|his|her] [matching|corresponding|associated]";
 const FROM_THAT_ROW =
   '[(from|in|on|for|of) (that|same|matching) (row|line)|next to it|beside it|for it|there|back|(under|below) it]';
 

@@ -102,6 +102,10 @@ export const LEXERS: Lexer[] = [
     String.raw`${SHEET_PREFIX}\$?(?<firstColumn>a?[a-z])(?<rowAnchor>\$)?(?<firstRow>${ROW})${WORD_END}`,
     readReference,
   ),
+  // Numbers writes a whole column as `Rates::B`.
+  createLexer(String.raw`(?<sheet>[\p{L}\p{N}_]+)::\$?(?<firstColumn>[a-z])${WORD_END}`, (groups) =>
+    readReference({ ...groups, lastColumn: groups.firstColumn }),
+  ),
   createLexer(String.raw`["“”„](?<content>[^"“”]*)["“”]`, ({ content = '' }) => ({
     kind: 'quoted',
     content,
@@ -138,7 +142,7 @@ export const LEXERS: Lexer[] = [
     () => ({ kind: 'code' }),
   ),
   createLexer(
-    String.raw`(?:2-way|(?:\p{L}+n['’]t|(?:i|it|we|they|that|there|what|who|how)['’]\p{L}+))${WORD_END}`,
+    String.raw`(?:2-way|w/o|(?:\p{L}+n['’]t|(?:i|it|we|they|that|there|what|who|how)['’]\p{L}+))${WORD_END}`,
     () => ({
       kind: 'word',
     }),

@@ -96,6 +96,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   until: 'till til untill',
   value: 'vaule valeu',
   where: 'wher whre wehre',
+  without: 'w/o',
   which: 'wich whcih',
   with: 'wiht wth w',
   you: 'u',
