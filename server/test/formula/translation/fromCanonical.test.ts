@@ -88,6 +88,7 @@ const REFUSALS = [
   ['numbers', '=SUM(A5:A1048576)', 'A5:A1048576'],
   ['numbers', '=SUM([@Price],1)', '[@Price]'],
   ['2019', '=SORT(A2:C9,2,-1)', 'SORT'],
+  ['2019', '=IFERROR(FILTER(A2:C9,B2:B9>1),"")', 'FILTER'],
   ['2019', '=LET(draw,RAND(),draw-draw)', 'LET'],
   ['2016', '=TEXTJOIN(",",TRUE,A:A)', 'TEXTJOIN'],
 ];

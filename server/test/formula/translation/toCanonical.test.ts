@@ -34,6 +34,7 @@ const VALUES = {
     ['=REGEXEXTRACT(E5,"#(\\d+)")', [['123']]],
     ['=REGEXMATCH(E5,"(?i)^ORDER")', [[true]]],
     ['=IFERROR(1/0)', [['']]],
+    ['=IFNA(FILTER(B2:B9,A2:A9="East"))', [['']]],
     ['=ROUND(B8)', [[-41]]],
     ['=ISBETWEEN(B2,0,100,TRUE,FALSE)', [[false]]],
     ['=AVERAGE.WEIGHTED(B2:B3,F2:F3)', [[100]]],

@@ -1,7 +1,7 @@
 import { getScalarOperands } from '../../rules/arrayEvaluation.ts';
 import { isBranch } from '../../rules/callShape.ts';
 import { createCell, createNumber } from '../../syntax/builders.ts';
-import type { FormulaNode, ReferenceNode } from '../../syntax/nodes.ts';
+import type { CallNode, FormulaNode, ReferenceNode } from '../../syntax/nodes.ts';
 import { findNodes, mapChildren } from '../../syntax/traverse.ts';
 import { applyDefault, isEmptyString, matchCall, readNumber } from '../engine/operands.ts';
 import { anchorReferences, getFirstCell, isColumnRange } from '../engine/ranges.ts';
@@ -87,7 +87,14 @@ function fillElementwise(tree: FormulaNode, counter: FormulaNode): FormulaNode {
 
 /** Converts a formula that spills down one column to one that gives a row when filled down. */
 export function convertToFillDown(spillingTree: FormulaNode): FormulaNode {
-  if (!isSingleColumn(spillingTree)) return rejectNode(spillingTree);
+  if (!isSingleColumn(spillingTree)) {
+    // The diagnostic names the function that spills, not an IFERROR around it.
+    const isWrapper = ({ name }: CallNode): boolean => ['IF', 'IFERROR', 'IFNA'].includes(name);
+    const source = findNodes(spillingTree, 'call').find(
+      (call) => isArray(call) && !isWrapper(call),
+    );
+    return rejectNode(source ?? spillingTree);
+  }
 
   const tree = anchorReferences(spillingTree);
   const counter = buildCounter(tree);

@@ -35,7 +35,6 @@ const OPERATOR_REWRITES = compilePatterns([
 ]);
 
 const FUNCTION_REWRITES = compilePatterns([
-  ['IFERROR(value)', 'IFERROR(value,"")'],
   ['ROUND(value)', 'ROUND(value,0)'],
   ['ROUNDUP(value)', 'ROUNDUP(value,0)'],
   ['ROUNDDOWN(value)', 'ROUNDDOWN(value,0)'],
@@ -54,10 +53,12 @@ const FUNCTION_REWRITES = compilePatterns([
   ['EPOCHTODATE(seconds)', 'DATE(1970,1,1)+seconds/86400'],
 ]);
 
-/** An empty result argument gives an empty cell in Sheets and 0 in Excel. */
+/** An empty or omitted result argument gives an empty cell in Sheets and 0 in Excel. */
 const fillEmptyResults: Rewrite = (node) => {
   if (node.type !== 'call' || !['IF', 'IFERROR', 'IFNA'].includes(node.name)) return null;
+  if (node.args.length === 1) return createCall(node.name, [...node.args, createString('')]);
   if (!node.args.some(isOmitted)) return null;
+
   const args = node.args.map((argument) => (isOmitted(argument) ? createString('') : argument));
   return createCall(node.name, args);
 };
