@@ -93,7 +93,15 @@ export function defineNoun(noun: Parser<Step>, prepositions = 'of|from|in|out of
     ),
   );
   return mergeCategories(
-    { operands: [applied], requests: [wrapped`${EXTRACT} ${applied}`] },
+    {
+      operands: [applied],
+      requests: [wrapped`${EXTRACT} ${applied}`],
+      decisions: [
+        pattern`(from|for|in) ${cellField} [,] [${EXTRACT}] ${noun}`.map(([input, apply]) =>
+          asNamedResult(apply(input)),
+        ),
+      ],
+    },
     defineStep(step.withCost(1)),
   );
 }

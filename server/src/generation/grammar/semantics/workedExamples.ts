@@ -29,7 +29,7 @@ function isExpected(result: Estimate, output: string): boolean {
 /** A regular expression for the texts that one operand of "&" can yield. */
 function describePiece(node: FormulaNode): string {
   if (node.type === 'string') return node.value.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-  if (node.type === 'reference') return '[\\p{L}\\d]+';
+  if (node.type === 'reference') return '[\\p{L}\\d]+(?:[+-](?!\\w))?';
 
   const length =
     node.type === 'call' && /^(LEFT|RIGHT)$/.test(node.name) ? getNumberValue(node.args[1]) : null;

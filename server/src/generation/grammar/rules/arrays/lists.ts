@@ -1,6 +1,6 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { phrase } from '../../parser/phrase.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import type { List } from '../../semantics/lists.ts';
 import { createImplicitField, type Field, type Value } from '../../semantics/values.ts';
 import { getLabelType } from '../../vocabulary/nouns.ts';
@@ -11,7 +11,7 @@ import { integer } from '../numbers.ts';
 import { defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { addCondition, createListValue, type Refinement, toListStep } from './listValues.ts';
-import { type Direction, extreme, ordering, sortBy } from './orders.ts';
+import { DEFAULT_ORDER, type Direction, extreme, ordering, sortBy } from './orders.ts';
 import {
   columns,
   FETCH,
@@ -23,6 +23,9 @@ import {
   table,
   toFilteredList,
 } from './selections.ts';
+import { negate } from '../../semantics/conditions.ts';
+import { isRepeatedIn } from '../complements.ts';
+import { createOption } from '../../semantics/facts.ts';
 
 const DISTINCT = 'unique|distinct|different|deduplicated|deduped';
 const DUPLICATES = 'duplicates|dupes|repeats|duplicate (values|rows|entries|names)|doubles';
@@ -52,10 +55,33 @@ const filteredList = choice<List>(
 );
 
 const distinctList = choice(
-  pattern`[${LIST}|${FETCH}] [all] (${DISTINCT}) [list|values|entries|items] [of|from|in] ${choice(columns, implicitColumn)} ${optional(filter)}`,
+  pattern`[${LIST}|${FETCH}] [all] (${DISTINCT}) [list|values|entries|items|combos|combinations|pairs] [of|from|in] ${choice(columns, implicitColumn)} ${optional(filter)}`,
   pattern`[${LIST}] (each|every) ${columns} [only] once ${optional(filter)}`,
   pattern`((remove|drop|delete|strip|get rid of|take out) (${DUPLICATES}) (from|in|out of)|dedupe|deduplicate|de-dupe) ${columns} ${optional(filter)}`,
 ).map((found): List => ({ ...toFilteredList(found), isDistinct: true }));
+
+const APPEAR = '(that|which) [only] (appear|occur|show up|come up|are (listed|there))';
+
+const repetition = phraseTable({
+  once: `${APPEAR} [exactly|only] once [only]`,
+  repeated: `${APPEAR} (more than once|twice or more|at least twice|multiple times)|(that|which) (repeat|are (repeated|duplicated))`,
+});
+
+const listByRepetition = choice(
+  pattern`[${LIST}|${FETCH}] [all] ${columns} ${repetition}`,
+  pattern`[${LIST}|${FETCH}] [all] ${rowNoun} ${repetition} in ${columns}`.map(
+    ([, kind, found]): [Value[], typeof kind] => [found, kind],
+  ),
+  wrapped`(${LIST}) [all] (duplicates|(duplicate|duplicated|repeated) [values]) [in|from] ${columns}`.map(
+    (found): [Value[], 'repeated'] => [found, 'repeated'],
+  ),
+).map(([[column, ...others], kind]): List | null => {
+  if (!column || others.length > 0) return null;
+  const isRepeated = isRepeatedIn(column).apply(column);
+  return kind === 'once'
+    ? { columns: [column], condition: negate(isRepeated) }
+    : { columns: [column], condition: isRepeated, isDistinct: true };
+});
 
 const sortedList = choice<List>(
   pattern`(${SORT}|put|rank) ${choice(columns, implicitColumn)} ${optional(filter)} [,] ${ordering}`.map(
@@ -64,12 +90,10 @@ const sortedList = choice<List>(
   pattern`(sort|alphabetize|alphabetise|sorted [list of]|alphabetical list of) ${choice(columns, implicitColumn)} ${optional(filter)}`
     .map((found): List => ({
       ...toFilteredList(found),
-      sortKeys: [{ key: createImplicitField('unknown'), isDescending: false }],
+      sortKeys: DEFAULT_ORDER,
     }))
     .withCost(4),
-  wrapped`(sorted|alphabetical) [list of] ${distinctList}`
-    .map(sortBy([{ key: createImplicitField('unknown'), isDescending: false }]))
-    .withCost(4),
+  wrapped`(sorted|alphabetical) [list of] ${distinctList}`.map(sortBy(DEFAULT_ORDER)).withCost(4),
 );
 
 interface Ranking extends Direction {
@@ -139,10 +163,10 @@ const topList = choice<List>(
 const refinement = choice<Refinement>(
   wrapped`[(${SORT}|${SORTED}|sorting|put) [it|them|list|result|results]] ${ordering}`.map(sortBy),
   phrase(`(sort|sorted) [it|them|list]|in order`)
-    .map(() => sortBy([{ key: createImplicitField('unknown'), isDescending: false }]))
+    .map(() => sortBy(DEFAULT_ORDER))
     .withCost(4),
   phrase(
-    `[with] (no|without [any]|remove|removing|minus) (${DUPLICATES})|[with] (${DUPLICATES}) removed|[${LIST}|show] each [one|name|value|item] [listed] [only] once [only]|[only] once each|(${DISTINCT}) [ones|values] only|deduped|deduplicated`,
+    `[with] (no|without [any]|remove|removing|minus) (${DUPLICATES})|[with] (${DUPLICATES}) removed|[${LIST}|show] each [one|name|value|item] [listed] [only] (once|one time) [only]|[only] once each|(${DISTINCT}) [ones|values] only|deduped|deduplicated`,
   ).map((): Refinement => (found) => (found.limit ? null : { ...found, isDistinct: true })),
   wrapped`([only] [show|keep|take] [only] (first|top)|limit [it] [to]|limited to|max) ${limit} [rows|results] [only]`.map(
     (count): Refinement =>
@@ -159,21 +183,36 @@ const columnChoice =
         current.columns.length === 0 && !current.summaries ? { ...current, columns: found } : null,
   );
 
+const BLANKS = 'blanks|empties|gaps|(blank|empty) (cells|ones|rows|values)';
+const WITHOUT_BLANKS = `(${EXCLUDING}|no|with no|remove|drop|minus|close [up]|get rid of) [any] (${BLANKS})|[with] (${BLANKS}) (skipped|removed|left out|ignored|taken out|closed up)`;
+
+const compactedList = choice(
+  wrapped`${rangeField} [,] [but] (${WITHOUT_BLANKS})`,
+  wrapped`(${WITHOUT_BLANKS}) (from|in|out of) ${rangeField}`,
+)
+  .withFacts(() => createOption('skipsBlanks'))
+  .map((column): List => ({ columns: [column] }));
+
 export const lists = mergeCategories(
   {
     decisions: [
-      choice(filteredList, distinctList, sortedList, wrapped`[${LIST}|${FETCH}] ${topList}`).map(
-        createListValue,
-      ),
+      choice(
+        filteredList,
+        distinctList,
+        listByRepetition,
+        compactedList.withCost(1),
+        sortedList,
+        wrapped`[${LIST}|${FETCH}] ${topList}`,
+      ).map(createListValue),
     ],
     steps: [refinement.map(toListStep), columnChoice.map(toListStep).withCost(1)],
   },
   defineOptions({
-    listed: `[listed|going|spilled|spilling] (down [a|one] column|downwards|vertically)|(listed|going|spilling) down|[as|in] a (list|column)|one (under|below) (another|other)|[(it|that) [should]] (spill|spills) [down]
-      |[with] no gaps|[i] [want|need] all of them|(that|which|it should) (updates|update) (automatically|itself)|(with|using|by) [a] formula`,
+    listed: `[listed|going|spilled|spilling] (down [a|one] column|downwards|downward|vertically|vertical)|(listed|going|spilling) down|[as|in] a (list|column)|one (under|below) (another|other)|[(it|that) [should]] (spill|spills) [down]
+      |side by side|[in|as] (two|2|three|3) columns|[i] [want|need] all of them|(that|which|it should) (updates|update) (automatically|itself)|(with|using|by) [a] formula`,
     originalOrder:
       '[keep|keeping|in] [their] (same|original|sheet) order [[as] they [first] (appear|come|are)|as (sheet|list|now)]|in order [that] they [first] appear|in order of [first] appearance|no sorting|(do not|no need to) sort [them|it]|unsorted',
     keepsDuplicates: `(${DUPLICATES}) are (fine|ok|okay)|(keep|keeping|including) (${DUPLICATES})`,
-    skipsBlanks: `(${EXCLUDING}|no|with no|remove|drop) [any] (blanks|empties|(blank|empty) (cells|ones|rows|values))|(blanks|empties) (skipped|removed|left out|ignored)`,
+    skipsBlanks: WITHOUT_BLANKS,
   }),
 );

@@ -49,11 +49,24 @@ const direction = wrapped`[in|from|with] ${choice<Direction>(
   wrapped`${extreme} [one|ones|paid|value|values|number|total|totals|count] (${FIRST})`,
 )} [order]`;
 
-function toSortKey(key: Value | undefined, found: Direction | undefined): SortKey {
+/** A key without a direction is ascending, unless a later clause states one. */
+interface StatedSortKey extends SortKey {
+  isDefaultDirection: boolean;
+}
+
+function toSortKey(key: Value | undefined, found: Direction | undefined): StatedSortKey {
   return {
     key: key ?? createImplicitField(found?.type ?? 'unknown'),
     isDescending: found?.isDescending ?? false,
+    isDefaultDirection: !found,
   };
+}
+
+/** "Sorted", with neither key nor direction. */
+export const DEFAULT_ORDER = [toSortKey(undefined, undefined)];
+
+function hasDefaultDirection(key: SortKey): boolean {
+  return 'isDefaultDirection' in key && key.isDefaultDirection === true;
 }
 
 const bracketedDirection = choice(wrapped`[,] ${direction}`, wrapped`\( ${direction} \)`);
@@ -73,24 +86,34 @@ const nextKey = wrapped`[,] (and then|then|and|and within that|ties [broken]) [$
 /** What follows "sort": "by B, biggest first", "A to Z". */
 export const ordering = choice<SortKey[]>(
   wrapped`(${BY}) ${list(sortKey, nextKey)}`,
-  pattern`${direction} (${BY}) ${rangeField}`.map(([found, key]) => [toSortKey(key, found)]),
+  wrapped`in ${rangeField} order`.map((key) => [toSortKey(key, undefined)]),
+  pattern`${direction} (${BY}|of) ${rangeField}`.map(([found, key]) => [toSortKey(key, found)]),
   pattern`${extreme} ${rangeField} (${FIRST})`.map(([found, key]) => [toSortKey(key, found)]),
   direction.map((found) => [toSortKey(undefined, found)]).withCost(1),
 );
 
-/** A list that has an order accepts a clause that repeats it, or that names its key. */
+/** A list that has an order accepts a clause that repeats or completes it. */
 export function sortBy(sortKeys: SortKey[]): Refinement {
   return (found) => {
-    const [current] = found.sortKeys ?? [];
-    const [next] = sortKeys;
+    const [current, ...otherCurrent] = found.sortKeys ?? [];
+    const [next, ...otherNext] = sortKeys;
     if (!current || !next) return found.limit ? null : { ...found, sortKeys };
 
-    const isSameOrder =
-      sortKeys.length === 1 &&
-      found.sortKeys?.length === 1 &&
-      current.isDescending === next.isDescending;
-    if (!isSameOrder) return null;
-    if (next.key.kind === 'implicit') return found;
-    return current.key.kind === 'implicit' ? { ...found, sortKeys } : null;
+    const hasOneKey =
+      otherCurrent.length + otherNext.length === 0 &&
+      [current, next].some(({ key }) => key.kind === 'implicit');
+    const directed = [current, next].filter((key) => !hasDefaultDirection(key));
+    if (
+      !hasOneKey ||
+      directed.some(({ isDescending }) => isDescending !== directed[0]?.isDescending)
+    )
+      return null;
+
+    const key =
+      current.key.kind === 'implicit' &&
+      (next.key.kind !== 'implicit' || hasDefaultDirection(current))
+        ? next.key
+        : current.key;
+    return { ...found, sortKeys: [{ ...(directed[0] ?? current), key }] };
   };
 }

@@ -9,6 +9,7 @@ import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
 import { integer } from '../numbers.ts';
+import { phraseTable } from '../../parser/phrase.ts';
 
 // Lists that change the shape of their ranges, or have no range.
 
@@ -33,9 +34,9 @@ function callOnRanges(name: string, fields: ResolvedField[]): Calculation {
 }
 
 const ACROSS =
-  '(into|to|as|across) [a] (row|columns)|horizontal|horizontally|sideways|(so it (goes|runs)|to (go|run)) across [(instead of|rather than|not) down]';
+  '(into|to|as|across) [a] ([horizontal] row|horizontal list|columns)|horizontal|horizontally|sideways|(so it (goes|runs)|to (go|run)) across [(instead of|rather than|not) down]';
 const DOWN =
-  '(into|to|as|down) [a] (column|rows)|vertical|vertically|(so it (goes|runs)|to (go|run)) down [(instead of|rather than|not) across]';
+  '(into|to|as|down) [a] ([vertical] (column|list)|rows)|vertical|vertically|(so it (goes|runs)|to (go|run)) down [(instead of|rather than|not) across]';
 
 const transposed = choice(
   wrapped`transpose ${boundedField} [${ACROSS}|${DOWN}]`,
@@ -60,7 +61,7 @@ const reversed = choice(
 ).map((range) => computeNumber`SORTBY(${toRange(range)},SEQUENCE(ROWS(${toRange(range)})),-1)`);
 
 const sequence =
-  pattern`[list [of]|generate|make a list of|sequence of|spill] [whole] numbers [from] ${integer} (to|through|-) ${integer} ${optional(wrapped`in steps of ${integer}`)}`.map(
+  pattern`[list [of]|generate|make a list of|sequence of|spill] [whole|serial|row] numbers [from] ${integer} (to|through|-) ${integer} ${optional(wrapped`in steps of ${integer}`)}`.map(
     ([first, last, step = 1]) => {
       const count = Math.floor((last - first) / step) + 1;
       if (last <= first || step === 0) return null;
@@ -70,11 +71,11 @@ const sequence =
     },
   );
 
-const lastRows =
-  pattern`[list] last ${integer.filter((count) => count > 1)} rows (of|from|in) ${boundedField}`.map(
-    ([count, range]) => computeNumber`TAKE(${toRange(range)},${-count})`,
+const endRows =
+  pattern`[list] [only] ${phraseTable({ 1: 'first', '-1': 'last' })} ${integer.filter((count) => count > 1)} rows (of|from|in) ${boundedField}`.map(
+    ([sign, count, range]) => computeNumber`TAKE(${toRange(range)},${Number(sign) * count})`,
   );
 
 export const reshaping: Category = {
-  decisions: [choice(transposed, stacked, reversed, sequence, lastRows).map(spill)],
+  decisions: [choice(transposed, stacked, reversed, sequence, endRows).map(spill)],
 };

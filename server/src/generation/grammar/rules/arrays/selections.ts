@@ -1,4 +1,4 @@
-import { choice, optional } from '../../parser/combinators.ts';
+import { choice, list, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { isSingleColumn } from '../../semantics/areas.ts';
@@ -31,7 +31,12 @@ const fromTable = wrapped`(from|of|in|out of|on) ${table}`;
 const WHOLE_ROWS =
   '[whole|full|entire|complete] (rows|row|records|lines)|(all|every) (columns|column)|everything';
 
-const fields = wrapped`[only] [columns] ${createList(rangeField, 'and|&')} [columns] [only]`;
+/** A query lists its columns as its own language does, without "and". */
+const commaList = list(rangeField, wrapped`, ${rangeField}`).filter(
+  (found, input) => found.length > 1 && mentionsQuery(input),
+);
+
+const fields = wrapped`[only] [columns] ${choice(createList(rangeField, 'and|&'), commaList)} [columns] [only]`;
 
 export const columns = choice<Value[]>(
   pattern`${fields} ${optional(fromTable)}`.map(([found]) => found),

@@ -41,6 +41,8 @@ function getMonthEdge(date: Value, edge: Edge, monthOffset: number, scope: Scope
   }
 }
 
+const THIS_YEARS = "this (year 's|years)";
+const ANNIVERSARY = 'birthday|anniversary';
 const START = '(first|1st) [day|date]|start|beginning';
 const END = '(last|final) (day|date)|end';
 
@@ -66,6 +68,8 @@ function getWeekStart(date: Value, weekType: number): Value {
 }
 
 const BOUNDARIES: Record<string, (date: Value, scope: Scope) => Value> = {
+  [`${THIS_YEARS} (${ANNIVERSARY}) [date]|[date of] (${ANNIVERSARY}) this year`]: (date) =>
+    computeDate`DATE(YEAR(TODAY()),MONTH(${date}),DAY(${date}))`,
   [`(${START}) of [that|its] quarter|quarter start [date]`]: (date) =>
     computeDate`DATE(YEAR(${date}),ROUNDUP(MONTH(${date})/3,0)*3-2,1)`,
   [`(${END}) of [that|its] quarter|quarter end [date]`]: (date) =>
@@ -103,7 +107,7 @@ const weekEnding = choice(
 
 const boundary = choice(
   weekEnding,
-  pattern`${edge} of ${relativeMonth}`.map(toMonthStep),
+  pattern`${edge} of ${relativeMonth} [date]`.map(toMonthStep),
   phraseTable({ start: 'month start [date]', end: 'month end [date]|month-end [date]' }).map(
     (found) => toMonthStep([found, 0]),
   ),

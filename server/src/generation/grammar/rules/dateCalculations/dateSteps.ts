@@ -4,6 +4,8 @@ import type { Scope } from '../../semantics/scope.ts';
 import { deferValue } from '../../semantics/templates.ts';
 import type { Step, Value, ValueType } from '../../semantics/values.ts';
 import { restrictStep, source } from '../operations.ts';
+import { choice } from '../../parser/combinators.ts';
+import { wrapped } from '../../parser/pattern.ts';
 
 export const WORKDAYS = '(working|business|work|week) (day|days)|workday|workdays|weekday|weekdays';
 
@@ -29,7 +31,7 @@ export function createDateStep(
 }
 
 /** A value that can be a date or a time. */
-export const moment = source.filter(
+export const moment = choice(source, wrapped`date (of|from) ${source}`.withCost(1)).filter(
   (found) =>
     found.kind === 'field' ||
     found.kind === 'implicit' ||

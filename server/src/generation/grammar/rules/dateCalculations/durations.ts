@@ -10,6 +10,8 @@ import type { Step, Value } from '../../semantics/values.ts';
 import { cellField, defineForm, defineStep, mergeCategories, restrictStep } from '../operations.ts';
 import { LIKE } from '../textOperations/rawTexts.ts';
 import { createMeasure } from './intervals.ts';
+import { createLabel } from '../../semantics/labels.ts';
+import { area } from '../references.ts';
 
 // A time or duration as a plain number. Numbers has a type for durations; the others store days.
 
@@ -62,20 +64,30 @@ const durationForm = wrapped`[plain|decimal|regular|normal|total] [number of] ${
 
 const dayDuration = token(({ key }) => /^\d+d$/.test(key) || null);
 const SHOWS =
-  '[in numbers|numbers|it] (gives|shows|returns|displays|keeps (showing|giving)|comes (out|up) as|is (showing|giving)) [me]';
+  '[in numbers|numbers|it] (gives|shows|returns|displays|keeps (showing|giving)|comes (out|up) (as|with)|is (showing|giving)) [me]';
 const PLAIN_NUMBER = '[a] [plain|normal|regular|actual|real] number [of days]';
 
 /** "D2-C2 gives me 11d, I want a plain number". */
 const dayCount =
   pattern`[when i (do|type|use)] [=] ${cellField} (minus|-) ${cellField} [,] ${SHOWS} ${choice<unknown>(
     wrapped`[${LIKE}] ${dayDuration}`,
-    phrase('a duration'),
+    phrase('a duration|a d (on|at) end|a d after it'),
   )} (,|.|but|and) [but] [i] [only] (want|need) [only] ([it|days] as ${PLAIN_NUMBER}|${PLAIN_NUMBER})`.map(
     ([end, start]) => createMeasure(['day', { start, end, isOrdered: true }]),
   );
 
+const timeDeclaration = pattern`${area} (is|are|has|holds|contains) [a] ${phraseTable({
+  time: '(time|times) [of day|value]',
+  timestamp: 'date (and|+|with [a]) time|datetime|date-time',
+  duration: 'duration|durations',
+})}`.withFacts(([location, noun]) => ({
+  kind: 'declaration',
+  label: createLabel(noun),
+  area: location,
+}));
+
 export const durations = mergeCategories(
   defineForm(durationForm),
   defineStep(durationForm.withCost(2)),
-  { decisions: [dayCount] },
+  { decisions: [dayCount], remarks: [timeDeclaration] },
 );

@@ -21,6 +21,8 @@ import { defineOptions, mergeCategories } from '../operations.ts';
 import { moment, toMoment, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
 import { freeLabel } from '../labels.ts';
+import { createLabel } from '../../semantics/labels.ts';
+import { cell } from '../references.ts';
 
 const START_LABELS =
   /\b(start|started|begin|in|order|ordered|hire|hired|opened|created|arrival|check-in|clock-in|birth|invoice|issue|joined)\b/;
@@ -192,7 +194,7 @@ const interval = choice<Interval>(
 const HOW_MANY =
   '[total] number of|how many|count [of|number of]|no . of|difference in|time in|duration in';
 const PASSED =
-  '[are there|there are|is it|are|have (passed|gone by|elapsed)|has it been|it has been|elapsed|passed|worked|it took|did it take|of service|stayed] [left|remaining]';
+  '[are there|there are|is it|are|have (passed|gone by|elapsed)|has it been|it has been|elapsed|passed|worked|it took|(did|does) (it|that) (take|run|last)|of service|stayed] [left|remaining] [,|:]';
 
 /** "Hours worked, start in B2 and end in C2". */
 const declaredInterval = choice(
@@ -222,6 +224,11 @@ const IN_YEARS = `[in [${WHOLE}] years]`;
 
 const birthDate = choice<Value>(
   wrapped`(from|for|of|given|using|based on|if born on|[of someone] born on) [a] ${field}`,
+  wrapped`(from|for|given|using|based on) date of birth ${cell}`.map((area) => ({
+    kind: 'field',
+    label: createLabel('date of birth'),
+    area,
+  })),
   phrase('').map(() => createImplicitField('date')),
 );
 

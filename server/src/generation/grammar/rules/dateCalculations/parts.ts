@@ -216,6 +216,9 @@ export const dateParts = mergeCategories(
       pattern`(what|which) ${part} (is|does|did|was) ${moment} [${FALLS}] [in|on|into|to]`.map(
         applyStep,
       ),
+      pattern`(what|which) ${part} (was|were) (he|she|they|someone|it|i) ${moment} [in|on]`.map(
+        applyStep,
+      ),
       pattern`[what|which] ${part} [that] ${moment} (${FALLS}) [in|on|into|to]`.map(applyStep),
     ],
     decisions: [dateFromParts],
@@ -223,7 +226,7 @@ export const dateParts = mergeCategories(
   },
   defineOptions({
     fullName:
-      '(spelled|spelt|written) out [in full]|in (full|words)|as a (word|name)|full name|not [a] number',
+      '(spelled|spelt|written) out [in full]|in (full|words)|as a (word|name)|(full|complete|whole) (name|word)|not [a] number',
     shortName: 'abbreviated|shortened|short (form|version|name)|[as] [first] (3|three) letters',
     quarterLabel: `(${LIKE}|as|[shown|written|formatted] (as|like)) (q1|q2|q3|q4) [(,|/|or) q2 [[,|/] q3 [[,|/|or] q4]]|(to|-) q4] [etc]|with [a] q in front`,
     quarterNumber: '[as] [a number] [from] 1 (to|-|through) 4',

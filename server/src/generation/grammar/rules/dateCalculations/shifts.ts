@@ -18,6 +18,7 @@ import { area, cell } from '../references.ts';
 import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
 import { freeLabel } from '../labels.ts';
+import { dateLiteral } from '../dates.ts';
 
 type Unit = 'minute' | 'hour' | 'day' | 'workday' | 'week' | 'month' | 'year';
 type Sign = '+' | '-';
@@ -139,7 +140,7 @@ const trailingOffset = choice(
 );
 
 const HAPPENS =
-  'ends|end|expires|expire|starts|start|begins|renews|falls|(is|are) due|(has|have|needs|need) to (go out|be (sent|paid|done))|goes out';
+  'is|ends|end|expires|expire|starts|start|begins|renews|falls|(is|are) due|(has|have|needs|need) to (go out|be (sent|paid|done))|goes out';
 
 /** "Probation ends three months after E2" names the result and states it. */
 const statedDate =
@@ -156,7 +157,10 @@ const dateQuestion = phrase(
 export const shifts = mergeCategories(
   {
     operands: [
-      pattern`${DATE} ${pattern`${offset} ${relation}`.map(toStep)} ${moment}`.map(applyStep),
+      pattern`${DATE} ${choice(
+        pattern`${offset} ${relation}`,
+        wrapped`after ${offset} from`.map((found): [Offset, Sign] => [found, '+']),
+      ).map(toStep)} ${moment}`.map(applyStep),
       pattern`${field} ${pattern`${operator} ${offset}`.map(([sign, found]) => toStep([found, sign]))}`
         .map(([date, apply]) => apply(date))
         .withCost(-1),
@@ -167,7 +171,7 @@ export const shifts = mergeCategories(
         toStep([{ unit: 'workday', amount: createNumberLiteral(1) }, '-'])(date),
       ),
     ],
-    decisions: [statedDate],
+    decisions: [statedDate, wrapped`date (of|for) ${dateLiteral}`],
     steps: [dateQuestion],
     requests: [
       pattern`same (date|day) as ${moment} [,] [but] ${offset} ${direction}`.map(

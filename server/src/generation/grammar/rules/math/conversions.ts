@@ -50,6 +50,11 @@ const UNITS: Unit[] = [
     'minute|minutes|mins': 60,
     '[decimal] (hour|hours|hrs)': 3600,
   }),
+  ...listUnits('period', {
+    'yearly|annual|annually|per year': 1,
+    'quarterly|per quarter': 4,
+    'monthly|per month': 12,
+  }),
   ...listUnits('money', { 'cent|cents': 1, 'dollar|dollars': 100 }),
   ...listUnits('temperature', {
     '[degrees|°] (celsius|centigrade)|(degrees|°) c': 1,
@@ -103,9 +108,16 @@ function convert(input: Value, from: Unit, to: Unit): Value | null {
 /** "Convert the miles in A2 to km": the label of the field names its unit. */
 function convertByLabel([input, to]: readonly [Value, Unit]): Value {
   return deferValue('number', [input], (scope) => {
-    const lastWord = getLabelText(input, scope).split(' ').at(-1) ?? '';
-    const from = UNITS.find(({ names }) => names.split(/[|() ]/).includes(lastWord));
-    const converted = from && lastWord !== '' && convert(input, from, to);
+    const words = getLabelText(input, scope).split(' ');
+    // "Monthly salary" has its unit first, and "distance miles" last.
+    const from = UNITS.find(
+      ({ names, dimension }) =>
+        dimension === to.dimension &&
+        names
+          .split('|')
+          .some((name) => name === words[0] || name.split(/[() ]/).includes(words.at(-1) || '|')),
+    );
+    const converted = from && convert(input, from, to);
     assertValid(converted, 'a conversion from an unknown unit');
     return converted;
   });
@@ -113,7 +125,7 @@ function convertByLabel([input, to]: readonly [Value, Unit]): Value {
 
 const TO = 'to|into|in|as|->';
 const sourceUnit = choice(
-  wrapped`[from|in|is in|is|which is in] ${unit}`,
+  wrapped`[from|in|as|is in|is|which is in|is a (temperature|weight|distance|length) in] ${unit}`,
   wrapped`\( [in] ${unit} \)`,
 );
 
@@ -127,7 +139,7 @@ const statedFactor = choice(
 export const conversions: Category = {
   remarks: [statedFactor],
   requests: [
-    pattern`[${CONVERT}] ${field} ${sourceUnit} [,|.] [[(${CONVERT}|i (want|need)) [it]] (${TO})] ${unit}`.map(
+    pattern`[${CONVERT}|treat] ${field} ${sourceUnit} [,|.] [[[and] (${CONVERT}|i (want|need)|what is) [it|that]] (${TO})] ${unit}`.map(
       ([input, from, to]) => convert(input, from, to),
     ),
     pattern`[${CONVERT}] ${unit} (${TO}) ${unit} (for|in|of|on|from) ${source}`.map(
@@ -138,7 +150,9 @@ export const conversions: Category = {
     ),
   ],
   decisions: [
-    pattern`(${CONVERT}) ${source} (${TO}) ${unit}`.map(convertByLabel).withCost(2),
+    pattern`[${CONVERT}] ${source} (${TO}) [a] ${unit} [amount|figure]`
+      .map(convertByLabel)
+      .withCost(2),
     wrapped`(${CONVERT}) (${TO}) ${unit}`
       .map((to) => convertByLabel([createImplicitField('unknown'), to]))
       .withCost(2),

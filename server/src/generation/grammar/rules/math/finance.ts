@@ -44,6 +44,7 @@ function getPrincipal(scope: Scope): Value {
 
 function computePayment(scope: Scope): Value {
   const [monthlyRate, monthCount] = getMonthlyTerms(scope);
+  scope.reading.takeOption('paidMonthly');
   return computeNumber`PMT(${monthlyRate},${monthCount},-${getPrincipal(scope)})`;
 }
 
@@ -137,11 +138,11 @@ const term = choice<readonly [role: string, input: Value]>(
     wrapped`at ${cellField.filter(({ label }) => !label || YEARLY_RATE_LABELS.test(label.words.join(' ')))} [${PER_YEAR}] [interest]`,
   ).map((input) => ['yearlyRate', input]),
   wrapped`at ${percentage} [interest] (${PER_MONTH})`.map((input) => ['monthlyRate', input]),
-  pattern`[over|for|after|in|[paid|repaid] [back|off] over] [a] ${amount} [-] ${unit} [term]`.map(
+  pattern`[over|for|after|in|term [of|is]|tenure [of|is]|[paid|repaid] [back|off] over] [a] ${amount} [-] ${unit} [term]`.map(
     ([input, role]) => [role, input],
   ),
-  pattern`[over|for] [loan] (term|length|duration|period) (in|\() ${unit} [\)] [is] [in] ${bareCell}`,
-  pattern`[loan] (term|length|duration|period) [is] [in] ${bareCell} (in|\( [in]) ${unit} [\)]`.map(
+  pattern`[over|for] [loan] (term|length|duration|period|tenure) (in|\() ${unit} [\)] [is] [in] ${bareCell}`,
+  pattern`[loan] (term|length|duration|period|tenure) [is] [in] ${bareCell} (in|\( [in]) ${unit} [\)]`.map(
     ([input, role]) => [role, input],
   ),
   pattern`${bareCell} (is|has|=) [loan] (term|length|duration) in ${unit}`.map(([input, role]) => [
@@ -166,6 +167,7 @@ export const finance = mergeCategories(
     'compounded monthly':
       '[interest] (compounded|compounding|compounds) monthly|monthly compounding',
     'compounded daily': '[interest] (compounded|compounding|compounds) daily|daily compounding',
+    paidMonthly: '[paid|repaid|payable] monthly|monthly (payments|repayments)',
     paidAtEnd: '[paid|deposits|payments] [made] (at end of [each|every] month|at month end)',
     typedAsPercent:
       '[it is|its|already] [typed|entered|stored|formatted|written] as a (%|percent|percentage|decimal)',

@@ -7,7 +7,7 @@ import type { Step, Value } from '../../semantics/values.ts';
 import { applyArithmetic } from '../arithmetic.ts';
 import { field } from '../fields.ts';
 import { operand, value } from '../nonterminals.ts';
-import { integer, number } from '../numbers.ts';
+import { integer, number, ordinal } from '../numbers.ts';
 import {
   cellField,
   defineCommand,
@@ -41,7 +41,11 @@ const functionName = choice<Step>(
   ),
 );
 
-const power = phraseTable({ 2: 'squared', 3: 'cubed' }).map(Number);
+const power = choice(
+  phraseTable({ 2: 'squared', 3: 'cubed' }).map(Number),
+  wrapped`power [of] ${integer}`,
+  wrapped`[raised] to ${ordinal} power`,
+);
 
 const divisor = choice<Value>(number, field);
 
@@ -72,6 +76,14 @@ const unsignedDifference = choice(
   }),
 );
 
+const shareCount = choice<Value>(
+  wrapped`${divisor} ways`,
+  wrapped`(between|among|amongst) ${choice<Value>(
+    number,
+    cellField.filter(({ label }) => label !== null),
+  )} [people|friends|of us]`,
+);
+
 const bound = choice<Value | number>(integer, cellField);
 
 export const functions = mergeCategories(
@@ -96,6 +108,9 @@ export const functions = mergeCategories(
     ],
     requests: [
       quotient,
+      pattern`(split|share|divide) ${source} [evenly|equally] ${shareCount} [evenly|equally]`.map(
+        ([amount, count]) => applyArithmetic('/', amount, count),
+      ),
       pattern`raise ${source} to power [of] ${operand}`.map(
         ([base, exponent]) => computeNumber`${base}^${exponent}`,
       ),
@@ -117,7 +132,7 @@ export const functions = mergeCategories(
   ),
   defineStep(phrase(`(flip|reverse) its sign|negate (${IT})`).map(() => toNegated)),
   defineOptions({
-    positive: `[(show|give|want|need|i want|make) [it|result|answer]|shown] (as [a]|always [a]|should [always] be [a]) positive [number|value|amount|figure]|positive (number|result)
+    positive: `[(show|give|want|need|i want|make) [it|result|answer]|shown] (as [a]|always [a]|should [always] be [a]) positive [number|value|amount|figure]|positive (number|result|value|amount|figure)
       |(ignoring|ignore|without|no) [minus] sign|(no matter|regardless of|does not matter) which [one] is (bigger|larger|higher|first|earlier|later)|whichever (is (bigger|larger|higher)|way round|comes first)`,
     signed: `[it] [should be|goes|show] negative (if|when|once) (it|its|it is|it has|they) [already] (gone [down|past|by]|passed|past|went down|fell|dropped|drops|overdue|late|in past)
       |negative (if|for|when) [a] (overdue|past|drop|decrease|late|early)|negative is (fine|ok)|negatives are (fine|ok)|can (be|go) negative`,

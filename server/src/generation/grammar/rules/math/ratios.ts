@@ -3,7 +3,7 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { compileRange } from '../../semantics/compileValue.ts';
 import { assertValid } from '../../semantics/Reading.ts';
-import { getLabelText, getRole } from '../../semantics/roles.ts';
+import { createArgument, getLabelText, getRole } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import {
   acceptOptions,
@@ -21,10 +21,11 @@ import {
 import { field, rangeField } from '../fields.ts';
 import { operand, value } from '../nonterminals.ts';
 import { integer, percentage } from '../numbers.ts';
-import { cellField, defineOptions, mergeCategories } from '../operations.ts';
+import { cellField, CONVERT, defineOptions, mergeCategories } from '../operations.ts';
 import { toColumn } from './columns.ts';
 import { createNumericStep } from './numericSteps.ts';
 import { PERCENT } from './rates.ts';
+import { createAggregate } from '../aggregates.ts';
 
 const OLD_LABELS =
   /\b(old|last|previous|prior|original|start|starting|before|initial|opening|purchase|buy|budget|baseline)\b/;
@@ -33,6 +34,7 @@ const COST_LABELS = /\b(cost|cog|buy|buying|purchase|wholesale|expense)\b/;
 const PRICE_LABELS = /^((selling|sale|sell|retail|unit) )?price$|^(revenue|sale|retail)$/;
 
 const SHARE = `${PERCENT}|share|fraction|proportion|(${PERCENT}) share`;
+const CHARGES = 'tip|fee|tax|vat|gst|commission|bonus|deposit|interest';
 const WITH_INPUTS = '[from|using|given|with|for|where|if|when|based on|on]';
 
 type Change = 'increase' | 'decrease';
@@ -57,7 +59,9 @@ const change = phraseTable<Change>({
 });
 
 const percentChange = choice<Value>(
-  pattern`${change} [going] from ${operand} to ${operand}`.map((parts) => computeChange(...parts)),
+  pattern`${change} [[going] from] ${operand} to ${operand}`.map((parts) =>
+    computeChange(...parts),
+  ),
   pattern`${change} between ${operand} and ${operand}`.map(([kind, first, second]) =>
     deferValue('percent', [first, second], (scope) =>
       computeChange(kind, ...orderByAge(first, second, scope)),
@@ -73,6 +77,14 @@ const declaredChange = wrapped`${change} ${WITH_INPUTS}`.map((kind) =>
     computeChange(kind, getRole('old', OLD_LABELS, scope), getRole('new', NEW_LABELS, scope)),
   ),
 );
+
+const oldAndNew = choice(
+  pattern`[it|price] (was|used to be) ${cellField} [,] [and|but] (now [it is|its]|(it is|its|is) now) ${cellField}`,
+  pattern`[it|price|sales] (went|goes|changed|grew|rose|fell|dropped) [up|down] from ${cellField} to ${cellField}`,
+).withFacts(([oldValue, newValue]) => [
+  createArgument('old', oldValue),
+  createArgument('new', newValue),
+]);
 
 const growthRate =
   pattern`(cagr|compound annual growth [rate]|average (annual|yearly) growth rate) (from|between) ${operand} (to|and) ${operand} [,] (over|across|in) ${choice<Value | number>(integer, field)} [years|periods]`.map(
@@ -98,6 +110,10 @@ const shareOfTotal = choice(
   wrapped`[each|every] ${field} (as a|'s) (${SHARE}) of (${TOTAL}) [of (that|its) column]`.map(
     computeShare,
   ),
+  pattern`[each|every] ${field} (as a|'s) (${SHARE}) of ${rangeField} (total|sum)`.map(
+    ([part, whole]) =>
+      computePercent`${part}/${createAggregate('SUM', { values: [whole], condition: undefined })}`,
+  ),
   wrapped`what (${SHARE}) of (${TOTAL}) (is|does) [each] ${field} [make up|represent]`.map(
     computeShare,
   ),
@@ -108,7 +124,7 @@ const shareOfTotal = choice(
 
 const ratio = choice<readonly [Value, Value]>(
   pattern`${field} (as a|'s) (${SHARE}) of ${value}`,
-  pattern`${field} out of ${value} as a (${SHARE})`,
+  pattern`${field} [is] [a (score|mark)] out of ${value} [,|.] [what is (that|it)|(${CONVERT}) (it|that)|[i] (want|need) it] (as|to|into|in) [a] (${SHARE}|decimal)`,
   pattern`what (${SHARE}) is ${operand} [out] of ${value}`,
   pattern`${field} is what (${SHARE}) of ${value}`,
   pattern`(${PERCENT}) [score|for|of] [:] ${field} out of ${value}`,
@@ -163,12 +179,20 @@ export const ratios = mergeCategories(
     operands: [percentChange, shareOfTotal],
     requests: [ratio.withCost(1), growthRate],
     decisions: [declaredChange, profitRatio, weightedSum],
+    remarks: [oldAndNew],
     steps: [
+      // "Just the tip" rules out the total, which "18% tip on F2" does not include anyway.
+      phrase(`[only] (${CHARGES}) [amount] [only|on its own] [[,] not total]`)
+        .map(
+          (): Step => (input) =>
+            input.kind === 'calculation' && input.percentageBase ? input : null,
+        )
+        .withCost(1),
       phrase(
-        `[(show|give|return) it|expressed|shown|result] as a [plain] (decimal [fraction]|fraction|ratio) [[that|so] ${FORMAT_LATER}]|decimal is fine`,
+        `[(show|give|return) [it|result|answer]|expressed|shown|result] as [a] [plain] (decimal [fraction]|fraction|ratio) [[that|so] ${FORMAT_LATER}]|decimal [is fine]`,
       ).map(() => retype('number')),
       phrase(
-        `[(show|give|return) it|expressed|shown|result] (as [a]|in) (${PERCENT})|${FORMAT_LATER}`,
+        `[(show|give|return) [it|result|answer]|expressed|shown|result] (as [a]|in) (${PERCENT})|${FORMAT_LATER}`,
       ).map(() => retype('percent')),
       phrase(`(as a (number|score|figure)|on a scale) (out of|from 0 to|of 0 to) 100`).map(() =>
         createNumericStep((input) =>

@@ -20,6 +20,7 @@ const ALL_ROWS = '(whole|entire) column|(all|every) (rows|row)|all way down';
 const DRAGGING = '(drag|dragging|fill|filling|copy|copying) [it|anything|formula|formulas] [down]';
 
 const spillRemark = choice<unknown>(
+  phrase('all (at once|in one go)|(whole|entire) column (at once|in one go)'),
   requireWord(
     /^(rows|spill|spills|dragging|filling|drag|column)$/,
     phrase(`${ONE_FORMULA} (that|which|to)`),

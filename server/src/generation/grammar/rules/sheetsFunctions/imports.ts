@@ -51,7 +51,7 @@ const IMPORT =
 /** The range itself, until a later clause refines it into a QUERY. */
 const importedRange = requireWord(
   /^(importrange|import|link|linked|url|file|spreadsheet|https:.*)$/,
-  wrapped`[${IMPORT}] [everything in|all of|only] ${area}`,
+  wrapped`[${IMPORT}] [of|everything in|all of|only] ${area}`,
 ).map((location): ListValue => {
   const value = createListValue({ columns: [createAreaField(location)] });
   return {

@@ -50,6 +50,10 @@ const summaryList = choice<List>(
   pattern`[list|select] (each|every) ${groups} [,] (and|with|plus) ${summaries}`.map(
     ([keys, found]) => ({ columns: keys, summaries: found }),
   ),
+  wrapped`[count] (how many|number|count) [there are] of each ${groups}`.map((keys) => ({
+    columns: keys,
+    summaries: [{ name: 'count', measure: null }],
+  })),
   pattern`group [rows] by ${groups} [,] [and|with] [show] ${summaries}`.map(([keys, found]) => ({
     columns: keys,
     summaries: found,
@@ -60,7 +64,7 @@ const summaryList = choice<List>(
 );
 
 const QUERY =
-  '[use|using|with|via|one|[can you] (write|make|give) [me]|[i] (need|want)] [a] query [formula|function]';
+  '[use|using|with|via|one|[can you] (write|make|give|do) [me]|[i] (need|want)] [a] query [formula|function]';
 const SOURCE = '[on|of|over|from|off|for|against]';
 
 /** "QUERY on A1:G12": before the request, or as the request if only conditions follow. */
@@ -86,8 +90,8 @@ export const queries: Category = {
     ),
   ],
   remarks: [
-    wrapped`${queriedTable} [to|that|for]`,
-    phrase(`${QUERY} (to|that|for|which)`).withFacts(() => REQUIRES_QUERY),
+    wrapped`${queriedTable} [to|that|which|for]`,
+    phrase(`${QUERY} (to|that|for|which|over an|on an)`).withFacts(() => REQUIRES_QUERY),
     wrapped`(from|on|in|over|out of|using|data [in]|(data|table|range) (is|are) [in]) ${table}`.withCost(
       1,
     ),

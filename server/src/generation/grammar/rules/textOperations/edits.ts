@@ -153,7 +153,7 @@ export const edits = mergeCategories(
   defineCommand(wrapped`(${REMOVE}) ${removable}`, FROM),
   defineCommand(replaceCommand, 'in|for|on'),
   defineNoun(wrapped`(everything|all) (but|except [for]|apart from) ${removable}`),
-  defineStep(phrase(`trim [${IT}|spaces]|trimmed`).map(() => trim)),
+  defineStep(phrase(`[+] (trim [${IT}|spaces]|trimmed)`).map(() => trim)),
   {
     requests: [
       requireWord(
@@ -187,7 +187,8 @@ export const edits = mergeCategories(
       phrase(
         '(without|with no|no) [a] (leading space|space (in front|at (start|front))|spaces around it)',
       ).map(() => trim),
-      wrapped`[with] ${removable} (removed|stripped [out]|taken (out|off)|deleted|gone|dropped|trimmed)`,
+      wrapped`[with] ${removable} (removed|stripped [out]|taken (out|off)|deleted)`,
+      wrapped`with ${removable} (gone|dropped|trimmed)`,
       pattern`[with] ${targets} (replaced|swapped|changed|turned) (${WITH}) ${replacement}`.map(
         ([found, text]) => replaceAll(found, text),
       ),

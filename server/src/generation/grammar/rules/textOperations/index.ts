@@ -1,4 +1,5 @@
 import { mergeCategories } from '../operations.ts';
+import { amountFormats } from './amountFormats.ts';
 import { edits } from './edits.ts';
 import { joins } from './joins.ts';
 import { letterCases } from './letterCase.ts';
@@ -11,6 +12,7 @@ import { samples } from './samples.ts';
 import { splits } from './splits.ts';
 
 export const textOperations = mergeCategories(
+  amountFormats,
   edits,
   joins,
   letterCases,

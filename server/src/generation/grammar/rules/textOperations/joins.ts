@@ -178,10 +178,19 @@ const sequence =
   pattern`${piece} ${list(wrapped`(${THEN}|,|+|plus) ${piece}`, wrapped`(${THEN}|,|+|plus|[,] and) ${piece}`)}`
     .map(([first, rest]) => [first, ...rest])
     // Without a text among them, "A2 plus B2" and "A2, B2" are no sequence.
-    .filter((pieces) => pieces.length > 2 && pieces.some((found) => found.kind === 'text'))
+    .filter((pieces) => pieces.length > 2 && pieces.some(isText))
     .filter((pieces) => pieces.some((found) => found.kind !== 'text'));
 
-const pair = pattern`${piece} [,] (followed by|&) ${piece}`;
+function isText(found: Value): boolean {
+  return found.kind === 'text' || (found.kind === 'calculation' && found.type === 'text');
+}
+
+const pair = choice(
+  pattern`${piece} [,] (followed by|&) ${piece}`,
+  pattern`${piece} ([,] [and] then|+|plus) ${piece}`
+    .filter((found) => found.some(isText) && found.some(({ kind }) => kind !== 'text'))
+    .withCost(1),
+);
 
 const separatorRemark = choice(
   wrapped`(with|using|put|and) [only] ${delimiter} [${BETWEEN}]`,
@@ -196,6 +205,9 @@ const separatorRemark = choice(
 const pieces = choice<Value[]>(
   createList(piece, 'and|&').filter((found) => found.length > 1),
   pattern`${joinedValue} (with|to) ${joinedValue}`,
+  list(joinedValue, wrapped`, ${joinedValue}`)
+    .filter((found) => found.length > 1)
+    .withCost(1),
   // A symbol at the end is the separator: "join A2 and B2 and a dash between them".
 ).filter((found) => !isSymbol(found.at(-1)));
 
@@ -242,6 +254,11 @@ const enclose = brackets.map(
   ([opening = '', closing = '']): Step =>
     (text) =>
       concatenate([createTextLiteral(opening), text, createTextLiteral(closing)]),
+);
+
+const repeatCount = choice(
+  wrapped`${count} times`,
+  wrapped`(as many times as|number of times in) ${count} [says]`,
 );
 
 const joinedList =
@@ -294,7 +311,10 @@ export const joins = mergeCategories(
         ([text, apply]) => apply(text),
       ),
       pattern`(put|add) ${enclose} (around|round) ${source}`.map(([apply, text]) => apply(text)),
-      pattern`repeat ${choice<Value>(literal, field)} ${count} times`.map(
+      pattern`${choice<Value>(literal, field)} repeated ${repeatCount}`.map(
+        ([text, times]) => computeText`REPT(${text},${times})`,
+      ),
+      pattern`repeat ${choice<Value>(literal, field)} ${repeatCount}`.map(
         ([text, times]) => computeText`REPT(${text},${times})`,
       ),
     ],
@@ -312,6 +332,12 @@ export const joins = mergeCategories(
       wrapped`(prefixed (with|by)|prefix (${IT}) with|with prefix) ${literal}`.map(prepend),
       wrapped`[with] ${literal} [added] ((at|on) end|after it)`.map(append),
       wrapped`(followed by|append) ${piece}`.map(append).withCost(2),
+      pattern`(with|then|followed by) ${joinedValue} [after it] in ${enclose} [after [it]]`
+        .map(([text, apply]): Step => (input) => {
+          const note = apply(text);
+          return note && concatenate([input, createTextLiteral(' '), note]);
+        })
+        .withCost(-1),
       wrapped`add ${delimiter}`.map(append).withCost(2),
       inOneCell,
     ],

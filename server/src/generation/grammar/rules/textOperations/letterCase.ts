@@ -61,6 +61,7 @@ export const letterCases = mergeCategories(
     wrapped`(make|convert|change|put) [${IT}|everything] [to|into] ${letterCase}`.withCost(1),
   ),
   defineStep(wrapped`${letterCase} (${IT})`),
+  { steps: [wrapped`+ ${letterCase}`] },
   {
     requests: [
       pattern`${letterCase} ${source}`.map(applyStep),

@@ -6,8 +6,16 @@ import { assertValid } from '../../semantics/Reading.ts';
 import { resolveField } from '../../semantics/resolveField.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeNumber, computeText, deferValue } from '../../semantics/templates.ts';
-import { isField, type Step, type Value } from '../../semantics/values.ts';
-import { defineNoun, defineOptions, mergeCategories, restrictStep, source } from '../operations.ts';
+import { createTextLiteral, isField, type Step, type Value } from '../../semantics/values.ts';
+import { freeLabel } from '../labels.ts';
+import {
+  cellField,
+  defineNoun,
+  defineOptions,
+  mergeCategories,
+  restrictStep,
+  source,
+} from '../operations.ts';
 import { letterText, lowerCaseText } from '../texts.ts';
 import { delimiter, fragment } from './rawTexts.ts';
 
@@ -46,7 +54,7 @@ function countItems(text: Value, separator: Value): Value {
 }
 
 const wordCount = createMeasure((text) =>
-  countItems(computeText`TRIM(${text})`, { kind: 'text', value: ' ' }),
+  countItems(computeText`TRIM(${text})`, createTextLiteral(' ')),
 );
 
 function toOccurrenceCount(target: Value): Step {
@@ -75,10 +83,16 @@ const target = choice<Value>(
   fragment,
   wrapped`word ${lowerCaseText}`,
   wrapped`letter ${letterText}`,
-  phrase('letter a').map(() => ({ kind: 'text', value: 'a' })),
+  phrase('letter a').map(() => createTextLiteral('a')),
 );
 
 const ARE_THERE = '[are [there]|there are|long]';
+
+const separatedBy = choice<Value>(
+  wrapped`(separated|split|divided) (by|with) ${delimiter}`,
+  wrapped`${delimiter} separated`,
+  phrase('comma-separated').map(() => createTextLiteral(',')),
+);
 
 const measure = choice<Step>(
   phrase(
@@ -90,17 +104,19 @@ const measure = choice<Step>(
     toOccurrenceCount,
   ),
   wrapped`(position|location) of [first] ${target}`.map(toPosition),
-  pattern`(${HOW_MANY}) ${delimiter} [-] separated (items|values|entries|parts|tags|names) ${ARE_THERE}`.map(
-    ([separator]) => createMeasure((text) => countItems(text, separator)),
-  ),
-  phrase(`(${HOW_MANY}) comma-separated (items|values|entries|parts|tags|names) ${ARE_THERE}`).map(
-    () => createMeasure((text) => countItems(text, { kind: 'text', value: ',' })),
+  pattern`(${HOW_MANY}) ${separatedBy} ${freeLabel} ${ARE_THERE}`.map(([separator]) =>
+    createMeasure((text) => countItems(text, separator)),
   ),
 );
 
 export const measures = mergeCategories(
   defineNoun(measure.withCost(-2), 'of|in|for|inside|within'),
   {
+    decisions: [
+      pattern`(${HOW_MANY}) ${freeLabel} ${ARE_THERE} in ${cellField} [,|.] [if] [they are] ${separatedBy}`.map(
+        ([, text, separator]) => createMeasure((input) => countItems(input, separator))(text),
+      ),
+    ],
     requests: [
       wrapped`how many (characters|chars|letters) (does|is) ${source} [have|long]`.map(length),
       wrapped`how many words does ${source} have`.map(wordCount),

@@ -27,6 +27,8 @@ function createRawParser(isAccepted: (run: Token[], text: string) => boolean): P
   return tokenRuns(({ tokens, description }, index) => {
     const runs: TokenRun<string>[] = [];
     const candidates = tokens.slice(index, index + MAX_TOKEN_COUNT);
+    if (touches(tokens[index - 1], tokens[index]) && !/^[(,:]$/.test(tokens[index - 1]?.key ?? ''))
+      return runs;
 
     for (const [offset, last] of candidates.entries()) {
       if (last.kind === 'quoted' || last.text === '\n' || (offset > 0 && last.omittedWord)) break;
@@ -39,7 +41,7 @@ function createRawParser(isAccepted: (run: Token[], text: string) => boolean): P
         (/^[.,)]$/.test(next?.key ?? '') && !/^\w/.test(description.charAt(last.end + 1)));
       if (
         isComplete &&
-        !/^[.,]|[.,?;:]$|(?<!\b[A-Z])[.?] /.test(text) &&
+        !/^(,|\.(?![a-z]))|[.,?;:]$|(?<!\b[A-Z])[.?] /.test(text) &&
         isBalanced(text) &&
         isAccepted(run, text)
       ) {
@@ -76,7 +78,7 @@ const markedWord = createRawParser(
 ).map(createTextLiteral);
 
 const SYMBOL_NAMES = {
-  ' ': '[single] (space|spaces)',
+  ' ': '[single|one] space|spaces',
   '-': 'dash|dashes|hyphen|hyphens',
   ',': 'comma|commas',
   ';': 'semicolon|semicolons|semi (colon|colons)',
@@ -113,13 +115,17 @@ const bareSymbol = choice(
   token(({ kind, text }) => (kind !== 'symbol' && text === '_' ? text : null)),
 );
 
+const typedOrQuoted = choice(
+  typedSymbol,
+  quotedText.map(({ value }) => value),
+);
+
 /** "a dash", "a comma and a space". */
 export const symbol = choice(
   wrapped`[a|an] ${bareSymbol}`,
-  pattern`[a|an] ${bareSymbol} \( ${choice(
-    typedSymbol,
-    quotedText.map(({ value }) => value),
-  )} \)`.map(([name, typed]) => (name === typed ? name : null)),
+  pattern`[a|an] ${bareSymbol} ${choice(wrapped`\( ${typedOrQuoted} \)`, typedOrQuoted)}`.map(
+    ([name, typed]) => (name === typed ? name : null),
+  ),
 ).map(createTextLiteral);
 
 const paddedSymbol = choice(

@@ -5,7 +5,7 @@ import { isCell } from '../../semantics/areas.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { resolveField } from '../../semantics/resolveField.ts';
 import { asSpill, computeText, deferValue } from '../../semantics/templates.ts';
-import type { Value } from '../../semantics/values.ts';
+import { createImplicitField, createTextLiteral, type Value } from '../../semantics/values.ts';
 import type { Category } from '../nonterminals.ts';
 import { source } from '../operations.ts';
 import { delimiter } from './rawTexts.ts';
@@ -16,7 +16,7 @@ const separator = wrapped`(at|on|by|using|wherever there is) [each|every] ${deli
 
 const direction = phraseTable({
   across:
-    '(into|across|over|to) [separate|different|their own|multiple|individual] (columns|cells)|across [row]',
+    '(into|across|over|to) [two|2|three|3] [separate|different|their own|multiple|individual] (columns|cells)|into first [name] and last (name|names)|across [row]',
   down: '(into|down|to) [separate|different|their own] rows|down (a|one) column|downwards|vertically|one per row',
 });
 
@@ -37,7 +37,7 @@ function splitText(text: Value, marker: Value, way: 'across' | 'down' = 'across'
 
 const splitSource = choice(
   source,
-  phrase('').map((): Value => ({ kind: 'implicit', type: 'unknown' })),
+  phrase('').map((): Value => createImplicitField('unknown')),
 );
 
 export const splits: Category = {
@@ -48,8 +48,11 @@ export const splits: Category = {
     pattern`${SPLIT} ${splitSource} [up|apart] ${direction} [,] ${separator}`.map(
       ([text, way, marker]) => splitText(text, marker, way),
     ),
+    wrapped`${SPLIT} ${source} into first [name] and last (name|names) [columns]`.map((text) =>
+      splitText(text, createTextLiteral(' ')),
+    ),
     pattern`${SPLIT} ${source} into [separate] words [,] ${optional(direction)}`.map(
-      ([text, way]) => splitText(text, { kind: 'text', value: ' ' }, way),
+      ([text, way]) => splitText(text, createTextLiteral(' '), way),
     ),
   ],
 };
