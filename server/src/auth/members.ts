@@ -21,6 +21,8 @@ interface Registration {
   email: string;
   passwordHash: string | null;
   googleSubject?: string;
+  /** False if the user chose to discard them before knowing that the account would be new. */
+  keepGuestConversions?: boolean;
 }
 
 interface SignIn {
@@ -48,6 +50,9 @@ export function registerMember(pool: pg.Pool, registration: Registration): Promi
     const wasUpgraded = await upgradeGuest(transaction, { id, email, passwordHash });
     if (!wasUpgraded) throw createEndedGuestError();
 
+    if (registration.keepGuestConversions === false) {
+      await transaction.query('DELETE FROM conversions WHERE user_id = $1', [id]);
+    }
     if (googleSubject) await linkGoogleSubject(transaction, id, googleSubject);
     await revokeUserSessions(transaction, id);
     return createSession(transaction, { id, isGuest: false });

@@ -27,7 +27,7 @@ export const keepGuestConversionsSchema = z
   .boolean()
   .optional()
   .describe(
-    "With a guest's bearer token and an existing account: true, the default, moves the guest's " +
+    "With a guest's bearer token: true, the default, moves the guest's " +
       'conversions to the account, and false erases them.',
   );
 

@@ -68,7 +68,7 @@ export const googleSignInRoute = defineRoute({
     const registration = { language, email, passwordHash: null, googleSubject: claims.sub };
     const token = member
       ? await signInMember(database, { currentUser, member, keepGuestConversions })
-      : await registerMember(database, { currentUser, ...registration });
+      : await registerMember(database, { currentUser, keepGuestConversions, ...registration });
     return { token };
   },
 });
