@@ -41,9 +41,6 @@ export function createFormulaEvaluator(
     },
   );
 
-  let startError: unknown;
-  pool.on('factoryCreateError', (error: unknown) => (startError = error));
-
   async function evaluateFormulas(request: EvaluationRequest): Promise<EvaluationResult[]> {
     try {
       // `use` replaces the worker if the task rejects.
@@ -56,13 +53,14 @@ export function createFormulaEvaluator(
     }
   }
 
-  async function waitUntilReady(): Promise<void> {
-    // Unlike `pool.ready`, `pool.acquire` has a timeout.
-    const acquisitions = Array.from({ length: workerCount }, () => pool.acquire());
-    const workers = await Promise.all(acquisitions).catch((timeoutError: unknown) => {
-      throw new Error('An evaluation worker did not start', { cause: startError ?? timeoutError });
+  /** Has no timeout, because a busy machine can take longer to start a worker than a queue allows. */
+  function waitUntilReady(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      pool.once('factoryCreateError', (cause: unknown) => {
+        reject(new Error('An evaluation worker did not start', { cause }));
+      });
+      pool.ready().then(resolve, reject);
     });
-    await Promise.all(workers.map((worker) => pool.release(worker)));
   }
 
   async function terminateWorkers(): Promise<void> {

@@ -73,7 +73,7 @@ test('refuses a request when the queue is full', async () => {
 });
 
 test('waitUntilReady rejects if a worker cannot start', async () => {
-  const startup = startEvaluator({ maxHeapMegabytes: 4, queueTimeoutMs: 1000 });
+  const startup = startEvaluator({ maxHeapMegabytes: 4 });
   await expect(startup).rejects.toThrow('did not start');
 });
 
