@@ -1,15 +1,27 @@
 import type { z } from 'zod';
+import { getLocalizedName } from '../formula/catalog/localizedNames.ts';
 import { formatFormula } from '../formula/display/formatFormula.ts';
-import type { Notation } from '../formula/notation.ts';
+import type { Language, Notation } from '../formula/notation.ts';
 import type { ExplanationStep } from '../generation/verifiedFormula.ts';
 import type { StoredConversion } from './conversionRepository.ts';
 import type { conversionSchema, stepSchema } from './schemas.ts';
 
 export type Conversion = z.infer<typeof conversionSchema>;
 
+type Warning = Conversion['warnings'][number];
+
+/** A warning must name a function as the formula above it does. */
+function localizeFunctionName(warning: Warning, language: Language): Warning {
+  const { functionName } = warning.parameters;
+  const localizedName = functionName && getLocalizedName(functionName, language);
+  if (!localizedName) return warning;
+  return { ...warning, parameters: { ...warning.parameters, functionName: localizedName } };
+}
+
 /** Prints a stored conversion in the reader's notation. */
 export function presentConversion(stored: StoredConversion, notation: Notation): Conversion {
   const { formula, tokens, warnings } = formatFormula(stored.formula, stored.target, notation);
+  const functionLanguage = stored.target === 'excel' ? notation.functionLanguage : 'en';
   return {
     ...stored.details,
     id: stored.id,
@@ -19,7 +31,9 @@ export function presentConversion(stored: StoredConversion, notation: Notation):
     createdAt: stored.createdAt.toISOString(),
     formula,
     tokens,
-    warnings: [...stored.details.warnings, ...warnings],
+    warnings: [...stored.details.warnings, ...warnings].map((warning) =>
+      localizeFunctionName(warning, functionLanguage),
+    ),
   };
 }
 

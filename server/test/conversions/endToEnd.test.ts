@@ -56,3 +56,12 @@ test('an old Excel version gets a lookup that it has', async () => {
   const { body } = await guest.convert('=XLOOKUP(E2,A:A,C:C)', { excelVersion: '2016' });
   expect(body.conversion.formula).toBe('=INDEX(C:C,MATCH(E2,A:A,0))');
 });
+
+test('a warning names a function in the language of the formula', async () => {
+  const guest = await createGuestWithGrammar();
+  const { body } = await guest.post('/convert?separator=semicolon&functionLanguage=de', {
+    description: '=VLOOKUP(E2,A:B,2)',
+    target: 'excel',
+  });
+  expect(body.conversion.warnings[0].parameters.functionName).toBe('SVERWEIS');
+});
