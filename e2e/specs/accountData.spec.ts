@@ -83,7 +83,7 @@ test('a deletion without a response is not confirmed, and a retry completes it',
 
   await abortRequests(page, /^\/me$/);
   await deleteAccount(page);
-  await expect(getVisibleText(page, "We couldn't confirm the deletion")).toBeVisible();
+  await expect(getVisibleText(page, "We couldn't confirm the deletion.")).toBeVisible();
   expect(await countProfiles(member.id)).toBe(1);
 
   await page.unrouteAll();
