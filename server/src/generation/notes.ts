@@ -22,6 +22,7 @@ export const NOTE_CODES = [
   'compounded_yearly',
   'workdays_include_both_ends',
   'week_starts_on_sunday',
+  'first_flow_discounted',
 ] as const;
 
 /** A fact about a conversion that the user did not state. */

@@ -9,7 +9,7 @@ import type { Token } from './tokens/token.ts';
 import { tokenize } from './tokens/tokenize.ts';
 
 /** If the plainest parse makes no sense, one that is much more strained is not trusted either. */
-const MAX_COST_GAP = 4;
+const MAX_COST_GAP = 6;
 
 /** A reading that costs more than one for each token, plus this, is mostly guesses. */
 const COST_ALLOWANCE = 6;

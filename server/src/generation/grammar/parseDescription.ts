@@ -1,5 +1,6 @@
-import { type Match, type ParseInput, ParseState } from './parser/Parser.ts';
+import { type Match, type ParseInput, type Parser, ParseState } from './parser/Parser.ts';
 import { aside, description } from './rules/grammar.ts';
+import { area } from './rules/references.ts';
 import type { Value } from './semantics/values.ts';
 import type { Token } from './tokens/token.ts';
 
@@ -21,15 +22,17 @@ export function parseDescription(input: ParseInput): ParseResult {
  * one between its words. Returns null if there is none.
  */
 export function moveAsides(input: ParseInput): ParseInput | null {
+  const isComplete = (parser: Parser<unknown>, tokens: Token[]): boolean =>
+    parser.parse(new ParseState({ ...input, tokens }), 0).some(({ end }) => end === tokens.length);
+
   const keptTokens: Token[] = [];
   const movedTokens: Token[] = [];
 
   for (const current of input.tokens) {
     const openIndex = current.key === ')' ? keptTokens.findLastIndex(({ key }) => key === '(') : -1;
     const content = openIndex > 0 ? keptTokens.slice(openIndex + 1) : [];
-    const isAside =
-      content.length > 0 &&
-      aside.parse(new ParseState({ ...input, tokens: content }), 0).length > 0;
+    // "(col B)" belongs to the noun before it.
+    const isAside = content.length > 0 && !isComplete(area, content) && isComplete(aside, content);
 
     if (isAside) {
       keptTokens.length = openIndex;

@@ -128,7 +128,13 @@ function createListAggregate([name, values]: [NumericFunction, Value[]]): Value 
 const valueList = createList(
   operand.filter(({ kind }) => kind !== 'calculation'),
   'and|&',
-).filter(({ length }) => length > 1);
+).filter((values) => {
+  // In "B2 and B3 of Table 2" the sheet can belong to both.
+  const [first, last] = [values[0], values.at(-1)].map(
+    (found) => found?.kind === 'field' && found.area?.sheetName,
+  );
+  return values.length > 1 && (Boolean(first) || !last);
+});
 
 const comparedList = createList(operand, 'and|or').filter(({ length }) => length > 1);
 

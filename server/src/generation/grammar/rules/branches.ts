@@ -3,7 +3,14 @@ import { choice, list, Nonterminal } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import type { Branch } from '../semantics/compileConditional.ts';
-import { compare, type Condition, getTests, negate } from '../semantics/conditions.ts';
+import {
+  compare,
+  type Condition,
+  getTests,
+  join,
+  negate,
+  type Predicate,
+} from '../semantics/conditions.ts';
 import type { Outcome } from '../semantics/outcomes.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { createImplicitField, type Value } from '../semantics/values.ts';
@@ -14,6 +21,7 @@ import { label } from './labels.ts';
 import { field } from './fields.ts';
 import { bareEquality } from './equalities.ts';
 import { complement, condition } from './nonterminals.ts';
+import { predicate } from './predicates.ts';
 import { rowNoun } from './rowFilters.ts';
 import { outcome } from './outcomes.ts';
 
@@ -61,6 +69,21 @@ function repeatComparison(operator: ComparisonOperator, statedSubject?: Value): 
   };
 }
 
+/** "..., Missing if any is empty": the subjects of the branch before. */
+function testPreviousSubjects([kind, found]: ['and' | 'or', Predicate]): Condition {
+  return {
+    kind: 'deferred',
+    subject: createImplicitField('unknown'),
+    resolve: ({ previousCondition }) => {
+      const subjects = previousCondition
+        ? getTests(previousCondition).map(({ subject }) => subject)
+        : [];
+      assertValid(subjects.length > 1, 'no subjects to continue with');
+      return join(kind, subjects.map(found.apply));
+    },
+  };
+}
+
 /** Later branches leave out the subject: "..., Silver gets 5%". */
 const branchCondition = choice(
   condition,
@@ -70,10 +93,13 @@ const branchCondition = choice(
   pattern`${rowNoun} [in|with|from|who|that|whose|on|at] ${choice(condition, choice(bareEquality, complement).map(applyToImplicit))}`
     .map(([, found]) => found)
     .withCost(3),
+  pattern`${phraseTable({ or: 'any [one]|either [one]|one|at least one', and: 'both|all' })} [of them] ${predicate}`.map(
+    testPreviousSubjects,
+  ),
   pattern`${field} is ${relativeOperator}`
     .map(([subject, operator]) => repeatComparison(operator, subject))
     .withCost(2),
-  wrapped`[it is|its|it was|they are|they|anything|both are] ${relativeOperator} [it|that]`
+  wrapped`[it is|its|it was|they are|they|anything|both are] [paid|delivered|finished|done|sent] ${relativeOperator} [it|that]`
     .map((operator) => repeatComparison(operator))
     .withCost(2),
 );

@@ -252,9 +252,15 @@ function compareDistance(
   };
 }
 
+/** "More than 30 days ago" is an earlier date, not a greater one. */
+function isRelativeDate(operand: Value): boolean {
+  const position = operand.kind === 'calculation' ? operand.position : undefined;
+  return position?.origin === 'today' && Math.abs(position.dayCount) > 1;
+}
+
 const order = choice(
-  pattern`${orderOperator} ${quantity}`.map(([operator, operand]) =>
-    compareWith(operator, operand),
+  pattern`${orderOperator} ${quantity.filter((operand) => !isRelativeDate(operand))}`.map(
+    ([operator, operand]) => compareWith(operator, operand),
   ),
   pattern`${quantity} ${orderSuffix} ${optional(anyUnit)}`.map(([operand, operator]) =>
     compareWith(operator, operand),

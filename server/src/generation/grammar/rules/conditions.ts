@@ -126,12 +126,25 @@ function testOccurrence([found, column]: [Predicate, Field]): Condition {
   };
 }
 
+/** Outside an aggregate, "anywhere in B" can mean in any row as well as within this row's text. */
+function testWithinText([found, column]: [Predicate, Field]): Condition {
+  const resolve = (scope: Scope): Condition => {
+    const name = resolveField(column, scope).label;
+    assertValid(
+      scope.rows !== null || !dependsOnRows(column, scope) || (name !== null && isProseLabel(name)),
+      'any row or any position',
+    );
+    return found.apply(column);
+  };
+  return { kind: 'deferred', subject: column, resolve };
+}
+
 const cellField = field.filter((found) => found.area !== null && isCell(found.area));
 
 /** "North in A", "client Acme in B", "the Sales department (C)", "over 60 in C". */
 const invertedTest = choice(
   pattern`${choice(bareEquality, content)} (in|under|as|for) ${field}`.map(testContent).withCost(1),
-  pattern`${textEquality} (appears|is|shows up|occurs) [anywhere] in ${listField}`
+  pattern`${textEquality} (appears|is|shows up|occurs|anywhere) [anywhere] in ${listField}`
     .map(testOccurrence)
     .withCost(2),
   pattern`${cellField} \( [in] ${listField} \)`.map(([key, column]) => compare(column, '=', key)),
@@ -148,7 +161,7 @@ const invertedTest = choice(
     found.apply(column),
   ),
   pattern`${containsAny} (anywhere|somewhere|mentioned|appears (anywhere|somewhere)) in ${field}`.map(
-    ([found, column]) => found.apply(column),
+    testWithinText,
   ),
   locate(
     pattern`${choice(textEquality, content)} ${location}`.map(([found, place]) => ({
@@ -365,6 +378,8 @@ export const explicitTest = choice(
 
 const implicitTest = choice(
   wrapped`(it|they|that|this) ${predicate}`.map(applyToImplicit),
+  phrase('there is nothing in (it|them|there)').map(() => applyToImplicit(IS_BLANK)),
+  phrase('there is (something|anything) in (it|them|there)').map(() => applyToImplicit(IS_FILLED)),
   wrapped`its ${choice(content, textEquality)}`.map(applyToImplicit),
   wrapped`${HAVE} [at] ${content}`.map(applyToImplicit).withCost(2),
   predicate.map(applyToImplicit).withCost(3),

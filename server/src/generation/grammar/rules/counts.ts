@@ -72,7 +72,7 @@ const kindOfCell = choice<Predicate>(
   complement,
   bareEquality.withCost(1),
   phrase('blanks|empties').map(() => IS_BLANK),
-  phrase('not (blank|empty)').map(() => IS_FILLED),
+  phrase('not (blank|empty|blanks)').map(() => IS_FILLED),
   phrase('zeros|zeroes|0s').map(() => compareWith('=', createNumberLiteral(0))),
   phrase('negatives').map(() => compareWith('<', createNumberLiteral(0))),
   phrase('positives').map(() => compareWith('>', createNumberLiteral(0))),

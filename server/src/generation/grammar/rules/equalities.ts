@@ -29,11 +29,14 @@ import { number, unit } from './numbers.ts';
 import { isCodeLikeCell } from './references.ts';
 import { judgementText, letterText, lowerCaseText, markedText } from './texts.ts';
 
+/** Whether the subject is stated, is what "it" stands for, or is inferred from a declaration. */
+type SubjectOrigin = 'stated' | 'context' | 'declaration';
+
 /** One thing that a subject can equal. */
 export interface Alternative {
   operand: Value;
   /** Whether the words are this operand can depend on the subject. */
-  isPlausible?: (subject: Field | null) => boolean;
+  isPlausible?: (subject: Field | null, origin: SubjectOrigin) => boolean;
 }
 
 export function getLiteralType(operand: Value): ValueType {
@@ -91,7 +94,8 @@ const certainAlternative = choice<Value>(
 
 const lowerCaseAlternative = lowerCaseText.map((operand): Alternative => ({
   operand,
-  isPlausible: holdsText,
+  isPlausible: (subject, origin) =>
+    holdsText(subject) && (origin === 'stated' || !/(ing|ed)$/.test(operand.value)),
 }));
 
 /** After "is". */
@@ -142,8 +146,12 @@ function compareAlternative(subject: Value, { operand, isPlausible }: Alternativ
 
   const resolve = (scope: Scope): Condition => {
     const resolved = resolveImplicit(subject, scope);
+    const implicitOrigin = resolved === scope.subject ? 'context' : 'declaration';
     assertValid(
-      isPlausible(resolved.kind === 'field' ? resolveField(resolved, scope) : null),
+      isPlausible(
+        resolved.kind === 'field' ? resolveField(resolved, scope) : null,
+        resolved === subject ? 'stated' : implicitOrigin,
+      ),
       'not text of this subject',
     );
     return compare(subject, '=', operand);
@@ -197,9 +205,17 @@ const literalAlternative = alternative.filter(({ operand }) => {
   return operand.kind !== 'field' || Boolean(operand.area && isCell(operand.area));
 });
 
+const markedAlternative = choice(markedText, codeLikeCell).map((operand): Alternative => ({
+  operand,
+}));
+
+/** With no verb and no column, a lower-case word is text only beside a declared column. */
 const textAlternative = choice(
-  choice(markedText, codeLikeCell).map((operand): Alternative => ({ operand })),
-  lowerCaseAlternative,
+  markedAlternative,
+  lowerCaseText.map((operand): Alternative => ({
+    operand,
+    isPlausible: (subject, origin) => holdsText(subject) && origin !== 'context',
+  })),
 );
 
 /** With no verb before it, "North and South" selects the rows of either. */
@@ -210,3 +226,6 @@ export const bareEquality =
 export const textEquality = wrapped`[either|both] ${createList(textAlternative, 'or|and|/|+')}`.map(
   equalsAny,
 );
+
+/** "Without cheaters" names no text, while "without Void" does. */
+export const markedEquality = createList(markedAlternative, 'or|and|/').map(equalsAny);

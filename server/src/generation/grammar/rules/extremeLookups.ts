@@ -22,7 +22,7 @@ import { key } from './keys.ts';
 import { label } from './labels.ts';
 import { NO_SUBJECT, PERSON, singularField } from './lookups.ts';
 import { type Category, rowFilter } from './nonterminals.ts';
-import { ordinal } from './numbers.ts';
+import { ordinal, unit } from './numbers.ts';
 import { rowNoun } from './rowFilters.ts';
 import { createRanked } from './statistics.ts';
 
@@ -167,6 +167,9 @@ export const extremeLookups: Category = {
     pattern`who ${filter} ${HAS} ${anyExtreme} ${optional(rowNoun)} ${filter}`.map(
       ([before, found, , after]) =>
         before && after ? null : lookUpExtreme(PERSON, found, before ?? after),
+    ),
+    pattern`${resultField} (of|for) ${rowNoun} (closest|nearest) to ${key} ${optional(unit)} in ${rangeField}`.map(
+      ([result, , { value }, , range]) => lookUpExtreme(result, toNearest([value, range])),
     ),
     pattern`${resultField} (of|for) ${impliedExtreme} ${choice<unknown>(label.filter(isEntityLabel), phrase('one'))} ${filter}`
       .map(([result, found, , condition]) => lookUpExtreme(result, found, condition))

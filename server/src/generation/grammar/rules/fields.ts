@@ -51,7 +51,9 @@ export const locatedField = choice(
     rangeArea,
   ),
   pattern`${label} [no|#] from ${area}`.map(toField).withCost(1),
-  pattern`${area} ${label}`.map(([found, name]) => toField([name, found])).withCost(4),
+  pattern`${area} ${label.filter(({ words }) => words.every(isKnownLabelWord))}`
+    .map(([found, name]) => toField([name, found]))
+    .withCost(4),
   createLabelledField(wrapped`[whatever|whichever] ${freeLabel}`, cellArea),
   pattern`(whatever|whichever) ${freeLabel} is (in|typed in|selected in) ${cellArea}`.map(toField),
   pattern`${freeLabel} column \( ${rangeArea} \)`.map(toField).withCost(2),

@@ -26,13 +26,19 @@ function toFieldKey(source: Field): Key {
 
 export const cellKey = field.filter(isCellField).map(toFieldKey);
 
+/** "it": the only declared field that nothing else refers to. */
+export const DECLARED_KEY: Key = {
+  value: inCurrentRow(createImplicitField('unknown')),
+  label: null,
+};
+
 const literal = choice<Value>(cellText, codeLikeCell, number, dateLiteral, monthText);
 
 /** "E2", "the client in B", "Candle", "invoice 1021". */
 export const key = choice<Key>(
   wrapped`[each|every|a|this|that] ${field}`.map(toFieldKey),
   phrase('it|that|this|that (value|number|name|code)')
-    .map(() => ({ value: inCurrentRow(createImplicitField('unknown')), label: null }))
+    .map(() => DECLARED_KEY)
     .withCost(2),
   literal.map((value) => ({ value, label: null })).withCost(1),
   pattern`${label} [number|called|named|no .|#] ${literal}`

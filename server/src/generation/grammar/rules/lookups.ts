@@ -22,7 +22,7 @@ import { toWordSet } from '../vocabulary/wordSet.ts';
 import { conditional } from './conditionals.ts';
 import { explicitTest } from './conditions.ts';
 import { field, rangeField } from './fields.ts';
-import { key } from './keys.ts';
+import { DECLARED_KEY, key } from './keys.ts';
 import { label } from './labels.ts';
 import {
   matchIn,
@@ -147,6 +147,7 @@ const rowChoice = choice(
   pattern`[,] [by] (matching|looking up|finding) ${key} ${SEARCH_IN} ${searchedField}`.map(
     ([found, place]) => matchIn(found, place).condition,
   ),
+  wrapped`${MATCH_ON} ${searchedField}`.map((place) => matchIn(DECLARED_KEY, place).condition),
   filterAfterNoun,
   wrapped`(on|in|from) (row|line) ${filterAfterNoun}`.withFacts(() => createOption('uniqueMatch')),
 );
@@ -263,7 +264,7 @@ export const lookups: Category = {
   decisions: [searchThenDecide],
   remarks: [
     phrase(
-      '[there is|there will be] (only|exactly) (one|1) [row|person] (match|matches|will match|matching row|such row)|[they are|each is|(ids|names|codes) are] unique|first (match|one) [only|is fine]',
+      '[there is|there will be] (only|exactly) (one|1) [row|person] [match|matches|will match|matching row|such row]|[they are|each is|(ids|names|codes) are] unique|first (match|one) [only|is fine]',
     ).withFacts(() => createOption('uniqueMatch')),
     phrase('[use|with] [a] (partial|wildcard) match|with wildcards').withFacts(() =>
       createOption('partialMatch'),

@@ -12,7 +12,7 @@ import { INCLUSIVE } from './complements.ts';
 import { createList } from './equalities.ts';
 import { label } from './labels.ts';
 import type { Category } from './nonterminals.ts';
-import { markedText } from './texts.ts';
+import { markedText, quotedText, resultText } from './texts.ts';
 import { area } from './references.ts';
 
 const DRAG =
@@ -133,6 +133,7 @@ const alreadyMet = phrase(`
   |[with|has|there is|it has] [a] header row|(with|has) headers|first row is [a] (header|headers)|(skip|ignore|not|excluding|without|no|do not count|not counting) header [row]
   |(do not|without) (count|counting) [a|any] (row|rows|anyone|them|one) twice|(no|without|do not) double (count|counting)|count each row [only] once
   |in (excel|google sheets|sheets|apple numbers)|on (ipad|iphone|phone|mac)|in total|altogether|overall|to (appear|show up|pop up|come up) [automatically]|automatically|[reverse|left|simple|(two|2|multi|multiple) (criteria|condition)] look up
+  |[(blank|empty) (cells|ones)|blanks] (should not|do not|must not) count [(it|them|those|blanks|(blank|empty) (cells|ones))] as (0|zero|zeros)
   |[it is|its] [a] sample [not population]|[i] [only] (want|need) one (number|answer)|[use] absolute (refs|references)|[it is|its|data is|rows are|they are|table is] (unsorted|not (sorted|in [date|any] order))|(some|a few|one|a couple) [cells|rows|of them] (are|is|may be|might be) (blank|empty|missing)|[with|there are|it has] [some|a few] (gaps|blanks)
 `);
 
@@ -148,6 +149,15 @@ const exactMatchReminder =
       ),
   );
 
+const spelling = choice(
+  wrapped`[use|with|return] [those|these] [exact] (text|texts|label|labels|words|wording|message) [should (be|say|read)|is|are] [exactly] [:] ${createList(quotedText, 'and|or|/')}`,
+  wrapped`(spelled|spelt|written|exactly) [as|like] ${createList(quotedText, 'and|or|/')}`,
+  wrapped`(lowercase|lower case) ${createList(
+    resultText.filter(({ value }) => value === value.toLowerCase()),
+    'and|or|/',
+  )}`,
+).withFacts((texts) => texts.map(({ value }) => ({ kind: 'spelling', text: value })));
+
 export const modifiers: Category = {
   remarks: [
     fillDown,
@@ -158,6 +168,7 @@ export const modifiers: Category = {
     destination,
     ...options,
     alreadyMet,
+    spelling,
     exactMatchReminder,
   ],
 };

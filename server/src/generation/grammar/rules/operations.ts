@@ -137,3 +137,11 @@ export function defineOptions(sources: Record<string, string>): Category {
 export function requireWord<Result>(keys: RegExp, parser: Parser<Result>): Parser<Result> {
   return parser.filter((_, { tokens }) => tokens.some(({ key }) => keys.test(key)));
 }
+
+/** Lets a field take a step of `category` without a word between them: "A2 in upper case". */
+export function withDirectSteps(category: Category): Category {
+  const direct = pattern`${field} [,] ${choice(...(category.steps ?? []))}`.map(([input, apply]) =>
+    apply(input),
+  );
+  return mergeCategories(category, { decisions: [direct.withCost(1)] });
+}

@@ -9,7 +9,13 @@ import { booleanLiteral } from './equalities.ts';
 import { freeLabel } from './labels.ts';
 import { calculation, step } from './nonterminals.ts';
 import { number, UNIT } from './numbers.ts';
-import { letterText, lowerCaseText, resultText, unmarkedResultText } from './texts.ts';
+import {
+  judgementText,
+  letterText,
+  lowerCaseText,
+  resultText,
+  unmarkedResultText,
+} from './texts.ts';
 
 const IT = '[it|them|that|cell|row|result]';
 
@@ -61,7 +67,7 @@ const bareOutcome = choice<Outcome>(
     kind: 'value',
     value: { kind: 'text', value },
   })),
-  choice(lowerCaseText, unmarkedResultText)
+  choice(lowerCaseText, judgementText, unmarkedResultText)
     .map((value) => ({ kind: 'words' as const, value }))
     .withCost(2),
   step.map((apply) => ({ kind: 'step' as const, apply })).withCost(3),

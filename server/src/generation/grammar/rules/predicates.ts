@@ -84,7 +84,7 @@ const textMatch = choice(
       fragments.map((found) => matchText('anywhere', found)),
     ),
   ),
-  wrapped`(has|have|with|having) ${containsAny} ${ANYWHERE}`,
+  wrapped`(has|have|with|having|say|says) ${containsAny} ${ANYWHERE}`,
   wrapped`(has|have) word ${containsAny}`,
 );
 

@@ -11,7 +11,7 @@ import {
 } from '../semantics/areas.ts';
 import type { Token } from '../tokens/token.ts';
 import { isReservedWord } from '../vocabulary/reservedWords.ts';
-import { integer } from './numbers.ts';
+import { integer, ordinal } from './numbers.ts';
 import { quotedText } from './texts.ts';
 
 const FIRST_CODE_COLUMN = 16;
@@ -53,7 +53,24 @@ const bareLetter = tokenRuns(({ tokens }, index) => {
   return [{ result: createColumnArea(toColumnIndex(current.text)), tokenCount: 1, cost }];
 });
 
+/** "Col2" of a query is column B only if its data starts in column A. */
+const numberedColumn = choice(
+  wrapped`[its] ${ordinal} column`,
+  wrapped`[its] column ${integer}`,
+  token(({ key }) => (/^col\d+$/.test(key) ? Number(key.slice('col'.length)) : null)),
+)
+  .filter((_, { tokens }) => {
+    const table = tokens.find((found) => found.kind === 'reference' && !isCell(found.area));
+    return (
+      tokens.some(({ key }) => key === 'query') &&
+      table?.kind === 'reference' &&
+      table.area.firstColumn === 1
+    );
+  })
+  .map((index) => (index > 0 ? createColumnArea(index) : null));
+
 export const column = choice(
+  numberedColumn,
   bareLetter,
   wrapped`[whole|entire] column ${letterAfterColumn}`,
   wrapped`${bareLetter} column`,

@@ -9,7 +9,7 @@ import { isEntityLabel } from '../vocabulary/nouns.ts';
 import { ACTION, EXCLUDING, ROWS } from '../vocabulary/phrases.ts';
 import { compareWith, IS_BLANK } from './complements.ts';
 import { applyToImplicit, explicitTest } from './conditions.ts';
-import { createList, textEquality } from './equalities.ts';
+import { createList, markedEquality, textEquality } from './equalities.ts';
 import { field } from './fields.ts';
 import { cellKey } from './keys.ts';
 import { label } from './labels.ts';
@@ -85,8 +85,8 @@ const excluded = choice(
   ),
   selection,
   pattern`${rowNoun} ${selection}`.map(([, found]) => found),
-  textEquality.map(applyToImplicit).withCost(2),
-  pattern`[any|all] ${textEquality} ${rowNoun}`
+  markedEquality.map(applyToImplicit).withCost(2),
+  pattern`[any|all] ${markedEquality} ${rowNoun}`
     .map(([found]) => applyToImplicit(found))
     .withCost(2),
 );

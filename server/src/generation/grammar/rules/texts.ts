@@ -9,6 +9,7 @@ import {
   CALENDAR_WORDS,
   COMPOUND_NAMES,
   KEYWORD_TEXTS,
+  RESULT_PARTICLES,
   RESULT_TERMINATORS,
   RESULT_TEXTS,
   STATUS_TEXTS,
@@ -25,6 +26,7 @@ import {
 import { toSingular } from '../vocabulary/wordSet.ts';
 
 const MAX_WORD_COUNT = 5;
+const MAX_RESULT_WORD_COUNT = 3;
 
 interface WordRun {
   words: [Token, ...Token[]];
@@ -132,7 +134,12 @@ function getLowerCaseCost({ words, keys }: WordRun): number | null {
 
 function continuesResult({ kind, key, isCapitalized }: Token): boolean {
   if (kind !== 'word' && kind !== 'code') return false;
-  return !CONNECTIVES.has(key) && (isCapitalized ? key.length > 1 : !RESULT_TERMINATORS.has(key));
+  return (
+    !CONNECTIVES.has(key) &&
+    (isCapitalized
+      ? key.length > 1
+      : RESULT_PARTICLES.has(key) || (!RESULT_TERMINATORS.has(key) && !isReservedWord(key)))
+  );
 }
 
 /** "Over budget": after a capital, any words up to the next part of the request. */
@@ -155,6 +162,7 @@ function getResultCost({ words, keys }: WordRun): number | null {
     return 1;
 
   const isListed = STATUS_TEXTS.has(keys) || RESULT_TEXTS.has(keys);
+  if (!isListed && words.length > MAX_RESULT_WORD_COUNT) return null;
   if (isListed && (first.isCapitalized || first.omittedWord === null))
     return first.isCapitalized ? 1 : 3;
 
@@ -165,7 +173,10 @@ function getResultCost({ words, keys }: WordRun): number | null {
     !last.isCapitalized &&
     isFunctionWord(last.key) &&
     !/^(up|out|now|yet|more)$/.test(last.key);
-  return isNameWord(first) && rest.every(continuesResult) && !isUnfinished
+  const isComparative =
+    first.isCapitalized &&
+    /^(longer|shorter|higher|lower|bigger|smaller|later|earlier|older|same)$/.test(first.key);
+  return (isNameWord(first) || isComparative) && rest.every(continuesResult) && !isUnfinished
     ? 2 * words.length - 1
     : null;
 }

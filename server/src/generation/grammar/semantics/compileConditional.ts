@@ -142,7 +142,10 @@ function dropRestatedCondition(tiers: Tier[], scope: Scope): Tier[] {
     .flatMap(({ condition }) => (condition ? toKey(negate(condition), scope) : []));
   const isRestated =
     last?.condition &&
-    getMembers(last.condition, 'and').every((member) => earlierKeys.includes(toKey(member, scope)));
+    (earlierKeys.includes(toKey(last.condition, scope)) ||
+      getMembers(last.condition, 'and').every((member) =>
+        earlierKeys.includes(toKey(member, scope)),
+      ));
   return last && isRestated ? [...tiers.slice(0, -1), { ...last, condition: null }] : tiers;
 }
 

@@ -139,7 +139,7 @@ function joinPieces(pieces: Piece[]): FormulaNode {
 /** The stated table, a listed block of columns, or else the columns that `values` read. */
 function getTable(list: List, values: Value[], scope: Scope): Area {
   const areas = values.flatMap((value) => getRangeAreas(value, scope));
-  const stated = findTable(scope) ?? areas.find((area) => !isSingleColumn(area));
+  const stated = list.table ?? findTable(scope) ?? areas.find((area) => !isSingleColumn(area));
   const [sheet] = scope.reading.takeFacts('sheet');
   const sheetName =
     stated?.sheetName ?? areas.find((area) => area.sheetName)?.sheetName ?? sheet?.name ?? null;
@@ -191,6 +191,7 @@ export function compileQuery(list: List, outerScope: Scope): FormulaNode {
   const { condition } = selectRows({ values: columns, condition: list.condition }, scope);
   const values = [
     ...columns,
+    ...(list.pivot ? [list.pivot] : []),
     ...summaries.flatMap(({ measure }) => measure ?? []),
     ...sortKeys.flatMap(({ key }) => (key.kind === 'implicit' ? [] : key)),
     ...(condition ? getConditionValues(condition) : []),
@@ -234,6 +235,7 @@ export function compileQuery(list: List, outerScope: Scope): FormulaNode {
     `select ${isWholeTable ? '*' : selection}`,
     ...(where.length > 0 ? [' where ', ...where] : []),
     isGrouped ? ` group by ${columnNames}` : '',
+    list.pivot ? ` pivot ${getColumnName(list.pivot, context)}` : '',
     sortKeys.length > 0
       ? ` order by ${sortKeys.map(({ isDescending }, index) => orderNames[index] + (isDescending ? ' desc' : '')).join(', ')}`
       : '',

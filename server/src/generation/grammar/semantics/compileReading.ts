@@ -1,11 +1,11 @@
 import { type Dialect, EXCEL_VERSIONS } from '../../../formula/dialect.ts';
 import type { Notation } from '../../../formula/notation.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { findNodes } from '../../../formula/syntax/traverse.ts';
+import { findNodes, mapTree } from '../../../formula/syntax/traverse.ts';
 import type { NamedColumn } from '../../types.ts';
 import { getLabelType, isNameLabel } from '../vocabulary/nouns.ts';
 import { anchorReferences, type PlacedFormula } from './anchorReferences.ts';
-import { type Area, isCell } from './areas.ts';
+import { type Area, isCell, isSingleColumn } from './areas.ts';
 import { compileJoin } from './compileLookup.ts';
 import { compileValue } from './compileValue.ts';
 import { BINDING_FACT_KINDS, type Fact, type FactOfKind } from './facts.ts';
@@ -66,6 +66,20 @@ function assertNothingDropped(tree: FormulaNode, reading: Reading): void {
     'a declared field that the formula does not read',
   );
 
+  assertValid(
+    // "Count the names in A where ..." counts rows without reading the names.
+    reading
+      .getFacts('mention')
+      .every(
+        ({ label, area }) =>
+          !area ||
+          isRead(area, reading) ||
+          (label && getLabelType(label) !== 'number') ||
+          !isSingleColumn(area),
+      ),
+    'a stated field that the formula does not read',
+  );
+
   const assumedCount = reading.columnMappings.filter(({ isAssumed }) => isAssumed).length;
   const hasLiteral = findNodes(tree, 'string').length + findNodes(tree, 'number').length > 0;
   assertValid(
@@ -74,6 +88,18 @@ function assertNothingDropped(tree: FormulaNode, reading: Reading): void {
         reading.usages.every(({ area }) => !isCell(area) || reading.rowColumns.includes(area))),
     'too vague: one noun and nothing else',
   );
+}
+
+/** 'The text should be "Call home"' gives the exact spelling of a result. */
+function applySpellings(tree: FormulaNode, reading: Reading): FormulaNode {
+  return reading.getFacts('spelling').reduce((current, { text }) => {
+    const isSpelledText = (node: FormulaNode): boolean =>
+      node.type === 'string' && node.value.toLowerCase() === text.toLowerCase();
+    assertValid(findNodes(current, 'string').some(isSpelledText), 'a text that the formula lacks');
+    return mapTree(current, (node) =>
+      isSpelledText(node) ? { type: 'string', value: text } : node,
+    );
+  }, tree);
 }
 
 /** Throws InvalidReadingError or AmbiguousReadingError. The tree is in the canonical dialect. */
@@ -91,7 +117,7 @@ export function compileReading(
   const plainScope: Scope = { reading, rows: null, subject: null };
   const scope: Scope = { ...plainScope, readFoundRow: (column) => compileJoin(column, plainScope) };
 
-  const tree = importRanges(compileValue(request, scope), scope);
+  const tree = applySpellings(importRanges(compileValue(request, scope), scope), reading);
   const readsOtherSheet = tree.type === 'reference' && tree.qualifier && !tree.end;
   assertValid(
     tree.type === 'call' || tree.type === 'binary' || tree.type === 'unary' || readsOtherSheet,

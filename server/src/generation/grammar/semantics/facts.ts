@@ -12,6 +12,8 @@ export type Fact =
   | { kind: 'declaration'; label: Label | null; area: Area }
   /** "commission = ...". */
   | { kind: 'title'; label: Label }
+  /** The exact spelling of a text that the request gives without quotes. */
+  | { kind: 'spelling'; text: string }
   /** "my data is A1:F20". */
   | { kind: 'table'; area: Area }
   | ({ kind: 'rows' } & RowSpan)

@@ -36,6 +36,10 @@ export interface List {
   fallback?: Value;
   /** Computed for each distinct row of `columns`. Only QUERY supports them. */
   summaries?: Summary[];
+  /** Spreads the summaries over one column for each of its values. */
+  pivot?: Value;
+  /** The table, if no fact states it. */
+  table?: Area;
 }
 
 /** A list that later clauses can still refine. */

@@ -35,16 +35,31 @@ export function isLiteralEquality(condition: Condition): condition is Comparison
 
 /** A text and a second test cannot both hold for one cell, so one of them has another subject. */
 function assertSatisfiable(condition: Condition, scope: Scope): void {
-  const comparisons = getMembers(condition, 'and').filter((member) => member.kind === 'comparison');
-  for (const equality of comparisons.filter(isLiteralEquality)) {
-    const isContradicted = comparisons.some(
-      (other) =>
-        other !== equality &&
-        other.operator !== '<>' &&
-        isSameSubject(other.subject, equality.subject, scope),
-    );
-    assertValid(!isContradicted, 'contradictory conditions');
-  }
+  const members = getMembers(condition, 'and').map((member) => getMembers(member, 'or'));
+  const restrictions = members.flatMap((terms) => {
+    const [first] = terms;
+    const isOnOneSubject =
+      first?.kind === 'comparison' &&
+      terms.every(
+        (term) =>
+          term.kind === 'comparison' &&
+          term.operator !== '<>' &&
+          isSameSubject(term.subject, first.subject, scope),
+      );
+    return isOnOneSubject
+      ? { subject: first.subject, isEquality: terms.every(isLiteralEquality) }
+      : [];
+  });
+
+  const isContradictory = restrictions.some(
+    (restriction) =>
+      restriction.isEquality &&
+      restrictions.some(
+        (other) =>
+          other !== restriction && isSameSubject(other.subject, restriction.subject, scope),
+      ),
+  );
+  assertValid(!isContradictory, 'contradictory conditions');
 }
 
 function assertComparable(comparison: Comparison, scope: Scope): void {

@@ -183,7 +183,9 @@ export function getFieldType({ label, type }: Field): ValueType {
 function inferField({ type, isPreferred }: ImplicitField, scope: Scope): ResolvedField {
   const { reading, rows } = scope;
   const isUsable = ({ area }: ResolvedField): boolean =>
-    rows ? !isCell(area) : area.sheetName === null;
+    rows
+      ? isVertical(area) || (!isCell(area) && (type === 'number' || isSingleRow(area)))
+      : area.sheetName === null;
   const hasType = (field: Field): boolean =>
     getFieldType(field) !== 'unknown' && isCompatibleType(getFieldType(field), type);
 

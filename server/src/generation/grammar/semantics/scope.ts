@@ -26,7 +26,14 @@ export function toRowScope(scope: Scope): Scope {
   return { ...scope, rows: null };
 }
 
+function hasImplicitField(value: Value): boolean {
+  return (
+    value.kind === 'implicit' ||
+    (value.kind === 'calculation' && value.operands.some(hasImplicitField))
+  );
+}
+
 export function withSubject(scope: Scope, subject: Value | null): Scope {
   // An implicit subject would resolve to itself.
-  return subject === null || subject.kind === 'implicit' ? scope : { ...scope, subject };
+  return subject === null || hasImplicitField(subject) ? scope : { ...scope, subject };
 }

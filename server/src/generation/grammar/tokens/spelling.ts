@@ -1,3 +1,5 @@
+import { toWordSet } from '../vocabulary/wordSet.ts';
+
 /** Each entry maps its keys, separated by spaces, to the spellings that stand for them. */
 const SPELLING_VARIANTS: Record<string, string> = {
   'are not': "aren't arent",
@@ -78,6 +80,8 @@ const SPELLING_VARIANTS: Record<string, string> = {
   negative: 'negitive negtive',
   number: 'num nbr numbr',
   otherwise: 'otherwize othewise otherwse otehrwise otherwis',
+  median: 'meadian',
+  over: 'ovr',
   people: 'ppl',
   percent: 'pct',
   percentage: 'precentage percentge persentage',
@@ -101,6 +105,45 @@ const SPELLING_VARIANTS: Record<string, string> = {
   with: 'wiht wth w',
   you: 'u',
 };
+
+/** Keywords whose slips of the finger are corrected too. */
+const CORRECTED_KEYWORDS = toWordSet(`
+  above after amount average before begins below between biggest blank calculate capitalize category
+  characters column contains count decimal decimals difference different distinct divide divided
+  duplicate empty equals except exclude excluding extract formula found greater higher highest
+  ignore ignoring importrange including inclusive largest letters lookup lowercase lowest match
+  maximum median minimum minus missing month multiply nearest negative nothing number otherwise
+  percent percentage positive query remove replace return round rounded running search separated
+  smallest spaces starts subtract times today total under unique unless uppercase value vlookup
+  where which without xlookup
+`);
+
+/** Real words that are one slip away from a keyword. */
+const SIMILAR_WORDS = toWordSet('media stats stars lager');
+
+const MIN_LENGTH_FOR_OMISSION = 6;
+
+/** `keyword` with two letters swapped, and if it is long, with a letter left out or doubled. */
+function listSlips(keyword: string): string[] {
+  const slips = [...keyword].flatMap((letter, index) => {
+    const [before, after] = [keyword.slice(0, index), keyword.slice(index + 1)];
+    const swapped = before + after.slice(0, 1) + letter + after.slice(1);
+    const isLong = keyword.length >= MIN_LENGTH_FOR_OMISSION;
+    // Without its last letter, a keyword is often another form of itself.
+    return isLong && after !== ''
+      ? [swapped, before + after, before + letter + letter + after]
+      : [swapped];
+  });
+  return slips.filter(
+    (slip) => slip[0] === keyword[0] && !CORRECTED_KEYWORDS.has(slip) && !SIMILAR_WORDS.has(slip),
+  );
+}
+
+const KEYWORDS_BY_SLIP = new Map(
+  [...CORRECTED_KEYWORDS].flatMap((keyword) =>
+    listSlips(keyword).map((slip) => [slip, keyword] as const),
+  ),
+);
 
 const KEYS_BY_SPELLING = new Map(
   Object.entries(SPELLING_VARIANTS).flatMap(([keys, spellings]) =>
@@ -134,7 +177,8 @@ const SYMBOL_KEYS = new Map(
 
 /** Returns more than one key for a contraction. */
 export function getWordKeys(text: string): string[] {
-  const spelling = text.toLowerCase().replaceAll('’', "'");
+  const typedSpelling = text.toLowerCase().replaceAll('’', "'");
+  const spelling = KEYWORDS_BY_SLIP.get(typedSpelling) ?? typedSpelling;
   // A single capital is a column letter, never an abbreviation such as "r" or "u".
   const keys = /^[A-Z]$/.test(text) ? undefined : KEYS_BY_SPELLING.get(spelling);
   return keys ?? [spelling];

@@ -41,13 +41,15 @@ export const COMPOUND_NAMES = toPhraseSet(`
 /** Have rules of their own in any case, so they are text only inside quotes. */
 export const KEYWORD_TEXTS = toWordSet('blank empty true false today tomorrow yesterday zero');
 
-/** End an unquoted result such as "Call home", because they start the next part of the request. */
-export const RESULT_TERMINATORS = toWordSet(`
-  for with without as by at from into in on to next beside instead only anything everything everyone
-  anyone all any it its them this that these those there here is are was were means gets get plus
-  minus times divided multiplied followed text bold red green yellow colour color using based
-  depending which who whatever nothing blank empty rest per each every column
-`);
+/** Reserved words that can still continue an unquoted result: "Sign up", "Keep going". */
+export const RESULT_PARTICLES = toWordSet(
+  'up out off of now yet more going found missing listed needed match',
+);
+
+/** Words about a result that are not part of it: "Late text", "Fail red". */
+export const RESULT_TERMINATORS = toWordSet(
+  'means text message label red green yellow colour color based depending followed counts',
+);
 
 export const MONTH_NAMES = [
   'january|jan',

@@ -38,6 +38,8 @@ const CALCULATION_WORDS = toWordSet(`
   workday ytd remaining column sheet range formula look find search lookup vlookup xlookup
   hlookup index pull fetch bring display write print calculate convert remove delete hide highlight
   make turn leave keep take apply check compare fix extract split replace insert move send called
+  chart graph plot protect lock unlock predict guess shade underline merge freeze export notify
+  remind query
   named third fourth fifth alternate consecutive adjacent appear appears exist exists listed found
 `);
 
