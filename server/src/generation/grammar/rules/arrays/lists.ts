@@ -1,6 +1,6 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { phrase } from '../../parser/phrase.ts';
 import type { List } from '../../semantics/lists.ts';
 import { createImplicitField, type Field, type Value } from '../../semantics/values.ts';
 import { getLabelType } from '../../vocabulary/nouns.ts';
@@ -10,12 +10,14 @@ import { condition } from '../nonterminals.ts';
 import { integer } from '../numbers.ts';
 import { defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { rowNoun } from '../rowFilters.ts';
+import { comparedList } from './comparisons.ts';
 import { addCondition, createListValue, type Refinement, toListStep } from './listValues.ts';
 import { DEFAULT_ORDER, type Direction, extreme, ordering, sortBy } from './orders.ts';
 import {
   columns,
   FETCH,
   filter,
+  isBoundedRange,
   isPlural,
   LIST,
   mentionsQuery,
@@ -23,8 +25,6 @@ import {
   table,
   toFilteredList,
 } from './selections.ts';
-import { negate } from '../../semantics/conditions.ts';
-import { isRepeatedIn } from '../complements.ts';
 import { createOption } from '../../semantics/facts.ts';
 
 const DISTINCT = 'unique|distinct|different|deduplicated|deduped';
@@ -44,6 +44,7 @@ const filteredList = choice<List>(
   pattern`[${FETCH}] (all [of]|every) ${shown} ${filter}`.map(toFilteredList).withCost(-1),
   pattern`(${FETCH}) [me] ${severalValues} ${optional(filter)}`.map(toFilteredList),
   pattern`${severalValues} ${optional(filter)}`.map(toFilteredList).withCost(2),
+  pattern`${columns.filter(isBoundedRange)} ${filter}`.map(toFilteredList).withCost(3),
   pattern`[${FETCH}] ${people} ${filter}`.map(toFilteredList).withCost(1),
   pattern`[${LIST}|${FETCH}] [all] ${rowNoun} ${filter} (from|in|out of) ${table}`.map(([, rows]) =>
     toFilteredList([[], rows]),
@@ -55,33 +56,10 @@ const filteredList = choice<List>(
 );
 
 const distinctList = choice(
-  pattern`[${LIST}|${FETCH}] [all] (${DISTINCT}) [list|values|entries|items|combos|combinations|pairs] [of|from|in] ${choice(columns, implicitColumn)} ${optional(filter)}`,
+  pattern`[${LIST}|${FETCH}] [all|every|each] (${DISTINCT}) [list|values|entries|items|combos|combinations|pairs] [of|from|in] ${choice(columns, implicitColumn)} ${optional(filter)}`,
   pattern`[${LIST}] (each|every) ${columns} [only] once ${optional(filter)}`,
   pattern`((remove|drop|delete|strip|get rid of|take out) (${DUPLICATES}) (from|in|out of)|dedupe|deduplicate|de-dupe) ${columns} ${optional(filter)}`,
 ).map((found): List => ({ ...toFilteredList(found), isDistinct: true }));
-
-const APPEAR = '(that|which) [only] (appear|occur|show up|come up|are (listed|there))';
-
-const repetition = phraseTable({
-  once: `${APPEAR} [exactly|only] once [only]`,
-  repeated: `${APPEAR} (more than once|twice or more|at least twice|multiple times)|(that|which) (repeat|are (repeated|duplicated))`,
-});
-
-const listByRepetition = choice(
-  pattern`[${LIST}|${FETCH}] [all] ${columns} ${repetition}`,
-  pattern`[${LIST}|${FETCH}] [all] ${rowNoun} ${repetition} in ${columns}`.map(
-    ([, kind, found]): [Value[], typeof kind] => [found, kind],
-  ),
-  wrapped`(${LIST}) [all] (duplicates|(duplicate|duplicated|repeated) [values]) [in|from] ${columns}`.map(
-    (found): [Value[], 'repeated'] => [found, 'repeated'],
-  ),
-).map(([[column, ...others], kind]): List | null => {
-  if (!column || others.length > 0) return null;
-  const isRepeated = isRepeatedIn(column).apply(column);
-  return kind === 'once'
-    ? { columns: [column], condition: negate(isRepeated) }
-    : { columns: [column], condition: isRepeated, isDistinct: true };
-});
 
 const sortedList = choice<List>(
   pattern`(${SORT}|put|rank) ${choice(columns, implicitColumn)} ${optional(filter)} [,] ${ordering}`.map(
@@ -199,7 +177,7 @@ export const lists = mergeCategories(
       choice(
         filteredList,
         distinctList,
-        listByRepetition,
+        comparedList,
         compactedList.withCost(1),
         sortedList,
         wrapped`[${LIST}|${FETCH}] ${topList}`,

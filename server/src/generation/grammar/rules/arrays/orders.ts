@@ -78,7 +78,7 @@ const sortKey = choice(
   pattern`${extreme} ${rangeField} (${FIRST})`.map(([found, key]) => toSortKey(key, found)),
 );
 
-const BY = 'by|on|based on|according to|using|in order of';
+const BY = 'by|on|based on|according to|using';
 const WITHIN =
   '[(within|inside) (each|that|same) [dept|department|group|category|team|class|region|one]|(for|to break) ties|if tied]';
 const nextKey = wrapped`[,] (and then|then|and|and within that|ties [broken]) [${BY}] ${sortKey} ${WITHIN}`;
@@ -86,6 +86,10 @@ const nextKey = wrapped`[,] (and then|then|and|and within that|ties [broken]) [$
 /** What follows "sort": "by B, biggest first", "A to Z". */
 export const ordering = choice<SortKey[]>(
   wrapped`(${BY}) ${list(sortKey, nextKey)}`,
+  // "In the order of A" can mean the order in which A stands.
+  pattern`in order of ${rangeField.filter(({ label }) => label !== null)} ${optional(bracketedDirection)}`.map(
+    ([key, found]) => [toSortKey(key, found)],
+  ),
   wrapped`in ${rangeField} order`.map((key) => [toSortKey(key, undefined)]),
   pattern`${direction} (${BY}|of) ${rangeField}`.map(([found, key]) => [toSortKey(key, found)]),
   pattern`${extreme} ${rangeField} (${FIRST})`.map(([found, key]) => [toSortKey(key, found)]),

@@ -55,9 +55,12 @@ const stacked = choice(
   pattern`(stack|put) ${boundedColumn} (on top of|above) ${boundedColumn} [${ONE_LIST}]`,
 ).map((ranges) => callOnRanges('VSTACK', ranges));
 
+const LAST_FIRST =
+  '[,] [so] (bottom to top|(last|bottom) [one|row|entry] [is|comes] (first|(at|on) top))';
+
 const reversed = choice(
-  wrapped`(reverse|flip) [order of] ${boundedColumn} [upside down|[,] (bottom to top|last [one|row] first)]`,
-  wrapped`[list] ${boundedColumn} (in reverse [order]|backwards|upside down|reversed)`,
+  wrapped`(reverse|flip) [order of] ${boundedColumn} [upside down] [${LAST_FIRST}]`,
+  wrapped`[list] ${boundedColumn} (in reverse [order]|backwards|upside down|reversed) [${LAST_FIRST}]`,
 ).map((range) => computeNumber`SORTBY(${toRange(range)},SEQUENCE(ROWS(${toRange(range)})),-1)`);
 
 const sequence =

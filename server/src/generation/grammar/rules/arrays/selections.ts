@@ -15,11 +15,12 @@ import type { ParseInput } from '../../parser/Parser.ts';
 // What a list shows, and which rows it keeps.
 
 /** These ask for several results whatever follows. */
-export const LIST = 'list [out|of]|(make|build|create|generate) [me] a list of|filter [for]|spill';
+export const LIST =
+  '[shopping|drop down|dropdown|clean|simple] list [out|of]|(make|build|create|generate) [me] a list of|filter [for]|spill';
 
 /** These can also ask for the one result of a lookup. */
 export const FETCH =
-  'pull [out|up|over]|extract|bring (back|over|up)|output|copy [over]|select|selecting|keep|fetch|grab|returning|showing';
+  'pull [out|up|over]|extract|bring (back|over|up)|output|copy [over]|select|selecting|keep|fetch|grab|returning|showing|giving';
 
 /** "out of A1:H12": the table that the other columns belong to. */
 export const table = area
@@ -65,6 +66,11 @@ export const filter = choice(
   rowCondition,
   pattern`${statedRows} [,] ${rowCondition}`.map(([, found]) => found),
 );
+
+/** "A2:A12" without a noun. A lookup names its result, or gives a whole column. */
+export function isBoundedRange([column]: Value[]): boolean {
+  return column?.kind === 'field' && column.label === null && Boolean(column.area?.lastRow);
+}
 
 export function isPlural(found: Value[]): boolean {
   if (found.length > 1) return true;

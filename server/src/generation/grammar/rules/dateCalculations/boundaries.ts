@@ -10,18 +10,21 @@ import {
   type Value,
 } from '../../semantics/values.ts';
 import { TODAY, weekdayName } from '../dates.ts';
-import { integer } from '../numbers.ts';
+import { integer, ordinal } from '../numbers.ts';
 import { applyStep, defineNoun, mergeCategories } from '../operations.ts';
 import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
 import { getWeekType } from './parts.ts';
 import { createOption } from '../../semantics/facts.ts';
+import { cell } from '../references.ts';
 
 // The first and last day of the month, quarter, year or week that a date lies in.
 
-type Edge = 'start' | 'end' | 'firstWorkday' | 'lastWorkday';
+/** A number is a day that every month has. */
+type Edge = 'start' | 'end' | 'firstWorkday' | 'lastWorkday' | number;
 
 const SUNDAY = 7;
+const SHORTEST_MONTH_LENGTH = 28;
 
 function getMonthEdge(date: Value, edge: Edge, monthOffset: number, scope: Scope): Value {
   const end = computeDate`EOMONTH(${date},${monthOffset})`;
@@ -38,6 +41,8 @@ function getMonthEdge(date: Value, edge: Edge, monthOffset: number, scope: Scope
       return callWithHolidays('WORKDAY', [previousEnd, createNumberLiteral(1)], scope);
     case 'lastWorkday':
       return callWithHolidays('WORKDAY', [computeDate`${end}+1`, createNumberLiteral(-1)], scope);
+    default:
+      return computeDate`${previousEnd}+${edge}`;
   }
 }
 
@@ -46,12 +51,15 @@ const ANNIVERSARY = 'birthday|anniversary';
 const START = '(first|1st) [day|date]|start|beginning';
 const END = '(last|final) (day|date)|end';
 
-const edge = phraseTable<Edge>({
-  start: START,
-  end: END,
-  firstWorkday: `first (${WORKDAYS})`,
-  lastWorkday: `last (${WORKDAYS})`,
-});
+const edge = choice<Edge>(
+  wrapped`${ordinal.filter((day) => day > 1 && day <= SHORTEST_MONTH_LENGTH)} [day]`,
+  phraseTable({
+    start: START,
+    end: END,
+    firstWorkday: `first (${WORKDAYS})`,
+    lastWorkday: `last (${WORKDAYS})`,
+  }),
+);
 
 const relativeMonth = phraseTable({
   0: '[that|same|its] month',
@@ -74,8 +82,11 @@ const BOUNDARIES: Record<string, (date: Value, scope: Scope) => Value> = {
     computeDate`DATE(YEAR(${date}),ROUNDUP(MONTH(${date})/3,0)*3-2,1)`,
   [`(${END}) of [that|its] quarter|quarter end [date]`]: (date) =>
     computeDate`EOMONTH(${date},MOD(-MONTH(${date}),3))`,
-  [`(${START}) of [that|its] year`]: (date) => computeDate`DATE(YEAR(${date}),1,1)`,
-  [`(${END}) of [that|its] year`]: (date) => computeDate`DATE(YEAR(${date}),12,31)`,
+  [`(${START}|(1|1st) [of] (january|jan)|(january|jan) (1|1st)) (of|in) [that|its|same] year`]: (
+    date,
+  ) => computeDate`DATE(YEAR(${date}),1,1)`,
+  [`(${END}|(31|31st) [of] (december|dec)|(december|dec) (31|31st)) (of|in) [that|its|same] year`]:
+    (date) => computeDate`DATE(YEAR(${date}),12,31)`,
   [`(${START}) of [that|its] week|week (commencing|beginning|starting|start) [date]`]: (
     date,
     scope,
@@ -147,10 +158,20 @@ const nearestWeekday =
     phrase('[strictly]').map(() => false),
   )} ${phraseTable({ after: 'after|following', before: 'before' })}`.map(
     ([day, includesDate, direction]) =>
-      createDateStep('date', (date, { reading }) =>
-        findWeekday(date, day, direction, reading.takeOption('keepsSameDay') || includesDate),
-      ),
+      createDateStep('date', (date, { reading }) => {
+        const keepsDate = reading.takeOption('keepsSameDay') || includesDate;
+        if (!keepsDate) reading.takeOption('skipsSameDay');
+        return findWeekday(date, day, direction, keepsDate);
+      }),
   );
+
+const sameDayRemark =
+  pattern`(if|when) ${choice<unknown>(phrase('it is|its'), wrapped`${cell} is`)} [already] a ${weekdayName} [already|itself] [,] ${phraseTable(
+    {
+      keepsSameDay: 'keep it|leave it|use (it|that [day|date])|same (day|date)|that counts',
+      skipsSameDay: '[go to|give|use|i want] (week after|(next|following) (one|week)|one after)',
+    },
+  )}`.withFacts(([, , name]) => createOption(name));
 
 const currentMonth = phraseTable({
   0: '(this|current) month',
@@ -161,15 +182,14 @@ const currentMonth = phraseTable({
 export const boundaries = mergeCategories(
   defineNoun(boundary, 'of|for|from|in|containing|based on'),
   {
-    remarks: [
-      pattern`(if|when) (it is|its) [already] a ${weekdayName} [already] [,] (keep it|leave it|use (it|that [day|date])|same (day|date))`.withFacts(
-        () => createOption('keepsSameDay'),
-      ),
-    ],
+    remarks: [sameDayRemark],
     operands: [
       pattern`${boundary} [that] ${moment} (is|falls) in`.map(applyStep),
       pattern`${pattern`${edge} of ${monthOffset}`.map(toMonthStep)} ${moment}`.map(applyStep),
       pattern`${edge.map((found) => toMonthStep([found, 0]))} of ${moment} 's month`.map(applyStep),
+      pattern`(month end|month-end|end of month) [date] [,] ${integer} (months|month) (after|from) ${moment}`.map(
+        ([monthCount, date]) => toMonthStep(['end', monthCount])(date),
+      ),
       pattern`${nearestWeekday} ${moment}`.map(applyStep),
       pattern`${edge} of ${currentMonth}`.map((found) => toMonthStep(found)(TODAY)).withCost(4),
     ],

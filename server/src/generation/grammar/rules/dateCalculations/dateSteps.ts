@@ -7,7 +7,8 @@ import { restrictStep, source } from '../operations.ts';
 import { choice } from '../../parser/combinators.ts';
 import { wrapped } from '../../parser/pattern.ts';
 
-export const WORKDAYS = '(working|business|work|week) (day|days)|workday|workdays|weekday|weekdays';
+export const WORKDAYS =
+  '[net] (working|business|work|week) (day|days)|workday|workdays|weekday|weekdays';
 
 type MomentType = 'date' | 'time';
 

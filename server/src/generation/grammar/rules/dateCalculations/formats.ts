@@ -1,6 +1,6 @@
 import { hasTranslatedFormatCode } from '../../../../formula/rules/regionalText.ts';
 import { choice } from '../../parser/combinators.ts';
-import { wrapped } from '../../parser/pattern.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
 import type { Scope } from '../../semantics/scope.ts';
@@ -9,7 +9,7 @@ import { createTextLiteral, type Value } from '../../semantics/values.ts';
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../../vocabulary/cellTexts.ts';
 import { defineForm, mergeCategories, restrictStep } from '../operations.ts';
 import { LIKE, rawText } from '../textOperations/rawTexts.ts';
-import { createDateStep } from './dateSteps.ts';
+import { createDateStep, moment } from './dateSteps.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 
 const ABBREVIATION_LENGTH = 3;
@@ -98,7 +98,7 @@ const format = rawText.map(readFormat);
 
 const TEXT = '[a] (text [string]|string|label)';
 
-const dateForm = choice(
+export const dateForm = choice(
   wrapped`[${TEXT}|month and year [text|label]] [,|\(] [${LIKE}|in [format|form]|formatted [as|like]|format] ${format} [format] [\)] [[,] as ${TEXT}|${TEXT}]`,
   phraseTable({ 'yyyy-mm-dd': `iso (format|date) [${TEXT}]` }),
 ).map((found) => createDateStep('text', (date, scope) => formatDate(date, found, scope)));
@@ -133,4 +133,13 @@ const parseDate = restrictStep(['text'], (text) =>
 
 const realDate = phrase('[real|proper|actual|normal] (date|dates)').map(() => parseDate);
 
-export const dateFormats = mergeCategories(defineForm(dateForm), defineForm(realDate));
+const monthAndYear =
+  pattern`(month and year|year and month) (from|of|for) ${moment} [,] [as] ${dateForm}`.map(
+    ([date, apply]) => apply(date),
+  );
+
+export const dateFormats = mergeCategories(
+  { requests: [monthAndYear] },
+  defineForm(dateForm),
+  defineForm(realDate),
+);

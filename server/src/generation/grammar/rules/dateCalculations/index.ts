@@ -1,4 +1,4 @@
-import { mergeCategories } from '../operations.ts';
+import { mergeCategories, withDirectSteps } from '../operations.ts';
 import { boundaries } from './boundaries.ts';
 import { durations } from './durations.ts';
 import { dateFormats } from './formats.ts';
@@ -7,12 +7,6 @@ import { intervals } from './intervals.ts';
 import { dateParts } from './parts.ts';
 import { shifts } from './shifts.ts';
 
-export const dateCalculations = mergeCategories(
-  boundaries,
-  dateFormats,
-  dateParts,
-  durations,
-  holidays,
-  intervals,
-  shifts,
+export const dateCalculations = withDirectSteps(
+  mergeCategories(boundaries, dateFormats, dateParts, durations, holidays, intervals, shifts),
 );

@@ -17,7 +17,7 @@ import {
 import { TODAY } from '../dates.ts';
 import { field } from '../fields.ts';
 import { number } from '../numbers.ts';
-import { defineOptions, mergeCategories } from '../operations.ts';
+import { defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { moment, toMoment, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
 import { freeLabel } from '../labels.ts';
@@ -116,11 +116,10 @@ function measure(unit: Unit, stated: Interval, scope: Scope): Value {
   }
   if (unit === 'day') return countDays(interval, scope);
   if (unit === 'week' || unit === 'fullWeek') {
-    assertValid(
-      reading.takeOption('wholeUnits') || unit === 'fullWeek',
-      'weeks that may or may not be whole',
-    );
-    return computeNumber`INT(${countDays(interval, scope)}/7)`;
+    const weeks = computeNumber`${countDays(interval, scope)}/7`;
+    return reading.takeOption('wholeUnits') || unit === 'fullWeek'
+      ? computeNumber`INT(${weeks})`
+      : weeks;
   }
 
   assertValid(interval.isOrdered || end === TODAY, 'an interval whose start is unknown');
@@ -137,17 +136,23 @@ export function createMeasure([unit, interval]: readonly [Unit, Interval]): Calc
 
 const WHOLE = 'full|whole|complete|completed';
 
-const unit = phraseTable<Unit>({
-  day: '[calendar] days|nights',
-  workday: WORKDAYS,
-  week: 'weeks',
-  fullWeek: `(${WHOLE}) weeks`,
-  month: `[${WHOLE}] months`,
-  year: `[${WHOLE}] years`,
-  hour: '[decimal] (hours|hrs)',
-  minute: 'minutes|mins',
-  second: 'seconds',
-});
+const unit = choice<Unit>(
+  // Bare weeks may or may not be whole, so another clause has to tell.
+  requireWord(
+    /^(decimal|decimals|fraction|round|rounded|whole|full|complete)$/,
+    phraseTable({ week: 'weeks' }),
+  ),
+  phraseTable({
+    day: '[calendar] days|nights',
+    workday: WORKDAYS,
+    fullWeek: `(${WHOLE}) weeks`,
+    month: `[${WHOLE}] months`,
+    year: `[${WHOLE}] years`,
+    hour: '[decimal] (hours|hrs)',
+    minute: 'minutes|mins',
+    second: 'seconds',
+  }),
+);
 
 const endpoint = choice<Value>(
   moment,
@@ -176,11 +181,13 @@ const interval = choice<Interval>(
     end: TODAY,
     isOrdered: true,
   })),
-  pattern`(since|after) ${moment} (as of|as at|until|up to) ${moment}`.map(([start, end]) => ({
-    start,
-    end,
-    isOrdered: true,
-  })),
+  pattern`(since|after|from) ${moment} [,] (as of|as at|until|up to) ${moment}`.map(
+    ([start, end]) => ({
+      start,
+      end,
+      isOrdered: true,
+    }),
+  ),
   wrapped`(until|to go (until|before)|left (before|to)|remaining (before|to)) ${moment} [from today]`.map(
     (end) => ({ start: TODAY, end, isOrdered: true }),
   ),
@@ -194,7 +201,7 @@ const interval = choice<Interval>(
 const HOW_MANY =
   '[total] number of|how many|count [of|number of]|no . of|difference in|time in|duration in';
 const PASSED =
-  '[are there|there are|is it|are|have (passed|gone by|elapsed)|has it been|it has been|elapsed|passed|worked|it took|(did|does) (it|that) (take|run|last)|of service|stayed] [left|remaining] [,|:]';
+  '[are there|there are|is it|are|have (passed|gone by|elapsed)|has it been|it has been|elapsed|passed|worked|it took|(did|does) (it|that) (take|run|last)|of (service|tenure|employment|experience)|outstanding|open|stayed] [left|remaining] [,|:]';
 
 /** "Hours worked, start in B2 and end in C2". */
 const declaredInterval = choice(

@@ -119,7 +119,7 @@ const PARTS: [names: string, type: ValueType, part: Part][] = [
   ],
   [QUARTER, 'number', getQuarter],
   [QUARTER, 'text', requireOption(['quarterLabel'], getQuarterLabel)],
-  [`(${FISCAL}) year`, 'number', getFiscalYear],
+  [`((${FISCAL}) year|fy) [number]`, 'number', getFiscalYear],
   [
     '(number of|how many) days [are] [there] in [that] month',
     'number',
@@ -162,6 +162,8 @@ const timestampPart = choice<Step>(
   phrase('time (part|portion|only|of day|without date)').map(() => keepTime),
 );
 
+const NAMED_AFTER =
+  '([it] [is] (named|numbered|labelled|labeled) (after|for|by)|takes (name|number) of)';
 const FALLS = 'is|was|falls|fall|lands|land|belongs|belong';
 
 const sampleName = token(({ key }) => {
@@ -230,7 +232,7 @@ export const dateParts = mergeCategories(
     shortName: 'abbreviated|shortened|short (form|version|name)|[as] [first] (3|three) letters',
     quarterLabel: `(${LIKE}|as|[shown|written|formatted] (as|like)) (q1|q2|q3|q4) [(,|/|or) q2 [[,|/] q3 [[,|/|or] q4]]|(to|-) q4] [etc]|with [a] q in front`,
     quarterNumber: '[as] [a number] [from] 1 (to|-|through) 4',
-    namedAfterEnd: '[it] [is] (named|numbered) (after|for|by) year it ends [in]',
-    namedAfterStart: '[it] [is] (named|numbered) (after|for|by) year it (starts|begins) [in]',
+    namedAfterEnd: `${NAMED_AFTER} year it ends [in]`,
+    namedAfterStart: `${NAMED_AFTER} year it (starts|begins) [in]`,
   }),
 );

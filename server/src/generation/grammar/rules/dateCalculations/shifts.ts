@@ -77,9 +77,18 @@ function shift(date: Value, offset: Offset, sign: Sign, scope: Scope): Value {
   }
 }
 
+/** A result that is called "month end" is more than a shifted date. */
+function namesPeriod(words: string[]): boolean {
+  return words.some((word) => /^(week|month|quarter|year|month-end)$/.test(word));
+}
+
 function toStep([found, sign]: readonly [Offset, Sign]): Step {
   const isTime = found.unit === 'hour' || found.unit === 'minute';
   return createDateStep(isTime ? 'time' : 'date', (date, scope) => {
+    assertValid(
+      !scope.reading.getFacts('title').some(({ label }) => namesPeriod(label.words)),
+      'a title that names a period',
+    );
     // "B2 plus 8 hours" may add to a number of hours.
     const isKnownTime = date.kind !== 'field' || date.label !== null;
     assertValid(
@@ -140,16 +149,16 @@ const trailingOffset = choice(
 );
 
 const HAPPENS =
-  'is|ends|end|expires|expire|starts|start|begins|renews|falls|(is|are) due|(has|have|needs|need) to (go out|be (sent|paid|done))|goes out';
+  'is|(runs|lasts) [for]|is valid [for|until]|ends|expires|starts|begins|renews|falls|(is|are) due|(has|have|needs|need) to (go out|be (sent|paid|done))|goes out';
 
 /** "Probation ends three months after E2" names the result and states it. */
 const statedDate =
-  pattern`[a|an|each] ${freeLabel} (${HAPPENS}) [on|at] ${moment.filter((found) => found.kind === 'calculation' && found.type === 'date')}`.map(
+  pattern`[a|an|each] ${freeLabel.filter(({ words }) => !namesPeriod(words))} (${HAPPENS}) [on|at] ${moment.filter((found) => found.kind === 'calculation' && found.type === 'date')}`.map(
     ([, date]) => date,
   );
 
 const dateQuestion = phrase(
-  `when is (that|it)|(what|which) (date|day) is (that|it)|[what is|[i] (need|want)|give me|work out|calculate] ([that] [due|end|expiry|renewal] date|deadline)`,
+  `when is (that|it) [due]|when does (it|that) (end|expire|finish|run out)|(what|which) (date|day) is (that|it)|[what is|[i] (need|want)|give me|work out|calculate] ([that] [due|end|finish|expiry|renewal|delivery] date|deadline)`,
 ).map(
   (): Step => (input) => (input.kind === 'calculation' && input.type === 'date' ? input : null),
 );

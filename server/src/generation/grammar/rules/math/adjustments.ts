@@ -16,7 +16,7 @@ import { freeLabel } from '../labels.ts';
 // Prices and other amounts, raised or lowered by a percentage.
 
 const TAX = 'vat|gst|[sales] tax|hst';
-const SURCHARGE = `${TAX}|tip|gratuity|markup|mark up|service (charge|fee)|surcharge|fee|raise|[pay|price] (rise|increase)|pay raise|uplift|bonus|inflation`;
+const SURCHARGE = `${TAX}|tip|gratuity|markup|mark up|service (charge|fee)|surcharge|fee|raise|[pay|price] (rise|increase)|pay raise|uplift|bonus|inflation|waste|wastage|contingency|buffer|overhead|shipping|interest|commission|extra`;
 const REDUCTION = 'discount|off|reduction|markdown|[pay|price] cut|decrease';
 const RAISE = 'increase|raise|bump [up]|put up|mark up|markup|uplift|inflate|boost|grow';
 const LOWER = 'decrease|reduce|lower|discount|cut|mark down|drop';

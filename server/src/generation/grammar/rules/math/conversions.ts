@@ -1,5 +1,5 @@
 import { choice } from '../../parser/combinators.ts';
-import type { Parser } from '../../parser/Parser.ts';
+import type { ParseInput, Parser } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phraseTable } from '../../parser/phrase.ts';
 import { assertValid } from '../../semantics/Reading.ts';
@@ -11,6 +11,8 @@ import { number } from '../numbers.ts';
 import { CONVERT, source } from '../operations.ts';
 import { field } from '../fields.ts';
 import { asNumber } from './numericSteps.ts';
+import { applyArithmetic } from '../arithmetic.ts';
+import { freeLabel } from '../labels.ts';
 
 interface Unit {
   names: string;
@@ -123,6 +125,16 @@ function convertByLabel([input, to]: readonly [Value, Unit]): Value {
   });
 }
 
+/** Without a second unit in the description, no label can name the one to convert from. */
+function mentionsOtherUnit(to: Unit, { tokens }: ParseInput): boolean {
+  const others = UNITS.filter((other) => other !== to && other.dimension === to.dimension);
+  return others.some(({ names }) =>
+    tokens.some(({ key }) => names.split(/[|() ]/).includes(key) && key !== 'per'),
+  );
+}
+
+const targetUnit = unit.filter(mentionsOtherUnit);
+
 const TO = 'to|into|in|as|->';
 const sourceUnit = choice(
   wrapped`[from|in|as|is in|is|which is in|is a (temperature|weight|distance|length) in] ${unit}`,
@@ -150,10 +162,14 @@ export const conversions: Category = {
     ),
   ],
   decisions: [
-    pattern`[${CONVERT}] ${source} (${TO}) [a] ${unit} [amount|figure]`
+    // The stated operation makes the units irrelevant.
+    pattern`[${CONVERT}] ${field} (to|into) ${freeLabel} (,|.|:|-|by) ${phraseTable({ '*': '(multiply|multiplying|times) [it] [by]', '/': '(divide|dividing) [it] by' })} ${number}`.map(
+      ([amount, , operator, factor]) => applyArithmetic(operator, amount, factor),
+    ),
+    pattern`[${CONVERT}] ${source} (${TO}) [a] ${targetUnit} [amount|figure]`
       .map(convertByLabel)
       .withCost(2),
-    wrapped`(${CONVERT}) (${TO}) ${unit}`
+    wrapped`(${CONVERT}) (${TO}) ${targetUnit}`
       .map((to) => convertByLabel([createImplicitField('unknown'), to]))
       .withCost(2),
   ],

@@ -1,8 +1,8 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { phrase } from '../../parser/phrase.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { isSameColumn } from '../../semantics/areas.ts';
-import { compileRange, compileValue } from '../../semantics/compileValue.ts';
+import { callFunction, compileValue } from '../../semantics/compileValue.ts';
 import { createRangeScope } from '../../semantics/rangeScope.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { resolveField } from '../../semantics/resolveField.ts';
@@ -14,7 +14,7 @@ import { HIGHEST, LOWEST } from '../aggregates.ts';
 import { field, rangeField } from '../fields.ts';
 import { integer, ordinal, percentage } from '../numbers.ts';
 import { cellField, defineOptions, mergeCategories } from '../operations.ts';
-import { toColumn } from './columns.ts';
+import { toColumn, toWholeRange } from './columns.ts';
 import { asNumber } from './numericSteps.ts';
 import { createGrowingRange } from './runningTotals.ts';
 
@@ -85,10 +85,6 @@ const ranking = choice<Ranking>(
   })),
 ).map((found) => deferValue('number', [], (scope) => computeRank(found, scope)));
 
-function toWholeRange(input: Value): Value {
-  return createScalar('number', (scope) => compileRange(asNumber(input), scope, 'wholeColumn'));
-}
-
 const percentile = choice(
   wrapped`${ordinal} percentile`.map((percent) => percent / 100),
   wrapped`${integer} percentile`.map((percent) => percent / 100),
@@ -115,6 +111,12 @@ export const ranks = mergeCategories(
   {
     operands: [
       ranking,
+      pattern`(z-score|z score|zscore) (of|for) ${cellField} (${AMONG}) ${rangeField} [,] [using|with] ${phraseTable({ STDEV: 'sample', STDEVP: 'population' })} (standard deviation|std dev)`.map(
+        ([score, column, name]) => {
+          const range = toWholeRange(column);
+          return computeNumber`(${score}-AVERAGE(${range}))/${callFunction('number', name, [range])}`;
+        },
+      ),
       pattern`${percentile} [value] (of|in|for) ${rangeField}`.map(
         ([fraction, range]) => computeNumber`PERCENTILE(${toWholeRange(range)},${fraction})`,
       ),

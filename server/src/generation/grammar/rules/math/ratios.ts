@@ -1,7 +1,6 @@
 import { choice, list } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
-import { compileRange } from '../../semantics/compileValue.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { createArgument, getLabelText, getRole } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
@@ -14,28 +13,25 @@ import {
 import {
   type Calculation,
   createImplicitField,
-  createScalar,
   type Step,
   type Value,
 } from '../../semantics/values.ts';
 import { field, rangeField } from '../fields.ts';
-import { operand, value } from '../nonterminals.ts';
+import { type Category, operand, value } from '../nonterminals.ts';
 import { integer, percentage } from '../numbers.ts';
-import { cellField, CONVERT, defineOptions, mergeCategories } from '../operations.ts';
-import { toColumn } from './columns.ts';
+import { cellField, CONVERT } from '../operations.ts';
+import { toColumn, toWholeRange } from './columns.ts';
 import { createNumericStep } from './numericSteps.ts';
 import { PERCENT } from './rates.ts';
 import { createAggregate } from '../aggregates.ts';
+import { WITH_INPUTS } from './namedFormulas.ts';
 
 const OLD_LABELS =
   /\b(old|last|previous|prior|original|start|starting|before|initial|opening|purchase|buy|budget|baseline)\b/;
 const NEW_LABELS = /\b(new|this|current|end|ending|after|final|closing|latest|sale|actual)\b/;
-const COST_LABELS = /\b(cost|cog|buy|buying|purchase|wholesale|expense)\b/;
-const PRICE_LABELS = /^((selling|sale|sell|retail|unit) )?price$|^(revenue|sale|retail)$/;
 
 const SHARE = `${PERCENT}|share|fraction|proportion|(${PERCENT}) share`;
 const CHARGES = 'tip|fee|tax|vat|gst|commission|bonus|deposit|interest';
-const WITH_INPUTS = '[from|using|given|with|for|where|if|when|based on|on]';
 
 type Change = 'increase' | 'decrease';
 
@@ -92,12 +88,12 @@ const growthRate =
   );
 
 /** Each row's value divided by the total of its column. */
-function computeShare(part: Value): Calculation {
-  return deferValue('percent', [part], (scope) => {
-    const column = toColumn(part, scope);
-    const range = createScalar('number', () => compileRange(column, scope, 'wholeColumn'));
-    return computePercent`${part}/SUM(${range})`;
-  });
+export function computeShare(part: Value, numerator: Value = part): Calculation {
+  return deferValue(
+    'percent',
+    [part],
+    (scope) => computePercent`${numerator}/SUM(${toWholeRange(toColumn(part, scope))})`,
+  );
 }
 
 const EACH = "(each|every) (row|one|line|value|item|amount) ['s]";
@@ -105,17 +101,17 @@ const TOTAL = '[grand|column|overall] total|whole [column]|column';
 
 const shareOfTotal = choice(
   wrapped`[${EACH}] [as a] (${SHARE}) of (${TOTAL}) [of|in|for|for each [row] (in|of)] ${rangeField}`.map(
-    computeShare,
+    (part) => computeShare(part),
   ),
   wrapped`[each|every] ${field} (as a|'s) (${SHARE}) of (${TOTAL}) [of (that|its) column]`.map(
-    computeShare,
+    (part) => computeShare(part),
   ),
   pattern`[each|every] ${field} (as a|'s) (${SHARE}) of ${rangeField} (total|sum)`.map(
     ([part, whole]) =>
       computePercent`${part}/${createAggregate('SUM', { values: [whole], condition: undefined })}`,
   ),
-  wrapped`what (${SHARE}) of (${TOTAL}) (is|does) [each] ${field} [make up|represent]`.map(
-    computeShare,
+  wrapped`what (${SHARE}) of (${TOTAL}) (is|does) [each] ${field} [make up|represent]`.map((part) =>
+    computeShare(part),
   ),
   phrase(`[${EACH}] [as a] (${SHARE}) of (${TOTAL})`).map(() =>
     computeShare(createImplicitField('number')),
@@ -136,18 +132,6 @@ const ratio = choice<readonly [Value, Value]>(
     const partLabel = getLabelText(part, scope);
     assertValid(partLabel === '' || partLabel !== getLabelText(whole, scope), 'a share of itself');
     return computePercent`${part}/${whole}`;
-  }),
-);
-
-const profitRatio = wrapped`${phraseTable({
-  margin: `[gross] [profit] margin [${PERCENT}]`,
-  markup: `(markup|mark up) [${PERCENT}]`,
-})} ${WITH_INPUTS}`.map((kind) =>
-  deferValue('percent', [], (scope) => {
-    scope.reading.takeOption(kind);
-    const cost = getRole('cost', COST_LABELS, scope);
-    const price = getRole('price', PRICE_LABELS, scope);
-    return computePercent`(${price}-${cost})/${kind === 'margin' ? price : cost}`;
   }),
 );
 
@@ -174,37 +158,34 @@ function retype(type: 'number' | 'percent'): Step {
 
 const FORMAT_LATER = `(i|we) (can|will) format [it|cell] (as [a] (${PERCENT})|myself|later) [myself|later]|to format as [a] (${PERCENT})`;
 
-export const ratios = mergeCategories(
-  {
-    operands: [percentChange, shareOfTotal],
-    requests: [ratio.withCost(1), growthRate],
-    decisions: [declaredChange, profitRatio, weightedSum],
-    remarks: [oldAndNew],
-    steps: [
-      // "Just the tip" rules out the total, which "18% tip on F2" does not include anyway.
-      phrase(`[only] (${CHARGES}) [amount] [only|on its own] [[,] not total]`)
-        .map(
-          (): Step => (input) =>
-            input.kind === 'calculation' && input.percentageBase ? input : null,
-        )
-        .withCost(1),
-      phrase(
-        `[(show|give|return) [it|result|answer]|expressed|shown|result] as [a] [plain] (decimal [fraction]|fraction|ratio) [[that|so] ${FORMAT_LATER}]|decimal [is fine]`,
-      ).map(() => retype('number')),
-      phrase(
-        `[(show|give|return) [it|result|answer]|expressed|shown|result] (as [a]|in) (${PERCENT})|${FORMAT_LATER}`,
-      ).map(() => retype('percent')),
-      phrase(`(as a (number|score|figure)|on a scale) (out of|from 0 to|of 0 to) 100`).map(() =>
-        createNumericStep((input) =>
-          input.kind === 'calculation' && input.type === 'percent'
-            ? computeNumber`${input}*100`
-            : null,
-        ),
+export const ratios: Category = {
+  operands: [percentChange, shareOfTotal],
+  requests: [ratio.withCost(1), growthRate],
+  decisions: [declaredChange, weightedSum],
+  remarks: [oldAndNew],
+  steps: [
+    // "Just the tip" rules out the total, which "18% tip on F2" does not include anyway.
+    phrase(`[only] (${CHARGES}) [amount] [only|on its own] [[,] not total]`)
+      .map(
+        (): Step => (input) =>
+          input.kind === 'calculation' && input.percentageBase ? input : null,
+      )
+      .withCost(1),
+    phrase(
+      `[(show|give|return) [it|result|answer]|expressed|shown|result] as [a] [plain] (decimal [fraction|number]|fraction|ratio) [[that|so] ${FORMAT_LATER}]|decimal [is fine]`,
+    ).map(() => retype('number')),
+    phrase(
+      `[(show|give|return) [it|result|answer]|expressed|shown|result] (as [a]|in) (${PERCENT})|${FORMAT_LATER}`,
+    ).map(() => retype('percent')),
+    phraseTable({ 1000: 'in thousands', 1_000_000: 'in millions' }).map((size) =>
+      createNumericStep((input) => computeNumber`${input}/${Number(size)}`),
+    ),
+    phrase(`(as a (number|score|figure)|on a scale) (out of|from 0 to|of 0 to) 100`).map(() =>
+      createNumericStep((input) =>
+        input.kind === 'calculation' && input.type === 'percent'
+          ? computeNumber`${input}*100`
+          : null,
       ),
-    ],
-  },
-  defineOptions({
-    margin: 'not (markup|mark up)|(on|of) [selling] price',
-    markup: 'not margin|on cost',
-  }),
-);
+    ),
+  ],
+};

@@ -38,7 +38,7 @@ const DECIMALS =
 const CURRENCY = 'dollar|dollars|pound|pounds|euro|euros';
 
 const NAMED_MULTIPLES = {
-  1: `(whole|full) [number|numbers|${CURRENCY}|unit|units|hour|hours|day|days|box|boxes|point|kg|mile|year|years]|integer|${CURRENCY}|one|unit`,
+  1: `(whole|full) [number|numbers|one|${CURRENCY}|unit|units|hour|hours|day|days|box|boxes|point|kg|mile|year|years]|integer|${CURRENCY}|one|unit`,
   0.01: 'cent|cents|penny|pence|hundredth|whole (cent|cents|penny)',
   0.05: 'nickel',
   0.1: 'tenth|dime',

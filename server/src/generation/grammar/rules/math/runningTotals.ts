@@ -21,6 +21,7 @@ import { cellField } from '../operations.ts';
 import { cell } from '../references.ts';
 import { asNumber } from './numericSteps.ts';
 import { PERCENT } from './rates.ts';
+import { computeShare } from './ratios.ts';
 
 // Calculations that read the rows above their own.
 
@@ -96,6 +97,11 @@ const runningTotalByGroup =
       computeNumber`SUMIF(${createGrowingRange(group)},${group},${createGrowingRange(amounts)})`,
   );
 
+const cumulativeShare =
+  wrapped`(${RUNNING}) (${PERCENT}|share) [of total] (of|for|in) ${field}`.map((input) =>
+    computeShare(input, computeNumber`SUM(${createGrowingRange(input)})`),
+  );
+
 function computeBalance(scope: Scope): Value {
   const opening = findRole('opening', OPENING_LABELS, scope);
   const incoming = findRole('incoming', INCOMING_LABELS, scope);
@@ -146,7 +152,7 @@ const changeFromAbove =
   );
 
 export const runningTotals: Category = {
-  operands: [runningAggregate, runningTotalByGroup, changeFromAbove],
+  operands: [runningAggregate, runningTotalByGroup, cumulativeShare, changeFromAbove],
   decisions: [balance],
   remarks: [balanceInput],
 };

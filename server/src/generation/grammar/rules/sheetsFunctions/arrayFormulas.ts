@@ -16,7 +16,8 @@ const ONE_FORMULA =
   '[with|using|in|as|[i] (need|want)|give me] [only] (one|a single|single|1) [spilling|spill] formula [at top]';
 const FILLS =
   '(that|which|to) [will] (fills|fill|covers|cover|does|do|spills|spill|handles|works for) [down|in]';
-const ALL_ROWS = '(whole|entire) column|(all|every) (rows|row)|all way down';
+const ALL_ROWS =
+  '(whole|entire) (column|lot|range)|(all|every) (rows|row)|all way down|all of them';
 const DRAGGING = '(drag|dragging|fill|filling|copy|copying) [it|anything|formula|formulas] [down]';
 
 const spillRemark = choice<unknown>(
@@ -51,6 +52,8 @@ export const arrayFormulas: Category = {
   remarks: [
     spillRemark,
     emptyRows,
-    phrase(`(for|down) (whole|entire) column|all way down`).withFacts(() => ({ kind: 'fillDown' })),
+    phrase(`(for|down) (whole|entire) (column|lot)|all way down`).withFacts(() => ({
+      kind: 'fillDown',
+    })),
   ],
 };

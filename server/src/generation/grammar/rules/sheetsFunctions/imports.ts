@@ -40,7 +40,9 @@ const link = choice<Value>(
   ),
   wrapped`[from|of|in|at] [${FILE}] [,|:|-] [[with|at|whose|its] [this] (${ADDRESS}) [is]|at|here] [:] ${typedAddress}`,
   wrapped`[from|using|with|at] [(from|of|in) ${FILE} [,] [whose|using|with|at|its]] (${ADDRESS}) [(to|of|for) ${FILE}] [is|i (put|pasted)|pasted|stored] in ${addressCell}`,
-  wrapped`${FILE} ['s] (${ADDRESS}) is in ${addressCell}`,
+  pattern`${optional(freeLabel)} ${FILE} ['s] (${ADDRESS}) (is|'s) in ${addressCell}`.map(
+    ([, address]) => address,
+  ),
   wrapped`(from|of|in) ${FILE} linked in ${addressCell}`,
   wrapped`${addressCell} (has|holds|contains|is) (${ADDRESS}) [(to|of|for) ${FILE}]`,
 ).withFacts((found) => createArgument(LINK_ROLE, found));
@@ -51,7 +53,7 @@ const IMPORT =
 /** The range itself, until a later clause refines it into a QUERY. */
 const importedRange = requireWord(
   /^(importrange|import|link|linked|url|file|spreadsheet|https:.*)$/,
-  wrapped`[${IMPORT}] [of|everything in|all of|only] ${area}`,
+  choice(wrapped`(${IMPORT}) [of|everything in|all of|only] ${area}`, area.withCost(1)),
 ).map((location): ListValue => {
   const value = createListValue({ columns: [createAreaField(location)] });
   return {

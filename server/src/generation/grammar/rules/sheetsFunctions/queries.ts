@@ -3,7 +3,7 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import type { Fact } from '../../semantics/facts.ts';
 import type { List, Summary } from '../../semantics/lists.ts';
-import { createImplicitField, type Value } from '../../semantics/values.ts';
+import { createImplicitField, type Step, type Value } from '../../semantics/values.ts';
 import { addCondition, createListValue, toListStep } from '../arrays/listValues.ts';
 import { columns, filter, mentionsQuery, table } from '../arrays/selections.ts';
 import { createList } from '../equalities.ts';
@@ -40,7 +40,7 @@ const summary = choice<Summary>(
 const summaries = createList(summary, 'and');
 const PER = '(for|in|by) (each|every)|per|by|[and] (grouped|group|broken down|split) by';
 const groups = createList<Value>(rangeField, 'and');
-const inTable = optional(wrapped`(from|in|on|over|of) ${table}`);
+const inTable = optional(wrapped`[,] (from|in|on|over|of) ${table}`);
 
 const summaryList = choice<List>(
   pattern`${summaries} ${inTable} ${optional(filter)} [,] (${PER}) ${groups} ${inTable} ${optional(filter)}`.map(
@@ -73,6 +73,15 @@ const queriedTable = choice<unknown>(
   wrapped`${QUERY} ${SOURCE} ${sheetName}`.withFacts((name) => ({ kind: 'sheet', name })),
 ).withFacts(() => REQUIRES_QUERY);
 
+/** "Import A:D and query it for ...": the listed block becomes the table of the summary. */
+function summarizeTable(summary: List): Step {
+  return toListStep(({ columns: [block, ...others], condition }) =>
+    block?.kind === 'field' && block.area && others.length === 0
+      ? addCondition({ ...summary, table: block.area }, condition)
+      : null,
+  );
+}
+
 export const queries: Category = {
   decisions: [
     summaryList.map(createListValue).filter((_, input) => mentionsQuery(input)),
@@ -85,13 +94,21 @@ export const queries: Category = {
       .withCost(2),
   ],
   steps: [
+    wrapped`(pivot|pivoted) [it] [on|by] ${rangeField}`.map((pivot) =>
+      toListStep((found) => (found.summaries ? { ...found, pivot } : null)),
+    ),
+    wrapped`query (it|that) (for|to (get|show)) ${summaryList}`
+      .withFacts(() => REQUIRES_QUERY)
+      .map(summarizeTable),
     wrapped`[to|that] [only] (keep|keeps|show|shows|return|returns|pull|get) [only] ${pattern`${rowNoun} ${filter}`}`.map(
       ([, condition]) => toListStep((found) => addCondition(found, condition)),
     ),
   ],
   remarks: [
     wrapped`${queriedTable} [to|that|which|for]`,
-    phrase(`${QUERY} (to|that|for|which|over an|on an)`).withFacts(() => REQUIRES_QUERY),
+    phrase(`${QUERY} (to|that|for|which|over an|on an|giving|showing)`).withFacts(
+      () => REQUIRES_QUERY,
+    ),
     wrapped`(from|on|in|over|out of|using|data [in]|(data|table|range) (is|are) [in]) ${table}`.withCost(
       1,
     ),

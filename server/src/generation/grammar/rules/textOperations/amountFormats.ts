@@ -47,7 +47,9 @@ const feature = choice<AmountFormat>(
   phrase('[a] (thousands|thousand) (comma|commas|separator|separators)|commas [for thousands]').map(
     () => ({ isGrouped: true }),
   ),
-  phrase('[a] (percent|%) sign').map(() => ({ isPercent: true })),
+  phrase('[a] (percent|%) sign|(in|as [a]) (percent|percentage) [format]').map(() => ({
+    isPercent: true,
+  })),
   decimalCount.map((found) => ({ decimalCount: found })),
   wrapped`(${LIKE}) ${rawText}`.map(readSample),
 );

@@ -1,4 +1,4 @@
-import { mergeCategories } from '../operations.ts';
+import { mergeCategories, withDirectSteps } from '../operations.ts';
 import { amountFormats } from './amountFormats.ts';
 import { edits } from './edits.ts';
 import { joins } from './joins.ts';
@@ -11,16 +11,18 @@ import { patterns } from './patterns.ts';
 import { samples } from './samples.ts';
 import { splits } from './splits.ts';
 
-export const textOperations = mergeCategories(
-  amountFormats,
-  edits,
-  joins,
-  letterCases,
-  measures,
-  namedParts,
-  numberFormats,
-  patterns,
-  samples,
-  splits,
-  textParts,
+export const textOperations = withDirectSteps(
+  mergeCategories(
+    amountFormats,
+    edits,
+    joins,
+    letterCases,
+    measures,
+    namedParts,
+    numberFormats,
+    patterns,
+    samples,
+    splits,
+    textParts,
+  ),
 );

@@ -36,6 +36,7 @@ import { brackets } from './parts.ts';
 import { delimiter, fragment, symbol } from './rawTexts.ts';
 import { asJoin } from './textSteps.ts';
 import { integer } from '../numbers.ts';
+import { dateForm } from '../dateCalculations/formats.ts';
 
 const MAX_REPEAT_COUNT = 20;
 
@@ -160,10 +161,10 @@ const repeatedSymbol =
     ([times, { value }]) => createTextLiteral(value.repeat(times)),
   );
 
-/** A letter case that directly follows a piece applies to that piece only. */
+/** A letter case or date format that directly follows a piece applies to that piece only. */
 const piece = choice<Value>(
   joinedValue,
-  pattern`${joinedValue} ${choice(wrapped`in ${letterCase}`, wrapped`\( ${letterCase} \)`)}`
+  pattern`${joinedValue} ${choice(letterCase, wrapped`\( ${letterCase} \)`, wrapped`[as|in] ${dateForm}`)}`
     .map(([text, apply]) => apply(text))
     .withCost(-1),
   enclosed,

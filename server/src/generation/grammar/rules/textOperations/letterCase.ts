@@ -36,7 +36,7 @@ export const letterCase = choice(
   phrase(`[all] [in] (${UPPER})`).map(() => toUpper),
   phrase(`[all] [in] (${LOWER})`).map(() => toLower),
   phrase(
-    `(proper|title) case|[with] [only] (first letter of ${EACH_WORD}|${EACH_WORD}) (${CAPITALIZED}) [${REST_LOWER}]`,
+    `(proper|title) case|[with] [a] (capital|capitals) [letter] (at start of|on|for) ${EACH_WORD}|[with] [only] (first letter of ${EACH_WORD}|${EACH_WORD}) (${CAPITALIZED}) [${REST_LOWER}]`,
   ).map(() => toProper),
   phrase(`sentence case|[with] [only] [very] first letter (${CAPITALIZED}) ${REST_LOWER}`).map(
     () => toSentence,
@@ -56,7 +56,7 @@ const REST_UNCHANGED =
 export const letterCases = mergeCategories(
   defineForm(letterCase),
   defineCommand(command, 'in|of|for'),
-  defineNoun(wrapped`${letterCase} [version]`, 'of'),
+  defineNoun(wrapped`${letterCase} [version]`, 'of|in|for'),
   defineStep(
     wrapped`(make|convert|change|put) [${IT}|everything] [to|into] ${letterCase}`.withCost(1),
   ),

@@ -17,6 +17,7 @@ import {
   defineStep,
   EXTRACT,
   mergeCategories,
+  requireWord,
   source,
 } from '../operations.ts';
 import { extractItem } from './parts.ts';
@@ -104,6 +105,13 @@ function joinInitials(names: Value[], { reading }: Scope): Value {
 const initials = choice(
   wrapped`(initials|first (letter|letters) of each) (from|of|for|using) ${createList(field, 'and|&').filter((names) => names.length > 1)}`.map(
     (names) => deferValue('text', names, (scope) => joinInitials(names, scope)),
+  ),
+  // For a name of three words, "initials" can mean two letters or three.
+  requireWord(/^(two|2|last)$/, wrapped`[first and last] initials (from|of|for) ${field}`).map(
+    (name) =>
+      deferValue('text', [name], (scope) =>
+        joinInitials([name, getNamePart(name, 'last', scope)], scope),
+      ),
   ),
   phrase('initials').map(() =>
     deferValue('text', [], (scope) =>

@@ -4,7 +4,7 @@ import { phrase } from '../../parser/phrase.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { getValueType } from '../../semantics/resolveField.ts';
 import { computeNumber, computeText, deferValue } from '../../semantics/templates.ts';
-import type { Step, Value } from '../../semantics/values.ts';
+import { isField, type Step, type Value } from '../../semantics/values.ts';
 import { field } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { integer } from '../numbers.ts';
@@ -47,19 +47,25 @@ function toPadStep(digitCount: number): Step {
   return restrictStep(['number', 'text'], (input) => padDigits(input, digitCount));
 }
 
+function toPaddedCode(sample: string, expectedNumber?: number): Step | null {
+  const [, prefix, padded = ''] = /^(\D*)(0\d+)$/.exec(sample) ?? [];
+  if (prefix === undefined || Number(padded) !== (expectedNumber ?? Number(padded))) return null;
+
+  return (input) => {
+    if (!isField(input)) return null;
+    const text = computeText`TEXT(${input},${'0'.repeat(padded.length)})`;
+    return prefix === '' ? text : computeText`${prefix}&${text}`;
+  };
+}
+
 /** "42 becomes INV-00042" shows a prefix and a width. The leading zero proves the padding. */
 const paddedCode =
   pattern`[${LIKE}|so [that]] ${integer} [should] (becomes|become|gives|turns into|->|shows as|is) ${rawText}`.map(
-    ([digits, output]): Step | null => {
-      const [, prefix, padded = ''] = /^(\D*)(0\d+)$/.exec(output) ?? [];
-      if (prefix === undefined || Number(padded) !== digits) return null;
-      return (input) => {
-        if (input.kind !== 'field' && input.kind !== 'implicit') return null;
-        const text = computeText`TEXT(${input},${'0'.repeat(padded.length)})`;
-        return prefix === '' ? text : computeText`${prefix}&${text}`;
-      };
-    },
+    ([digits, output]) => toPaddedCode(output, digits),
   );
+
+/** "Like JOB-000501" shows the same without its number. */
+const paddedSample = wrapped`(${LIKE}) ${rawText}`.map((output) => toPaddedCode(output));
 
 const mask = wrapped`with ${choice(
   phrase('[a|an] (asterisk|asterisks|stars|*)').map(() => '*'),
@@ -113,13 +119,16 @@ export const numberFormats = mergeCategories(
   {
     steps: [keepText],
     requests: [
-      pattern`(pad|zero-pad|zero pad|left pad) [out] ${source} ${padding}`.map(
+      pattern`(pad|zero-pad|zero pad|left pad|left-pad) [out] ${source} ${padding}`.map(
         ([input, digitCount]) => toPadStep(digitCount)(input),
       ),
       pattern`(add|put) ${ZEROS} (to|on|of|before) ${source} ${targetWidth}`.map(
         ([input, digitCount]) => toPadStep(digitCount)(input),
       ),
-      pattern`(make|create|build|generate) [a|an] ${freeLabel} from ${field} [,] ${paddedCode}`.map(
+      pattern`(${CONVERT}) ${source} (into|to|as) [a|an] ${freeLabel} [,] ${choice(paddedCode, paddedSample)}`.map(
+        ([input, , apply]) => apply(input),
+      ),
+      pattern`[make|create|build|generate] [a|an] ${freeLabel} from ${field} [,] ${choice(paddedCode, paddedSample)}`.map(
         ([, input, apply]) => apply(input),
       ),
       pattern`(${CONVERT}) ${source} [,] ${paddedCode}`.map(([input, apply]) => apply(input)),

@@ -200,6 +200,12 @@ const part = choice<Step>(
   ),
 );
 
+const restatedPart = choice(
+  part,
+  enclosure.map(extractBetween),
+  pattern`${side} ${occurrence}`.map(toSideStep),
+);
+
 const ITEM = 'part|piece|item|section|segment|chunk|value|element|field|bit';
 const SEPARATED = '[when|if] (split|separated|divided|delimited) (by|on|at|with)|between';
 
@@ -234,7 +240,7 @@ export const textParts = mergeCategories(
     requests: [wrapped`${EXTRACT} ${splitPart}`],
     // The noun only names the result: "the street part of H2, everything before the comma".
     decisions: [
-      pattern`[${EXTRACT}] ${freeLabel} [part|bit|portion] (of|from|out of) ${cellField} (,|:|-|=|.) [(it|that|which) is|its|so|ie] [always] ${part}`
+      pattern`[${EXTRACT}] ${choice<unknown>(freeLabel, phrase('numeric|letter|number'))} [part|bit|portion] (of|from|out of) ${cellField} ${choice(wrapped`(,|:|-|=|.) [(it|that|which) is|its|so|ie] [always] ${restatedPart}`, wrapped`\( ${restatedPart} \)`)}`
         .map(([, text, apply]) => apply(text))
         .withCost(2),
     ],

@@ -8,7 +8,7 @@ import type { Category } from '../nonterminals.ts';
 import { area } from '../references.ts';
 import { LIKE, rawText, symbol } from './rawTexts.ts';
 import type { ParseInput } from '../../parser/Parser.ts';
-import { phrase } from '../../parser/phrase.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 
 // Examples in a description. semantics/workedExamples.ts checks the formula against them.
 
@@ -32,7 +32,15 @@ const sampleList = choice(
   pattern`${rawText} (or|and) ${rawText}`,
 );
 
+const NAME_FORMS = {
+  'Maria Lopez': '(first [name]|firstname) [space] (last [name]|lastname|surname)',
+  'Lopez, Maria': '(last [name]|lastname|surname) (,|comma) (first [name]|firstname)',
+};
+
 const describedField = choice<readonly [label: Label | null, location: Area, samples: string[]]>(
+  pattern`${area} (is|has|holds) [names] [in (form|format)|as] ${phraseTable(NAME_FORMS)} [format]`
+    .withCost(-6)
+    .map(([location, text]) => [null, location, [text]]),
   pattern`${area} (has|holds|contains|is) [a|an] ${freeLabel} [[stored] as text] [,] (${LIKE}) ${sampleList}`.map(
     ([location, label, texts]) => [label, location, texts],
   ),
