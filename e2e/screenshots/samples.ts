@@ -16,8 +16,17 @@ export const NESTED_FORMULA = TIER_ROWS.reduce(
   '"No commission applies to this order, because its amount is below every tier or its zone is not listed"',
 );
 
+/** Twelve conversions, which is more than the free plan shows. */
 export async function addHistory(user: User) {
   const requests = [
+    ['Count the rows where B is Late', 'excel'],
+    ['Round C2 to 2 decimals', 'numbers'],
+    ['Largest value in D where A is West', 'sheets'],
+    ['Count distinct values in A', 'excel'],
+    ['First 3 characters of B2', 'numbers'],
+    ['Sum of the top 3 values in C', 'excel'],
+    ['If D2 is at least 50 then Pass, otherwise Fail', 'sheets'],
+    ['Working days between A2 and B2', 'excel'],
     ['Average of C where B is over 100 and A is not West', 'excel'],
     ['Look up E2 in A and return C', 'numbers'],
     ['Unique values in A, sorted', 'sheets'],

@@ -7,6 +7,7 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const ANIMATION_TIMEOUT_MS = 600;
 
 const LARGE_VIEWPORT = { width: 390, height: 844 };
+const TABLET_VIEWPORT = { width: 820, height: 1180 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 const VARIANTS = [
@@ -16,6 +17,7 @@ const VARIANTS = [
   { name: '320-light', viewport: SMALL_VIEWPORT, colorScheme: 'light', locale: 'en-US' },
   { name: '320-dark-de', viewport: SMALL_VIEWPORT, colorScheme: 'dark', locale: 'de-DE' },
   { name: '320-light-pl', viewport: SMALL_VIEWPORT, colorScheme: 'light', locale: 'pl-PL' },
+  { name: '820-light-fr', viewport: TABLET_VIEWPORT, colorScheme: 'light', locale: 'fr-FR' },
 ] as const;
 
 interface Scene {

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTranslate } from '../../hooks/useTranslate';
 import { openSheetChanged } from '../../redux/convertSlice';
 import { selectHeaderRow } from '../../redux/draftSlice';
@@ -11,7 +11,8 @@ import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
-const MAX_VISIBLE_COLUMN_COUNT = 5;
+/** About two rows of chips fit with one chip for each 78 points of window width. */
+const WINDOW_WIDTH_PER_CHIP = 78;
 
 /** The remembered name-to-letter mapping. */
 export const ColumnSummary = memo(function ColumnSummary() {
@@ -19,10 +20,11 @@ export const ColumnSummary = memo(function ColumnSummary() {
   const translate = useTranslate();
   const dispatch = useAppDispatch();
   const headerRow = useAppSelector(selectHeaderRow);
+  const { width, fontScale } = useWindowDimensions();
   if (!headerRow) return null;
 
   const columns = assignColumnLetters(headerRow).filter((column) => column.name);
-  const visibleColumns = columns.slice(0, MAX_VISIBLE_COLUMN_COUNT);
+  const visibleColumns = columns.slice(0, Math.floor(width / fontScale / WINDOW_WIDTH_PER_CHIP));
   const hiddenCount = columns.length - visibleColumns.length;
   const mapping = visibleColumns.map(({ letter, name }) => `${letter} ${name}`).join(', ');
 

@@ -8,7 +8,7 @@ export function BrandHeader({ action }: { action?: ReactNode }): ReactElement {
   return (
     <View style={styles.header}>
       <Logo />
-      <Text variant="subheading" maxFontSizeMultiplier={1.3} style={styles.name}>
+      <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
         Formulark
       </Text>
       {action}
