@@ -82,3 +82,7 @@ export function toReferenceNode(area: Area): ReferenceNode {
     ...(!isCell(area) && { end: createEndpoint(area.lastColumn, area.lastRow ?? LAST_ROW) }),
   };
 }
+
+export function listColumnIndexes({ firstColumn, lastColumn }: Area): number[] {
+  return Array.from({ length: lastColumn - firstColumn + 1 }, (_, offset) => firstColumn + offset);
+}

@@ -48,6 +48,12 @@ const NUMERIC_FUNCTIONS: Partial<Record<string, (...values: number[]) => Estimat
     const [year, month] = getDateParts(date);
     return toSerial(year, month + monthCount + 1, 0);
   },
+  FIXED: (value, decimalCount, omitsCommas) =>
+    value.toLocaleString('en-US', {
+      minimumFractionDigits: decimalCount,
+      maximumFractionDigits: decimalCount,
+      useGrouping: !omitsCommas,
+    }),
   FLOOR: (value, multiple) => Math.floor(value / multiple) * multiple,
   INT: Math.floor,
   ISEVEN: (value) => value % 2 === 0,

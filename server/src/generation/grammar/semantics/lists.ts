@@ -1,23 +1,19 @@
 import { createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { buildTree } from '../../../formula/translation/engine/template.ts';
-import { type Area, isCell, isSingleColumn } from './areas.ts';
+import { type Area, isCell, isSingleColumn, listColumnIndexes } from './areas.ts';
 import { isFilled } from './compileAggregate.ts';
 import { compileCondition } from './compileCondition.ts';
 import { compileValue } from './compileValue.ts';
 import { type Condition, getMembers, join } from './conditions.ts';
 import { FIRST_DATA_ROW, isUnbounded, needsBoundedRows, toColumnScope } from './rangeScope.ts';
 import { assertValid } from './Reading.ts';
+import { isLiteralEquality, isSameSubject } from './resolveCondition.ts';
 import { type ResolvedField, resolveField } from './resolveField.ts';
 import { selectRows } from './rowSet.ts';
-import { type Scope, toRowScope, withSubject } from './scope.ts';
+import { type Scope, toRowScope } from './scope.ts';
+import { type ResolvedSortKey, resolveSortKey, type SortKey } from './sortKeys.ts';
 import { type Calculation, createAreaField, type Value } from './values.ts';
-import { isLiteralEquality, isSameSubject } from './resolveCondition.ts';
-
-export interface SortKey {
-  key: Value;
-  isDescending: boolean;
-}
 
 export interface Summary {
   name: 'sum' | 'avg' | 'count' | 'min' | 'max';
@@ -47,9 +43,18 @@ export interface ListValue extends Calculation {
   list: List;
 }
 
+/** A list whose columns, rows and order are resolved. */
+interface Selection {
+  columns: [ResolvedField, ...ResolvedField[]];
+  condition: Condition | undefined;
+  sortKeys: ResolvedSortKey[];
+  rangeScope: Scope;
+}
+
 /** Returns null unless `input` is a list, or a field that can be a range. */
 export function toList(input: Value): List | null {
   if ('list' in input) return (input as ListValue).list;
+
   const isRange =
     input.kind === 'implicit' || (input.kind === 'field' && !(input.area && isCell(input.area)));
   return isRange ? { columns: [input] } : null;
@@ -61,37 +66,44 @@ export function findTable({ reading }: Scope): Area | undefined {
   return areas[0];
 }
 
-export function resolveColumns({ columns }: List, scope: Scope): ResolvedField[] {
+function resolveColumns({ columns }: List, scope: Scope): Selection['columns'] {
   const table = findTable(scope);
-  assertValid(columns.length > 0 || table, 'rows of no stated table');
   const firstRow = table?.firstRow ? Math.max(table.firstRow, FIRST_DATA_ROW) : null;
   const fields =
     columns.length === 0 && table ? [createAreaField({ ...table, firstRow })] : columns;
-  return fields.map((column) => resolveField(column, toColumnScope(scope)));
+
+  const [first, ...others] = fields.map((column) => resolveField(column, toColumnScope(scope)));
+  assertValid(first && [first, ...others].every(({ area }) => !isCell(area)), 'a list of no range');
+  return [first, ...others];
 }
 
-/** Merges neighbours, so that A and B become the one range A:B. */
-function compileColumns(columns: ResolvedField[], rangeScope: Scope): FormulaNode {
-  const nodes = columns.map((column) => compileValue(column, rangeScope));
-  const [first, last] = [nodes[0], nodes.at(-1)];
-  const isContiguous = columns.every(
-    ({ area }, index) =>
-      index === 0 || area.firstColumn === (columns[index - 1]?.area.lastColumn ?? 0) + 1,
+/** "Trips by Mina (B)" does not ask for a column that says Mina in every row. */
+function showsOnlyCriterion({ columns, condition, rangeScope }: Selection): boolean {
+  const members = condition && columns.length === 1 ? getMembers(condition, 'and') : [];
+  return members.some(
+    (member) => isLiteralEquality(member) && isSameSubject(member.subject, columns[0], rangeScope),
   );
-  return isContiguous && first?.type === 'reference' && last?.type === 'reference'
-    ? { ...first, end: last.end }
-    : createCall('HSTACK', nodes);
 }
 
-/** The one-based position of `key` among the columns of the result, or 0 if it is not shown. */
-function findColumnPosition(key: ResolvedField, columns: ResolvedField[]): number {
-  const indexes = columns.flatMap(({ area }) =>
-    Array.from(
-      { length: area.lastColumn - area.firstColumn + 1 },
-      (_, offset) => area.firstColumn + offset,
-    ),
+function resolveSelection(list: List, scope: Scope): Selection {
+  const columns = resolveColumns(list, scope);
+  const sortKeys = (list.sortKeys ?? []).map((key) =>
+    resolveSortKey(key, { columns, condition: list.condition }, scope),
   );
-  return indexes.indexOf(key.area.firstColumn) + 1;
+  const rowSet = selectRows(
+    { values: [...columns, ...sortKeys.map(({ key }) => key)], condition: list.condition },
+    scope,
+  );
+  const rangeScope = rowSet.createScope(needsBoundedRows(scope) ? 'bounded' : 'belowHeader');
+  const selection = { columns, condition: rowSet.condition, sortKeys, rangeScope };
+
+  const { area } = columns[0];
+  assertValid(
+    sortKeys.length === 0 || isSingleColumn(area) || area.firstRow !== 1,
+    'a header row that may be sorted',
+  );
+  assertValid(!showsOnlyCriterion(selection), 'a list of one repeated value');
+  return selection;
 }
 
 /** True if an empty row fails `condition`. compileCondition guards numbers and dates itself. */
@@ -105,125 +117,87 @@ function rejectsEmptyRows(condition: Condition): boolean {
   });
 }
 
-/** "Trips by Mina (B)" does not ask for a column that says Mina in every row. */
-function showsOnlyCriterion(
-  [column, ...others]: ResolvedField[],
-  condition: Condition | undefined,
-  scope: Scope,
-): boolean {
-  if (!column || others.length > 0 || !condition) return false;
-  return getMembers(condition, 'and').some(
-    (member) => isLiteralEquality(member) && isSameSubject(member.subject, column, scope),
+/** Adds a test that leaves out empty rows, if they are unwanted or the range is open-ended. */
+function guardEmptyRows({
+  columns: [{ area }],
+  condition,
+  rangeScope,
+}: Selection): Condition | undefined {
+  const listsEmptyRows = isUnbounded(rangeScope) && !(condition && rejectsEmptyRows(condition));
+  if (!rangeScope.reading.takeOption('skipsBlanks') && !listsEmptyRows) return condition;
+
+  const guard = isFilled(createAreaField({ ...area, lastColumn: area.firstColumn }));
+  return condition ? join('and', [condition, guard]) : guard;
+}
+
+/** Merges neighbours, so that A and B become the one range A:B. */
+function compileColumns({ columns, rangeScope }: Selection): FormulaNode {
+  const nodes = columns.map((column) => compileValue(column, rangeScope));
+  const [first, last] = [nodes[0], nodes.at(-1)];
+  const indexes = columns.flatMap(({ area }) => listColumnIndexes(area));
+  const isContiguous = indexes.every(
+    (index, offset) => index === columns[0].area.firstColumn + offset,
   );
-}
-
-interface ResolvedSortKey extends SortKey {
-  key: ResolvedField;
-}
-
-/** An order without a key, such as "A to Z", refers to the only column or to a declared one. */
-export function resolveSortKeys(
-  list: List,
-  columns: ResolvedField[],
-  scope: Scope,
-): ResolvedSortKey[] {
-  const [onlyColumn = null] =
-    columns.length === 1 ? columns.filter(({ area }) => isSingleColumn(area)) : [];
-  const keyScope = withSubject(toColumnScope(scope), onlyColumn);
-
-  return (list.sortKeys ?? []).map(({ key, isDescending }) => {
-    const resolved = resolveField(key, keyScope);
-    assertValid(
-      isSingleColumn(resolved.area) && !isCell(resolved.area),
-      'a sort key that is no column',
-    );
-    return { key: resolved, isDescending };
-  });
+  return isContiguous && first?.type === 'reference' && last?.type === 'reference'
+    ? { ...first, end: last.end }
+    : createCall('HSTACK', nodes);
 }
 
 function sortRows(
   rows: FormulaNode,
-  keys: { position: number; range: () => FormulaNode; isDescending: boolean }[],
+  list: List,
+  selection: Selection,
+  filter: (range: FormulaNode) => FormulaNode,
 ): FormulaNode {
-  const [first] = keys;
+  const { columns, sortKeys, rangeScope } = selection;
+  const [first] = sortKeys;
   if (!first) return rows;
-  if (keys.length > 1 || first.position === 0) {
-    return createCall('SORTBY', [
-      rows,
-      ...keys.flatMap((key) => [key.range(), createNumber(key.isDescending ? -1 : 1)]),
-    ]);
+
+  // Compiling a key also records that it is used, even if only its position is printed.
+  const keyArguments = sortKeys.flatMap(({ key, isDescending }) => [
+    filter(compileValue(key, rangeScope)),
+    createNumber(isDescending ? -1 : 1),
+  ]);
+  const position =
+    columns.flatMap(({ area }) => listColumnIndexes(area)).indexOf(first.key.area.firstColumn) + 1;
+  if (sortKeys.length > 1 || position === 0) {
+    assertValid(!list.isDistinct, 'distinct rows sorted by another column');
+    return createCall('SORTBY', [rows, ...keyArguments]);
   }
-  if (first.isDescending) return buildTree`SORT(${rows},${first.position},-1)`;
-  return first.position === 1
-    ? buildTree`SORT(${rows})`
-    : buildTree`SORT(${rows},${first.position},1)`;
+
+  if (first.isDescending) return buildTree`SORT(${rows},${position},-1)`;
+  return position === 1 ? buildTree`SORT(${rows})` : buildTree`SORT(${rows},${position},1)`;
 }
 
 /** `use` is "joined" inside TEXTJOIN, which skips empty cells by itself. */
 export function compileList(list: List, scope: Scope, use: 'spilled' | 'joined'): FormulaNode {
-  const { reading } = scope;
   assertValid(!list.summaries && !scope.rows, 'a summary without QUERY, or a list in each row');
 
-  const columns = resolveColumns(list, scope);
-  const sortKeys = resolveSortKeys(list, columns, scope);
-  const [firstColumn] = columns;
-  assertValid(firstColumn && columns.every(({ area }) => !isCell(area)), 'a list of one cell');
+  const selection = resolveSelection(list, scope);
+  const isRefined = selection.condition ?? list.isDistinct ?? list.sortKeys ?? list.limit;
   assertValid(
-    sortKeys.length === 0 || isSingleColumn(firstColumn.area) || firstColumn.area.firstRow !== 1,
-    'a header row that may be sorted',
+    isRefined || use === 'joined' || scope.reading.takeOption('skipsBlanks'),
+    'a list that only repeats its range',
   );
 
-  const rowSet = selectRows(
-    { values: [...columns, ...sortKeys.map(({ key }) => key)], condition: list.condition },
-    scope,
-  );
-  assertValid(
-    !showsOnlyCriterion(columns, rowSet.condition, rowSet.columnScope),
-    'a list of one repeated value',
-  );
-  const rangeScope = rowSet.createScope(needsBoundedRows(scope) ? 'bounded' : 'belowHeader');
-  const isRefined =
-    rowSet.condition !== undefined || list.isDistinct || sortKeys.length > 0 || list.limit;
-  const skipsBlanks = reading.takeOption('skipsBlanks');
-  assertValid(isRefined || skipsBlanks || use === 'joined', 'a list that only repeats its range');
-
-  const hasEmptyRows =
-    (isUnbounded(rangeScope) || firstColumn.area.firstRow === null) &&
-    findTable(scope)?.lastRow == null &&
-    reading.getFacts('rows').length === 0;
-  const needsGuard =
-    (skipsBlanks || hasEmptyRows) &&
-    use === 'spilled' &&
-    !(rowSet.condition && !skipsBlanks && rejectsEmptyRows(rowSet.condition));
-  const guardedColumn = createAreaField({
-    ...firstColumn.area,
-    lastColumn: firstColumn.area.firstColumn,
-  });
-  const conditions = [rowSet.condition ?? [], needsGuard ? isFilled(guardedColumn) : []].flat();
-  const mask = conditions.length > 0 ? compileCondition(join('and', conditions), rangeScope) : null;
+  const condition = use === 'spilled' ? guardEmptyRows(selection) : selection.condition;
+  const mask = condition && compileCondition(condition, selection.rangeScope);
   const filter = (range: FormulaNode): FormulaNode =>
     mask ? buildTree`FILTER(${range},${mask})` : range;
 
-  const keys = sortKeys.map(({ key, isDescending }) => ({
-    position: findColumnPosition(key, columns),
-    range: () => filter(compileValue(key, rangeScope)),
-    isDescending,
-  }));
-  // A sort key that is only read by its position still counts as used.
-  sortKeys.forEach(({ key }) => compileValue(key, rangeScope));
-  assertValid(
-    !list.isDistinct || (keys.length <= 1 && keys.every(({ position }) => position > 0)),
-    'distinct rows sorted by another column',
+  const filtered = filter(compileColumns(selection));
+  const sorted = sortRows(
+    list.isDistinct ? buildTree`UNIQUE(${filtered})` : filtered,
+    list,
+    selection,
+    filter,
   );
-
-  const filtered = filter(compileColumns(columns, rangeScope));
-  const sorted = sortRows(list.isDistinct ? buildTree`UNIQUE(${filtered})` : filtered, keys);
-  const limited = list.limit ? buildTree`TAKE(${sorted},${list.limit})` : sorted;
-  if (!list.fallback) return limited;
+  const rows = list.limit ? buildTree`TAKE(${sorted},${list.limit})` : sorted;
+  if (!list.fallback) return rows;
 
   assertValid(mask, 'a fallback for a list that is never empty');
   const fallback = compileValue(list.fallback, toRowScope(scope));
-  return limited === filtered && limited.type === 'call'
-    ? createCall('FILTER', [...limited.args, fallback])
-    : buildTree`IFERROR(${limited},${fallback})`;
+  return rows === filtered && rows.type === 'call'
+    ? createCall('FILTER', [...rows.args, fallback])
+    : buildTree`IFERROR(${rows},${fallback})`;
 }

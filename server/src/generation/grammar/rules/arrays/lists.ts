@@ -2,17 +2,15 @@ import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import type { List } from '../../semantics/lists.ts';
-import { createImplicitField, type Field, type Value } from '../../semantics/values.ts';
-import { getLabelType } from '../../vocabulary/nouns.ts';
+import { createImplicitField, type Value } from '../../semantics/values.ts';
 import { EXCLUDING } from '../../vocabulary/phrases.ts';
 import { rangeField } from '../fields.ts';
 import { condition } from '../nonterminals.ts';
-import { integer } from '../numbers.ts';
 import { defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { comparedList } from './comparisons.ts';
-import { addCondition, createListValue, type Refinement, toListStep } from './listValues.ts';
-import { DEFAULT_ORDER, type Direction, extreme, ordering, sortBy } from './orders.ts';
+import { createListValue, type Refinement, toListStep } from './listValues.ts';
+import { DEFAULT_ORDER, ordering, sortBy } from './orders.ts';
 import {
   columns,
   FETCH,
@@ -26,6 +24,7 @@ import {
   toFilteredList,
 } from './selections.ts';
 import { createOption } from '../../semantics/facts.ts';
+import { limit, topList } from './topLists.ts';
 
 const DISTINCT = 'unique|distinct|different|deduplicated|deduped';
 const DUPLICATES = 'duplicates|dupes|repeats|duplicate (values|rows|entries|names)|doubles';
@@ -74,77 +73,13 @@ const sortedList = choice<List>(
   wrapped`(sorted|alphabetical) [list of] ${distinctList}`.map(sortBy(DEFAULT_ORDER)).withCost(4),
 );
 
-interface Ranking extends Direction {
-  limit: number;
-}
-
-const limit = integer.filter((found) => found > 1);
-
-const ranking = choice<Ranking>(
-  pattern`[top] ${limit} ${extreme}`.map(([count, found]) => ({ ...found, limit: count })),
-  pattern`${extreme} ${limit}`.map(([found, count]) => ({ ...found, limit: count })),
-  wrapped`bottom ${limit}`.map((count) => ({ isDescending: false, type: 'number', limit: count })),
-);
-
-function rankRows(
-  found: Value[],
-  { isDescending, type, limit: count }: Ranking,
-  key: Value | undefined,
-): List {
-  return {
-    columns: found,
-    sortKeys: [{ key: key ?? createImplicitField(type), isDescending }],
-    limit: count,
-  };
-}
-
-/** "The 3 newest orders in A" are not the 3 highest values of A. */
-function canBeRanked({ label }: Field, { type }: Ranking): boolean {
-  return label === null || [type, 'unknown', 'percent'].includes(getLabelType(label));
-}
-
-const RANKED_BY = 'by|based on|ranked by|according to|going by';
-const RANKED_ROWS = '[paid|scoring|selling|rated|priced|earning|spending|performing|ranked]';
-const rankedBy = wrapped`[,] (${RANKED_BY}) ${rangeField}`;
-
-const rankedRows = choice<readonly [Ranking, Value | undefined]>(
-  pattern`${ranking} [in|of] ${rangeField}`.filter(([found, key]) => canBeRanked(key, found)),
-  pattern`${ranking} ${RANKED_ROWS} ${optional(choice<unknown>(rowNoun, phrase('earners|scorers|sellers|spenders|performers')))} [i (sell|have)] ${optional(rankedBy)}`.map(
-    ([found, , key]) => [found, key],
-  ),
-);
-
-const topList = choice<List>(
-  pattern`${ranking} [values|numbers] [in|of|from] ${rangeField} ${optional(filter)}`.map(
-    ([found, key, rows]) =>
-      addCondition(
-        canBeRanked(key, found) ? rankRows([key], found, key) : rankRows([key], found, undefined),
-        rows,
-      ),
-  ),
-  pattern`${ranking} ${RANKED_ROWS} [of|from|in] ${columns} ${rankedBy} ${optional(filter)}`.map(
-    ([found, shownColumns, key, rows]) => addCondition(rankRows(shownColumns, found, key), rows),
-  ),
-  pattern`${ranking} ${RANKED_ROWS} ${columns.filter((found) => found.length === 0)}`.map(
-    ([found, shownColumns]) => rankRows(shownColumns, found, undefined),
-  ),
-  pattern`${shown} (of|for|with|behind|who (have|has|got)|that have) ${rankedRows} ${optional(filter)}`.map(
-    ([shownColumns, [found, key], rows]) => addCondition(rankRows(shownColumns, found, key), rows),
-  ),
-  pattern`${limit} ${columns} (with|who have|that have|having) ${extreme} ${rangeField} ${optional(filter)}`.map(
-    ([count, shownColumns, found, key, rows]) =>
-      addCondition(rankRows(shownColumns, { ...found, limit: count }, key), rows),
-  ),
-  rankedRows.map(([found, key]) => rankRows([], found, key)).withCost(3),
-);
-
 const refinement = choice<Refinement>(
   wrapped`[(${SORT}|${SORTED}|sorting|put) [it|them|list|result|results]] ${ordering}`.map(sortBy),
   phrase(`(sort|sorted) [it|them|list]|in order`)
     .map(() => sortBy(DEFAULT_ORDER))
     .withCost(4),
   phrase(
-    `[with] (no|without [any]|remove|removing|minus) (${DUPLICATES})|[with] (${DUPLICATES}) removed|[${LIST}|show] each [one|name|value|item] [listed] [only] (once|one time) [only]|[only] once each|(${DISTINCT}) [ones|values] only|deduped|deduplicated`,
+    `[with] (no|without [any]|remove|removing|minus) (${DUPLICATES})|[with] (${DUPLICATES}) removed|[${LIST}|show] each [one|name|value|item] [listed|mentioned|shown|appearing] [only] (once|one time) [only]|[only] once each|(${DISTINCT}) [ones|values] only|deduped|deduplicated|[with] (nobody|no one|nothing|none) [listed|appearing] twice`,
   ).map((): Refinement => (found) => (found.limit ? null : { ...found, isDistinct: true })),
   wrapped`([only] [show|keep|take] [only] (first|top)|limit [it] [to]|limited to|max) ${limit} [rows|results] [only]`.map(
     (count): Refinement =>

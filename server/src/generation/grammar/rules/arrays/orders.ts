@@ -1,99 +1,86 @@
 import { choice, list, optional } from '../../parser/combinators.ts';
+import type { Parser } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
-import type { SortKey } from '../../semantics/lists.ts';
-import { createImplicitField, type Value, type ValueType } from '../../semantics/values.ts';
+import type { Scale, SortKey } from '../../semantics/sortKeys.ts';
+import type { Value } from '../../semantics/values.ts';
 import { rangeField } from '../fields.ts';
 import type { Refinement } from './listValues.ts';
 
-/** A direction, and the type of column that its words describe. */
-export interface Direction {
-  isDescending: boolean;
-  type: ValueType;
+export type Direction = NonNullable<SortKey['direction']>;
+
+/** "Sorted", with neither key nor direction. */
+export const DEFAULT_ORDER: SortKey[] = [{ key: null, direction: null }];
+
+function createDirections(scale: Scale, descending: string, ascending: string): Parser<Direction> {
+  return choice<Direction>(
+    phrase(descending).map(() => ({ isDescending: true, scale })),
+    phrase(ascending).map(() => ({ isDescending: false, scale })),
+  );
 }
 
-const SCALES: { type: ValueType; high: string; low: string }[] = [
-  {
-    type: 'number',
-    high: 'highest|biggest|largest|greatest|best|most expensive|priciest|dearest|most|high|big|large|top|heaviest|longest|slowest',
-    low: 'lowest|smallest|worst|cheapest|least expensive|least|fewest|low|small|lightest|shortest|fastest|quickest',
-  },
-  { type: 'date', high: 'newest|latest|most recent|new', low: 'oldest|earliest|soonest|old' },
-];
-
 /** "highest", "oldest": the end of a scale that comes first. */
-export const extreme = choice<Direction>(
-  ...SCALES.flatMap(({ type, high, low }) => [
-    phrase(high).map(() => ({ isDescending: true, type })),
-    phrase(low).map(() => ({ isDescending: false, type })),
-  ]),
+export const extreme = choice(
+  createDirections(
+    'number',
+    'highest|biggest|largest|greatest|most expensive|priciest|dearest|most|high|big|large|heaviest',
+    'lowest|smallest|cheapest|least expensive|least|fewest|low|small|lightest',
+  ),
+  createDirections('merit', 'best|top', 'worst|bottom'),
+  createDirections('date', 'newest|latest|most recent|new|youngest', 'oldest|earliest|soonest|old'),
 );
 
 const FIRST = 'first|(at|on) top';
+const ITEM = '[one|ones|paid|value|values|number|total|totals|count]';
 
-const direction = wrapped`[in|from|with] ${choice<Direction>(
-  phrase('ascending|asc|increasing').map(() => ({ isDescending: false, type: 'unknown' })),
-  phrase('descending|desc|decreasing').map(() => ({ isDescending: true, type: 'unknown' })),
-  phrase('a (to|-) z|alphabetical|alphabetically|alphabetized|alphabetised').map(() => ({
-    isDescending: false,
-    type: 'text',
-  })),
-  phrase('z (to|-) a|reverse (alphabetical|alphabetically)').map(() => ({
-    isDescending: true,
-    type: 'text',
-  })),
-  phrase('chronological|chronologically').map(() => ({ isDescending: false, type: 'date' })),
-  pattern`${extreme} (to|-) ${extreme}`.map(([first, last]) =>
+const direction = wrapped`[in|from|with] ${choice(
+  createDirections('unknown', 'descending|desc|decreasing', 'ascending|asc|increasing'),
+  createDirections(
+    'text',
+    'z (to|-) a|reverse (alphabetical|alphabetically)',
+    'a (to|-) z|alphabetical|alphabetically|alphabetized|alphabetised',
+  ),
+  createDirections('date', 'reverse chronological', 'chronological|chronologically'),
+  pattern`${extreme} (to|-|down to) ${extreme}`.map(([first, last]) =>
     first.isDescending === last.isDescending ? null : first,
   ),
-  wrapped`${extreme} [one|ones|paid|value|values|number|total|totals|count] (${FIRST})`,
+  wrapped`${extreme} ${ITEM} (${FIRST})`,
+  wrapped`(starting|beginning) (with|from) ${extreme} ${ITEM}`,
 )} [order]`;
 
-/** A key without a direction is ascending, unless a later clause states one. */
-interface StatedSortKey extends SortKey {
-  isDefaultDirection: boolean;
+function toSortKey([key, found]: readonly [Value | null, Direction | undefined]): SortKey {
+  return { key, direction: found ?? null };
 }
 
-function toSortKey(key: Value | undefined, found: Direction | undefined): StatedSortKey {
-  return {
-    key: key ?? createImplicitField(found?.type ?? 'unknown'),
-    isDescending: found?.isDescending ?? false,
-    isDefaultDirection: !found,
-  };
-}
+const trailingDirection = optional(choice(wrapped`[,] ${direction}`, wrapped`\( ${direction} \)`));
 
-/** "Sorted", with neither key nor direction. */
-export const DEFAULT_ORDER = [toSortKey(undefined, undefined)];
-
-function hasDefaultDirection(key: SortKey): boolean {
-  return 'isDefaultDirection' in key && key.isDefaultDirection === true;
-}
-
-const bracketedDirection = choice(wrapped`[,] ${direction}`, wrapped`\( ${direction} \)`);
-
-const sortKey = choice(
-  pattern`${rangeField} ${optional(bracketedDirection)}`.map(([key, found]) =>
-    toSortKey(key, found),
-  ),
-  pattern`${extreme} ${rangeField} (${FIRST})`.map(([found, key]) => toSortKey(key, found)),
+const extremeKey = pattern`${extreme} ${rangeField} (${FIRST})`.map(([found, key]) =>
+  toSortKey([key, found]),
 );
+
+const sortKey = choice(pattern`${rangeField} ${trailingDirection}`.map(toSortKey), extremeKey);
 
 const BY = 'by|on|based on|according to|using';
 const WITHIN =
-  '[(within|inside) (each|that|same) [dept|department|group|category|team|class|region|one]|(for|to break) ties|if tied]';
+  '[(within|inside) (each|that|same) [department|group|category|team|class|region|one]|(for|to break) ties|if tied]';
+
 const nextKey = wrapped`[,] (and then|then|and|and within that|ties [broken]) [${BY}] ${sortKey} ${WITHIN}`;
 
-/** What follows "sort": "by B, biggest first", "A to Z". */
-export const ordering = choice<SortKey[]>(
-  wrapped`(${BY}) ${list(sortKey, nextKey)}`,
-  // "In the order of A" can mean the order in which A stands.
-  pattern`in order of ${rangeField.filter(({ label }) => label !== null)} ${optional(bracketedDirection)}`.map(
-    ([key, found]) => [toSortKey(key, found)],
+const singleKey = choice(
+  extremeKey,
+  pattern`in ${rangeField} order ${trailingDirection}`.map(toSortKey),
+  // Without a noun, "in the order of A" can mean the order in which A stands.
+  pattern`in order of ${rangeField.filter(({ label }) => label !== null)} ${trailingDirection}`.map(
+    toSortKey,
   ),
-  wrapped`in ${rangeField} order`.map((key) => [toSortKey(key, undefined)]),
-  pattern`${direction} (${BY}|of) ${rangeField}`.map(([found, key]) => [toSortKey(key, found)]),
-  pattern`${extreme} ${rangeField} (${FIRST})`.map(([found, key]) => [toSortKey(key, found)]),
-  direction.map((found) => [toSortKey(undefined, found)]).withCost(1),
+  pattern`${direction} (${BY}|of) ${rangeField}`.map(([found, key]) => toSortKey([key, found])),
+  direction.map((found) => toSortKey([null, found])).withCost(1),
+);
+
+/** What follows "sort": "by B, biggest first", "A to Z". */
+export const ordering = choice(
+  wrapped`(${BY}) ${list(sortKey, nextKey)}`,
+  singleKey.map((key) => [key]),
 );
 
 /** A list that has an order accepts a clause that repeats or completes it. */
@@ -103,21 +90,17 @@ export function sortBy(sortKeys: SortKey[]): Refinement {
     const [next, ...otherNext] = sortKeys;
     if (!current || !next) return found.limit ? null : { ...found, sortKeys };
 
-    const hasOneKey =
-      otherCurrent.length + otherNext.length === 0 &&
-      [current, next].some(({ key }) => key.kind === 'implicit');
-    const directed = [current, next].filter((key) => !hasDefaultDirection(key));
-    if (
-      !hasOneKey ||
-      directed.some(({ isDescending }) => isDescending !== directed[0]?.isDescending)
-    )
-      return null;
-
-    const key =
-      current.key.kind === 'implicit' &&
-      (next.key.kind !== 'implicit' || hasDefaultDirection(current))
-        ? next.key
-        : current.key;
-    return { ...found, sortKeys: [{ ...(directed[0] ?? current), key }] };
+    const hasSeveralKeys = otherCurrent.length + otherNext.length > 0 || (current.key && next.key);
+    const isContradicted =
+      current.direction &&
+      next.direction &&
+      current.direction.isDescending !== next.direction.isDescending;
+    // "The top 5, A to Z" selects by one order and shows another.
+    const isSecondOrder = found.limit && next.direction?.scale === 'text';
+    if (hasSeveralKeys || isContradicted || isSecondOrder) return null;
+    return {
+      ...found,
+      sortKeys: [{ key: current.key ?? next.key, direction: current.direction ?? next.direction }],
+    };
   };
 }

@@ -184,6 +184,7 @@ export const boundaries = mergeCategories(
   {
     remarks: [sameDayRemark],
     operands: [
+      pattern`${boundary} in which ${moment} (is|falls|lies)`.map(applyStep),
       pattern`${boundary} [that] ${moment} (is|falls) in`.map(applyStep),
       pattern`${pattern`${edge} of ${monthOffset}`.map(toMonthStep)} ${moment}`.map(applyStep),
       pattern`${edge.map((found) => toMonthStep([found, 0]))} of ${moment} 's month`.map(applyStep),

@@ -1,4 +1,4 @@
-import { choice, token } from '../../parser/combinators.ts';
+import { choice, optional, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
@@ -62,19 +62,29 @@ const durationForm = wrapped`[plain|decimal|regular|normal|total] [number of] ${
   (name): Step => restrictStep(['time'], (input) => convertDuration(input, name)),
 );
 
-const dayDuration = token(({ key }) => /^\d+d$/.test(key) || null);
 const SHOWS =
-  '[in numbers|numbers|it] (gives|shows|returns|displays|keeps (showing|giving)|comes (out|up) (as|with)|is (showing|giving)) [me]';
+  '[in numbers|numbers|it] (gives|shows|returns|displays|keeps (showing|giving)|comes (out|up) (as|with)|is (showing|giving)|makes it) [me]';
+
+const durationPart = token(({ key }) => /^\d+[wd]$/.test(key) || null);
+
+const complaint = wrapped`(${SHOWS}) ${choice<unknown>(
+  pattern`[${LIKE}] ${durationPart} ${optional(durationPart)}`,
+  phrase('a duration|a d (on|at) end|a d after it|weeks and days'),
+)}`;
+
+const difference = wrapped`[when i] [do|type|use] [=] ${choice(
+  pattern`${cellField} (minus|-|less) ${cellField}`.map(([end, start]) => ({ start, end })),
+  pattern`(take|subtract) ${cellField} from ${cellField}`.map(([start, end]) => ({ start, end })),
+)}`;
+
 const PLAIN_NUMBER = '[a] [plain|normal|regular|actual|real] number [of days]';
+const WISH = `(,|.|but|and) [but] [i] [only] (want|need|would like) [only] [(it|days) as] ${PLAIN_NUMBER}`;
 
 /** "D2-C2 gives me 11d, I want a plain number". */
-const dayCount =
-  pattern`[when i (do|type|use)] [=] ${cellField} (minus|-) ${cellField} [,] ${SHOWS} ${choice<unknown>(
-    wrapped`[${LIKE}] ${dayDuration}`,
-    phrase('a duration|a d (on|at) end|a d after it'),
-  )} (,|.|but|and) [but] [i] [only] (want|need) [only] ([it|days] as ${PLAIN_NUMBER}|${PLAIN_NUMBER})`.map(
-    ([end, start]) => createMeasure(['day', { start, end, isOrdered: true }]),
-  );
+const dayCount = choice(
+  pattern`${difference} [,] ${complaint} ${WISH}`.map(([interval]) => interval),
+  pattern`${complaint} ${difference} ${WISH}`.map(([, interval]) => interval),
+).map((interval) => createMeasure(['day', { ...interval, isOrdered: true }]));
 
 const timeDeclaration = pattern`${area} (is|are|has|holds|contains) [a] ${phraseTable({
   time: '(time|times) [of day|value]',

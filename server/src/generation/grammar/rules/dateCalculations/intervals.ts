@@ -226,11 +226,11 @@ const declaredInterval = choice(
 
 const SOMEONE =
   'someone|[each] (person|employee|student|child|member|pupil|patient|kid)|he|she|they|everyone';
-const AGE = `[current|their|his|her|(${SOMEONE}) 's] age|how old [(${SOMEONE}) (is|are|was|will be)|(is|are|was|were) (${SOMEONE})|will (${SOMEONE}) be]`;
+const AGE = `[current|their|his|her|(${SOMEONE}) 's] age [[at] last birthday]|how old [(${SOMEONE}) (is|are|was|will be)|(is|are|was|were) (${SOMEONE})|will (${SOMEONE}) be]`;
 const IN_YEARS = `[in [${WHOLE}] years]`;
 
 const birthDate = choice<Value>(
-  wrapped`(from|for|of|given|using|based on|if born on|[of someone] born on) [a] ${field}`,
+  wrapped`[,] (from|for|of|given|using|based on|if born on|[of someone] born on) [a] ${field}`,
   wrapped`(from|for|given|using|based on) date of birth ${cell}`.map((area) => ({
     kind: 'field',
     label: createLabel('date of birth'),

@@ -14,6 +14,7 @@ import {
   deferValue,
 } from '../../semantics/templates.ts';
 import {
+  createImplicitField,
   createNumberLiteral,
   type Step,
   type Value,
@@ -223,12 +224,17 @@ export const dateParts = mergeCategories(
       ),
       pattern`[what|which] ${part} [that] ${moment} (${FALLS}) [in|on|into|to]`.map(applyStep),
     ],
-    decisions: [dateFromParts],
+    decisions: [
+      dateFromParts,
+      wrapped`[in] (what|which) ${part} (was|were) (he|she|they|each (person|one)) (born|hired)`.map(
+        (apply) => apply(createImplicitField('date')),
+      ),
+    ],
     remarks: [nameSample, firstMonth, weekStart],
   },
   defineOptions({
     fullName:
-      '(spelled|spelt|written) out [in full]|in (full|words)|as a (word|name)|(full|complete|whole) (name|word)|not [a] number',
+      '(spelled|spelt|written) (out [in full]|in full)|in (full|words)|as a (word|name)|(full|complete|whole) (name|word)|not [a] number',
     shortName: 'abbreviated|shortened|short (form|version|name)|[as] [first] (3|three) letters',
     quarterLabel: `(${LIKE}|as|[shown|written|formatted] (as|like)) (q1|q2|q3|q4) [(,|/|or) q2 [[,|/] q3 [[,|/|or] q4]]|(to|-) q4] [etc]|with [a] q in front`,
     quarterNumber: '[as] [a number] [from] 1 (to|-|through) 4',

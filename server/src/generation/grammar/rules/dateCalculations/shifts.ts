@@ -1,4 +1,4 @@
-import { choice } from '../../parser/combinators.ts';
+import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { applyOperator } from '../../semantics/compileValue.ts';
@@ -7,6 +7,7 @@ import type { Scope } from '../../semantics/scope.ts';
 import { computeDate, computeNumber, computeTime } from '../../semantics/templates.ts';
 import {
   createAreaField,
+  createImplicitField,
   createNumberLiteral,
   type Step,
   type Value,
@@ -121,6 +122,7 @@ const amount = choice<Value>(
 );
 
 const offset = choice<Offset>(
+  phrase('[a|one] fortnight').map(() => ({ unit: 'week', amount: createNumberLiteral(2) })),
   pattern`[exactly] ${amount} ${unit}`.map(([found, name]) => ({ unit: name, amount: found })),
   pattern`[number of|however many] ${unit} [are|is|given] (in|from) ${area}`
     .map(([name, location]) => ({ unit: name, amount: createAreaField(location) }))
@@ -151,14 +153,30 @@ const trailingOffset = choice(
 const HAPPENS =
   'is|(runs|lasts) [for]|is valid [for|until]|ends|expires|starts|begins|renews|falls|(is|are) due|(has|have|needs|need) to (go out|be (sent|paid|done))|goes out';
 
+const computedDate = moment.filter(
+  (found) => found.kind === 'calculation' && found.type === 'date',
+);
+
 /** "Probation ends three months after E2" names the result and states it. */
 const statedDate =
-  pattern`[a|an|each] ${freeLabel.filter(({ words }) => !namesPeriod(words))} (${HAPPENS}) [on|at] ${moment.filter((found) => found.kind === 'calculation' && found.type === 'date')}`.map(
+  pattern`[a|an|each] ${freeLabel.filter(({ words }) => !namesPeriod(words))} (${HAPPENS}) [on|at] ${computedDate}`.map(
     ([, date]) => date,
   );
 
+const plannedDate =
+  pattern`(i|we) (send|post|need|pay|do|book|schedule|review) [out] [a|an] ${freeLabel} [on] ${computedDate}`.map(
+    ([, date]) => date,
+  );
+
+/** "The date on which they turn 65". */
+const birthday =
+  pattern`([on] (what|which) date|when|date [when|on which]) [does|do|will] (they|he|she|someone|each (person|employee|one)) [will] (turn|turns) ${integer} ${optional(wrapped`(from|given|based on|using) ${field}`)}`.map(
+    ([age, birthDate = createImplicitField('date')]) =>
+      toStep([{ unit: 'year', amount: createNumberLiteral(age) }, '+'])(birthDate),
+  );
+
 const dateQuestion = phrase(
-  `when is (that|it) [due]|when does (it|that) (end|expire|finish|run out)|(what|which) (date|day) is (that|it)|[what is|[i] (need|want)|give me|work out|calculate] ([that] [due|end|finish|expiry|renewal|delivery] date|deadline)`,
+  `when is (that|it) [due]|when does (it|that) (end|expire|finish|run out)|(what|which) (date|day) (is (that|it)|(would|will) (that|it) be)|[what is|[i] (need|want)|give me|work out|calculate] ([that] [due|end|finish|expiry|renewal|delivery] date|deadline)`,
 ).map(
   (): Step => (input) => (input.kind === 'calculation' && input.type === 'date' ? input : null),
 );
@@ -180,7 +198,7 @@ export const shifts = mergeCategories(
         toStep([{ unit: 'workday', amount: createNumberLiteral(1) }, '-'])(date),
       ),
     ],
-    decisions: [statedDate, wrapped`date (of|for) ${dateLiteral}`],
+    decisions: [statedDate, plannedDate, birthday, wrapped`date (of|for) ${dateLiteral}`],
     steps: [dateQuestion],
     requests: [
       pattern`same (date|day) as ${moment} [,] [but] ${offset} ${direction}`.map(

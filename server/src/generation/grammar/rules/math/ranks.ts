@@ -17,15 +17,13 @@ import { cellField, defineOptions, mergeCategories } from '../operations.ts';
 import { toColumn, toWholeRange } from './columns.ts';
 import { asNumber } from './numericSteps.ts';
 import { createGrowingRange } from './runningTotals.ts';
+import { UNORDERED_LABELS } from '../../semantics/sortKeys.ts';
 
 interface Ranking {
   ranked: Value;
   range?: Value;
   group?: Value;
 }
-
-/** For these, the better rank can belong to the lower or the higher value. */
-const UNORDERED_LABELS = /\b(time|price|cost|date|golf|error|duration|lap|age)\b/;
 
 function computeRank({ ranked, range: stated, group }: Ranking, scope: Scope): Value {
   const { reading } = scope;

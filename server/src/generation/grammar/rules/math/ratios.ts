@@ -25,6 +25,8 @@ import { createNumericStep } from './numericSteps.ts';
 import { PERCENT } from './rates.ts';
 import { createAggregate } from '../aggregates.ts';
 import { WITH_INPUTS } from './namedFormulas.ts';
+import { label } from '../labels.ts';
+import { rowNoun } from '../rowFilters.ts';
 
 const OLD_LABELS =
   /\b(old|last|previous|prior|original|start|starting|before|initial|opening|purchase|buy|budget|baseline)\b/;
@@ -109,6 +111,9 @@ const shareOfTotal = choice(
   pattern`[each|every] ${field} (as a|'s) (${SHARE}) of ${rangeField} (total|sum)`.map(
     ([part, whole]) =>
       computePercent`${part}/${createAggregate('SUM', { values: [whole], condition: undefined })}`,
+  ),
+  pattern`what (${SHARE}) of (${TOTAL}) (of|in) ${rangeField} (is|does) each ${choice<unknown>(rowNoun, label)} [make up|represent]`.map(
+    ([part]) => computeShare(part),
   ),
   wrapped`what (${SHARE}) of (${TOTAL}) (is|does) [each] ${field} [make up|represent]`.map((part) =>
     computeShare(part),

@@ -68,7 +68,7 @@ function createCellAbove(input: Value): Calculation {
 const RUNNING = 'running|cumulative|rolling|accumulated';
 
 const runningFunction = phraseTable({
-  SUM: `(${RUNNING}) (total|totals|sum|tally)|cumsum`,
+  SUM: `(${RUNNING}) (total|totals|sum|tally)|cumsum|total that (builds up|accumulates|grows) [as it goes down] [,]`,
   AVERAGE: '(running|cumulative) (average|mean)',
   MAX: '(running|cumulative) (max|maximum|high)',
   MIN: '(running|cumulative) (min|minimum|low)',

@@ -5,17 +5,11 @@ import { isImported, LINK_ROLE } from '../../semantics/imports.ts';
 import type { ListValue } from '../../semantics/lists.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { createArgument } from '../../semantics/roles.ts';
-import {
-  createAreaField,
-  createScalar,
-  createTextLiteral,
-  type Value,
-} from '../../semantics/values.ts';
+import { createAreaField, createTextLiteral, type Value } from '../../semantics/values.ts';
 import { createListValue } from '../arrays/listValues.ts';
 import type { Category } from '../nonterminals.ts';
-import { area, cell, sheetName } from '../references.ts';
-import { compileValue } from '../../semantics/compileValue.ts';
-import { cellField, requireWord } from '../operations.ts';
+import { area, cell } from '../references.ts';
+import { requireWord } from '../operations.ts';
 import { freeLabel } from '../labels.ts';
 import { phrase } from '../../parser/phrase.ts';
 
@@ -70,20 +64,7 @@ const importedRange = requireWord(
   };
 });
 
-/** "Show B4 from Table 2" needs no function. */
-const linkedCell =
-  wrapped`[${IMPORT}|link [to]|reference|refer to|mirror] ${cellField.filter(({ area: location }) => Boolean(location?.sheetName))} [here|(into|in|on) this (cell|table|sheet)]`.map(
-    (found) => createScalar('unknown', (scope) => compileValue(found, scope)),
-  );
-
 export const imports: Category = {
-  decisions: [
-    importedRange.filter((_, { dialect }) => dialect.target === 'sheets').withCost(-1),
-    linkedCell,
-  ],
-  remarks: [
-    link,
-    wrapped`(of|on|in|from) its ${sheetName}`.withFacts((name) => ({ kind: 'sheet', name })),
-    requireWord(/^(link|url|https:.*)$/, phrase(`(from|of|in) ${FILE}`)),
-  ],
+  decisions: [importedRange.filter((_, { dialect }) => dialect.target === 'sheets').withCost(-1)],
+  remarks: [link, requireWord(/^(link|url|https:.*)$/, phrase(`(from|of|in) ${FILE}`))],
 };

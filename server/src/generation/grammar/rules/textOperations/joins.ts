@@ -1,4 +1,4 @@
-import { choice, list } from '../../parser/combinators.ts';
+import { choice, list, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
@@ -193,7 +193,8 @@ const pair = choice(
     .withCost(1),
 );
 
-const separatorRemark = choice(
+const separatorRemark = choice<Value>(
+  wrapped`with word ${token(({ kind, text }) => (kind === 'word' ? createTextLiteral(` ${text} `) : null))} (${BETWEEN})`,
   wrapped`(with|using|put|and) [only] ${delimiter} [${BETWEEN}]`,
   wrapped`${delimiter} (${BETWEEN}|separated|delimited)`,
   wrapped`(separated|split|divided|delimited) (by|with) ${delimiter}`,

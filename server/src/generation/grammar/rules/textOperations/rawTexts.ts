@@ -10,7 +10,7 @@ import { markedText, quotedText } from '../texts.ts';
 
 // Texts that consist of more than words: "INV-", "dd/mm/yyyy", "Lopez, Maria", a comma.
 
-export const LIKE = '[something] like|eg [.]|e . g [.]|for example|such as';
+export const LIKE = '[something] like|eg [.]|e . g [.]|for example|such as|as in';
 
 const MAX_TOKEN_COUNT = 14;
 

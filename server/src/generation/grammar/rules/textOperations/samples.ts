@@ -14,7 +14,7 @@ import { phrase, phraseTable } from '../../parser/phrase.ts';
 
 const LOOKS_LIKE = `[all|always] (look|looks) [something] like [this] [:]|(is|are) [all] [formatted|written|typed|stored] (${LIKE})|(is|are) (formatted|written|typed|stored) as`;
 const BECOMES =
-  '[should|would|will] (becomes|become|gives|give|goes to|turns into|turn into|returns|(shows|show|comes out|come out|ends up|end up) as|rounds [up|down] to)';
+  '[should|would|will] (becomes|become|reads|gives|give|goes to|turns into|turn into|returns|(shows|show|comes out|come out|ends up|end up) as|rounds [up|down] to)';
 
 /** A cell address or a column letter is part of the request instead. */
 const exampleText = rawText.filter(
@@ -24,7 +24,7 @@ const exampleText = rawText.filter(
 );
 
 function hasSample({ tokens }: ParseInput): boolean {
-  return tokens.some(({ key }) => /^(like|eg|example|such)$/.test(key));
+  return tokens.some(({ key }) => /^(like|eg|e|example|such|as)$/.test(key));
 }
 
 const sampleList = choice(

@@ -1,0 +1,93 @@
+import { isCell, isSingleColumn } from './areas.ts';
+import { type Condition, getTests } from './conditions.ts';
+import { toColumnScope } from './rangeScope.ts';
+import { assertValid } from './Reading.ts';
+import {
+  getFieldType,
+  isCompatibleType,
+  type ResolvedField,
+  resolveField,
+} from './resolveField.ts';
+import { type Scope, withSubject } from './scope.ts';
+import { createImplicitField, type Value } from './values.ts';
+
+/** What the words of a direction describe: "highest" a number, "oldest" a date, "best" merit. */
+export type Scale = 'number' | 'date' | 'text' | 'merit' | 'unknown';
+
+export interface SortKey {
+  /** Null if only a direction is stated. */
+  key: Value | null;
+  /** Null if only a key is stated, which means ascending. */
+  direction: { isDescending: boolean; scale: Scale } | null;
+}
+
+export interface ResolvedSortKey {
+  key: ResolvedField;
+  isDescending: boolean;
+}
+
+/** For these, the better value can be the lower or the higher one. */
+export const UNORDERED_LABELS =
+  /\b(time|price|cost|date|golf|error|duration|lap|age|rank|position)\b/;
+
+/** "Under 100, smallest first" sorts by the column that it compares. */
+function findComparedColumn(condition: Condition | undefined): Value | null {
+  const subjects = (condition ? getTests(condition) : []).flatMap((test) =>
+    test.kind === 'comparison' && test.operator !== '=' && test.operator !== '<>'
+      ? test.subject
+      : [],
+  );
+  return subjects.length === 1 ? (subjects[0] ?? null) : null;
+}
+
+function inferKey(
+  scale: Scale,
+  columns: ResolvedField[],
+  condition: Condition | undefined,
+  scope: Scope,
+): ResolvedField {
+  const type = scale === 'merit' ? 'number' : scale;
+  const [onlyColumn = null] =
+    columns.length === 1 ? columns.filter(({ area }) => isSingleColumn(area)) : [];
+  const compared = type === 'number' || type === 'date' ? findComparedColumn(condition) : null;
+
+  // In "A where B is over 5, highest first", either column can be meant.
+  const isOwnOrder = onlyColumn && isCompatibleType(getFieldType(onlyColumn), type);
+  const subject = isOwnOrder ? onlyColumn : compared;
+  const key = resolveField(createImplicitField(type), withSubject(scope, subject));
+
+  const isSubject = (field: Value | null): boolean =>
+    field !== null && resolveField(field, scope).area.firstColumn === key.area.firstColumn;
+  assertValid(
+    isSubject(subject) || getFieldType(key) !== 'unknown',
+    'an order by a column of unknown type',
+  );
+  assertValid(
+    !compared || isSubject(compared) || getFieldType(key) !== 'unknown',
+    'an order by one of two columns',
+  );
+  return key;
+}
+
+export function resolveSortKey(
+  { key: stated, direction }: SortKey,
+  context: { columns: ResolvedField[]; condition: Condition | undefined },
+  outerScope: Scope,
+): ResolvedSortKey {
+  const scope = toColumnScope({ ...outerScope, subject: null });
+  const { isDescending = false, scale = 'unknown' } = direction ?? {};
+  const key = stated
+    ? resolveField(stated, scope)
+    : inferKey(scale, context.columns, context.condition, scope);
+  const label = key.label?.words.join(' ') ?? '';
+  assertValid(isSingleColumn(key.area) && !isCell(key.area), 'a sort key that is no column');
+  assertValid(scale !== 'merit' || !UNORDERED_LABELS.test(label), 'no order of merit');
+
+  // The oldest has the earliest date, but the highest age.
+  const isAge = scale === 'date' && /\bage$/.test(label);
+  assertValid(
+    scale !== 'date' || isAge || isCompatibleType(getFieldType(key), 'date'),
+    'an order of dates on another type',
+  );
+  return { key, isDescending: isDescending !== isAge };
+}
