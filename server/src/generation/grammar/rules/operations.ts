@@ -29,6 +29,7 @@ export const CONVERT = 'convert|turn|change|make|put|format|show|display|write|e
 /** The input of an operation: a value, or "it" for a field that another clause declares. */
 export const source = choice<Value>(
   operand,
+  wrapped`(each|every) ${field}`.withFacts(() => ({ kind: 'fillDown' })).withCost(1),
   phrase('it|them|that|this|these|those|each [one]').map(() => IMPLICIT),
 );
 
@@ -77,6 +78,11 @@ export function asNamedResult(result: Value | null): NamedResult | null {
   return result?.kind === 'calculation' ? { ...result, isNamed: true } : null;
 }
 
+/** After a mere noun, another noun continues it: "the peak revenue month". */
+function isLocated(input: Value): boolean {
+  return input.kind === 'implicit' || (input.kind === 'field' && input.area !== null);
+}
+
 /** An operation that is a noun: "the last word of A2", or "keep the last word". */
 export function defineNoun(noun: Parser<Step>, prepositions = 'of|from|in|out of|for'): Category {
   const applied = pattern`${noun} ${prepositions} ${source}`.map(applyStep).map(asNamedResult);
@@ -84,7 +90,7 @@ export function defineNoun(noun: Parser<Step>, prepositions = 'of|from|in|out of
     wrapped`[its|their] ${noun} [only|on its own]`.map(
       (apply): Step =>
         (input) =>
-          isField(input) ? asNamedResult(apply(input)) : null,
+          isLocated(input) ? asNamedResult(apply(input)) : null,
     ),
     wrapped`${EXTRACT} [its|their] ${noun} [only|out]`.map(
       (apply): Step =>

@@ -6,7 +6,7 @@ import { isFilled } from './compileAggregate.ts';
 import { joinNodes } from './compileCondition.ts';
 import { compileValue } from './compileValue.ts';
 import { type Condition, getConditionValues, join } from './conditions.ts';
-import { findTable, type List, type Summary } from './lists.ts';
+import { findTable, getSubject, type List, type Summary } from './lists.ts';
 import {
   compileWhere,
   getColumnName,
@@ -136,7 +136,10 @@ export function compileQuery(list: List, outerScope: Scope): FormulaNode {
     'QUERY outside Sheets, or distinct rows',
   );
 
-  const { condition } = selectRows({ values: list.columns, condition: list.condition }, scope);
+  const { condition } = selectRows(
+    { values: list.columns, condition: list.condition, subject: getSubject(list) },
+    scope,
+  );
   const table = getTable(list, condition, scope);
   const context = { table, scope };
   const orders = (list.sortKeys ?? []).map((sortKey) => resolveOrder(sortKey, list, context));

@@ -5,15 +5,21 @@ import { type Area, isCell, isSingleColumn, listColumnIndexes } from './areas.ts
 import { isFilled } from './compileAggregate.ts';
 import { compileCondition } from './compileCondition.ts';
 import { compileValue } from './compileValue.ts';
-import { type Condition, getMembers, join } from './conditions.ts';
-import { FIRST_DATA_ROW, isUnbounded, needsBoundedRows, toColumnScope } from './rangeScope.ts';
+import { type Condition, getConditionValues, getMembers, join } from './conditions.ts';
+import {
+  FIRST_DATA_ROW,
+  getRangeAreas,
+  isUnbounded,
+  needsBoundedRows,
+  toColumnScope,
+} from './rangeScope.ts';
 import { assertValid } from './Reading.ts';
 import { isLiteralEquality, isSameSubject } from './resolveCondition.ts';
 import { type ResolvedField, resolveField } from './resolveField.ts';
 import { selectRows } from './rowSet.ts';
 import { type Scope, toRowScope } from './scope.ts';
 import { type ResolvedSortKey, resolveSortKey, type SortKey } from './sortKeys.ts';
-import { type Calculation, createAreaField, type Value } from './values.ts';
+import { type Calculation, createAreaField, createImplicitField, type Value } from './values.ts';
 
 export interface Summary {
   name: 'sum' | 'avg' | 'count' | 'min' | 'max';
@@ -85,13 +91,30 @@ function showsOnlyCriterion({ columns, condition, rangeScope }: Selection): bool
   );
 }
 
+/** A condition without a subject falls on the first column of the list, which can be a block. */
+function assertSingleColumnTests(condition: Condition | undefined, scope: Scope): void {
+  const areas = (condition ? getConditionValues(condition) : []).flatMap((value) =>
+    getRangeAreas(value, scope),
+  );
+  assertValid(areas.every(isSingleColumn), 'a condition on a block of columns');
+}
+
+/** What a condition without a subject tests: the only column, or else a declared one. */
+export function getSubject({ columns: [column, ...others], summaries }: List): Value {
+  return column && others.length === 0 && !summaries ? column : createImplicitField('unknown');
+}
+
 function resolveSelection(list: List, scope: Scope): Selection {
   const columns = resolveColumns(list, scope);
   const sortKeys = (list.sortKeys ?? []).map((key) =>
     resolveSortKey(key, { columns, condition: list.condition }, scope),
   );
   const rowSet = selectRows(
-    { values: [...columns, ...sortKeys.map(({ key }) => key)], condition: list.condition },
+    {
+      values: [...columns, ...sortKeys.map(({ key }) => key)],
+      condition: list.condition,
+      subject: getSubject(list),
+    },
     scope,
   );
   const rangeScope = rowSet.createScope(needsBoundedRows(scope) ? 'bounded' : 'belowHeader');
@@ -102,6 +125,7 @@ function resolveSelection(list: List, scope: Scope): Selection {
     sortKeys.length === 0 || isSingleColumn(area) || area.firstRow !== 1,
     'a header row that may be sorted',
   );
+  assertSingleColumnTests(rowSet.condition, rangeScope);
   assertValid(!showsOnlyCriterion(selection), 'a list of one repeated value');
   return selection;
 }

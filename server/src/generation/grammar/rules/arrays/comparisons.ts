@@ -22,7 +22,7 @@ const values = choice<unknown>(
 
 const repetition = phraseTable({
   once: `${APPEAR} [exactly|only] once [only]`,
-  repeated: `${APPEAR} (more than once|twice or more|at least twice|multiple times)|(that|which) (repeat|are (repeated|duplicated))`,
+  repeated: `${APPEAR} (more (than|then) once|twice or more|at least twice|multiple times)|(that|which) (repeat|are (repeated|duplicated))`,
 });
 
 const byRepetition = choice<readonly [Value, 'once' | 'repeated']>(

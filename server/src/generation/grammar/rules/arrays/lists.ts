@@ -79,7 +79,7 @@ const refinement = choice<Refinement>(
     .map(() => sortBy(DEFAULT_ORDER))
     .withCost(4),
   phrase(
-    `[with] (no|without [any]|remove|removing|minus) (${DUPLICATES})|[with] (${DUPLICATES}) removed|[${LIST}|show] each [one|name|value|item] [listed|mentioned|shown|appearing] [only] (once|one time) [only]|[only] once each|(${DISTINCT}) [ones|values] only|deduped|deduplicated|[with] (nobody|no one|nothing|none) [listed|appearing] twice`,
+    `[with] (no|without [any]|remove|removing|minus) (${DUPLICATES})|[with] (${DUPLICATES}) removed|[${LIST}|show] each [one|name|value|item] [listed|mentioned|shown|appearing] [only] (once|one time) [only]|[only] once each|[only] one of each|(${DISTINCT}) [ones|values] only|deduped|deduplicated|[with] (nobody|no one|nothing|none) [listed|appearing] twice`,
   ).map((): Refinement => (found) => (found.limit ? null : { ...found, isDistinct: true })),
   wrapped`([only] [show|keep|take] [only] (first|top)|limit [it] [to]|limited to|max) ${limit} [rows|results] [only]`.map(
     (count): Refinement =>

@@ -64,7 +64,7 @@ const reversed = choice(
 ).map((range) => computeNumber`SORTBY(${toRange(range)},SEQUENCE(ROWS(${toRange(range)})),-1)`);
 
 const sequence =
-  pattern`[list [of]|generate|make a list of|sequence of|spill] [whole|serial|row] numbers [from] ${integer} (to|through|-) ${integer} ${optional(wrapped`in steps of ${integer}`)}`.map(
+  pattern`[list [of]|generate|make a list of|sequence of|spill] ([whole|serial|row] numbers [from]|count from) ${integer} (to|through|-) ${integer} ${optional(wrapped`(in steps of|going up (by|in)|step) ${integer}`)}`.map(
     ([first, last, step = 1]) => {
       const count = Math.floor((last - first) / step) + 1;
       if (last <= first || step === 0) return null;
@@ -75,7 +75,7 @@ const sequence =
   );
 
 const endRows =
-  pattern`[list] [only] ${phraseTable({ 1: 'first', '-1': 'last' })} ${integer.filter((count) => count > 1)} rows (of|from|in) ${boundedField}`.map(
+  pattern`[list] [only] ${phraseTable({ 1: 'first', '-1': 'last' })} ${integer.filter((count) => count > 1)} (rows|values|entries|items) (of|from|in) ${boundedField}`.map(
     ([sign, count, range]) => computeNumber`TAKE(${toRange(range)},${Number(sign) * count})`,
   );
 

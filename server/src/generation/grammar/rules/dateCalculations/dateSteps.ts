@@ -8,7 +8,7 @@ import { choice } from '../../parser/combinators.ts';
 import { wrapped } from '../../parser/pattern.ts';
 
 export const WORKDAYS =
-  '[net] (working|business|work|week) (day|days)|workday|workdays|weekday|weekdays';
+  '[net] (working|business|work|week|school) (day|days)|workday|workdays|weekday|weekdays';
 
 type MomentType = 'date' | 'time';
 

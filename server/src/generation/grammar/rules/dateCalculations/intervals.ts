@@ -1,7 +1,8 @@
+import { createCall } from '../../../../formula/syntax/builders.ts';
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
-import { applyOperator } from '../../semantics/compileValue.ts';
+import { applyOperator, compileRange } from '../../semantics/compileValue.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { resolveField } from '../../semantics/resolveField.ts';
 import { createArgument, findRole, getLabelText, getRole } from '../../semantics/roles.ts';
@@ -11,11 +12,12 @@ import {
   type Calculation,
   createImplicitField,
   createNumberLiteral,
+  createScalar,
   isField,
   type Value,
 } from '../../semantics/values.ts';
 import { TODAY } from '../dates.ts';
-import { field } from '../fields.ts';
+import { field, rangeField } from '../fields.ts';
 import { number } from '../numbers.ts';
 import { defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { moment, toMoment, WORKDAYS } from './dateSteps.ts';
@@ -131,6 +133,12 @@ function measure(unit: Unit, stated: Interval, scope: Scope): Value {
 export function createMeasure([unit, interval]: readonly [Unit, Interval]): Calculation {
   return deferValue('number', [interval.start, interval.end], (scope) =>
     measure(unit, interval, scope),
+  );
+}
+
+function findExtremeDate(name: 'MIN' | 'MAX', dates: Value): Value {
+  return createScalar('date', (scope) =>
+    createCall(name, [compileRange(dates, scope, 'wholeColumn')]),
   );
 }
 
@@ -281,14 +289,31 @@ export const intervals = mergeCategories(
       pattern`[${HOW_MANY}] ${unit} (overdue|past due) [(as of|as at) today] [,] (going by|based on|from|for|using|is) ${moment}`.map(
         ([name, start]) => createMeasure([name, { start, end: TODAY, isOrdered: true }]),
       ),
+      pattern`[${HOW_MANY}] ${unit} ${PASSED} (between|from) (first|earliest|oldest) [date] (and|to) (last|latest|newest|most recent) ${rangeField}`.map(
+        ([name, dates]) =>
+          createMeasure([
+            name,
+            {
+              start: findExtremeDate('MIN', dates),
+              end: findExtremeDate('MAX', dates),
+              isOrdered: true,
+            },
+          ]),
+      ),
       pattern`how many ${unit} (ago (was|is)|old is) ${moment}`.map(([name, start]) =>
         createMeasure([name, { start, end: TODAY, isOrdered: true }]),
       ),
-      pattern`${field} (minus|-) ${field} [,] (in|as) [a number of] ${unit}`.map(
+      pattern`${field} (minus|-) ${field} [,] (in|as) [a [plain] number of] ${unit}`.map(
         ([end, start, name]) => createMeasure([name, { start, end, isOrdered: true }]),
       ),
     ],
-    decisions: [declaredInterval, age],
+    decisions: [
+      declaredInterval,
+      age,
+      pattern`age in ${unit} (from|of|for|since) ${field}`
+        .map(([name, start]) => createMeasure([name, { start, end: TODAY, isOrdered: true }]))
+        .withCost(1),
+    ],
     remarks: [breakLength],
   },
   defineOptions({

@@ -29,6 +29,7 @@ import {
   defineNoun,
   defineOptions,
   mergeCategories,
+  requireWord,
 } from '../operations.ts';
 import { LIKE } from '../textOperations/rawTexts.ts';
 import { createDateStep, moment } from './dateSteps.ts';
@@ -90,13 +91,17 @@ const getFiscalYear: Part = (date, scope) => {
   return computeNumber`YEAR(${date})-IF(MONTH(${date})<${firstMonth},1,0)`;
 };
 
+/** After "our school year starts in September", a bare "year" is that one. */
+const getYear: Part = (date, scope) =>
+  findRole('firstMonth', null, scope) ? getFiscalYear(date, scope) : computeNumber`YEAR(${date})`;
+
 const FISCAL = 'fiscal|financial|tax|academic|school';
 const SHORT = 'short|abbreviated|(3|three) [-] letter|3-letter|three-letter';
 const QUARTER = '[calendar] quarter [number|of year]';
 const WEEKDAY = 'day of week|weekday|week day';
 
 const PARTS: [names: string, type: ValueType, part: Part][] = [
-  ['[4 digit] year [number|part]', 'number', (date) => computeNumber`YEAR(${date})`],
+  ['[4 digit] year [number|part]', 'number', getYear],
   ['month [number|part]|number of month', 'number', (date) => computeNumber`MONTH(${date})`],
   ['[full] (month name|name of month)', 'text', getName('m')],
   ['month', 'text', requireOption(['shortName', 'fullName'], getName('m'))],
@@ -222,6 +227,7 @@ export const dateParts = mergeCategories(
       pattern`(what|which) ${part} (was|were) (he|she|they|someone|it|i) ${moment} [in|on]`.map(
         applyStep,
       ),
+      pattern`${requireWord(/^(left|remaining)$/, part)} after ${moment}`.map(applyStep),
       pattern`[what|which] ${part} [that] ${moment} (${FALLS}) [in|on|into|to]`.map(applyStep),
     ],
     decisions: [
@@ -235,7 +241,7 @@ export const dateParts = mergeCategories(
   defineOptions({
     fullName:
       '(spelled|spelt|written) (out [in full]|in full)|in (full|words)|as a (word|name)|(full|complete|whole) (name|word)|not [a] number',
-    shortName: 'abbreviated|shortened|short (form|version|name)|[as] [first] (3|three) letters',
+    shortName: 'abbreviated|shortened|short [form|version|name]|[as] [first] (3|three) letters',
     quarterLabel: `(${LIKE}|as|[shown|written|formatted] (as|like)) (q1|q2|q3|q4) [(,|/|or) q2 [[,|/] q3 [[,|/|or] q4]]|(to|-) q4] [etc]|with [a] q in front`,
     quarterNumber: '[as] [a number] [from] 1 (to|-|through) 4',
     namedAfterEnd: `${NAMED_AFTER} year it ends [in]`,

@@ -138,8 +138,8 @@ const operator = phraseTable<Sign>({
   '-': 'minus|-|less|subtract|take off',
 });
 const direction = phraseTable<Sign>({
-  '+': 'later|after [that|it]|forward|on',
-  '-': 'earlier|before [that|it]|back',
+  '+': 'later|after (that|it)|forward',
+  '-': 'earlier|before (that|it)',
 });
 
 const DATE =
@@ -210,6 +210,9 @@ export const shifts = mergeCategories(
       pattern`(subtract|take [away]|deduct|go back) ${offset} (from|off) ${moment}`
         .map(([found, date]) => toStep([found, '-'])(date))
         .withCost(-1),
+      pattern`(postpone|delay|extend|push) ${moment} [back] by ${offset} [[,] so later]`.map(
+        ([date, found]) => toStep([found, '+'])(date),
+      ),
       pattern`(move|push|shift) ${moment} ${phraseTable<Sign>({ '+': 'forward|out|on', '-': 'earlier' })} [by] ${offset}`.map(
         ([date, sign, found]) => toStep([found, sign])(date),
       ),

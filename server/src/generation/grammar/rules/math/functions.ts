@@ -84,6 +84,11 @@ const shareCount = choice<Value>(
   )} [people|friends|of us]`,
 );
 
+const rescaled =
+  pattern`(scale|rescale|convert|turn) ${field} (from [[a] (mark|score)] out of|out of) ${divisor} (to|into) [[a] (mark|score)] out of ${divisor}`.map(
+    ([score, oldMaximum, newMaximum]) => computeNumber`${score}/${oldMaximum}*${newMaximum}`,
+  );
+
 const bound = choice<Value | number>(integer, cellField);
 
 export const functions = mergeCategories(
@@ -108,6 +113,7 @@ export const functions = mergeCategories(
     ],
     requests: [
       quotient,
+      rescaled,
       pattern`(split|share|divide) ${source} [evenly|equally] ${shareCount} [evenly|equally]`.map(
         ([amount, count]) => applyArithmetic('/', amount, count),
       ),

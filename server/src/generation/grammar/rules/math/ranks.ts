@@ -68,6 +68,10 @@ const OTHERS =
 const group = wrapped`[separately] (within|in|inside|per|by|for) (each|its [own]|their [own]|same) ${field}`;
 
 const ranking = choice<Ranking>(
+  pattern`(rank|ranking|position) ${group} (by|on|based on) ${field}`.map(([within, ranked]) => ({
+    ranked,
+    group: within,
+  })),
   pattern`${RANK} [each|every|everyone by|each (row|one) by] ${field} [(${AMONG}) (${OTHERS})] ${optional(choice(group, wrapped`(within|per) ${field.filter(({ label }) => label !== null)}`))}`.map(
     ([ranked, within]) => ({ ranked, group: within }),
   ),
@@ -101,7 +105,7 @@ function listOrderPhrases(extreme: string, opposite: string): string {
     |${FIRST} (is|=|for|being|goes to) (${extreme}) ${MEASURE}|[from] (${extreme}) to (${opposite}))`;
 }
 
-const HIGH = `${HIGHEST}|high|most|higher|bigger`;
+const HIGH = `${HIGHEST}|high|most|higher|bigger|longest`;
 const LOW = `${LOWEST.replace('|worst', '')}|low|least|lower|fastest|quickest|shortest|fewest|earliest`;
 const TIES = 'ties|tied (scores|values|ones|people)|equal (scores|values)|a tie';
 

@@ -38,7 +38,7 @@ const DECIMALS =
 const CURRENCY = 'dollar|dollars|pound|pounds|euro|euros';
 
 const NAMED_MULTIPLES = {
-  1: `(whole|full) [number|numbers|one|${CURRENCY}|unit|units|hour|hours|day|days|box|boxes|point|kg|mile|year|years]|integer|${CURRENCY}|one|unit`,
+  1: `(whole|full) [number|numbers|one|${CURRENCY}|unit|units|hour|hours|day|days|box|boxes|point|mark|kg|mile|year|years]|integer|${CURRENCY}|one|unit`,
   0.01: 'cent|cents|penny|pence|hundredth|whole (cent|cents|penny)',
   0.05: 'nickel',
   0.1: 'tenth|dime',
@@ -170,7 +170,7 @@ export const rounding = mergeCategories(
   ),
   defineNoun(phrase('(whole number|integer) (part|portion)').map(() => toStep('down'))),
   defineNoun(
-    phrase('(decimal|fractional) (part|portion)').map(() =>
+    phrase('(decimal|fractional|cents) (part|portion)').map(() =>
       createNumericStep((input) => computeNumber`${input}-TRUNC(${input})`),
     ),
   ),

@@ -42,7 +42,7 @@ const link = choice<Value>(
 ).withFacts((found) => createArgument(LINK_ROLE, found));
 
 const IMPORT =
-  'importrange|import range|import|(bring|pull) (in|over)|pull|bring|copy [over]|fetch|grab|get';
+  'importrange|import range|import|link to|(bring|pull) (in|over)|pull|bring|copy [over]|fetch|grab|get';
 
 /** The range itself, until a later clause refines it into a QUERY. */
 const importedRange = requireWord(

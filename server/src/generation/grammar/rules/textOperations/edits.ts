@@ -160,6 +160,9 @@ export const edits = mergeCategories(
         /^(off|out)$/,
         pattern`(take|cut|knock) ${removable} [off|out] (of|off|from) ${source}`,
       ).map(applyStep),
+      pattern`(everything|all) (in|of|from) ${source} (but|except [for]|apart from) ${removable}`.map(
+        ([text, apply]) => apply(text),
+      ),
       wrapped`trim ${source}`.map(trim),
       pattern`trim (spaces|whitespace) (${FROM}|around) ${source}`
         .map(([text]) => trim(text))

@@ -1,6 +1,6 @@
 import { choice, list, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { phrase } from '../../parser/phrase.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
 import { callFunction, compileValue } from '../../semantics/compileValue.ts';
 import { compileList, type List, toList } from '../../semantics/lists.ts';
@@ -37,6 +37,7 @@ import { delimiter, fragment, symbol } from './rawTexts.ts';
 import { asJoin } from './textSteps.ts';
 import { integer } from '../numbers.ts';
 import { dateForm } from '../dateCalculations/formats.ts';
+import { lowerCaseText } from '../texts.ts';
 
 const MAX_REPEAT_COUNT = 20;
 
@@ -199,9 +200,9 @@ const separatorRemark = choice<Value>(
   wrapped`${delimiter} (${BETWEEN}|separated|delimited)`,
   wrapped`(separated|split|divided|delimited) (by|with) ${delimiter}`,
   phrase('[as a] comma-separated [list]').map(() => createTextLiteral(', ')),
-  phrase('[each [one]] on (its own|a new|separate|their own) (line|lines)').map(
-    () => computeText`CHAR(10)`,
-  ),
+  phrase(
+    '[each [one]] on (its own|a new|separate|their own|two|2) (line|lines) [in (same|one) cell]',
+  ).map(() => computeText`CHAR(10)`),
 ).withFacts((found) => createArgument('separator', found));
 
 const pieces = choice<Value[]>(
@@ -268,6 +269,11 @@ const joinedList =
     ([column, condition]) => joinList({ columns: [column], condition }),
   );
 
+const listSeparator = choice<Value>(
+  wrapped`${delimiter} (separated|delimited)`,
+  phrase('comma-separated').map(() => createTextLiteral(', ')),
+).withFacts((found) => createArgument('separator', found));
+
 const inOneCell = phrase(
   `[all] [(${JOIN}|put|joined|combined) [them]] [all] (in|into) (one|a single) (cell|string)|(joined|(${JOIN}) them) [together]`,
 ).map((): Step => (input) => {
@@ -287,7 +293,7 @@ export const joins = mergeCategories(
         .map((found) => joinPieces(found, true))
         .withCost(-1),
       requireWord(
-        /^(joined|combined|merged|concatenated|together|separated|between|one)$/,
+        /^(joined|combined|merged|concatenated|together|separated|between|one|lines)$/,
         wrapped`${pieces} [joined|combined|merged|concatenated|stuck] ${TOGETHER}`,
       )
         .map((found) => joinPieces(found, false))
@@ -300,6 +306,13 @@ export const joins = mergeCategories(
             !tokens.some(({ key }) => /^(if|otherwise|else|where|when)$/.test(key)),
         )
         .map(concatenate),
+      // "With a space" marks even a plain word as text: "put km after C2 with a space".
+      pattern`(${ADD}) ${choice(fragment, lowerCaseText)} ${phraseTable({ before: AT_START, after: AT_END })} [of] ${source} [,] with a space [${BETWEEN}]`.map(
+        ([{ value }, side, text]) =>
+          side === 'before'
+            ? prepend(createTextLiteral(`${value} `))(text)
+            : append(createTextLiteral(` ${value}`))(text),
+      ),
       pattern`(prefix|prepend) ${source} with ${literal}`.map(([text, prefix]) =>
         prepend(prefix)(text),
       ),
@@ -321,6 +334,9 @@ export const joins = mergeCategories(
       ),
     ],
     decisions: [
+      pattern`${listSeparator} list [in one cell] of ${rangeField} ${trailingFilter} ${TOGETHER}`.map(
+        ([, column, condition]) => joinList({ columns: [column], condition }),
+      ),
       nameJoin.withCost(2),
       requireWord(
         /^(one|single|separated|together|between|textjoin|comma-separated|with)$/,

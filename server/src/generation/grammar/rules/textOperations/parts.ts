@@ -48,7 +48,7 @@ const instance = choice(
   phrase('last|final').map(() => -1),
 );
 
-export const occurrence = pattern`${optional(instance)} ${choice(delimiter, fragment)}`.map(
+export const occurrence = pattern`[any] ${optional(instance)} ${choice(delimiter, fragment)}`.map(
   ([found = 1, marker]): Occurrence => ({ marker, instance: found }),
 );
 
