@@ -1,4 +1,4 @@
-import type { Token } from '../tokens/token.ts';
+import { isTitleCase } from '../tokens/token.ts';
 import { choice } from './combinators.ts';
 import { type Match, Parser, type ParseState } from './Parser.ts';
 
@@ -41,11 +41,6 @@ function parseAlternatives(parts: string[], source: string, closer?: string): Ph
   return alternatives;
 }
 
-function getKeywordCost({ isCapitalized, startsSentence, text }: Token): number {
-  const isTitleCase = isCapitalized && /^\p{Lu}\p{Ll}/u.test(text);
-  return isTitleCase && !startsSentence ? CAPITALIZED_KEYWORD_COST : 0;
-}
-
 /** The state from which `item` leads to `next`. */
 function createState(item: PhraseItem, next: PhraseState): PhraseState {
   if (typeof item === 'string') return { transitions: new Map([[item, [next]]]), isFinal: false };
@@ -77,7 +72,7 @@ function matchPhrase(initial: PhraseState, state: ParseState, index: number): Ma
     const targets: PhraseState[] = [];
     for (const { transitions } of current) targets.push(...(transitions.get(next.key) ?? []));
     current = targets;
-    if (targets.length > 0) cost += getKeywordCost(next);
+    if (targets.length > 0 && isTitleCase(next)) cost += CAPITALIZED_KEYWORD_COST;
   }
   return matches;
 }

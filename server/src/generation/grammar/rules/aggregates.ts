@@ -26,7 +26,12 @@ import {
   type Value,
   type ValueType,
 } from '../semantics/values.ts';
-import { getLabelType, isEntityLabel, isTransactionLabel } from '../vocabulary/nouns.ts';
+import {
+  getLabelType,
+  isAdditiveLabel,
+  isEntityLabel,
+  isTransactionLabel,
+} from '../vocabulary/nouns.ts';
 import { ACTION } from '../vocabulary/phrases.ts';
 import { applyToImplicit, explicitTest } from './conditions.ts';
 import { createList, textEquality } from './equalities.ts';
@@ -105,11 +110,12 @@ function assertMeasurable(name: NumericFunction, measure: Value, scope: Scope): 
 
 export function createAggregate(name: NumericFunction, found: RowQuery): Value {
   return createScalar(getResultType(name, found.values), (scope) => {
-    found.values.forEach((measure) => assertMeasurable(name, measure, scope));
     const rowValues = found.condition ? null : toRowValues(found.values, scope);
-    return rowValues
+    const node = rowValues
       ? compileList(name, rowValues, scope)
       : compileNumericAggregate(name, found, scope);
+    found.values.forEach((measure) => assertMeasurable(name, measure, scope));
+    return node;
   });
 }
 
@@ -167,12 +173,7 @@ function restrict(found: RowQuery, restriction: Condition | undefined): RowQuery
 }
 
 function isAdditive({ measure }: Selection): boolean {
-  return (
-    measure.kind === 'field' &&
-    /^(sales|revenue|income|spend|spending|turnover|takings|mileage)$/i.test(
-      measure.label?.text.split(' ').at(-1) ?? '',
-    )
-  );
+  return measure.kind === 'field' && measure.label !== null && isAdditiveLabel(measure.label);
 }
 
 const owner = choice(explicitTest, textEquality.map(applyToImplicit));
@@ -266,14 +267,14 @@ export const aggregates: Category = {
     wrapped`how much [money] (is [there]|was|went|came in|has come in|(was|has been|is) (${ACTION})) ${choice(rowFilter, owner)}`
       .map((filter) => createAggregate('SUM', toQuery({ measure: IMPLICIT_MEASURE }, filter)))
       .withCost(4),
-    pattern`${functionName} [of|out of|between] ${valueList} [together|combined]`
+    pattern`${functionName} [of|out of|between] [columns|cells] ${valueList} [together|combined]`
       .map(createListAggregate)
       .withCost(1),
     pattern`${dateExtreme} ${query}`.map(createTypedAggregate('date')),
     pattern`${lengthExtreme} ${query.filter(({ values }) => values[0]?.kind === 'field')}`.map(
       createTypedAggregate('number'),
     ),
-    wrapped`((${HIGHEST}|higher|larger|bigger|greater) of|whichever is (higher|larger|bigger|greater|more) [of|out of|,|:]) ${comparedList}`
+    wrapped`((${HIGHEST}|higher|larger|bigger|greater|better) of|whichever is (higher|larger|bigger|greater|more) [of|out of|,|:]) ${comparedList}`
       .map((values) => callFunction('number', 'MAX', values))
       .withCost(2),
     wrapped`((${LOWEST}|lower|smaller|lesser|cheaper) of|whichever is (lower|smaller|cheaper|less) [of|out of|,|:]) ${comparedList}`

@@ -175,6 +175,9 @@ export const arithmetic: Category = {
     pattern`[a] ${percentage} ${freeLabel.filter(({ words }) => /^(commission|bonus|fee|tip|tax|vat|gst|deposit|interest|penalty)$/.test(words.at(-1) ?? ''))} (on|of) ${base}`.map(
       ([rate, , found]) => takePercentage(rate, found),
     ),
+    pattern`${number.filter(({ isPercent }) => !isPercent)} (per|a|an|for (each|every)) (mile|km|hour|unit|item|day|night|kg|person|guest|point) (in|on|for|of) ${field}`.map(
+      ([rate, quantity]) => applyArithmetic('*', quantity, rate),
+    ),
     wrapped`half [of] ${base}`.map((found) => applyArithmetic('/', found, createNumberLiteral(2))),
     wrapped`(double|twice) ${base}`.map((found) =>
       applyArithmetic('*', found, createNumberLiteral(2)),

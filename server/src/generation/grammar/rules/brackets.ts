@@ -144,14 +144,14 @@ const ABOVE = '[is|that is|goes] (above|over|beyond|past)';
 
 /** "however much D2 is above E2", which is never negative. */
 const excess = choice(
-  pattern`(however much|how much|amount [that|by which]) ${field} (is (above|over)|exceeds|goes over) ${operand}`,
+  pattern`(however much|how much|whatever|amount [that|by which]) ${field} (is (above|over)|exceeds|goes over) ${operand}`,
   pattern`((whatever|any) (part|portion|amount) of|(part|portion|amount) of|anything in|whatever in) ${field} ${ABOVE} ${operand}`,
 ).map(([subject, start]) =>
   callFunction('number', 'MAX', [applyOperator('number', '-', subject, start), ZERO]),
 );
 
 const ZERO_OTHERWISE =
-  '[[,|.] [and|or] ((zero|0|nothing) (if (none|not|below|under|there is none|it is (not|below|under))|otherwise)|(otherwise|else) (zero|0|nothing))]';
+  '[[,|.] [and|or] ((zero|0|nothing) (if (none|not|below|under|there is none|it is (not [above|over]|below|under))|otherwise)|(otherwise|else) (zero|0|nothing))]';
 
 export const brackets: Category = {
   operands: [wrapped`${excess} ${ZERO_OTHERWISE}`.withCost(-1)],

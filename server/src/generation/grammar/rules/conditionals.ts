@@ -150,12 +150,12 @@ const oppositeText = resultText.filter(({ value: text }) =>
 
 /** "Odd or Even for A2": the first result names its own condition. */
 const selfDescribingChoice =
-  pattern`${peek(complement)} ${oppositeText} (or|/) ${oppositeText} (for|from|of) ${value}`.map(
+  pattern`${peek(complement)} ${oppositeText} (or|/) ${oppositeText} (for|from|of|depending on|based on) ${value}`.map(
     ([found, yes, no, subject]) =>
       answerQuestion(found.apply(subject), [toOutcome(yes), toOutcome(no)]),
   );
 
-function createOverride([found, result]: [Condition, Value]): Step {
+export function createOverride([found, result]: [Condition, Value]): Step {
   return (input) => {
     // In "D2, but if it is empty then C2", "it" is the value so far.
     return createConditional({

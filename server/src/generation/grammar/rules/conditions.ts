@@ -1,5 +1,6 @@
+import type { ComparisonOperator } from '../../../formula/syntax/nodes.ts';
 import { createBinary, createNumber } from '../../../formula/syntax/builders.ts';
-import { choice, list, optional, token } from '../parser/combinators.ts';
+import { choice, list, optional, peek, token } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
@@ -33,8 +34,16 @@ import { getBindings, getFieldType, resolveField } from '../semantics/resolveFie
 import type { Scope } from '../semantics/scope.ts';
 import { DATE_VERBS, isIdentifierLabel, isNameLabel, isProseLabel } from '../vocabulary/nouns.ts';
 import { IS_BLANK, IS_FILLED, isListedIn, listField } from './complements.ts';
-import { bareEquality, createList, equalityAfterSays, textEquality } from './equalities.ts';
+import {
+  bareEquality,
+  createList,
+  equalityAfterSays,
+  markedEquality,
+  textEquality,
+} from './equalities.ts';
 import { field, withMention } from './fields.ts';
+import { glossedTest } from './glosses.ts';
+import { integer } from './numbers.ts';
 import { freeLabel, label } from './labels.ts';
 import { complement, condition, value } from './nonterminals.ts';
 import { containsAny, predicate, verbalPredicate, withMorePredicates } from './predicates.ts';
@@ -52,7 +61,7 @@ export function applyToImplicit(found: Predicate): Condition {
   // A name is rarely what a column of invoice or ticket numbers holds.
   return found.apply({
     ...createImplicitField(found.type),
-    isPreferred: (name) => found.type !== 'text' || !isIdentifierLabel(name),
+    isPreferred: found.isPreferred ?? ((name) => found.type !== 'text' || !isIdentifierLabel(name)),
   });
 }
 
@@ -143,7 +152,8 @@ const cellField = field.filter((found) => found.area !== null && isCell(found.ar
 
 /** "North in A", "client Acme in B", "the Sales department (C)", "over 60 in C". */
 const invertedTest = choice(
-  pattern`${choice(bareEquality, content)} (in|under|as|for) ${field}`.map(testContent).withCost(1),
+  pattern`${choice(bareEquality, content)} (in|under) ${field}`.map(testContent).withCost(1),
+  pattern`${choice(markedEquality, content)} (as|for) ${field}`.map(testContent).withCost(2),
   pattern`${textEquality} (appears|is|shows up|occurs|anywhere) [anywhere] in ${listField}`
     .map(testOccurrence)
     .withCost(2),
@@ -156,6 +166,9 @@ const invertedTest = choice(
   ),
   pattern`${choice(bareEquality, content)} in (either|any of) ${createList(field, 'or')}`.map(
     ([found, columns]) => join('or', columns.map(found.apply)),
+  ),
+  pattern`${textEquality} (ones|rows) \( ${listField} \)`.map(([found, column]) =>
+    found.apply(column),
   ),
   pattern`word ${containsAny} [anywhere|somewhere] in ${field}`.map(([found, column]) =>
     found.apply(column),
@@ -186,8 +199,11 @@ const invertedTest = choice(
       ([found, name, place]) => ({ name, location: place, found }),
     ),
   ).withCost(1),
-  pattern`${field} ${bareEquality.filter(({ type }) => type !== 'unknown')}`
-    .map(applyTo)
+  // "The manager rejected" is a sentence, not a column and its text.
+  pattern`${field} ${peek(token((next) => next))} ${bareEquality.filter(({ type }) => type !== 'unknown')}`
+    .map(([column, first, found]) =>
+      column.area || first.kind !== 'word' || first.isCapitalized ? found.apply(column) : null,
+    )
     .withCost(2),
 );
 
@@ -360,17 +376,36 @@ const repeatedCombination =
     },
   );
 
+const matchCount = choice<[ComparisonOperator, number]>(
+  pattern`${phraseTable({ '>=': 'at least', '>': 'more than', '=': 'exactly', '<': '(fewer|less) than' })} ${integer}`,
+  wrapped`${integer} or more`.map((count) => ['>=', count]),
+);
+
+/** "two or more of C2:E2 are under 60". */
+const countedTest = pattern`${matchCount} (of|cells in|values in) ${listField} ${predicate}`.map(
+  ([[operator, count], range, found]) => {
+    const query = { values: [range], condition: found.apply(range) };
+    return compare(
+      createScalar('number', (scope) => compileCount(query, scope)),
+      operator,
+      createNumberLiteral(count),
+    );
+  },
+);
+
 /** One test with its subject. */
 export const explicitTest = choice(
   pattern`[its|their|a|an] ${subject} [that|which|who] ${predicate}`.map(applyTo),
   datedTest,
-  wrapped`[[they|i|it|still] (${HAVE})|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to] [a|an|at] ${choice(invertedTest, presenceTest)}`,
+  wrapped`[[they|i|it|still] (${HAVE})|there (is|are)|is|are|it is|it has|they have|says|say|marked|(belong|belongs|assigned) to|(play|plays|work|works) (for|in)|(live|lives) in] [a|an|at] ${choice(invertedTest, presenceTest)}`,
   wrapped`(has|have|having|with|there is|it has|they have) ${presentValue}`,
   wrapped`((does|do|did) not (have|say)|(has|have) not got|(is|are) not [marked]|not) ${choice(invertedTest, presentValue)}`.map(
     negate,
   ),
   wrapped`${HAVE} [a|an] ${pattern`${subject} ${predicate}`.map(applyTo)}`,
   sharedTest,
+  glossedTest,
+  countedTest,
   repeatedCombination,
   quantifiedTest,
   wrapped`\( ${condition} \)`,

@@ -3,7 +3,7 @@ import { choice, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { compileCount, compileDistinctCount } from '../semantics/compileCount.ts';
-import { applyOperator, compileRange, compileValue } from '../semantics/compileValue.ts';
+import { applyOperator, calculate, compileRange, compileValue } from '../semantics/compileValue.ts';
 import { type Condition, getTests, joinOptional, type Predicate } from '../semantics/conditions.ts';
 import { assertUnambiguous, assertValid } from '../semantics/Reading.ts';
 import { isSameSubject } from '../semantics/resolveCondition.ts';
@@ -22,9 +22,10 @@ import { createAggregate } from './aggregates.ts';
 import { compareWith, IS_BLANK, IS_FILLED } from './complements.ts';
 import { applyToImplicit, explicitTest } from './conditions.ts';
 import { bareEquality, textEquality } from './equalities.ts';
-import { rangeField } from './fields.ts';
+import { field, rangeField } from './fields.ts';
 import { selection, toQuery, trailingFilter } from './measures.ts';
 import { type Category, complement, condition, rowFilter } from './nonterminals.ts';
+import { countRowsSoFar } from './predicates.ts';
 import { rowNoun, statedRows } from './rowFilters.ts';
 
 const HOW_MANY = 'how many [of]|[total] (number|no [.]|#) of';
@@ -157,7 +158,7 @@ function createShareOfRows(query: RowQuery): Value {
         otherTests.every((test) => isSameSubject(test.subject, firstTest.subject, scope)),
       'a condition that can narrow the population',
     );
-    assertUnambiguous(
+    assertValid(
       !asksForSum(query, scope) &&
         (population.label === null ||
           !isMoneyLabel(population.label) ||
@@ -174,8 +175,11 @@ export const counts: Category = {
   operands: [
     wrapped`${COUNT} [all] ${countQuery}`.map((query) => createCount(query)).withCost(1),
     wrapped`(${HOW_MANY}) [all] ${countQuery}`.map((query) => createCount(query, true)),
+    wrapped`[running count of] how many times ${field} has (appeared|come up|occurred) (so far|up to (this|that) (row|point)) [in [that|its] column] [[,] going down]`.map(
+      (cell) => calculate('number', [cell], ([node]) => countRowsSoFar(node)),
+    ),
     occurrenceQuery.map((query) => createCount(query)),
-    pattern`${rowNoun} ${rowFilter} [,] (count|how many)`
+    pattern`${rowNoun} ${choice(rowFilter, condition)} [,|.] (count [them]|how many)`
       .map(([, filter]) => createCount(countRows(filter)))
       .withCost(2),
     wrapped`${COUNT} (numbers|numeric (values|cells|entries)) ${IN} ${rangeField}`

@@ -39,7 +39,7 @@ const noun = choice(
 const knownNoun = noun.filter(({ words, isPlural }) => isPlural || words.some(isKnownNoun));
 
 export const ASCENDING =
-  '[sorted|in] (ascending [order]|low to high|lowest to highest|(lowest|smallest) (first|at top)|smallest to (largest|biggest)|increasing [order])';
+  '[sorted|in] (ascending [order]|low to high|lowest to highest|(lowest|smallest) (first|at top)|smallest to (largest|biggest)|increasing [order]|upwards)';
 
 const location = choice(
   wrapped`${area} [there]`,

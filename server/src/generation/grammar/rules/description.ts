@@ -1,4 +1,4 @@
-import { chain, choice, lookahead } from '../parser/combinators.ts';
+import { chain, choice, lookahead, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import type { Parser } from '../parser/Parser.ts';
@@ -6,6 +6,7 @@ import type { Condition } from '../semantics/conditions.ts';
 import type { Fact } from '../semantics/facts.ts';
 import type { Label, Step, Value } from '../semantics/values.ts';
 import { getLabelType, isKnownLabelWord, isMoneyLabel } from '../vocabulary/nouns.ts';
+import { toSingular } from '../vocabulary/wordSet.ts';
 import { heading } from './headings.ts';
 import { freeLabel } from './labels.ts';
 import { condition, remark, request, rowFilter, step } from './nonterminals.ts';
@@ -24,7 +25,7 @@ const OBTAIN = `what (is|are|was|were|would be)|calculate|calculates|compute|wor
   |show|shows|display|tell|tells|return|returns|know|see|do|use|provide|make`;
 
 /** What comes before a request and adds nothing to it. */
-const OPENING = `[i mean|ie|i . e .|that is|so] [${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;
+const OPENING = `[=|i mean|ie|i . e .|that is|so] [${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;
 
 /** "Names in A" is far more often a declaration than a request for the name. */
 function getRequestCost(found: Value): number {
@@ -65,6 +66,15 @@ const introduction = choice<unknown>(
     '[i am] (new to|bad at|not good (at|with)|useless at) (excel|sheets|numbers|formulas|spreadsheets|this)|[excel|total] (newbie|beginner|noob) here',
   ),
 ).withCost(4);
+
+/** "..., give me the postage": names the result once more. */
+const closingTitle = wrapped`${OPENING} [new|final|total] ${freeLabel} [for each row]`
+  .filter(
+    (name, { tokens }) =>
+      isMoneyLabel(name) &&
+      tokens.filter(({ key }) => toSingular(key) === name.words.at(-1)).length > 1,
+  )
+  .withFacts((name) => ({ kind: 'title', label: name }));
 
 const remarkClause = choice(remark, phrase(GREETING)).map((): Clause => ({ kind: 'remark' }));
 
@@ -137,7 +147,10 @@ const clauses = chain(
 
 const end = pattern`[.|,] [.] [.] ${lookahead((next) => next === undefined)}`;
 
-export const description = pattern`${clauses} ${end}`.map(([{ value }]) => value ?? null);
+export const description =
+  pattern`${clauses} ${optional(wrapped`(.|,) ${closingTitle}`.withCost(4))} ${end}`.map(
+    ([{ value }]) => value ?? null,
+  );
 
 const asideClause = clause.filter(({ kind }) => kind !== 'request');
 

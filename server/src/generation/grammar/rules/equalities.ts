@@ -22,6 +22,7 @@ import {
   type ValueType,
 } from '../semantics/values.ts';
 import type { Token } from '../tokens/token.ts';
+import { findTypicalColumn } from '../vocabulary/cellTexts.ts';
 import { isCategoryLabel } from '../vocabulary/nouns.ts';
 import { field } from './fields.ts';
 import { value } from './nonterminals.ts';
@@ -164,8 +165,11 @@ export function equalsAny(alternatives: Alternative[]): Predicate | null {
   // "North or 100" and "North or B2" start a new condition after the "or".
   if (new Set(types).size > 1) return null;
 
+  const firstOperand = alternatives[0]?.operand;
+  const noun = firstOperand?.kind === 'text' ? findTypicalColumn(firstOperand.value) : undefined;
   return {
     type: types[0] ?? 'unknown',
+    isPreferred: noun === undefined ? undefined : (name) => name.words.includes(noun),
     apply: (subject) =>
       join(
         'or',

@@ -13,7 +13,7 @@ import { toColumnScope } from '../semantics/rangeScope.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { findField, getValueType } from '../semantics/resolveField.ts';
 import { createImplicitField, createScalar, type Field, type Value } from '../semantics/values.ts';
-import { isEntityLabel, isNameLabel } from '../vocabulary/nouns.ts';
+import { isEntityLabel, isMoneyLabel, isNameLabel } from '../vocabulary/nouns.ts';
 import { createAggregate, EARLIEST, HIGHEST, LATEST, LOWEST } from './aggregates.ts';
 import { applyToImplicit } from './conditions.ts';
 import { textEquality } from './equalities.ts';
@@ -117,7 +117,7 @@ const anyExtreme = choice(
   ),
 );
 
-const HAS = `with|has|had|have|got|having|where|(that|who|which) (has|had|got|is)|is|was|took|scored|sold|made|earns|earned|gave|spent|costs|next to|for|of|on|from`;
+const HAS = `with|has|had|have|got|having|where|(that|who|which) (has|had|got|is)|is|was|took|scored|sold|made|earns|earned|gave|spent|costs|next to|[sits|is] (above|over)|for|of|on|from`;
 
 const filter = optional(wrapped`[,] ${rowFilter}`);
 
@@ -171,7 +171,7 @@ export const extremeLookups: Category = {
     pattern`${resultField} (of|for) ${rowNoun} (closest|nearest) to ${key} ${optional(unit)} in ${rangeField}`.map(
       ([result, , { value }, , range]) => lookUpExtreme(result, toNearest([value, range])),
     ),
-    pattern`${resultField} (of|for) ${impliedExtreme} ${choice<unknown>(label.filter(isEntityLabel), phrase('one'))} ${filter}`
+    pattern`${resultField} (of|for) ${impliedExtreme} ${choice<unknown>(label.filter((name) => isEntityLabel(name) || isMoneyLabel(name)).withCost(2), phrase('one'))} ${filter}`
       .map(([result, found, , condition]) => lookUpExtreme(result, found, condition))
       .withCost(2),
     pattern`${impliedExtreme} ${optional(textEquality.map(applyToImplicit).withCost(2))} ${namingField} ${filter}`

@@ -1,13 +1,14 @@
 import { createCall } from '../../../formula/syntax/builders.ts';
 import { findNodes } from '../../../formula/syntax/traverse.ts';
-import { choice } from '../parser/combinators.ts';
+import { choice, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { calculate } from '../semantics/compileValue.ts';
 import { assertValid } from '../semantics/Reading.ts';
-import type { Step, Value } from '../semantics/values.ts';
+import { EMPTY_TEXT, type Step, type Value } from '../semantics/values.ts';
 import { field } from './fields.ts';
 import { freeLabel } from './labels.ts';
-import type { Category } from './nonterminals.ts';
+import { createOverride } from './conditionals.ts';
+import { type Category, condition } from './nonterminals.ts';
 import { fallbackResult } from './outcomes.ts';
 
 /** These give an error when nothing matches. SUMIFS and MAXIFS give 0, which no fallback catches. */
@@ -70,6 +71,9 @@ export const fallbacks: Category = {
     wrapped`${ON_ERROR} [,] [then] ${fallbackResult} [instead]`.map(catchErrors),
     wrapped`(no|without|avoid|avoiding|hide) ${ERROR} [,|-|:] ${fallbackResult} [instead]`.map(
       catchErrors,
+    ),
+    pattern`(shows|gives|throws|returns|is giving) [me] ${ERROR} (when|if|whenever) ${condition} ${optional(wrapped`(,|.) ${fallbackResult} [instead|then|in that case]`)}`.map(
+      ([found, result = EMPTY_TEXT]) => createOverride([found, result]),
     ),
     wrapped`(replace|replacing) ${ERROR} with ${fallbackResult}`.map(catchErrors),
     pattern`[or|with] ${fallbackResult} [(instead of|rather than|not) ${ERROR}] ${whenNotFound}`.map(

@@ -9,7 +9,7 @@ const MAX_WORD_COUNT = 9;
 /** Reserved words that state a goal, but neither select rows nor change a result. */
 const GOAL_WORDS = toWordSet(`
   how many much what who which did do does have has had is are was were am will should can we i they
-  it you a an of to there up out get got need best most check sum long
+  it you a an of to there up out get got need best most check sum long 's still
 `);
 
 /** What follows one of these can select rows. */
@@ -30,11 +30,18 @@ function isRestated(words: Token[], request: Token[]): boolean {
   });
 }
 
+function endsHeading(tokens: Token[], index: number): boolean {
+  const [text, ...nextKeys] = [tokens[index]?.text, tokens[index + 1]?.key, tokens[index + 2]?.key];
+  return (
+    text === ':' || text === '?' || (text === ',' && /^(i mean|ie |i \.)/.test(nextKeys.join(' ')))
+  );
+}
+
 /** "How many have replied?" or "Best month:", before the request that spells the same thing out. */
 export const heading = tokenRuns(({ tokens, description }, index) => {
   const wordCount = tokens
     .slice(index, index + MAX_WORD_COUNT + 1)
-    .findIndex(({ text }) => text === ':' || text === '?');
+    .findIndex((_, position) => endsHeading(tokens, position));
   if (index > 0 || wordCount < 1) return [];
 
   const words = tokens.slice(0, wordCount);

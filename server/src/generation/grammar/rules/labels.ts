@@ -2,7 +2,7 @@ import { choice, type TokenRun, tokenRuns } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { createLabel } from '../semantics/labels.ts';
 import type { Label } from '../semantics/values.ts';
-import type { Token } from '../tokens/token.ts';
+import { isTitleCase, type Token } from '../tokens/token.ts';
 import { CALENDAR_WORDS } from '../vocabulary/cellTexts.ts';
 import { isKnownLabelWord, isKnownNoun } from '../vocabulary/nouns.ts';
 import { isJudgementWord, isQualifierWord, isReservedWord } from '../vocabulary/reservedWords.ts';
@@ -15,7 +15,7 @@ const UNKNOWN_WORD_COST = 3;
 
 /** Names of columns whose words would otherwise be read as a calculation. */
 const COMPOUND_LABELS =
-  /^((first|last|middle) names?|(order|invoice|line|bill) totals?|date of birth|(net|gross) (pay|amounts?|sales|profit|price|salary)|stock on hand|(time|clock|check) (in|out)|money (in|out)|(price|cost|rate|pay) per (unit|item|hour|night|day|kg|mile|km|person)|(look up|search) (value|key|term)|(lower|upper) (limit|bound|threshold)s?)$/;
+  /^((first|last|middle) names?|(order|invoice|line|bill) totals?|date of birth|(net|gross) (pay|amounts?|sales|profit|price|salary)|(stock|units|quantity) (on hand|in stock)|(time|clock|check) (in|out)|money (in|out)|(price|cost|rate|pay) per (unit|item|hour|night|day|kg|mile|km|person)|(look up|search) (value|key|term)|(lower|upper) (limit|bound|threshold)s?)$/;
 
 function isKnown({ key }: Token): boolean {
   return isKnownLabelWord(key) || isKnownLabelWord(toSingular(key));
@@ -26,9 +26,7 @@ function isOrdinaryWord({ kind, key }: Token): boolean {
 }
 
 function getWordCost(word: Token): number {
-  const capitalCost =
-    word.isCapitalized && !word.startsSentence && /\p{Ll}/u.test(word.text) ? 1 : 0;
-  return capitalCost + (isKnown(word) ? KNOWN_WORD_COST : UNKNOWN_WORD_COST);
+  return Number(isTitleCase(word)) + (isKnown(word) ? KNOWN_WORD_COST : UNKNOWN_WORD_COST);
 }
 
 function createLabelParser(isLabel: (words: Token[]) => boolean): Parser<Label> {
@@ -64,11 +62,13 @@ function isColumnLabel(words: Token[]): boolean {
       )
   )
     return false;
+  // "The Home category" is a text and its column.
+  if (words.some(isTitleCase) && !isTitleCase(head)) return false;
   if (isKnown(head)) return words.some(({ key }) => isKnownNoun(toSingular(key)));
   if (/^totals?$/.test(head.key)) return true;
 
   // "Bristol (column F)" is what the column holds, not its name.
-  if (head.isCapitalized && !head.startsSentence && /\p{Ll}/u.test(head.text)) return false;
+  if (isTitleCase(head)) return false;
 
   const isAdjective = isJudgementWord(head.key) || /(ed|ing)$/.test(head.key);
   return (

@@ -23,7 +23,7 @@ export interface RowSearch {
 
 export const searchedField = choice(
   wrapped`[list [of|in]|table [in|at]] ${rangeField}`,
-  areaOnBareSheet.map(createAreaField).withCost(3),
+  areaOnBareSheet.map(createAreaField).withCost(1),
   wrapped`(first|left) column of ${rangeField.filter(({ area }) => area !== null)}`,
 );
 

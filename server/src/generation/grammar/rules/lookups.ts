@@ -17,10 +17,16 @@ import {
   type ImplicitField,
   type Value,
 } from '../semantics/values.ts';
-import { DATE_VERBS, getHeadNoun, isEntityLabel, isNameLabel } from '../vocabulary/nouns.ts';
-import { toWordSet } from '../vocabulary/wordSet.ts';
+import {
+  DATE_VERBS,
+  getHeadNoun,
+  isAdditiveLabel,
+  isEntityLabel,
+  isNameLabel,
+} from '../vocabulary/nouns.ts';
 import { conditional } from './conditionals.ts';
-import { explicitTest } from './conditions.ts';
+import { applyToImplicit, explicitTest } from './conditions.ts';
+import { textEquality } from './equalities.ts';
 import { field, rangeField } from './fields.ts';
 import { DECLARED_KEY, key } from './keys.ts';
 import { label } from './labels.ts';
@@ -36,11 +42,6 @@ import { type Category, condition, rowFilter } from './nonterminals.ts';
 import { integer, ordinal } from './numbers.ts';
 import { rowNoun } from './rowFilters.ts';
 import { sheetPlace } from './sheetLayouts.ts';
-
-/** "The amount for Acme" can as well be the total of several rows. */
-const ADDITIVE_NOUNS = toWordSet(
-  'amount revenue income spend spending total profit expense turnover sale hour mile value unit',
-);
 
 const RETURN = `return|returns|returning|give|gives|giving|get|gets|bring (back|over|in|across)|brings back|bring|pull [back|in|out|over|through|across]|pulls
   |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)|spit out|read|result [is]`;
@@ -161,7 +162,9 @@ const explicitVerb = choice<unknown>(
 );
 
 function isUnlikelyTotal({ label: name }: Field): boolean {
-  return name !== null && !ADDITIVE_NOUNS.has(getHeadNoun(name));
+  return (
+    name !== null && !isAdditiveLabel(name) && !/^(total|value|expense)$/.test(getHeadNoun(name))
+  );
 }
 
 /** "miles from D", unlike "miles in D", takes one value out of a column. */
@@ -185,9 +188,14 @@ const resultThenSearch = choice(
   pattern`${resultField} ${rowChoice}`
     .map(([result, found]) => lookUp(result, found, { needsUniqueMatch: true }))
     .withCost(3),
-  pattern`${optional(explicitVerb)} (whole|entire|full) (row|record) [from|of|in] ${rangeField} (for|of) ${keyedSearch}`.map(
-    ([, result, search]) => lookUp(result, search.condition, { returnsRow: true }),
-  ),
+  pattern`${optional(explicitVerb)} (whole|entire|full) (row|record) [from|of|in] ${rangeField} (for|of) ${keyedSearch}`
+    .map(([, result, search]) => lookUp(result, search.condition, { returnsRow: true }))
+    .withCost(-3),
+  pattern`${occurrence} ${textEquality} ${singularField.filter(({ label: name }) => name !== null && isEntityLabel(name))}`
+    .map(([position, found, result]) =>
+      lookUp(result, applyToImplicit(found), { occurrence: position }),
+    )
+    .withCost(2),
   pattern`${label} looked up for ${key} in ${searchedField} ${returnClause} [,]`.map(
     ([, found, place, complete]) => complete(matchIn(found, place)),
   ),
@@ -220,7 +228,7 @@ const question = choice(
   ),
   choice(
     wrapped`(who|whose) ${condition}`,
-    wrapped`who (drove|worked|sold|ordered|booked|was|is) ${rowFilter}`,
+    wrapped`who (drove|worked|works|sold|ordered|booked|lives|went|sits|was|is) ${rowFilter}`,
   ).map((found) => lookUp(PERSON, found)),
   pattern`when (is|was|does|did) ${keyedSearch} ${optional(token(({ key: verb }) => (DATE_VERBS.has(verb) ? verb : null)))}`.map(
     ([search, verb]) =>
@@ -232,7 +240,8 @@ const question = choice(
         search.condition,
       ),
   ),
-  wrapped`who (is|has|owns) ${keyedSearch}`
+  wrapped`who does ${keyedSearch} belong to`.map((search) => lookUp(PERSON, search.condition)),
+  wrapped`who (is|has|owns|lives in|sits at|teaches|manages|drives|handles|bought|ordered) ${keyedSearch}`
     .map((search) => lookUp(PERSON, search.condition))
     .withCost(1),
   pattern`${key.filter(({ source }) => !source?.area || source.label === null)} 's ${singularField.filter(isUnlikelyTotal)}`.map(

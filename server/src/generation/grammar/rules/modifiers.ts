@@ -27,7 +27,7 @@ const fillDown = choice<unknown>(
   phrase(
     `[one|formula|result] (for|on|in|next to|beside) (${EACH_ROW}|all rows)|[one] per (row|line)|row by row|each row`,
   ),
-  wrapped`(for|next to|beside) (each|every) ${label.filter(isEntityLabel)}`.withCost(2),
+  wrapped`(for|next to|beside|alongside) (each|every) ${label.filter(isEntityLabel)}`.withCost(2),
   wrapped`(each|every) ${choice<unknown>(label.filter(isEntityLabel), phrase('row'))} 's`,
 ).withFacts(() => ({ kind: 'fillDown' }));
 

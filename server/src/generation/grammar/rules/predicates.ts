@@ -1,3 +1,4 @@
+import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import { chain, choice, optional } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
@@ -37,7 +38,14 @@ import {
 } from './equalities.ts';
 import { field } from './fields.ts';
 import { complement, value } from './nonterminals.ts';
-import { cellText, digitsText, judgementText, letterText, symbolText } from './texts.ts';
+import {
+  cellText,
+  digitsText,
+  judgementText,
+  letterText,
+  prefixText,
+  symbolText,
+} from './texts.ts';
 
 const SOMETHING = 'something|anything|[a|any] (value|values|entry|date|data|content)';
 
@@ -46,6 +54,7 @@ const fragment = wrapped`[word|text|letter|letters|phrase|string|number|digit|di
   judgementText,
   letterText,
   digitsText,
+  prefixText,
   symbolText,
   field.filter(({ area }) => area !== null && isCell(area)),
   phrase('space').map(() => createTextLiteral(' ')),
@@ -131,18 +140,22 @@ const topRank = pattern`(in|one of|among) ${choice(
   ),
 );
 
-/** Counts from the first row down to the current one. */
+/** Counts the value of `cell` from the first row down to the current one. */
+export function countRowsSoFar(cell: FormulaNode): FormulaNode {
+  assertValid(cell.type === 'reference' && !cell.end && cell.start.row, 'not a cell');
+  return createCall('COUNTIF', [
+    { ...cell, start: anchorEndpoint(cell.start), end: cell.start },
+    cell,
+  ]);
+}
+
 const IS_SEEN_BEFORE: Predicate = {
   type: 'unknown',
   apply: (subject) => ({
     kind: 'function',
     subject,
     needsBlankGuard: false,
-    compile: (node) => {
-      assertValid(node.type === 'reference' && !node.end && node.start.row, 'not a cell');
-      const rowsSoFar = { ...node, start: anchorEndpoint(node.start), end: node.start };
-      return createBinary('>', createCall('COUNTIF', [rowsSoFar, node]), createNumber(1));
-    },
+    compile: (node) => createBinary('>', countRowsSoFar(node), createNumber(1)),
   }),
 };
 
@@ -151,6 +164,9 @@ const description = choice(
   complement,
   equalityAfterIs,
   membership,
+  wrapped`a (number|value) ${complement.filter(({ type }) => type === 'number')}`.map((found) =>
+    joinPredicates('and', [IS_FILLED, found]),
+  ),
   repetition,
   wrapped`(in|on) ${listField} (more than once|twice or more|multiple times)`.map(isRepeatedIn),
   phrase('in there (more than once|twice or more)').map(() => isRepeatedIn(undefined)),
@@ -185,8 +201,8 @@ const verbPhrase = choice(
   wrapped`(has|have) ${textLength}`,
   wrapped`(falls|fall|fell) short of ${value}`.map((limit) => compareWith('<', limit)),
   wrapped`(at|of) ${number}`.map((found) => compareWith('=', found)).withCost(3),
-  wrapped`(meets|meet|met) or (beat|exceed|exceeded) ${value}`.map((limit) =>
-    compareWith('>=', limit),
+  wrapped`(meets|meet|met|reach|reached|reaches|hit|hits) or (beat|beats|exceed|exceeds|exceeded) ${value}`.map(
+    (limit) => compareWith('>=', limit),
   ),
   wrapped`(appears|appear|exists|exist|shows up|show up|occurs|occur) ${membership}`,
   wrapped`(appears|appear|occurs|occur|shows up|show up|comes up) (more than once|twice or more|multiple times) ${inList}`.map(

@@ -150,7 +150,9 @@ const unquotedSheetName = tokenRuns(({ tokens, description }, index) => {
         : !isReservedWord(key) && key.length > 1;
     });
     const isLowerCase = run.some(({ kind, isCapitalized }) => kind === 'word' && !isCapitalized);
-    if (!isName || /^(second|first|main|current|new|separate)$/.test(last.text)) return [];
+    const isInterrupted = run.slice(1).some(({ omittedWord }) => omittedWord !== null);
+    if (!isName || isInterrupted || /^(second|first|main|current|new|separate)$/.test(last.text))
+      return [];
 
     const name = description.slice(words[0]?.start, last.end);
     return [{ result: name, tokenCount: run.length, cost: isLowerCase ? 2 * run.length : 0 }];

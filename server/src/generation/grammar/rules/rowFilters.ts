@@ -31,7 +31,7 @@ export const rowNoun = choice<unknown>(
 
 const sameAsCurrentRow = choice(
   wrapped`(that|this|each|same) (row|line) 's ${field}`,
-  wrapped`(that|same|this) ${field} [(as|in|on) (this|that) row]`,
+  wrapped`(that|same|this|(their|its) [own]) ${field} [(as|in|on) (this|that) row]`,
 ).map((column) => compare(column, '=', inCurrentRow(column)));
 
 const bareSelection = choice(
@@ -59,7 +59,7 @@ const selection = choice(
   pattern`(for|from|of|on) ${textEquality} ${rowNoun} only \( ${field} \)`.map(
     ([found, , column]) => found.apply(column),
   ),
-  wrapped`(for|matching|on|with|that (uses|has|matches)) ${cellKey}`.map(matchKey).withCost(2),
+  wrapped`(for|matching|on|in|with|that (uses|has|matches)) ${cellKey}`.map(matchKey).withCost(2),
   phrase(
     'for (it|that|that one|them|(one|whichever|whatever) [that] (is|i) (picked|selected|chosen|typed|pick|select|choose|type))',
   ).map(() => MATCHES_DECLARED_CELL),

@@ -41,6 +41,6 @@ export const sheetPlace = choice<unknown>(
   sheetName.withFacts((name) => ({ kind: 'sheet', name })),
   sheetLayout,
   withSheet(
-    pattern`${bareSheetName} (\( |, |:) ${columnList.filter(({ length }) => length > 1)} [\)]`,
+    pattern`${bareSheetName} (\(|, [where|with|which has]|:|where|with|which has) ${columnList.filter(({ length }) => length > 1)} [\)]`,
   ).withCost(2),
 );

@@ -21,8 +21,9 @@ import { getLabelType, isMoneyLabel, isUnitLabel } from '../vocabulary/nouns.ts'
 import { createAggregate, functionName, HIGHEST, LOWEST } from './aggregates.ts';
 import { rangeField, withMention } from './fields.ts';
 import { label } from './labels.ts';
-import { combinedColumns, IMPLICIT_MEASURE, query, trailingFilter } from './measures.ts';
+import { combinedColumns, IMPLICIT_MEASURE, query, toQuery, trailingFilter } from './measures.ts';
 import type { Category } from './nonterminals.ts';
+import { rowNoun } from './rowFilters.ts';
 import { integer, ordinal } from './numbers.ts';
 
 const MAX_LISTED_RANK = 10;
@@ -65,7 +66,7 @@ function aggregateRanks([name, [direction, count], found]: [
   );
 }
 
-const direction = phraseTable({ LARGE: HIGHEST, SMALL: `${LOWEST}|bottom` });
+const direction = phraseTable({ LARGE: `${HIGHEST}|longest`, SMALL: `${LOWEST}|bottom|shortest` });
 
 const rankCount = choice<readonly [Direction, number]>(
   pattern`${direction} ${integer}`,
@@ -145,7 +146,12 @@ export const statistics: Category = {
     pattern`${ordinal} ${direction} ${query}`.map(([rank, found, rows]) =>
       createRanked(found, rows, rank),
     ),
-    pattern`${functionName} [of] [only] ${rankCount} ${query}`.map(aggregateRanks),
+    pattern`${functionName} [of] [only] ${rankCount} ${choice(
+      query,
+      optional(rowNoun)
+        .map(() => toQuery({ measure: IMPLICIT_MEASURE }))
+        .withCost(2),
+    )}`.map(aggregateRanks),
     choice(
       wrapped`(difference|gap|range|spread) between ((${HIGHEST}) [value] and (${LOWEST})|(${LOWEST}) [value] and (${HIGHEST})) ${query}`,
       wrapped`(${HIGHEST}) (minus|-) (${LOWEST}) ${query}`,

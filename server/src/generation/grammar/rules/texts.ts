@@ -9,6 +9,7 @@ import {
   CALENDAR_WORDS,
   COMPOUND_NAMES,
   KEYWORD_TEXTS,
+  RESULT_OPENERS,
   RESULT_PARTICLES,
   RESULT_TERMINATORS,
   RESULT_TEXTS,
@@ -173,10 +174,9 @@ function getResultCost({ words, keys }: WordRun): number | null {
     !last.isCapitalized &&
     isFunctionWord(last.key) &&
     !/^(up|out|now|yet|more)$/.test(last.key);
-  const isComparative =
-    first.isCapitalized &&
-    /^(longer|shorter|higher|lower|bigger|smaller|later|earlier|older|same)$/.test(first.key);
-  return (isNameWord(first) || isComparative) && rest.every(continuesResult) && !isUnfinished
+  const isOpener = first.isCapitalized && RESULT_OPENERS.has(first.key);
+  if (words.every(isNameWord)) return 1;
+  return (isNameWord(first) || isOpener) && rest.every(continuesResult) && !isUnfinished
     ? 2 * words.length - 1
     : null;
 }
@@ -212,6 +212,9 @@ export const letterText = token(({ kind, text }) =>
 /** Text for a formula to show. */
 export const resultText = choice(
   quotedText,
+  token(({ text }) =>
+    /^[\p{Extended_Pictographic}✓✗✘★]$/u.test(text) ? createTextLiteral(text) : null,
+  ),
   createTextParser((run) => (isMarkedResult(run) ? getResultCost(run) : null)),
 );
 
@@ -242,3 +245,10 @@ export const symbolText = choice(
   wrapped`${token(({ kind, text }) => (kind === 'symbol' && /^[@#*/_%$&+-]$/.test(text) ? text : null))} [sign|symbol]`,
   namedSymbol,
 ).map(createTextLiteral);
+
+/** "INV-": the start of a code, up to its hyphen. */
+export const prefixText = tokenRuns(({ tokens }, index) => {
+  const [word, hyphen] = tokens.slice(index, index + 2);
+  const isPrefix = word?.isCapitalized && hyphen?.text === '-' && hyphen.start === word.end;
+  return isPrefix ? [{ result: createTextLiteral(`${word.text}-`), tokenCount: 2 }] : [];
+});

@@ -140,6 +140,12 @@ const tierRequest = choice(
   wrapped`[look up] ${singularField.filter(({ area: found }) => !found)}`
     .map((result) => lookUpTier(result, IMPLICIT_AMOUNT))
     .withCost(6),
+  wrapped`${rangeField} [that] (it|they) (falls|fall|lands|belongs) (in|into|under|to)`.map(
+    (result) => lookUpTier(result, IMPLICIT_AMOUNT),
+  ),
+  pattern`(turn|convert) ${amount} (into|to) [a] ${rangeField}`.map(([found, result]) =>
+    lookUpTier(result, found),
+  ),
   wrapped`${rangeField} for (its|their|that) (${TIER})`.map((result) =>
     lookUpTier(result, IMPLICIT_AMOUNT),
   ),
@@ -149,12 +155,12 @@ const tierRequest = choice(
 );
 
 const NOT_ABOVE =
-  'without (going over|exceeding)|[that|which] (is|does) not (over|above|exceed|go over|(more|greater|bigger) than)|[that is] (at or (below|under)|(less|lower|smaller) than or equal to|<=)';
+  '[that is] on or before|without (going over|exceeding)|[that|which] (is|does) not (over|above|exceed|go over|(more|greater|bigger) than)|[that is] (at or (below|under)|(less|lower|smaller) than or equal to|<=)';
 const NOT_BELOW =
   'without going (under|below)|[that is] (at or (above|over)|at least|(more|greater|bigger|larger|higher) than or equal to|equal [to] or (bigger|greater|higher|larger|more) than|>=)';
 
 const boundSearch = choice(
-  pattern`(closest|nearest|largest|biggest|highest) [value|match|one] [in] ${searchedField} (${NOT_ABOVE}) ${key}`.withFacts(
+  pattern`(closest|nearest|largest|biggest|highest|latest|most recent) [value|match|one] [in] ${searchedField} (${NOT_ABOVE}) ${key}`.withFacts(
     () => createOption('nextSmaller'),
   ),
   pattern`(closest|nearest|smallest|lowest|first) [value|match|one] [in] ${searchedField} (${NOT_BELOW}) ${key}`.withFacts(
@@ -162,7 +168,7 @@ const boundSearch = choice(
   ),
 ).map(([place, found]) => matchIn(found, place));
 
-const BOUND = '[one|value|match|threshold|tier|band|bracket|row|size]';
+const BOUND = '[one|value|match|threshold|tier|slab|break|band|bracket|row|size]';
 
 const TIER_CUES =
   /^(threshold|cutoff|cut-off|boundar|breakpoint|min$|minimum|max|low|upper|floor|ceiling|tier|band|bracket|ascending|increasing|smallest|approx|next|closest|nearest|start)/;

@@ -4,7 +4,7 @@ import type { Note } from '../../notes.ts';
 import type { ColumnMapping, NamedColumn } from '../../types.ts';
 import type { Area } from './areas.ts';
 import type { Fact, FactOfKind } from './facts.ts';
-import type { Label, ValueType } from './values.ts';
+import type { ImplicitField, Label, ValueType } from './values.ts';
 
 /** This reading makes no sense; another reading of the same words may. */
 export class InvalidReadingError extends Error {}
@@ -25,6 +25,8 @@ export class Reading {
   /** The columns that came from the user's header row or were assumed. */
   readonly columnMappings: ColumnMapping[] = [];
   readonly usages: FieldUsage[] = [];
+  /** The declared field that each implicit field was found to be. */
+  readonly inferredFields = new Map<ImplicitField, Area>();
   readonly takenFacts = new Set<Fact>();
   /** The columns that stand for their cell in the current row. */
   readonly rowColumns: Area[] = [];

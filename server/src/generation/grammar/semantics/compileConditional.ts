@@ -8,6 +8,7 @@ import {
   getConditionValues,
   getMembers,
   getTests,
+  hasStatedSubjects,
   isOrdering,
   negate,
 } from './conditions.ts';
@@ -43,10 +44,6 @@ function isMeasured(condition: Condition | undefined): boolean {
   );
 }
 
-function hasImplicitSubject(condition: Condition): boolean {
-  return getTests(condition).some(({ subject }) => subject.kind === 'implicit');
-}
-
 /** A condition without a subject continues with the subject of the branch before it. */
 function resolveConditions({ branches, comparison }: Conditional, scope: Scope): Condition[] {
   let current: Scope = { ...scope, previousCondition: comparison };
@@ -66,7 +63,7 @@ function resolveConditions({ branches, comparison }: Conditional, scope: Scope):
     assertValid(
       !isMeasured(current.previousCondition) ||
         isMeasured(resolved) ||
-        !hasImplicitSubject(condition),
+        hasStatedSubjects(condition),
       'a bound without its unit',
     );
     const subject = findSharedSubject([resolved], current) ?? scope.subject;

@@ -19,15 +19,15 @@ import {
   type TextMatch,
 } from './conditions.ts';
 import { findJoin, getApproximation } from './keyColumns.ts';
-import { getValueType, type ResolvedField, resolveField } from './resolveField.ts';
+import { getBindings, getValueType, type ResolvedField, resolveField } from './resolveField.ts';
 import { compileWildcardPattern } from './criteria.ts';
 import { dependsOnRows, getRangeAreas, needsBoundedRows } from './rangeScope.ts';
-import { assertValid, type Reading } from './Reading.ts';
+import { assertUnambiguous, assertValid, type Reading } from './Reading.ts';
 import { isSameSubject } from './resolveCondition.ts';
 import { type RowQuery, type RowSet, selectRows } from './rowSet.ts';
 import { type Scope, toRowScope } from './scope.ts';
 import { type Calculation, createScalar, type Value } from './values.ts';
-import { getLabelType, isIdentifierLabel } from '../vocabulary/nouns.ts';
+import { getLabelType, isIdentifierLabel, isTierLabel } from '../vocabulary/nouns.ts';
 
 export interface Lookup {
   /** Its one value is the column to return. */
@@ -194,7 +194,14 @@ function applyMatchOptions(
     subject.kind === 'field' ? resolveField(subject, scope) : [],
   );
   const isIdentifier = keyColumns.some(({ label }) => label && isIdentifierLabel(label));
-  assertValid(!lookup.needsUniqueMatch || isUnique || isIdentifier, 'a total rather than a lookup');
+  assertValid(
+    !lookup.needsUniqueMatch ||
+      isUnique ||
+      isIdentifier ||
+      lookup.fallback ||
+      keyColumns.some(({ area }) => area.sheetName !== null),
+    'a total rather than a lookup',
+  );
   if (condition.kind !== 'comparison' || condition.operator !== '=')
     return [{ ...lookup, occurrence }, condition];
 
@@ -212,6 +219,14 @@ function applyMatchOptions(
     (isTextKey
       ? undefined
       : (getStatedApproximation(reading) ?? getApproximation(keyColumns[0]?.label ?? null)));
+  const mentionsTiers = getBindings(reading, ['declaration', 'mention']).some(({ label }) =>
+    isTierLabel(label),
+  );
+  const isAmount = !isTextKey && !isIdentifier && getValueType(condition.subject, scope) !== 'text';
+  assertUnambiguous(
+    approximation || !mentionsTiers || !isAmount,
+    'an exact match in a table of tiers',
+  );
   return [{ ...lookup, occurrence, approximation }, condition];
 }
 

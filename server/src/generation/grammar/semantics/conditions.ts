@@ -1,6 +1,6 @@
 import type { ComparisonOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
 import type { Scope } from './scope.ts';
-import type { Value, ValueType } from './values.ts';
+import type { Label, Value, ValueType } from './values.ts';
 
 export interface Comparison {
   kind: 'comparison';
@@ -55,6 +55,8 @@ export type Condition = Test | Negation | Junction | DeferredCondition;
 export interface Predicate {
   /** The type of subject that it applies to. */
   type: ValueType;
+  /** The kind of column that its literal suggests: a status for "Paid". */
+  isPreferred?: (label: Label) => boolean;
   apply(subject: Value): Condition;
 }
 
@@ -119,7 +121,7 @@ export function negate(condition: Condition): Condition {
 }
 
 export function negatePredicate(predicate: Predicate): Predicate {
-  return { type: predicate.type, apply: (subject) => negate(predicate.apply(subject)) };
+  return { ...predicate, apply: (subject) => negate(predicate.apply(subject)) };
 }
 
 export function joinPredicates(kind: Junction['kind'], predicates: Predicate[]): Predicate {
@@ -143,4 +145,8 @@ export function getConditionValues(condition: Condition): Value[] {
   return getTests(condition).flatMap((test) =>
     'operand' in test ? [test.subject, test.operand] : [test.subject],
   );
+}
+
+export function hasStatedSubjects(condition: Condition): boolean {
+  return getTests(condition).every(({ subject }) => subject.kind !== 'implicit');
 }

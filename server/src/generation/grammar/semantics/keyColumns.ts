@@ -23,7 +23,7 @@ export interface Key {
 }
 
 const LOWER_BOUND_WORDS =
-  /\b(threshold|cutoff|cut-off|boundary|breakpoint|minimum|min|floor|lower (limit|bound)|(band|bracket|tier) start|starting (amount|value|score|point|mark|weight))\b/;
+  /\b(threshold|cutoff|cut-off|boundary|breakpoint|minimum|min|floor|lower (limit|bound)|(band|bracket|tier|slab|level|range|grade) start|price break|starting (amount|value|score|point|mark|weight))\b/;
 const UPPER_BOUND_WORDS = /\b(maximum|max|ceiling|upper (limit|bound))\b/;
 
 /** Which neighbour a key takes in a column of tier bounds; undefined for any other column. */

@@ -54,10 +54,10 @@ function selectOne<Candidate extends ResolvedField>(
   candidates: Candidate[],
   preferences: ((area: Area) => boolean)[] = [],
 ): Candidate | null {
-  const remaining = preferences.reduce((current, isPreferred) => {
-    const preferred = current.filter(({ area }) => isPreferred(area));
-    return preferred.length > 0 ? preferred : current;
-  }, candidates);
+  const remaining = preferences.reduce(
+    (current, isPreferred) => narrow(current, ({ area }) => isPreferred(area)),
+    candidates,
+  );
 
   const [first] = remaining;
   const isUnique = first && remaining.every(({ area }) => isSameColumn(area, first.area));
@@ -179,39 +179,70 @@ export function getFieldType({ label, type }: Field): ValueType {
   return type && (labelType === 'unknown' || labelType === 'text') ? type : labelType;
 }
 
-/** The only declared field that can hold `type`. */
-function inferField({ type, isPreferred }: ImplicitField, scope: Scope): ResolvedField {
-  const { reading, rows } = scope;
-  const isUsable = ({ area }: ResolvedField): boolean =>
-    rows
-      ? isVertical(area) || (!isCell(area) && (type === 'number' || isSingleRow(area)))
-      : area.sheetName === null;
-  const hasType = (field: Field): boolean =>
-    getFieldType(field) !== 'unknown' && isCompatibleType(getFieldType(field), type);
+function hasType(field: Field, type: ValueType): boolean {
+  return getFieldType(field) !== 'unknown' && isCompatibleType(getFieldType(field), type);
+}
 
-  const usable = getUnmentionedDeclarations(reading).filter(isUsable);
+/** The declared fields that could be meant by an implicit one of `type`. */
+function getCandidates(type: ValueType, { reading, rows }: Scope): ResolvedField[] {
+  const isUsable = ({ area }: ResolvedField): boolean => {
+    if (!rows) return area.sheetName === null;
+    return isVertical(area) || (!isCell(area) && (type === 'number' || isSingleRow(area)));
+  };
+  const unmentioned = getUnmentionedDeclarations(reading).filter(isUsable);
   // In a row scope, "it" is a declared cell rather than a column of the table that is searched.
-  const unmentioned =
-    type === 'unknown' && !rows && usable.some(({ area }) => isCell(area))
-      ? usable.filter(({ area }) => isCell(area))
-      : usable;
+  const cells = unmentioned.filter(({ area }) => isCell(area));
+  if (type === 'unknown') return cells.length > 0 ? cells : unmentioned;
+
   const mentioned = type === 'date' ? getBindings(reading, ['declaration', 'mention']) : [];
   const candidateGroups = [
-    type === 'unknown' ? unmentioned : unmentioned.filter(hasType),
-    mentioned.filter(isUsable).filter(hasType),
+    unmentioned.filter((field) => hasType(field, type)),
+    mentioned.filter((field) => isUsable(field) && hasType(field, type)),
     unmentioned.filter((field) => getFieldType(field) === 'unknown'),
   ];
+  return candidateGroups.find(({ length }) => length > 0) ?? [];
+}
 
-  const candidates = candidateGroups.find((group) => group.length > 0);
-  const preferred = candidates?.filter(({ label }) => label && isPreferred?.(label)) ?? [];
-  const field = selectOne(
-    preferred.length > 0 ? preferred : (candidates ?? []),
-    getPreferences(scope),
+function narrow<Item>(items: Item[], isPreferred: (item: Item) => boolean): Item[] {
+  const preferred = items.filter(isPreferred);
+  return preferred.length > 0 ? preferred : items;
+}
+
+/** Returns null unless one declared field fits. A choice also rules that field out for others. */
+export function findImplicitField(implicit: ImplicitField, scope: Scope): ResolvedField | null {
+  const { inferredFields } = scope.reading;
+  const takenAreas = [...inferredFields].flatMap(([other, area]) =>
+    other === implicit ? [] : area,
   );
+  const chosenArea = inferredFields.get(implicit);
+
+  let candidates = getCandidates(implicit.type, scope);
+  candidates = narrow(
+    candidates,
+    ({ area }) => chosenArea !== undefined && isSameColumn(area, chosenArea),
+  );
+  candidates = narrow(candidates, ({ label }) => Boolean(label && implicit.isPreferred?.(label)));
+  candidates = narrow(
+    candidates,
+    ({ area }) => !takenAreas.some((taken) => isSameColumn(taken, area)),
+  );
+
+  const field = selectOne(candidates, getPreferences(scope));
+  if (field) inferredFields.set(implicit, field.area);
+  return field;
+}
+
+function inferField(implicit: ImplicitField, scope: Scope): ResolvedField {
+  const { reading } = scope;
+  const field = findImplicitField(implicit, scope);
   if (field) return field;
 
-  const header = candidates ? null : selectOne(getHeaderBindings(reading).filter(hasType));
-  assertValid(header, `no single field of type ${type}`);
+  const headers = getHeaderBindings(reading).filter((header) => hasType(header, implicit.type));
+  const header = selectOne(narrow(headers, ({ label }) => Boolean(implicit.isPreferred?.(label))));
+  assertValid(
+    header && reading.getFacts('declaration').length === 0,
+    `no single field of type ${implicit.type}`,
+  );
   return mapColumn(reading, header, false);
 }
 

@@ -9,6 +9,7 @@ import {
 } from './rangeScope.ts';
 import { assertUnambiguous, assertValid } from './Reading.ts';
 import { resolveCondition } from './resolveCondition.ts';
+import { findImplicitField } from './resolveField.ts';
 import { type Scope, withSubject } from './scope.ts';
 import type { Value } from './values.ts';
 
@@ -47,6 +48,13 @@ export function selectRows(query: RowQuery, scope: Scope): RowSet {
     query.subject ?? query.values[0] ?? null,
   );
   const conditions = [query.condition ?? [], takeSeparateConditions(query, scope)].flat();
+  // The fields that can be inferred on their own go first, and leave the others fewer to choose from.
+  const subjects = [...query.values, ...conditions.flatMap(getTests).map(({ subject }) => subject)];
+  for (const subject of subjects) {
+    if (subject.kind === 'implicit' && subject.type === 'text')
+      findImplicitField(subject, columnScope);
+  }
+
   const condition =
     conditions.length > 0 ? resolveCondition(join('and', conditions), columnScope) : undefined;
 

@@ -57,6 +57,8 @@ const SPELLING_VARIANTS: Record<string, string> = {
   biggest: 'bigest',
   blank: 'blnk balnk',
   calculate: 'calc calulate calcuate caculate',
+  character: 'charachter charecter',
+  characters: 'charachters charecters',
   category: 'catagory categroy',
   column: 'col colum coloumn collumn coulmn colomn clmn',
   columns: 'cols colums coloumns collumns',
@@ -101,6 +103,8 @@ const SPELLING_VARIANTS: Record<string, string> = {
   value: 'vaule valeu',
   where: 'wher whre wehre',
   without: 'w/o',
+  upper: 'uper',
+  years: 'yrs',
   which: 'wich whcih',
   with: 'wiht wth w',
   you: 'u',
@@ -115,11 +119,11 @@ const CORRECTED_KEYWORDS = toWordSet(`
   maximum median minimum minus missing month multiply nearest negative nothing number otherwise
   percent percentage positive query remove replace return round rounded running search separated
   smallest spaces starts subtract times today total under unique unless uppercase value vlookup
-  where which without xlookup
+  where which without xlookup first sort sorted upper lower character spaces table business weekday
 `);
 
 /** Real words that are one slip away from a keyword. */
-const SIMILAR_WORDS = toWordSet('media stats stars lager');
+const SIMILAR_WORDS = toWordSet('media stats stars lager paces fist');
 
 const MIN_LENGTH_FOR_OMISSION = 6;
 

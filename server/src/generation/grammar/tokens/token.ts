@@ -29,3 +29,8 @@ export type TokenContent =
   | { kind: 'ambiguous' };
 
 export type Token = BaseToken & TokenContent;
+
+/** True for "North" inside a sentence, and false for "SKU" or a sentence's first word. */
+export function isTitleCase({ isCapitalized, startsSentence, text }: Token): boolean {
+  return isCapitalized && !startsSentence && /^\p{Lu}\p{Ll}/u.test(text);
+}

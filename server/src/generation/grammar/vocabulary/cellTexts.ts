@@ -41,6 +41,11 @@ export const COMPOUND_NAMES = toPhraseSet(`
 /** Have rules of their own in any case, so they are text only inside quotes. */
 export const KEYWORD_TEXTS = toWordSet('blank empty true false today tomorrow yesterday zero');
 
+/** Reserved words that can start an unquoted result at the start of a sentence: "Needs work". */
+export const RESULT_OPENERS = toWordSet(
+  'longer shorter higher lower bigger smaller later earlier older same needs top too not no everyone',
+);
+
 /** Reserved words that can still continue an unquoted result: "Sign up", "Keep going". */
 export const RESULT_PARTICLES = toWordSet(
   'up out off of now yet more going found missing listed needed match',
@@ -80,3 +85,17 @@ export const WEEKDAY_NAMES = [
 export const CALENDAR_WORDS = new Set(
   [...MONTH_NAMES, ...WEEKDAY_NAMES].flatMap((names) => names.split('|')),
 );
+
+const TYPICAL_TEXTS = Object.entries({
+  region: toWordSet('north south east west central'),
+  priority: toWordSet('high medium low urgent'),
+  method: toWordSet('card cash bank cheque paypal'),
+  status: new Set(
+    [...STATUS_TEXTS, 'overdue'].filter((text) => !/^(yes|no|other|none)$|card|bank/.test(text)),
+  ),
+});
+
+/** The noun of the column that usually holds `text`. */
+export function findTypicalColumn(text: string): string | undefined {
+  return TYPICAL_TEXTS.find(([, texts]) => texts.has(text.toLowerCase()))?.[0];
+}

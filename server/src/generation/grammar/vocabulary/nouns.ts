@@ -133,7 +133,7 @@ export function isKnownLabelWord(word: string): boolean {
 
 /** The noun that the other words describe: "date" in both "due date" and "date of birth". */
 export function getHeadNoun({ words }: Label): string {
-  const prepositionIndex = words.findIndex((word) => word === 'of' || word === 'per');
+  const prepositionIndex = words.findIndex((word) => /^(of|per|on|in)$/.test(word));
   const headWords = prepositionIndex > 0 ? words.slice(0, prepositionIndex) : words;
   if (headWords[0] === 'date') return 'date';
 
@@ -165,6 +165,17 @@ export function isUnitLabel(label: Label): boolean {
   return UNIT_NOUNS.has(getHeadNoun(label));
 }
 
+/** True if "the ... for Acme" can ask for the total of several rows. */
+export function isAdditiveLabel(label: Label): boolean {
+  const noun = getHeadNoun(label);
+  // "The amounts for Acme" asks for a list.
+  if (noun === 'amount') return !label.isPlural;
+  return (
+    (UNIT_NOUNS.has(noun) && !isCalendarLabel(label)) ||
+    /^(sale|revenue|income|spend|spending|turnover|taking|mileage|profit)$/.test(noun)
+  );
+}
+
 /** True if a column with this name can hold amounts, as in "the biggest order". */
 export function isTransactionLabel(label: Label): boolean {
   return TRANSACTION_NOUNS.has(getHeadNoun(label));
@@ -179,6 +190,10 @@ export function isProseLabel(label: Label): boolean {
 
 export function isCalendarLabel(label: Label): boolean {
   return /^(day|week|month|year)$/.test(getHeadNoun(label));
+}
+
+export function isTierLabel({ words }: Label): boolean {
+  return words.some((word) => /^(tier|band|bracket|slab|scale|limit)$/.test(word));
 }
 
 export function isCategoryLabel(label: Label): boolean {
