@@ -36,6 +36,7 @@ export interface List {
   sortKeys?: SortKey[];
   limit?: number;
   fallback?: Value;
+  isHorizontal?: boolean;
   /** Computed for each distinct row of `columns`. Only QUERY supports them. */
   summaries?: Summary[];
   /** Spreads the summaries over one column for each of its values. */

@@ -12,7 +12,7 @@ import { type Scope, withSubject } from './scope.ts';
 import { createImplicitField, type Value } from './values.ts';
 
 /** What the words of a direction describe: "highest" a number, "oldest" a date, "best" merit. */
-export type Scale = 'number' | 'date' | 'text' | 'merit' | 'unknown';
+export type Scale = 'number' | 'date' | 'text' | 'merit' | 'length' | 'speed' | 'unknown';
 
 export interface SortKey {
   /** Null if only a direction is stated. */
@@ -30,6 +30,8 @@ export interface ResolvedSortKey {
 export const UNORDERED_LABELS =
   /\b(time|price|cost|date|golf|error|duration|lap|age|rank|position)\b/;
 
+const DURATION_LABELS = /\b(time|minute|second|duration|pace)$/;
+
 /** "Under 100, smallest first" sorts by the column that it compares. */
 function findComparedColumn(condition: Condition | undefined): Value | null {
   const subjects = (condition ? getTests(condition) : []).flatMap((test) =>
@@ -46,14 +48,18 @@ function inferKey(
   condition: Condition | undefined,
   scope: Scope,
 ): ResolvedField {
-  const type = scale === 'merit' ? 'number' : scale;
+  const type = scale === 'date' || scale === 'text' || scale === 'unknown' ? scale : 'number';
   const [onlyColumn = null] =
     columns.length === 1 ? columns.filter(({ area }) => isSingleColumn(area)) : [];
   const compared = type === 'number' || type === 'date' ? findComparedColumn(condition) : null;
 
   // In "A where B is over 5, highest first", either column can be meant.
   const isOwnOrder = onlyColumn && isCompatibleType(getFieldType(onlyColumn), type);
-  const subject = isOwnOrder ? onlyColumn : compared;
+  const typedColumns = columns.filter(
+    (column) => type !== 'text' && type !== 'unknown' && getFieldType(column) === type,
+  );
+  const [typedColumn = null] = typedColumns.length === 1 ? typedColumns : [];
+  const subject = isOwnOrder ? onlyColumn : (compared ?? typedColumn);
   const key = resolveField(createImplicitField(type), withSubject(scope, subject));
 
   const isSubject = (field: Value | null): boolean =>
@@ -81,6 +87,18 @@ export function resolveSortKey(
     : inferKey(scale, context.columns, context.condition, scope);
   const label = key.label?.words.join(' ') ?? '';
   assertValid(isSingleColumn(key.area) && !isCell(key.area), 'a sort key that is no column');
+  assertValid(
+    scale !== 'number' || !/\b(priority|name|status|grade|size)$/.test(label),
+    'the highest of texts',
+  );
+  assertValid(
+    scale !== 'length' || getFieldType(key) === 'number',
+    'the length of a text or of a number',
+  );
+  assertValid(
+    scale !== 'speed' || DURATION_LABELS.test(label),
+    'the fastest by something other than time',
+  );
   assertValid(scale !== 'merit' || !UNORDERED_LABELS.test(label), 'no order of merit');
 
   // The oldest has the earliest date, but the highest age.

@@ -1,3 +1,4 @@
+import { createCall } from '../../../../formula/syntax/builders.ts';
 import { compileQuery } from '../../semantics/compileQuery.ts';
 import { join, type Condition } from '../../semantics/conditions.ts';
 import { isImported } from '../../semantics/imports.ts';
@@ -13,7 +14,7 @@ export function createListValue(list: List): ListValue {
     const { reading } = scope;
     assertValid(reading.getFacts('fillDown').length === 0, 'a list in each row');
     reading.isSpill = true;
-    reading.takeOption('listed');
+    if (!list.isHorizontal) reading.takeOption('listed');
     if (!list.sortKeys) reading.takeOption('originalOrder');
     if (!list.isDistinct) reading.takeOption('keepsDuplicates');
 
@@ -29,7 +30,7 @@ export function createListValue(list: List): ListValue {
         ),
       );
     assertValid(!list.limit || readsDeclaredColumns, 'a top list that omits a declared column');
-    return tree;
+    return list.isHorizontal ? createCall('TRANSPOSE', [tree]) : tree;
   });
   return {
     ...calculation,

@@ -26,6 +26,8 @@ export const extreme = choice(
     'highest|biggest|largest|greatest|most expensive|priciest|dearest|most|high|big|large|heaviest',
     'lowest|smallest|cheapest|least expensive|least|fewest|low|small|lightest',
   ),
+  createDirections('length', 'longest', 'shortest'),
+  createDirections('speed', 'slowest', 'fastest|quickest'),
   createDirections('merit', 'best|top', 'worst|bottom'),
   createDirections('date', 'newest|latest|most recent|new|youngest', 'oldest|earliest|soonest|old'),
 );

@@ -56,7 +56,7 @@ const stacked = choice(
 ).map((ranges) => callOnRanges('VSTACK', ranges));
 
 const LAST_FIRST =
-  '[,] [so] (bottom to top|(last|bottom) [one|row|entry] [is|comes] (first|(at|on) top))';
+  '[,] [so] (bottom to top|(last|bottom) [one|row|entry] [is|comes] (first|(at|on) top)) [[,|.] not (sorted|alphabetical|alphabetically) [[,] (flipped|reversed)]]';
 
 const reversed = choice(
   wrapped`(reverse|flip) [order of] ${boundedColumn} [upside down] [${LAST_FIRST}]`,
@@ -76,7 +76,11 @@ const sequence =
 
 const endRows =
   pattern`[list] [only] ${phraseTable({ 1: 'first', '-1': 'last' })} ${integer.filter((count) => count > 1)} (rows|values|entries|items) (of|from|in) ${boundedField}`.map(
-    ([sign, count, range]) => computeNumber`TAKE(${toRange(range)},${Number(sign) * count})`,
+    ([sign, count, range]) =>
+      acceptOptions(
+        computeNumber`TAKE(${toRange(range)},${Number(sign) * count})`,
+        'originalOrder',
+      ),
   );
 
 export const reshaping: Category = {

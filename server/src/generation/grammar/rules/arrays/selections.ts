@@ -1,16 +1,22 @@
 import { choice, list, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
-import { isSingleColumn } from '../../semantics/areas.ts';
+import { isSingleColumn, listColumnIndexes } from '../../semantics/areas.ts';
 import type { Condition } from '../../semantics/conditions.ts';
 import type { List } from '../../semantics/lists.ts';
-import { createImplicitField, type Field, type Value } from '../../semantics/values.ts';
+import {
+  createAreaField,
+  createImplicitField,
+  type Field,
+  type Value,
+} from '../../semantics/values.ts';
 import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
 import { condition, rowFilter } from '../nonterminals.ts';
 import { area } from '../references.ts';
 import { rowNoun, statedRows } from '../rowFilters.ts';
 import type { ParseInput } from '../../parser/Parser.ts';
+import { freeLabel } from '../labels.ts';
 
 // What a list shows, and which rows it keeps.
 
@@ -34,12 +40,25 @@ const WHOLE_ROWS =
 
 /** A query lists its columns as its own language does, without "and". */
 const commaList = list(rangeField, wrapped`, ${rangeField}`).filter(
-  (found, input) => found.length > 1 && mentionsQuery(input),
+  (found, input) =>
+    found.length > 1 &&
+    mentionsQuery(input) &&
+    found.every(({ area: location }) => !location || isSingleColumn(location)),
 );
 
 const fields = wrapped`[only] [columns] ${choice(createList(rangeField, 'and|&'), commaList)} [columns] [only]`;
 
+/** "Names and emails in A2:B9" describes the columns of one block. */
+const describedBlock =
+  pattern`${createList(freeLabel, 'and')} ${choice(wrapped`[in|from] ${area}`, wrapped`\( ${area} \)`)}`.map(
+    ([names, block]) =>
+      names.length > 1 && names.length === listColumnIndexes(block).length
+        ? [createAreaField(block)]
+        : null,
+  );
+
 export const columns = choice<Value[]>(
+  describedBlock,
   pattern`${fields} ${optional(fromTable)}`.map(([found]) => found),
   pattern`[only] (${WHOLE_ROWS}) ${optional(fromTable)}`.map(() => []),
   pattern`${rowNoun} ${fromTable}`.map(() => []).withCost(1),

@@ -10,6 +10,7 @@ import { integer } from '../numbers.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { type Direction, extreme } from './orders.ts';
 import { columns, filter, people } from './selections.ts';
+import { label } from '../labels.ts';
 
 // "The top 3 amounts", "the names of the 5 highest paid".
 
@@ -40,15 +41,19 @@ function rankRows(
 }
 
 /** "The 3 newest orders in A" are not the 3 highest values of A. */
-function canBeRanked({ label }: Field, { direction }: Ranking): boolean {
+function canBeRanked({ label: name }: Field, { direction }: Ranking): boolean {
   const types = direction.scale === 'date' ? ['date', 'unknown'] : ['number', 'percent', 'unknown'];
-  return label === null || types.includes(getLabelType(label));
+  return name === null || types.includes(getLabelType(name));
 }
 
 const RANKED = '[paid|scoring|selling|rated|priced|earning|spending|performing|ranked]';
 
 const rankedBy = wrapped`[,] (by|based on|ranked by|according to|going by) ${rangeField}`;
-const rankedNoun = choice<unknown>(rowNoun, phrase('earners|scorers|sellers|spenders|performers'));
+const rankedNoun = choice<unknown>(
+  rowNoun,
+  label.filter(({ isPlural }) => isPlural).withCost(1),
+  phrase('earners|scorers|sellers|spenders|performers'),
+);
 const rowCondition = optional(filter);
 
 const rankedRows = choice<readonly [Ranking, Value | undefined]>(

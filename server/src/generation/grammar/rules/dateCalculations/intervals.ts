@@ -300,6 +300,9 @@ export const intervals = mergeCategories(
             },
           ]),
       ),
+      pattern`${optional(freeLabel)} (length|duration) ${closedInterval} [,] in ${unit}`.map(
+        ([, found, name]) => createMeasure([name, found]),
+      ),
       pattern`how many ${unit} (ago (was|is)|old is) ${moment}`.map(([name, start]) =>
         createMeasure([name, { start, end: TODAY, isOrdered: true }]),
       ),
@@ -317,7 +320,7 @@ export const intervals = mergeCategories(
     remarks: [breakLength],
   },
   defineOptions({
-    countsBothDays: `(counting|count|including|include) (both [days|dates|ends|[of] (start|first) [day|date] and (end|last) [day|days|date|dates]]|(start|first) [day|date] and (end|last) [day|days|date|dates])
+    countsBothDays: `(counting|count|including|include) (both [days|dates|ends|of them|[of] (start|first) [day|date] and (end|last) [day|days|date|dates]]|(start|first) [day|date] and (end|last) [day|days|date|dates])
       |both (days|dates|ends) (count|included|counted)|[so] same day (=|is|counts as) 1`,
     countsOneEnd:
       '[so] same day (=|is|counts as) 0|(not counting|do not count|excluding) (start|first) (day|date)',

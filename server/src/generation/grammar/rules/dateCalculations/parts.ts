@@ -191,7 +191,9 @@ const firstMonth =
   );
 
 const weekStart = choice(
-  wrapped`[with] [week|weeks] (start|starts|starting|begin|begins|beginning) [on] [a] ${weekdayName}`,
+  pattern`[with] [week|weeks] (start|starts|starting|begin|begins|beginning) [on] [a] ${weekdayName} ${optional(wrapped`[,] not ${weekdayName}`)}`.map(
+    ([day]) => day,
+  ),
   wrapped`[with|where] ${weekdayName} (=|is|as|being) [day] (1|first day [of week]|start of week) [[,|and|to|through] (sunday|sun|saturday|sat) [=|is|as] 7]`,
   wrapped`1 (=|is|for) ${weekdayName} [[,|and|to|through] 7 (=|is|for) (sunday|sun|saturday|sat)]`,
 )

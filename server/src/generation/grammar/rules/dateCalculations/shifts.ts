@@ -151,7 +151,7 @@ const trailingOffset = choice(
 );
 
 const HAPPENS =
-  'is|(runs|lasts) [for]|is valid [for|until]|ends|expires|starts|begins|renews|falls|(is|are) due|(has|have|needs|need) to (go out|be (sent|paid|done))|goes out';
+  'is|(runs|lasts) [for]|is valid [for|until]|ends|expires|starts|begins|renews|falls|(is|are) due|(has|have|needs|need) to (go out|be (sent|paid|done|given|returned|submitted|made|renewed))|close|closes|expire|runs out|arrives|ships|goes out';
 
 const computedDate = moment.filter(
   (found) => found.kind === 'calculation' && found.type === 'date',
@@ -176,7 +176,7 @@ const birthday =
   );
 
 const dateQuestion = phrase(
-  `when is (that|it) [due]|when does (it|that) (end|expire|finish|run out)|(what|which) (date|day) (is (that|it)|(would|will) (that|it) be)|[what is|[i] (need|want)|give me|work out|calculate] ([that] [due|end|finish|expiry|renewal|delivery] date|deadline)`,
+  `when is (that|it) [due]|when does (it|that) (end|expire|finish|run out)|(what|which) date|(what|which) (date|day) (is (that|it)|(would|will) (that|it) be|does that (make it|give))|[what is|[i] (need|want)|give me|work out|calculate] ([that] [due|end|finish|expiry|renewal|delivery] date|deadline)`,
 ).map(
   (): Step => (input) => (input.kind === 'calculation' && input.type === 'date' ? input : null),
 );

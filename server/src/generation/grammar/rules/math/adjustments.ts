@@ -2,7 +2,7 @@ import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
-import { computeNumber, deferValue } from '../../semantics/templates.ts';
+import { acceptOptions, computeNumber, deferValue } from '../../semantics/templates.ts';
 import type { Step, Value } from '../../semantics/values.ts';
 import { applyArithmetic } from '../arithmetic.ts';
 import { field } from '../fields.ts';
@@ -12,6 +12,7 @@ import { applyStep, defineStep, IT, mergeCategories, requireWord, source } from 
 import { createNumericStep } from './numericSteps.ts';
 import { rate } from './rates.ts';
 import { freeLabel } from '../labels.ts';
+import { applyOperator } from '../../semantics/compileValue.ts';
 
 // Prices and other amounts, raised or lowered by a percentage.
 
@@ -86,7 +87,7 @@ const grossAmount = choice(
 ]);
 
 const discountedAmount =
-  pattern`${field} (is [(${AMOUNT})] after|was after|already (has|includes)) ${reduction}`.withFacts(
+  pattern`${field} (is [(${AMOUNT})] after|was after|already (has|includes)) ${choice(reduction, wrapped`${rate} [was|is] taken off`)}`.withFacts(
     ([amount, percent]) => [
       createArgument('discounted', amount),
       createArgument('discountRate', percent),
@@ -139,6 +140,21 @@ const commands: Category = {
     ),
     pattern`[take|knock] ${rate.map(lowerBy)} off [of] ${source}`.map(applyStep),
     pattern`(take|apply|give) ${reduction.map(lowerBy)} (to|on|from|off) ${source}`.map(applyStep),
+    pattern`(put|bump|move|mark) ${source} up by ${rate}`.map(([input, percent]) =>
+      raiseBy(percent)(input),
+    ),
+    pattern`(put|bring|knock|mark) ${source} down by ${rate}`.map(([input, percent]) =>
+      lowerBy(percent)(input),
+    ),
+    pattern`${phraseTable({ '+': 'add', '-': 'subtract|take' })} ${plainAmount} percentage (point|points) (to|from|off) ${source}`
+      .map(([operator, { value }, input]) =>
+        applyOperator('percent', operator, input, {
+          kind: 'number',
+          value: value / 100,
+          isPercent: true,
+        }),
+      )
+      .map((sum) => acceptOptions(sum, 'typedAsPercent')),
     pattern`give ${source} ${choice(surcharge.map(raiseBy), reduction.map(lowerBy))}`.map(
       ([input, apply]) => apply(input),
     ),
@@ -154,7 +170,7 @@ const commands: Category = {
     requireWord(
       /^(includes?|including|inclusive|incl?|included|after|has|contains)$/,
       choice(
-        phrase(`[${AMOUNT}|it] (${BEFORE}) (${TAX}|discount)|(net|original|pre-tax|ex-vat|pre-vat|pre-discount|full) (price|amount|figure)|net
+        phrase(`[${AMOUNT}|it] (${BEFORE}) (${TAX}|discount)|(it|price) (before|originally)|(net|original|pre-tax|ex-vat|pre-vat|pre-discount|full) (price|amount|figure)|net
       |(${REMOVE}) (${TAX})|take (${TAX}) (off|out)`).map(() => netAmount),
         phrase(
           `how much [of (it|that)] is (${TAX})|how much (${TAX}) is (that|in it|in there|included)|[only] (${TAX}) [amount|part|portion|element] [only]`,

@@ -45,7 +45,7 @@ const FORMULAS: [names: string, type: 'number' | 'percent', compute: (scope: Sco
     },
   ],
   [
-    `(markup|mark up) [${PERCENT}] [on cost] [\\( not margin \\)|[,] not margin]`,
+    `(markup|mark up) [${PERCENT}] [(on|over) cost] [\\( not margin \\)|[,] not margin]`,
     'percent',
     (scope) => {
       const [cost, price] = getCostAndPrice(scope);

@@ -177,7 +177,7 @@ export const rounding = mergeCategories(
   defineOptions({
     'rounds nearest':
       '(normal|standard|regular|ordinary) rounding|up or down|(halves|halfway) (round|rounds|go|goes) up',
-    'rounds up': 'always up|(never|not) down',
+    'rounds up': 'exact multiples (stay|remain) [same|as they are|put]|always up|(never|not) down',
     'rounds down':
       '(no|without [any]) rounding [up]|(do not|never) round [it] [up]|always down|(never|not) up',
   }),

@@ -1,4 +1,4 @@
-import { choice } from '../../parser/combinators.ts';
+import { choice, token } from '../../parser/combinators.ts';
 import { wrapped } from '../../parser/pattern.ts';
 import { compileValue } from '../../semantics/compileValue.ts';
 import { createScalar } from '../../semantics/values.ts';
@@ -18,8 +18,17 @@ const linkedCell =
 
 /** "I have a table named Expenses" is where "its column B" is. */
 const introducedSheet = choice(
-  requireWord(/^its$/, wrapped`[in numbers] (i have|there is) [got] ${sheetName}`),
+  requireWord(/^its$/, wrapped`(i have|there is) [got] ${sheetName}`),
   wrapped`(of|on|in|from) its ${sheetName}`,
 ).withFacts((name) => ({ kind: 'sheet', name }));
 
-export const otherTables: Category = { decisions: [linkedCell], remarks: [introducedSheet] };
+/** The name of the program looks like a condition on a capitalized text. */
+const inNumbers =
+  wrapped`[i am] (in|on|using) [apple] ${token(({ key }) => key === 'numbers' || null)} [on (ipad|iphone|mac|phone)]`.filter(
+    (_, { dialect }) => dialect.target === 'numbers',
+  );
+
+export const otherTables: Category = {
+  decisions: [linkedCell],
+  remarks: [introducedSheet, inNumbers],
+};

@@ -26,8 +26,10 @@ import {
 import { digitsText, lowerCaseText } from '../texts.ts';
 import { brackets, characterCount, end, occurrence, PART, side, toSideStep } from './parts.ts';
 import { delimiter, fragment, symbol } from './rawTexts.ts';
-import { CHARACTER, combineSteps, createTextStep, isJoin } from './textSteps.ts';
+import { CHARACTER, combineSteps, createTextStep } from './textSteps.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
+import { isJoin } from './concatenation.ts';
+import { step } from '../nonterminals.ts';
 
 // Removing and replacing parts of a text.
 
@@ -177,6 +179,12 @@ export const edits = mergeCategories(
         ([text, apply]) => apply(text),
       ),
       pattern`(${CUT}) ${source} [off|down] ${cutToLength}`.map(([text, apply]) => apply(text)),
+    ],
+    // The steps after the noun say what it means.
+    decisions: [
+      pattern`(make|turn|convert) ${source} [into|to] (a|an) [url] (slug|username|handle|file name|filename|key|id) (,|:|-) ${step}`.map(
+        ([text, apply]) => apply(text),
+      ),
     ],
     steps: [
       // After a join, "with no spaces" describes the separator.

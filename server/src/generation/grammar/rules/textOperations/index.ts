@@ -1,4 +1,5 @@
 import { mergeCategories, withDirectSteps } from '../operations.ts';
+import { affixes } from './affixes.ts';
 import { amountFormats } from './amountFormats.ts';
 import { edits } from './edits.ts';
 import { joins } from './joins.ts';
@@ -9,10 +10,13 @@ import { numberFormats } from './numberFormats.ts';
 import { textParts } from './parts.ts';
 import { patterns } from './patterns.ts';
 import { samples } from './samples.ts';
+import { sequences } from './sequences.ts';
 import { splits } from './splits.ts';
+import { textTemplates } from './textTemplates.ts';
 
 export const textOperations = withDirectSteps(
   mergeCategories(
+    affixes,
     amountFormats,
     edits,
     joins,
@@ -22,7 +26,9 @@ export const textOperations = withDirectSteps(
     numberFormats,
     patterns,
     samples,
+    sequences,
     splits,
+    textTemplates,
     textParts,
   ),
 );

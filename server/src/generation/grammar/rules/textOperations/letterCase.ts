@@ -51,7 +51,7 @@ const command = choice(
 );
 
 const REST_UNCHANGED =
-  '[,] [and|but] (leave|leaving|keep|keeping) (rest|everything else) (alone|as [it] is|unchanged|same)';
+  '[,] [and|but] (leave|leaving|keep|keeping) (rest|everything else) (alone|[exactly] as [it] is|unchanged|same)';
 
 export const letterCases = mergeCategories(
   defineForm(letterCase),
@@ -65,8 +65,10 @@ export const letterCases = mergeCategories(
   {
     requests: [
       pattern`${letterCase} ${source}`.map(applyStep),
-      wrapped`(${CAPITALIZE}) [only] first letter (of|in) ${source} ${REST_LOWER}`.map(toSentence),
-      wrapped`(${CAPITALIZE}) [only] first letter (of|in) ${source} ${REST_UNCHANGED}`.map(
+      wrapped`(${CAPITALIZE}) [only] [very] first letter (of|in) ${source} ${REST_LOWER}`.map(
+        toSentence,
+      ),
+      wrapped`(${CAPITALIZE}) [only] [very] first letter (of|in) ${source} ${REST_UNCHANGED}`.map(
         capitalizeFirst,
       ),
     ],

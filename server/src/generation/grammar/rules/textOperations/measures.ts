@@ -120,8 +120,8 @@ export const measures = mergeCategories(
     requests: [
       wrapped`how many (characters|chars|letters) (does|is) ${source} [have|long]`.map(length),
       wrapped`how many words does ${source} have`.map(wordCount),
-      pattern`[at] (what|which) position is [first] ${target} in ${source}`.map(([found, text]) =>
-        toPosition(found)(text),
+      pattern`[at] (what|which) [character] position is [first] ${target} in ${source}`.map(
+        ([found, text]) => toPosition(found)(text),
       ),
     ],
   },

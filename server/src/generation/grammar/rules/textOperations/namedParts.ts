@@ -24,11 +24,9 @@ import { extractItem } from './parts.ts';
 import { LIKE, rawText } from './rawTexts.ts';
 import { createTextStep } from './textSteps.ts';
 import { expectedOutput } from './samples.ts';
+import { FIRST_NAME_LABELS, LAST_NAME_LABELS } from './concatenation.ts';
 
 // Parts of names, email addresses and file names.
-
-export const FIRST_NAME_LABELS = /^(first|given)( name)?$|^(firstname|forename)$/;
-export const LAST_NAME_LABELS = /^(last|family)( name)?$|^(lastname|surname)$/;
 
 const FIRST_NAME = '(first|given) (name|names)|firstname|forename';
 const LAST_NAME = '(last|family) (name|names)|lastname|surname|surnames';
@@ -169,6 +167,16 @@ const reorderedSample =
       ),
   );
 
+const reorderedExample =
+  pattern`(flip|swap|switch|reverse|change|convert|turn) ${field} [around|round] from ${rawText} (to|into) ${rawText}`
+    .withFacts(([, input, output]) => [
+      { kind: 'sample', text: input },
+      { kind: 'workedExample', input, output },
+    ])
+    .map(([name, , output]) =>
+      reorder(output.includes(',') ? 'surnameFirst' : 'surnameLast')(name),
+    );
+
 export const namedParts = mergeCategories(
   defineNoun(choice(emailPart, filePart)),
   defineNoun(
@@ -184,6 +192,7 @@ export const namedParts = mergeCategories(
     // Inside a larger request, "the first name from A2" names the cell instead of a part of it.
     decisions: [
       reorderedSample.withCost(6),
+      reorderedExample,
       pattern`[${EXTRACT}] ${namePart} [only] (from|of|out of) ${source}`
         .map(applyStep)
         .map(asNamedResult)

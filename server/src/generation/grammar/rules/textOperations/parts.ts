@@ -15,7 +15,7 @@ import {
   mergeCategories,
   source,
 } from '../operations.ts';
-import { delimiter, fragment } from './rawTexts.ts';
+import { delimiter, fragment, symbol } from './rawTexts.ts';
 import { CHARACTER, createTextStep } from './textSteps.ts';
 import { freeLabel } from '../labels.ts';
 
@@ -30,7 +30,7 @@ export interface Occurrence {
 }
 
 export const PART =
-  'everything|anything|all|text|part|bit|stuff|portion|piece|what is|whatever is|what comes|whatever comes|characters|word|number';
+  'everything|anything|all|text|part|bit|stuff|portion|piece|what is|whatever is|what comes|whatever comes|characters|number';
 
 export const end = phraseTable({
   LEFT: 'first|leftmost|left|leading',
@@ -167,7 +167,19 @@ const positionSpan = choice(
   pattern`${ordinal} and ${ordinal} (${CHARACTER})`.filter(([first, last]) => last === first + 1),
 ).filter(([first, last]) => first > 0 && last > first);
 
-const part = choice<Step>(
+/** "The city after the comma" is all that follows it, unlike "the word" or "the first item". */
+const partName = freeLabel.filter(
+  ({ text }) => !/\b(word|letter|first|last|second)s?\b(?! name)/i.test(text),
+);
+
+export const textPart = choice<Step>(
+  wrapped`[${PART}] from ${symbol} (on|onwards|onward|to end) [[,] including (it|@ [sign|symbol]) [itself]]`.map(
+    (marker) =>
+      createTextStep((text) => computeText`MID(${text},FIND(${marker},${text}),LEN(${text}))`),
+  ),
+  pattern`${partName} ${side} ${occurrence.filter(({ marker }) => marker.kind === 'text' && !/\w/.test(marker.value))}`
+    .map(([, found, marker]) => toSideStep([found, marker]))
+    .withCost(1),
   pattern`${end} ${choice(characterCount, count.withCost(3))}`.map(([name, length]) =>
     createTextStep((text) =>
       name === 'LEFT'
@@ -201,7 +213,7 @@ const part = choice<Step>(
 );
 
 const restatedPart = choice(
-  part,
+  textPart,
   enclosure.map(extractBetween),
   pattern`${side} ${occurrence}`.map(toSideStep),
 );
@@ -234,7 +246,7 @@ const WHOLE =
   '[return|show|give|keep|use|leave] [me] (whole (thing|cell|text|name|value)|it as [it] is|original [text|value])';
 
 export const textParts = mergeCategories(
-  defineNoun(part),
+  defineNoun(textPart),
   {
     operands: [splitPart],
     requests: [wrapped`${EXTRACT} ${splitPart}`],

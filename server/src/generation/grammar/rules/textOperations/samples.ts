@@ -70,7 +70,10 @@ export const expectedOutput = choice(
   .filter((_, input) => hasSample(input))
   .withFacts((output) => ({ kind: 'workedExample', input: null, output }));
 
-const sample = wrapped`(they|which|input) (${LOOKS_LIKE}) ${rawText}`.withFacts((text) => ({
+const sample = choice(
+  wrapped`(they are|it is|its) [all|always] [in (form|format)] ${phraseTable(NAME_FORMS)}`,
+  wrapped`(they|which|input) (${LOOKS_LIKE}) ${rawText}`,
+).withFacts((text) => ({
   kind: 'sample',
   text,
 }));
