@@ -1,9 +1,9 @@
-import { createCall } from '../../../formula/syntax/builders.ts';
+import { createBinary, createCall } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { choice, lookahead, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
-import { isCell, isSingleColumn } from '../semantics/areas.ts';
+import { isCell, isSingleColumn, LAST_ROW } from '../semantics/areas.ts';
 import { compileNumericAggregate, type NumericFunction } from '../semantics/compileAggregate.ts';
 import {
   callFunction,
@@ -108,8 +108,29 @@ function assertMeasurable(name: NumericFunction, measure: Value, scope: Scope): 
   assertValid(type === 'text' ? isQuantity : type !== 'date' || name !== 'SUM', 'not a measure');
 }
 
-export function createAggregate(name: NumericFunction, found: RowQuery): Value {
-  return createScalar(getResultType(name, found.values), (scope) => {
+/** AVERAGE skips empty cells, so this divides by the number of rows instead. */
+function compileAverageOfAllRows(found: RowQuery, scope: Scope): FormulaNode {
+  const sum = compileNumericAggregate('SUM', found, scope);
+  const [range] =
+    sum.type === 'call' && sum.name === 'SUM' && sum.args.length === 1 ? sum.args : [];
+  assertValid(
+    range?.type === 'reference' && range.end?.row && range.end.row.index < LAST_ROW,
+    'no bounded range',
+  );
+  return createBinary(
+    '/',
+    sum,
+    createCall(range.start.row?.index === range.end.row.index ? 'COLUMNS' : 'ROWS', [range]),
+  );
+}
+
+export function createAggregate(statedName: NumericFunction, found: RowQuery): Value {
+  return createScalar(getResultType(statedName, found.values), (scope) => {
+    const name =
+      statedName === 'STDEV' && scope.reading.takeOption('population') ? 'STDEVP' : statedName;
+    if (name === 'AVERAGE' && scope.reading.takeOption('blankAsZero'))
+      return compileAverageOfAllRows(found, scope);
+
     const rowValues = found.condition ? null : toRowValues(found.values, scope);
     const node = rowValues
       ? compileList(name, rowValues, scope)
@@ -144,10 +165,10 @@ const valueList = createList(
 
 const comparedList = createList(operand, 'and|or').filter(({ length }) => length > 1);
 
-const dateExtreme = phraseTable({ MAX: `${LATEST}|last`, MIN: `${EARLIEST}|first` });
+const dateExtreme = phraseTable({ MAX: `${LATEST}|last`, MIN: `${EARLIEST}|[very] first` });
 const lengthExtreme = phraseTable({
-  MAX: 'longest|most|slowest',
-  MIN: 'shortest|fewest|quickest|least',
+  MAX: 'longest|most|oldest',
+  MIN: 'shortest|fewest|youngest|least',
 });
 
 /** "The latest price" is a lookup, and "the longest name" is not the highest one. */
@@ -207,7 +228,10 @@ export const aggregates: Category = {
     pattern`(sumif|sumifs) [:] ${condition} [,] [then] (sum|add up|total) ${selection}`.map(
       ([filter, found]) => createAggregate('SUM', toQuery(found, filter)),
     ),
-    pattern`row ${functionName} ${query}`
+    choice(
+      pattern`row ${functionName} ${query}`,
+      pattern`${functionName} (per|(for|of|across|on) (each|every)) row ${query}`,
+    )
       .withFacts(() => ({ kind: 'fillDown' }))
       .map(([name, found]) => createAggregate(name, found)),
     wrapped`add ${query} (up|together)`.map((found) => createAggregate('SUM', found)),
@@ -236,7 +260,7 @@ export const aggregates: Category = {
     // With one matching row, the sum is also what a lookup would return.
     pattern`${selection.filter(isAdditive)} ${lookahead((next) => /^(for|from|in|by|on|up|since|before|after|between|this|last)$/.test(next?.key ?? ''))} ${rowFilter}`
       .map(([found, , filter]) => createAggregate('SUM', toQuery(found, filter)))
-      .withCost(5),
+      .withCost(1),
     pattern`${textEquality} 's ${selection.filter(isAdditive)} ${trailingFilter}`
       .map(([found, measure, filter]) =>
         createAggregate('SUM', restrict(toQuery(measure, filter), applyToImplicit(found))),

@@ -84,6 +84,19 @@ function testPreviousSubjects([kind, found]: ['and' | 'or', Predicate]): Conditi
   };
 }
 
+/** "Normal if it does not contain urgent, Rush if it does". */
+const AFFIRMS_PREVIOUS: Condition = {
+  kind: 'deferred',
+  subject: createImplicitField('unknown'),
+  resolve: ({ previousCondition: previous }) => {
+    assertValid(
+      previous?.kind === 'not' || (previous?.kind === 'comparison' && previous.operator === '<>'),
+      'no negation to affirm',
+    );
+    return negate(previous);
+  },
+};
+
 /** Later branches leave out the subject: "..., Silver gets 5%". */
 const branchCondition = choice(
   condition,
@@ -96,6 +109,9 @@ const branchCondition = choice(
   pattern`${phraseTable({ or: 'any [one]|either [one]|one|at least one', and: 'both|all' })} [of them] ${predicate}`.map(
     testPreviousSubjects,
   ),
+  phrase('(it|they) (is|are|does|do|has|have)')
+    .map(() => AFFIRMS_PREVIOUS)
+    .withCost(2),
   pattern`${field} is ${relativeOperator}`
     .map(([subject, operator]) => repeatComparison(operator, subject))
     .withCost(2),

@@ -1,6 +1,6 @@
 import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import type { ComparisonOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { choice, optional } from '../parser/combinators.ts';
+import { choice, lookahead, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { isCell } from '../semantics/areas.ts';
@@ -17,6 +17,7 @@ import {
   negatePredicate,
   type Predicate,
 } from '../semantics/conditions.ts';
+import { createOption } from '../semantics/facts.ts';
 import { assertUnambiguous } from '../semantics/Reading.ts';
 import { resolveField } from '../semantics/resolveField.ts';
 import type { Scope } from '../semantics/scope.ts';
@@ -32,6 +33,7 @@ import { BLANK } from '../vocabulary/phrases.ts';
 import { dateComplement } from './dateComplements.ts';
 import { getLiteralType } from './equalities.ts';
 import { field } from './fields.ts';
+import { areaOnBareSheet } from './references.ts';
 import { value } from './nonterminals.ts';
 import { integer, number, unit } from './numbers.ts';
 
@@ -50,7 +52,7 @@ export const orderOperator = phraseTable({
 });
 
 const orderSuffix = phraseTable({
-  '>=': `(or|and|&) (${MORE}|over|above|up|upwards|better|older|longer|heavier)|plus|upwards`,
+  '>=': `(or|and|&) (${MORE}|over|above|up|upwards|better|older|longer|heavier)|upwards`,
   '<=': `(or|and|&) (${LESS}|under|below|younger|shorter|lighter|worse)`,
 });
 
@@ -206,7 +208,13 @@ export function isRepeatedIn(range: Value | undefined): Predicate {
   };
 }
 
-export const listField = field.filter(({ area }) => area !== null && !isCell(area));
+export const listField = choice(
+  field.filter(({ area }) => area !== null && !isCell(area)),
+  areaOnBareSheet
+    .filter((area) => !isCell(area))
+    .map(createAreaField)
+    .withCost(2),
+);
 
 const lengthOperator = choice(
   orderOperator,
@@ -275,6 +283,27 @@ const order = choice(
   wrapped`younger than ${constant}`.map((age) => compareWith('<', age)),
   wrapped`${between} [${INCLUSIVE}]`,
   halfOpenRange,
+  wrapped`from ${constant}`.map((bound) => compareWith('>=', bound)).withCost(3),
+  pattern`${orderOperator.filter((operator) => operator.endsWith('='))} ${constant} inclusive`.map(
+    ([operator, bound]) => compareWith(operator, bound),
+  ),
+  pattern`${constant} plus ${lookahead((next) => !next || (next.omittedWord === null && /^[a-z,.]/.test(next.key) && next.kind !== 'reference'))}`
+    .map(([bound]) => compareWith('>=', bound))
+    .withCost(3),
+  wrapped`strictly ${between}`.withFacts(() => createOption('exclusive')),
+  pattern`within ${integer} days of ${value}`.map(([dayCount, centre]): Predicate => ({
+    type: 'date',
+    apply: (subject) =>
+      compare(
+        allowArrays(
+          callFunction('number', 'ABS', [
+            allowArrays(callFunction('number', 'DAYS', [subject, centre])),
+          ]),
+        ),
+        '<=',
+        createNumberLiteral(dayCount),
+      ),
+  })),
   pattern`(outside [of] [range [of]]|out of range) ${quantity} (to|and|-) ${quantity}`
     .map(isBetween)
     .map(negatePredicate),

@@ -8,7 +8,7 @@ import type { Outcome } from '../semantics/outcomes.ts';
 import { EMPTY_TEXT, type Step, type Value } from '../semantics/values.ts';
 import { IF, SHOW } from '../vocabulary/phrases.ts';
 import { branches, canStandAlone, nestedConditional, otherwise, THEN } from './branches.ts';
-import { IS_BLANK, isRepeatedIn } from './complements.ts';
+import { IS_BLANK, IS_FILLED, isRepeatedIn } from './complements.ts';
 import { applyToImplicit } from './conditions.ts';
 import { equalityAfterIs } from './equalities.ts';
 import { createAggregate, HIGHEST, LOWEST } from './aggregates.ts';
@@ -81,6 +81,10 @@ export const conditional = choice<Conditional>(
   pattern`(flag|mark|label|tag) [any] (duplicates|dupes) in ${rangeField} (with|as) ${resultText}`.map(
     ([range, text]) =>
       decide(isRepeatedIn(undefined).apply(range), toOutcome(text), toOutcome(EMPTY_TEXT)),
+  ),
+  wrapped`(change|turn|convert|map) ${branchList}`.withCost(1),
+  pattern`${field} if (there is one|it has (one|a value)|[it is|its] (filled [in]|not (blank|empty)|there)) ${otherwise}`.map(
+    ([found, rest]) => decide(IS_FILLED.apply(found), toOutcome(found), rest),
   ),
   pattern`${outcome} [,] unless ${condition} [,] [then|in which case] ${outcome}`.map(
     ([usual, found, exception]) => decide(found, exception, usual),

@@ -1,11 +1,12 @@
 import type { ComparisonOperator } from '../../../formula/syntax/nodes.ts';
-import { createBinary, createNumber } from '../../../formula/syntax/builders.ts';
+import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import { choice, list, optional, peek, token } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { type Area, isCell } from '../semantics/areas.ts';
 import { inCurrentRow } from '../semantics/compileValue.ts';
+import { compileCondition, joinNodes } from '../semantics/compileCondition.ts';
 import { compileCount } from '../semantics/compileCount.ts';
 import {
   compare,
@@ -266,7 +267,7 @@ const sharedTest = choice(
   pattern`neither ${subject} nor ${subject} ${predicate}`.map(([first, second, found]) =>
     negate(join('or', [found.apply(first), found.apply(second)])),
   ),
-  pattern`${subject} and ${subject} (match|are [exactly] (same|equal|identical))`.map(
+  pattern`${subject} and ${subject} (match|are [exactly] (same [date|day|value|number|amount]|equal|identical))`.map(
     ([first, second]): Condition => ({
       kind: 'comparison',
       subject: first,
@@ -393,6 +394,26 @@ const countedTest = pattern`${matchCount} (of|cells in|values in) ${listField} $
   },
 );
 
+/** "at least two of C2, D2 and E2 are over 80". */
+const countedListTest = pattern`${matchCount} of ${fieldList} ${predicate}`.map(
+  ([[operator, count], fields, found]) => {
+    const total = createScalar('number', (scope) => {
+      assertValid(scope.rows === null, 'several columns in an aggregate');
+      return joinNodes(
+        '+',
+        fields.map((member) =>
+          createCall('IF', [
+            compileCondition(found.apply(member), scope),
+            createNumber(1),
+            createNumber(0),
+          ]),
+        ),
+      );
+    });
+    return compare(total, operator, createNumberLiteral(count));
+  },
+);
+
 /** One test with its subject. */
 export const explicitTest = choice(
   pattern`[its|their|a|an] ${subject} [that|which|who] ${predicate}`.map(applyTo),
@@ -406,6 +427,7 @@ export const explicitTest = choice(
   sharedTest,
   glossedTest,
   countedTest,
+  countedListTest,
   repeatedCombination,
   quantifiedTest,
   wrapped`\( ${condition} \)`,

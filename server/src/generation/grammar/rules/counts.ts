@@ -188,7 +188,7 @@ export const counts: Category = {
           createCall('COUNT', [compileRange(counted, scope, 'wholeColumn')]),
         ),
       )
-      .withCost(-2),
+      .withCost(-4),
     pattern`((${COUNT}) (${DISTINCT})|(${DISTINCT}) count) ${distinctField} ${ARE_THERE} ${trailingFilter}`.map(
       ([counted, filter]) => {
         const query = { values: [counted], condition: filter };

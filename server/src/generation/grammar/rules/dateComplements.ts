@@ -1,6 +1,6 @@
 import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import type { ComparisonOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { choice, list, optional, tokenRuns } from '../parser/combinators.ts';
+import { choice, list, lookahead, optional, tokenRuns } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { compare, type Condition, join, type Predicate } from '../semantics/conditions.ts';
@@ -233,7 +233,10 @@ export const dateComplement = choice(
   wrapped`on ${dateValue.filter((date) => date.kind === 'calculation' && date.type === 'date')}`.map(
     (date) => compareDate('=', date),
   ),
-  wrapped`[${IN}] ${period}`.map(isWithin),
+  pattern`${choice(
+    phrase(IN),
+    lookahead((next) => next?.key !== 'year'),
+  )} ${period}`.map(([, span]) => isWithin(span)),
   wrapped`(in|during|for|from) [year] ${year}`.map((found) => compareWithYear('=', found)),
   wrapped`(in [month of]|during|on [a]|a|[for|in] any) ${calendarNames}`.map((names) =>
     matchCalendarNames(names, true),

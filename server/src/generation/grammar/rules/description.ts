@@ -25,7 +25,7 @@ const OBTAIN = `what (is|are|was|were|would be)|calculate|calculates|compute|wor
   |show|shows|display|tell|tells|return|returns|know|see|do|use|provide|make`;
 
 /** What comes before a request and adds nothing to it. */
-const OPENING = `[=|i mean|ie|i . e .|that is|so] [${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;
+const OPENING = `[=|to|i mean|ie|i . e .|that is|so] [${ASK}] [${FORMULA}] [(${OBTAIN}) [me|us]] [a|an]`;
 
 /** "Names in A" is far more often a declaration than a request for the name. */
 function getRequestCost(found: Value): number {

@@ -11,7 +11,7 @@ import {
 import { compare, type Condition, join, joinOptional } from '../semantics/conditions.ts';
 import { toColumnScope } from '../semantics/rangeScope.ts';
 import { assertValid } from '../semantics/Reading.ts';
-import { findField, getValueType } from '../semantics/resolveField.ts';
+import { findField, getFieldType, getValueType } from '../semantics/resolveField.ts';
 import { createImplicitField, createScalar, type Field, type Value } from '../semantics/values.ts';
 import { isEntityLabel, isMoneyLabel, isNameLabel } from '../vocabulary/nouns.ts';
 import { createAggregate, EARLIEST, HIGHEST, LATEST, LOWEST } from './aggregates.ts';
@@ -41,13 +41,14 @@ function lookUpExtreme(
   { name, measure, rank = 1, needsDates }: Extreme,
   filter?: Condition,
 ): Value {
-  const query = { values: [measure], condition: filter, subject: NO_SUBJECT };
+  const subject: Value = measure.kind === 'field' ? { ...measure, type: 'number' } : NO_SUBJECT;
+  const query = { values: [measure], condition: filter, subject };
   const best =
     rank === 1
       ? createAggregate(name, query)
       : createRanked(name === 'MAX' ? 'LARGE' : 'SMALL', query, rank);
   const condition = join('and', [filter ?? [], compare(measure, '=', best)].flat());
-  const lookup = createLookup({ query: { values: [result], condition, subject: NO_SUBJECT } });
+  const lookup = createLookup({ query: { values: [result], condition, subject } });
 
   return createScalar(lookup.type, (scope) => {
     assertValid(
@@ -131,7 +132,8 @@ const resultField = choice(
 /** "the cheapest product" is a name if products have a column, and otherwise the price itself. */
 function describeExtreme([found, noun, condition]: [Extreme, Field, Condition | undefined]): Value {
   return createScalar('unknown', (scope) => {
-    const named = noun.area ? noun : noun.label && findField(noun.label, toColumnScope(scope));
+    const placed = noun.area ? noun : noun.label && findField(noun.label, toColumnScope(scope));
+    const named = placed && getFieldType(placed) !== 'number' && placed;
     const hasNames = scope.reading
       .getFacts('declaration')
       .some((fact) => fact.label && isNameLabel(fact.label));

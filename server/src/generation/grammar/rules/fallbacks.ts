@@ -82,7 +82,7 @@ export const fallbacks: Category = {
     pattern`${whenNotFound} [,|->|=|:] [then] ${fallbackResult} [instead|(instead of|rather than|not) ${ERROR}]`.map(
       ([, fallback]) => catchNotFound(fallback),
     ),
-    wrapped`(else|otherwise|default [to|is]|defaulting to) ${fallbackResult}`
+    wrapped`(else|otherwise|or|default [to|is]|defaulting to) ${fallbackResult}`
       .map(
         (fallback): Step =>
           (input) =>

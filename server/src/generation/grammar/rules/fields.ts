@@ -85,7 +85,7 @@ const placedLabel = label.withCost((name, input) =>
   canBePlaced(name, input) ? 0 : UNPLACED_NOUN_COST,
 );
 
-const namedField = wrapped`[all [of]] ${placedLabel} [column]`.map((name): Field => ({
+const namedField = wrapped`[all [of]|their|its] ${placedLabel} [column]`.map((name): Field => ({
   kind: 'field',
   label: name,
   area: null,

@@ -5,6 +5,8 @@ import { inCurrentRow } from '../semantics/compileValue.ts';
 import type { Key } from '../semantics/keyColumns.ts';
 import { phrase } from '../parser/phrase.ts';
 import { createImplicitField, type Field, type Value } from '../semantics/values.ts';
+import { isKnownNoun } from '../vocabulary/nouns.ts';
+import { toSingular } from '../vocabulary/wordSet.ts';
 import { dateLiteral, monthText } from './dates.ts';
 import { codeLikeCell } from './equalities.ts';
 import { field } from './fields.ts';
@@ -32,7 +34,13 @@ export const DECLARED_KEY: Key = {
   label: null,
 };
 
-const literal = choice<Value>(cellText, codeLikeCell, number, dateLiteral, monthText);
+const literal = choice<Value>(
+  cellText.filter(({ value }) => !isKnownNoun(toSingular(value))),
+  codeLikeCell,
+  number,
+  dateLiteral,
+  monthText,
+);
 
 /** "E2", "the client in B", "Candle", "invoice 1021". */
 export const key = choice<Key>(

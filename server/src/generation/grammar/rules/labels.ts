@@ -48,10 +48,30 @@ function createLabelParser(isLabel: (words: Token[]) => boolean): Parser<Label> 
   });
 }
 
+function isAdjective({ key }: Token): boolean {
+  return (
+    isJudgementWord(key) || isQualifierWord(key) || CALENDAR_WORDS.has(key) || /(ed|ing)$/.test(key)
+  );
+}
+
 /** A word before the noun could select rows ("the overdue amounts"), so it must be a known one. */
 function isColumnLabel(words: Token[]): boolean {
   const head = words.at(-1);
-  if (!head || !words.every(isOrdinaryWord) || !words.slice(0, -1).every(isKnown)) return false;
+  if (!head || !words.every(isOrdinaryWord)) return false;
+
+  if (words.length > 1 && words[0]?.key === 'total') return false;
+
+  // Before these nouns, any noun tells which column is meant: "heart rate".
+  const takesAnyNoun = /^(rate|time|size|date|id|code|name|level|type|status)s?$/.test(head.key);
+  if (
+    !words
+      .slice(0, -1)
+      .every(
+        (word) => isKnown(word) || (takesAnyNoun && !isAdjective(word) && !word.startsSentence),
+      )
+  )
+    return false;
+
   if (
     words
       .slice(0, -1)
@@ -70,10 +90,7 @@ function isColumnLabel(words: Token[]): boolean {
   // "Bristol (column F)" is what the column holds, not its name.
   if (isTitleCase(head)) return false;
 
-  const isAdjective = isJudgementWord(head.key) || /(ed|ing)$/.test(head.key);
-  return (
-    !isAdjective && !isQualifierWord(head.key) && !CALENDAR_WORDS.has(head.key) && words.length < 3
-  );
+  return !isAdjective(head) && words.length < 3;
 }
 
 function isFreeLabel(words: Token[]): boolean {

@@ -115,5 +115,8 @@ export const rowSearch = choice<RowSearch>(
   pattern`(look up|find|match) [with|on|using] [(two|2|three|3|multiple) (criteria|conditions)] [:|,|-] ${condition.filter(({ kind }) => kind === 'and')}`
     .map(([found]) => ({ condition: found }))
     .withCost(3),
+  pattern`${lookupVerb} ${key} (somewhere|anywhere) (inside|within) ${searchedField}`
+    .withFacts(() => createOption('partialMatch'))
+    .map(([, found, place]) => matchIn(found, place)),
   horizontalSearch,
 );

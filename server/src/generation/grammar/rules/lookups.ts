@@ -22,7 +22,7 @@ import {
   getHeadNoun,
   isAdditiveLabel,
   isEntityLabel,
-  isNameLabel,
+  isPersonLabel,
 } from '../vocabulary/nouns.ts';
 import { conditional } from './conditionals.ts';
 import { applyToImplicit, explicitTest } from './conditions.ts';
@@ -44,7 +44,7 @@ import { rowNoun } from './rowFilters.ts';
 import { sheetPlace } from './sheetLayouts.ts';
 
 const RETURN = `return|returns|returning|give|gives|giving|get|gets|bring (back|over|in|across)|brings back|bring|pull [back|in|out|over|through|across]|pulls
-  |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)|spit out|read|result [is]`;
+  |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)|take|spit out|read|result [is]`;
 const MATCHING =
   "[me] [back] [its|their|that [person 's|row 's]|his|her] [matching|corresponding|associated]";
 const FROM_THAT_ROW =
@@ -56,7 +56,7 @@ export const NO_SUBJECT = createImplicitField('unknown');
 /** What "who" asks for. */
 export const PERSON: ImplicitField = {
   ...createImplicitField('text'),
-  isPreferred: (name) => isNameLabel(name) || isEntityLabel(name),
+  isPreferred: isPersonLabel,
 };
 
 type ResultColumn = (search: RowSearch) => Field | null;
@@ -279,7 +279,7 @@ export const lookups: Category = {
       createOption('partialMatch'),
     ),
     phrase(
-      '[i (want|need)|use|take] [as in] (last|bottom|bottom most|lowest) (match|one|occurrence|row [that matches]|matching row) [not first [one]]|(search|searching) from bottom [up]',
+      '[i (want|need)|use|take] [as in|their|his|her|its] (last|bottom|bottom most|lowest) (match|one|occurrence|row [that matches]|matching row) [not first [one]]|(search|searching) from bottom [up]',
     ).withFacts(() => createOption('lastMatch')),
   ],
 };

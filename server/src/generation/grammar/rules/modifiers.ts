@@ -91,7 +91,11 @@ const functionChoice = choice(
   ),
 );
 
-const version = token(({ key }) => EXCEL_VERSIONS.find((name) => name === key) ?? null);
+const version = choice(
+  token(({ key }) => EXCEL_VERSIONS.find((name) => name === key) ?? null),
+  // Excel 2016 added no function that the grammar uses.
+  phrase('2013').map(() => EXCEL_VERSIONS[0]),
+);
 
 const ON =
   '[i am|we are] [still|stuck] (on|using|in|with|running)|(i|we) [only] (have|use)|for|(needs to|has to|must|should) work (in|on)';
@@ -112,7 +116,17 @@ function createOptionParser(name: string, source: string): Parser<unknown> {
   return phrase(source).withFacts(() => createOption(name));
 }
 
+const BLANKS = '(blanks|empties|[a|an] (blank|empty|missing) [cell|cells|one|ones])';
+
 const options = [
+  createOptionParser(
+    'population',
+    '[whole|entire|for [a|whole]|it is [a|whole]|its [a|whole]] population [not [a] sample]',
+  ),
+  createOptionParser(
+    'blankAsZero',
+    `(count|counting|treat|treating) ${BLANKS} as [a] (0|zero|zeros)|${BLANKS} [should] (count|counts) as [a] (0|zero|zeros)`,
+  ),
   createOptionParser(
     'singleCell',
     '[all] (in|as) (one|a single) (cell|number|total|figure)|one (number|total|figure)',
@@ -121,7 +135,7 @@ const options = [
   createOptionParser('exclusive', 'exclusive|(not including|excluding) (either|both) [end|ends]'),
   createOptionParser(
     'caseSensitive',
-    '[it is|its|make it|must be] case sensitive|case matters|exact case',
+    '[it is|its|make it|must be] case sensitive|(case|capitals|caps) (matters|matter)|exact case|including (case|capitals|caps)',
   ),
 ];
 
@@ -131,9 +145,9 @@ const alreadyMet = phrase(`
   |upper or lower case|[with] no helper (column|columns)|without [a|any] helper (column|columns)
   |exact [match|matches] [only]|(does not matter|no matter) (which|what) year|(any|in any|of any|regardless of) year|all years|(headers|header|headings) [is|are] (in|on) row 1|row 1 (is|has) (headers|header [row]|headings)
   |[with|has|there is|it has] [a] header row|(with|has) headers|first row is [a] (header|headers)|(skip|ignore|not|excluding|without|no|do not count|not counting) header [row]
-  |(do not|without) (count|counting) [a|any] (row|rows|anyone|them|one) twice|(no|without|do not) double (count|counting)|count each row [only] once
+  |(do not|without) (count|counting) [a|any] (row|rows|anyone|them|one) twice|(no|without|do not) double (count|counting)|[count] each (row|person|one) [only] once
   |in (excel|google sheets|sheets|apple numbers)|on (ipad|iphone|phone|mac)|in total|altogether|overall|to (appear|show up|pop up|come up) [automatically]|automatically|[reverse|left|simple|(two|2|multi|multiple) (criteria|condition)] look up
-  |[(blank|empty) (cells|ones)|blanks] (should not|do not|must not) count [(it|them|those|blanks|(blank|empty) (cells|ones))] as (0|zero|zeros)
+  |[${BLANKS}] (should not|do not|must not) (count|treat) [it|them|those|${BLANKS}] as [a] (0|zero|zeros)|not other years
   |[it is|its] [a] sample [not population]|[i] [only] (want|need) one (number|answer)|[use] absolute (refs|references)|[it is|its|data is|rows are|they are|table is] (unsorted|not (sorted|in [date|any] order))|(some|a few|one|a couple) [cells|rows|of them] (are|is|may be|might be) (blank|empty|missing)|[with|there are|it has] [some|a few] (gaps|blanks)
 `);
 

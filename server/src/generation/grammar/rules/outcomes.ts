@@ -51,7 +51,7 @@ export const plainResult = choice<Value>(
   wrapped`(free|nothing|none|nil|zero) \( ${number} \)`,
   wrapped`${number} \( (free|nothing|none) \)`,
   pattern`[a] (dash|hyphen) ${resultText}`.map(([text]) => (text.value === '-' ? text : null)),
-  phrase('[a] (dash|hyphen)').map(() => ({ kind: 'text', value: '-' })),
+  phrase('[a] (dash|hyphen) [-]').map(() => ({ kind: 'text', value: '-' })),
   phrase('[a] zero').map(() => createNumberLiteral(0)),
 );
 
@@ -70,7 +70,7 @@ const bareOutcome = choice<Outcome>(
   choice(lowerCaseText, judgementText, unmarkedResultText)
     .map((value) => ({ kind: 'words' as const, value }))
     .withCost(2),
-  step.map((apply) => ({ kind: 'step' as const, apply })).withCost(3),
+  step.map((apply) => ({ kind: 'step' as const, apply })).withCost(4),
   unchanged.map(() => ({ kind: 'unchanged' })),
 );
 

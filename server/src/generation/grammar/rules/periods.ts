@@ -4,11 +4,12 @@ import { choice, token } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { isCell } from '../semantics/areas.ts';
-import { applyOperator, calculate, callFunction } from '../semantics/compileValue.ts';
+import { applyOperator, calculate, callFunction, inCurrentRow } from '../semantics/compileValue.ts';
 import { createNoteFact } from '../semantics/facts.ts';
-import { createNumberLiteral, type Value } from '../semantics/values.ts';
+import { createLabel } from '../semantics/labels.ts';
+import { createNumberLiteral, type Field, type Value } from '../semantics/values.ts';
 import { addDays, createDate, duration, monthName, shiftDate, TODAY, year } from './dates.ts';
-import { field } from './fields.ts';
+import { field, withMention } from './fields.ts';
 import { ordinal } from './numbers.ts';
 
 /** The dates from `start` up to `end`, which `endOperator` includes or excludes. */
@@ -114,6 +115,16 @@ const relativePeriod = choice(
   wrapped`(same month [and year] as|month of) ${cellField}`.map((date) =>
     createRelativePeriod((months) => getMonthStart(date, months), 0),
   ),
+  choice(
+    cellField.filter(({ label }) => label?.text === 'year'),
+    withMention(
+      phrase('that year').map((): Field => ({
+        kind: 'field',
+        label: createLabel('year'),
+        area: null,
+      })),
+    ),
+  ).map((found) => createRelativePeriod((years) => getYearStart(inCurrentRow(found), years), 0)),
   wrapped`same year as ${cellField}`.map((date) =>
     createRelativePeriod((years) => getYearStart(callFunction('number', 'YEAR', [date]), years), 0),
   ),

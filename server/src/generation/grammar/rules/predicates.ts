@@ -8,8 +8,11 @@ import { compileRange } from '../semantics/compileValue.ts';
 import { anchorEndpoint } from '../semantics/anchorReferences.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { integer, number } from './numbers.ts';
+import type { Scope } from '../semantics/scope.ts';
 import { isCell } from '../semantics/areas.ts';
 import {
+  compare,
+  type Condition,
   joinPredicates,
   negatePredicate,
   type Predicate,
@@ -47,7 +50,8 @@ import {
   symbolText,
 } from './texts.ts';
 
-const SOMETHING = 'something|anything|[a|any] (value|values|entry|date|data|content)';
+const SOMETHING =
+  'something|anything|[a|any] (value|values|entry|date|data|content)|(a|an|any) (note|comment|name|email|score|mark|amount|price)';
 
 const fragment = wrapped`[word|text|letter|letters|phrase|string|number|digit|digits|prefix|a|an] ${choice<Value>(
   cellText,
@@ -159,11 +163,28 @@ const IS_SEEN_BEFORE: Predicate = {
   }),
 };
 
+/** "Whose code is in L2". Between two cells, "is in" can also mean "is part of". */
+function isKeyOf(cell: Value): Predicate {
+  const resolve = (subject: Value, { rows }: Scope): Condition => {
+    assertValid(rows, 'a cell in a cell');
+    return compare(subject, '=', cell);
+  };
+  return {
+    type: 'unknown',
+    apply: (subject) => ({
+      kind: 'deferred',
+      subject,
+      resolve: (scope) => resolve(subject, scope),
+    }),
+  };
+}
+
 /** What can follow "is" or "is not". */
 const description = choice(
   complement,
   equalityAfterIs,
   membership,
+  wrapped`in ${field.filter(({ area }) => area !== null && isCell(area))}`.map(isKeyOf),
   wrapped`a (number|value) ${complement.filter(({ type }) => type === 'number')}`.map((found) =>
     joinPredicates('and', [IS_FILLED, found]),
   ),

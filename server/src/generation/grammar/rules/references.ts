@@ -101,6 +101,9 @@ export const rowSpan = choice<RowSpan>(
   pattern`(rows|row|lines) ${integer} (${TO}|-|:) [row] ${integer}`.map(([firstRow, lastRow]) =>
     firstRow > 0 && firstRow < lastRow ? { firstRow, lastRow } : null,
   ),
+  pattern`(from|starting [from|at|in|on]) row ${integer} [,] (${TO}) row ${integer}`.map(
+    ([firstRow, lastRow]) => (firstRow > 0 && firstRow < lastRow ? { firstRow, lastRow } : null),
+  ),
   choice(
     wrapped`(from|starting [from|at|in|on]) row ${integer} [down|downwards|on|onwards]`,
     wrapped`row ${integer} (down|downwards|onwards|and below|to (end|bottom))`,
@@ -222,5 +225,5 @@ export const areaOnBareSheet = choice(
   pattern`${bareSheetName} column ${letterAfterColumn}`.map(([name, local]) =>
     onSheet(local, name),
   ),
-  pattern`${localArea} (of|on|in) ${bareSheetName}`.map(([local, name]) => onSheet(local, name)),
+  pattern`${localArea} (of|on) ${bareSheetName}`.map(([local, name]) => onSheet(local, name)),
 );

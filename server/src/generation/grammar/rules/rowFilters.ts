@@ -26,7 +26,9 @@ export const rowNoun = choice<unknown>(
     `${ROWS}|everyone|everybody|anyone|anybody|everything|anything|values|things|stuff|rows of data`,
   ),
   wrapped`[all|any|every] ${label.filter(isEntityLabel)}`,
-  phrase('days|weeks|months|years').withCost(2),
+  phrase(
+    'day|days|week|weeks|month|months|years|units|shifts|sales|donations|gifts|payments|expenses|bills|courses',
+  ).withCost(2),
 );
 
 const sameAsCurrentRow = choice(

@@ -160,12 +160,7 @@ export const statistics: Category = {
     pattern`${ordinal.filter((rank) => rank < 100)} percentile ${query}`.map(([rank, found]) =>
       createOrderStatistic('PERCENTILE', found, rank / 100),
     ),
-    pattern`${choice(
-      ordinal.filter((rank) => rank < 4),
-      phrase('lower').map(() => 1),
-      phrase('upper').map(() => 3),
-    )} quartile ${query}`.map(([rank, found]) => createOrderStatistic('QUARTILE', found, rank)),
-    pattern`${functionName} [of] ${rangeField} [,] [but|and|after] (drop|dropping|without|excluding|ignoring|leaving out) [single] ${droppedExtremes} [one|score|value|mark|grade]`.map(
+    pattern`${functionName} [of] ${rangeField} [,] [but|and|after] (drop|dropping|without|except|minus|excluding|ignoring|leaving out) [single] ${droppedExtremes} [one|score|value|mark|grade]`.map(
       dropExtremes,
     ),
     pattern`sumproduct [of] ${rangeField} (and|,|with|x|times) ${rangeField} ${trailingFilter}`.map(

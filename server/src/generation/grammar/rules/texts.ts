@@ -157,7 +157,9 @@ function getResultCost({ words, keys }: WordRun): number | null {
   if (
     words.length === 2 &&
     isNameWord(first) &&
-    /^(top|tier|band|level|grade|group|zone|class|phase)$/.test(first.key) &&
+    /^(top|tier|band|level|grade|group|zone|class|phase|set|stage|year|room|table)$/.test(
+      first.key,
+    ) &&
     rest.every(isNameSuffix)
   )
     return 1;

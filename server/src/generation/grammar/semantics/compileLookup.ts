@@ -197,6 +197,7 @@ function applyMatchOptions(
   assertValid(
     !lookup.needsUniqueMatch ||
       isUnique ||
+      occurrence ||
       isIdentifier ||
       lookup.fallback ||
       keyColumns.some(({ area }) => area.sheetName !== null),

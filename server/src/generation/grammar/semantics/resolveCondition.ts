@@ -9,6 +9,7 @@ import {
   join,
   type Negation,
   type Test,
+  type TextMatch,
 } from './conditions.ts';
 import { assertValid } from './Reading.ts';
 import { getValueType, resolveField, resolveImplicit } from './resolveField.ts';
@@ -33,18 +34,23 @@ export function isLiteralEquality(condition: Condition): condition is Comparison
   );
 }
 
+function isRestrictive(condition: Condition): condition is Comparison | TextMatch {
+  return (
+    condition.kind === 'textMatch' ||
+    (condition.kind === 'comparison' && condition.operator !== '<>')
+  );
+}
+
 /** A text and a second test cannot both hold for one cell, so one of them has another subject. */
 function assertSatisfiable(condition: Condition, scope: Scope): void {
   const members = getMembers(condition, 'and').map((member) => getMembers(member, 'or'));
   const restrictions = members.flatMap((terms) => {
     const [first] = terms;
     const isOnOneSubject =
-      first?.kind === 'comparison' &&
+      first &&
+      isRestrictive(first) &&
       terms.every(
-        (term) =>
-          term.kind === 'comparison' &&
-          term.operator !== '<>' &&
-          isSameSubject(term.subject, first.subject, scope),
+        (term) => isRestrictive(term) && isSameSubject(term.subject, first.subject, scope),
       );
     return isOnOneSubject
       ? { subject: first.subject, isEquality: terms.every(isLiteralEquality) }

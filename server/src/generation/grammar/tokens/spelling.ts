@@ -11,6 +11,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   'has not': "hasn't hasnt",
   'have not': "haven't havent",
   'is not': "isn't isnt",
+  'must not': "mustn't mustnt",
   'should not': "shouldn't shouldnt",
   'was not': "wasn't wasnt",
   'were not': "weren't werent",

@@ -20,7 +20,7 @@ const QUANTITY_NOUNS = toWordSet(`
   quantity unit stock inventory hour hr minute min second day week month year night score mark point
   rating star age weight height width depth size distance mile mileage km kilometre kilometer kg
   temperature temp speed volume capacity calorie step goal target quota threshold limit level cap
-  estimate actual forecast duration tenure experience attendance absence headcount count view click
+  estimate actual forecast duration tenure experience signup attendance absence headcount count view click
   visit like follower vote win seat page reading usage kwh litre liter gallon rainfall bmi gpa gram
   overtime rank sold worked ordered copy piece area footage pressure rep lap population download
   impression conversion yield output pound lb metre meter dose bedroom cutoff minimum maximum grade term
@@ -64,22 +64,27 @@ const CATEGORY_NOUNS = toWordSet(`
 const TEXT_NOUNS = toWordSet(`
   name surname firstname lastname email address phone id code sku barcode isbn ref reference
   description memo note comment text word url link username postcode zip header heading detail
-  remark feedback initial extension domain serial plate key rsvp table mail medal signup
+  remark feedback initial extension domain serial plate key rsvp table mail medal
 `);
 
-/** What a row stands for, so "how many orders" counts rows. */
-const ENTITY_NOUNS = toWordSet(`
+const PERSON_NOUNS = toWordSet(`
   person student pupil kid child employee staff worker member customer client guest patient user
   player rep salesperson salesman agent driver teacher tutor manager owner assignee supplier vendor
   donor volunteer tenant attendee participant applicant candidate contact lead subscriber author
+  runner athlete seller buyer payee merchant technician nurse doctor coach artist visitor hire
+`);
+
+const THING_NOUNS = toWordSet(`
   order invoice transaction purchase booking reservation appointment shipment delivery ticket task
   job project deal product item part book game match event session trip run workout lesson call
-  meeting account company business property house apartment flat car vehicle asset contract
+  meeting account company business property house apartment flat car vehicle asset contract lease
   subscription request issue bug case claim test exam quiz assignment survey review post video song
-  movie film recipe ingredient dish animal dog cat pet plant parcel package thing runner athlete
-  seller buyer payee merchant technician nurse doctor coach artist school listing receipt complaint
-  hire application registration signup quote opportunity machine device batch return visitor lease
+  movie film recipe ingredient dish animal dog cat pet plant parcel package thing school listing
+  receipt complaint application registration quote opportunity machine device batch
 `);
+
+/** What a row stands for, so "how many orders" counts rows. */
+const ENTITY_NOUNS = new Set([...PERSON_NOUNS, ...THING_NOUNS]);
 
 /** Only describe the noun that follows or precedes them: "unit cost", "hours worked". */
 const MODIFIER_WORDS = toWordSet(`
@@ -194,6 +199,10 @@ export function isCalendarLabel(label: Label): boolean {
 
 export function isTierLabel({ words }: Label): boolean {
   return words.some((word) => /^(tier|band|bracket|slab|scale|limit)$/.test(word));
+}
+
+export function isPersonLabel(label: Label): boolean {
+  return PERSON_NOUNS.has(getHeadNoun(label)) || isNameLabel(label);
 }
 
 export function isCategoryLabel(label: Label): boolean {
