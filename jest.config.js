@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Not UTC, so that the tests tell local time from the server's time.
 process.env.TZ = 'America/New_York';
 
@@ -15,6 +17,8 @@ const ESM_PACKAGES = [
 module.exports = {
   // The first test of a file also loads the app, which is slow without Jest's transform cache.
   testTimeout: 120_000,
+  // Jest's default leaves one core free, which halves the speed on two cores.
+  maxWorkers: Math.max(availableParallelism() - 1, 2),
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
