@@ -12,7 +12,7 @@ import {
   type Value,
   type ValueType,
 } from '../semantics/values.ts';
-import { field } from './fields.ts';
+import { field, rangeField } from './fields.ts';
 import { type Category, operand } from './nonterminals.ts';
 import { integer } from './numbers.ts';
 
@@ -29,8 +29,18 @@ export const CONVERT = 'convert|turn|change|make|put|format|show|display|write|e
 /** The input of an operation: a value, or "it" for a field that another clause declares. */
 export const source = choice<Value>(
   operand,
-  wrapped`(each|every) ${field}`.withFacts(() => ({ kind: 'fillDown' })).withCost(1),
+  wrapped`(each|every) ${rangeField}`.withFacts(() => ({ kind: 'fillDown' })).withCost(1),
   phrase('it|them|that|this|these|those|each [one]').map(() => IMPLICIT),
+);
+
+/** What a command edits. "A dot after the first word of A2" changes a part and keeps the rest. */
+export const wholeSource = source.filter(
+  (found) =>
+    !('isNamed' in found) &&
+    !(
+      found.kind === 'field' &&
+      found.label?.words.some((word) => /^(word|letter|bracket)$/.test(word))
+    ),
 );
 
 export const cellField = field.filter(({ area }) => area !== null && isCell(area));
@@ -115,14 +125,14 @@ export function defineNoun(noun: Parser<Step>, prepositions = 'of|from|in|out of
 /** An operation that is a verb with its object: "remove the dashes from A2". */
 export function defineCommand(command: Parser<Step>, prepositions: string): Category {
   return mergeCategories(
-    { requests: [pattern`${command} ${prepositions} ${source}`.map(applyStep)] },
+    { requests: [pattern`${command} ${prepositions} ${wholeSource}`.map(applyStep)] },
     defineStep(command),
   );
 }
 
 /** An operation that describes its result: "make A2 upper case", or "A2 in upper case". */
-export function defineForm(form: Parser<Step>): Category {
-  const converted = pattern`${CONVERT} ${source} [to|into|as|in] [a|an] ${form}`;
+export function defineForm(form: Parser<Step>, converts = source): Category {
+  const converted = pattern`${CONVERT} ${converts} [to|into|as|in] [a|an] ${form}`;
   return {
     requests: [converted.map(([input, apply]) => apply(input))],
     steps: [

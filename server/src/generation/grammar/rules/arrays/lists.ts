@@ -128,9 +128,9 @@ export const lists = mergeCategories(
   },
   defineOptions({
     listed: `[listed|going|spilled|spilling] (down [a|one] column|downwards|downward|vertically|vertical)|(listed|going|spilling) down|[as|in] a (list|column)|one (under|below) (another|other)|[(it|that) [should]] (spill|spills) [down]
-      |side by side|[in|as] (two|2|three|3) columns|[i] [want|need] all of them|(that|which|it should) (updates|update) (automatically|itself)|(with|using|by) [a] formula`,
+      |side by side|[keep them] [in|as] (two|2|three|3) columns|[i] [want|need] all of them|(that|which|it should) (updates|update) (automatically|itself)|(with|using|by) [a] formula`,
     originalOrder:
-      '[keep|keeping|in] [their] (same|original|sheet) order [[as] they [first] (appear|come|are [now|in])|as (sheet|list|now)]|in order [that] they [first] appear|in order of [first] appearance|no sorting|(do not|no need to) sort [them|it]|unsorted',
+      '[keep|keeping|in] [their] (same|original|sheet) order [[as] they [first] (appear|come|are [now|in])|as (sheet|list|now)]|in order [that] they [first] (appear|come up|show up|occur)|in order of [first] appearance|no sorting|(do not|no need to) sort [them|it]|unsorted',
     keepsDuplicates: `(${DUPLICATES}) are (fine|ok|okay)|(keep|keeping|including) (${DUPLICATES})`,
     skipsBlanks: WITHOUT_BLANKS,
   }),

@@ -3,13 +3,14 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { isVertical, toReferenceNode } from '../../semantics/areas.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
 import type { ResolvedField } from '../../semantics/resolveField.ts';
-import { acceptOptions, asSpill, computeNumber } from '../../semantics/templates.ts';
+import { acceptOptions, asSpill, computeDate, computeNumber } from '../../semantics/templates.ts';
 import { type Calculation, createScalar, type Value } from '../../semantics/values.ts';
 import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
 import { integer } from '../numbers.ts';
 import { phraseTable } from '../../parser/phrase.ts';
+import { cellField } from '../operations.ts';
 
 // Lists that change the shape of their ranges, or have no range.
 
@@ -42,6 +43,7 @@ const transposed = choice(
   wrapped`transpose ${boundedField} [${ACROSS}|${DOWN}]`,
   wrapped`(turn|flip|convert|show|lay out) ${boundedColumn} (${ACROSS})`,
   wrapped`(turn|flip|convert|show|list) ${boundedField.filter(({ area }) => area.firstRow === area.lastRow)} (${DOWN})`,
+  wrapped`(flip|turn|rotate|transpose) ${boundedField} [around] so [that] rows become columns`,
   wrapped`(swap|switch|flip) rows and columns (of|in) ${boundedField}`,
 ).map((range) => callOnRanges('TRANSPOSE', [range]));
 
@@ -74,6 +76,11 @@ const sequence =
     },
   );
 
+const dateSequence =
+  pattern`[list [of]] ${integer.filter((count) => count > 1)} [consecutive] (dates|days) [in a column] [[,] one (per|a) day] [,] (starting|beginning) (from|at|on|with) ${cellField}`
+    .map(([count, start]) => computeDate`SEQUENCE(${count},1,${{ ...start, type: 'date' }})`)
+    .filter((_, { dialect }) => dialect.target !== 'numbers');
+
 const endRows =
   pattern`[list] [only] ${phraseTable({ 1: 'first', '-1': 'last' })} ${integer.filter((count) => count > 1)} (rows|values|entries|items) (of|from|in) ${boundedField}`.map(
     ([sign, count, range]) =>
@@ -84,5 +91,5 @@ const endRows =
   );
 
 export const reshaping: Category = {
-  decisions: [choice(transposed, stacked, reversed, sequence, endRows).map(spill)],
+  decisions: [choice(transposed, stacked, reversed, sequence, dateSequence, endRows).map(spill)],
 };

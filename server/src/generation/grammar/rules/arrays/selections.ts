@@ -50,7 +50,7 @@ const fields = wrapped`[only] [columns] ${choice(createList(rangeField, 'and|&')
 
 /** "Names and emails in A2:B9" describes the columns of one block. */
 const describedBlock =
-  pattern`${createList(freeLabel, 'and')} ${choice(wrapped`[in|from] ${area}`, wrapped`\( ${area} \)`)}`.map(
+  pattern`${createList(freeLabel, 'and')} [pairs|combinations|combos] ${choice(wrapped`[in|from] ${area}`, wrapped`\( ${area} \)`)}`.map(
     ([names, block]) =>
       names.length > 1 && names.length === listColumnIndexes(block).length
         ? [createAreaField(block)]

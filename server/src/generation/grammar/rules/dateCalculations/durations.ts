@@ -7,7 +7,14 @@ import { getLabelText } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeNumber, deferValue } from '../../semantics/templates.ts';
 import type { Step, Value } from '../../semantics/values.ts';
-import { cellField, defineForm, defineStep, mergeCategories, restrictStep } from '../operations.ts';
+import {
+  cellField,
+  defineForm,
+  defineStep,
+  mergeCategories,
+  requireWord,
+  restrictStep,
+} from '../operations.ts';
 import { LIKE } from '../textOperations/rawTexts.ts';
 import { createMeasure } from './intervals.ts';
 import { createLabel } from '../../semantics/labels.ts';
@@ -99,5 +106,5 @@ const timeDeclaration = pattern`${area} (is|are|has|holds|contains) [a] ${phrase
 export const durations = mergeCategories(
   defineForm(durationForm),
   defineStep(durationForm.withCost(2)),
-  { decisions: [dayCount], remarks: [timeDeclaration] },
+  { decisions: [dayCount], remarks: [timeDeclaration, requireWord(/^number$/, complaint)] },
 );

@@ -12,8 +12,17 @@ import {
 import { EXCLUDING } from '../../vocabulary/phrases.ts';
 import { defineOptions, mergeCategories } from '../operations.ts';
 import { area } from '../references.ts';
+import { isCell } from '../../semantics/areas.ts';
+import { toColumnScope } from '../../semantics/rangeScope.ts';
+import { type ResolvedField, resolveField } from '../../semantics/resolveField.ts';
 
-const HOLIDAYS = '[bank|public|company] (holidays|holiday (list|dates))|days off';
+const HOLIDAYS = '[bank|public|company] (holidays|holiday [list|dates])|days off';
+
+function toDateRange(holidays: ResolvedField): Value {
+  const dates = { ...holidays, type: 'date' as const };
+  if (isCell(dates.area)) return { ...dates, area: { ...dates.area, isFixed: true } };
+  return createScalar('date', (scope) => compileRange(dates, scope, 'bounded'));
+}
 
 /** Calls WORKDAY or NETWORKDAYS, with the holidays if the description locates any. */
 export function callWithHolidays(
@@ -25,10 +34,7 @@ export function callWithHolidays(
   scope.reading.takeOption('skipsWeekends');
   if (!holidays) scope.reading.takeOption('noHolidays');
 
-  const holidayArgs =
-    holidays?.kind === 'field'
-      ? [createScalar('date', () => compileRange({ ...holidays, type: 'date' }, scope, 'bounded'))]
-      : [];
+  const holidayArgs = holidays ? [toDateRange(resolveField(holidays, toColumnScope(scope)))] : [];
   return callFunction(name === 'WORKDAY' ? 'date' : 'number', name, [...args, ...holidayArgs]);
 }
 

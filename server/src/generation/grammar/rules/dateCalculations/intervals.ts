@@ -325,7 +325,7 @@ export const intervals = mergeCategories(
     countsOneEnd:
       '[so] same day (=|is|counts as) 0|(not counting|do not count|excluding) (start|first) (day|date)',
     endMinusStart: 'end minus start',
-    wholeUnits: `[only|in] (${WHOLE}) (years|months|weeks|ones) [only]`,
+    wholeUnits: `[only|in] (${WHOLE}) (years|months|weeks|ones) [only]|(part|partial) (years|months|weeks) do not count`,
     overnight: `[some] [shifts|shift|it|they] [can|may|might|sometimes] (go|goes|run|runs|cross|crosses|end|ends|finish) [past|over|after] midnight|[some] [shifts] [are|can be] overnight [shifts]
       |(including|handle|handles|handling|allow for|works for|has to work for) (overnight|night) [shifts]|even (if|when) (it|shift) (goes|runs|crosses) [past|over] midnight`,
     sameDay: '[always|both] [on] same day|no overnight [shifts]',

@@ -115,7 +115,8 @@ const PARTS: [names: string, type: ValueType, part: Part][] = [
   [
     'day [number] of year',
     'number',
-    (date) => computeNumber`DAYS(${date},DATE(YEAR(${date}),1,1))+1`,
+    (date) =>
+      acceptOptions(computeNumber`DAYS(${date},DATE(YEAR(${date}),1,1))+1`, 'yearStartsAtOne'),
   ],
   ['iso week [number|of year]', 'number', (date) => computeNumber`ISOWEEKNUM(${date})`],
   [
@@ -136,7 +137,16 @@ const PARTS: [names: string, type: ValueType, part: Part][] = [
     'number',
     (date) => computeNumber`DAYS(EOMONTH(${date},0),${date})`,
   ],
-  ['hour [of day|number|part]', 'number', (date) => computeNumber`HOUR(${date})`],
+  [
+    '[number of|how many] days [are] (left|remaining) in [that] year',
+    'number',
+    (date) => computeNumber`DAYS(DATE(YEAR(${date}),12,31),${date})`,
+  ],
+  [
+    'hour [of day|number|part]',
+    'number',
+    (date) => acceptOptions(computeNumber`HOUR(${date})`, 'fullDayClock'),
+  ],
   ['(minute|minutes) part', 'number', (date) => computeNumber`MINUTE(${date})`],
 ];
 
@@ -245,6 +255,8 @@ export const dateParts = mergeCategories(
       '(spelled|spelt|written) (out [in full]|in full)|in (full|words)|as a (word|name)|(full|complete|whole) (name|word)|not [a] number',
     shortName: 'abbreviated|shortened|short [form|version|name]|[as] [first] (3|three) letters',
     quarterLabel: `(${LIKE}|as|[shown|written|formatted] (as|like)) (q1|q2|q3|q4) [(,|/|or) q2 [[,|/] q3 [[,|/|or] q4]]|(to|-) q4] [etc]|with [a] q in front`,
+    yearStartsAtOne: '[so] ((1|1st) (jan|january)|(jan|january) (1|1st)) (=|is) [day] 1',
+    fullDayClock: '[on|in|using] [a] 24 (hour|hr|h) (clock|time|format)|0 (to|-) 23',
     quarterNumber: '[as] [a number] [from] 1 (to|-|through) 4',
     namedAfterEnd: `${NAMED_AFTER} year it ends [in]`,
     namedAfterStart: `${NAMED_AFTER} year it (starts|begins) [in]`,

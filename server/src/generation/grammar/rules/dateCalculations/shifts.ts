@@ -153,9 +153,11 @@ const trailingOffset = choice(
 const HAPPENS =
   'is|(runs|lasts) [for]|is valid [for|until]|ends|expires|starts|begins|renews|falls|(is|are) due|(has|have|needs|need) to (go out|be (sent|paid|done|given|returned|submitted|made|renewed))|close|closes|expire|runs out|arrives|ships|goes out';
 
-const computedDate = moment.filter(
-  (found) => found.kind === 'calculation' && found.type === 'date',
-);
+function isComputedMoment(found: Value): boolean {
+  return found.kind === 'calculation' && (found.type === 'date' || found.type === 'time');
+}
+
+const computedDate = moment.filter(isComputedMoment);
 
 /** "Probation ends three months after E2" names the result and states it. */
 const statedDate =
@@ -175,11 +177,22 @@ const birthday =
       toStep([{ unit: 'year', amount: createNumberLiteral(age) }, '+'])(birthDate),
   );
 
-const dateQuestion = phrase(
-  `when is (that|it) [due]|when does (it|that) (end|expire|finish|run out)|(what|which) date|(what|which) (date|day) (is (that|it)|(would|will) (that|it) be|does that (make it|give))|[what is|[i] (need|want)|give me|work out|calculate] ([that] [due|end|finish|expiry|renewal|delivery] date|deadline)`,
-).map(
-  (): Step => (input) => (input.kind === 'calculation' && input.type === 'date' ? input : null),
+const ON_WEEKEND =
+  '(if|when) (that|it) (lands|falls|is) [on] a (weekend|(saturday|sat) or [a] (sunday|sun))';
+const MOVE = '[,] (move|push|bump|roll|use|make it|go|bring|pull) [it] [forward|on|back] [to]';
+
+const weekendRule = wrapped`(${ON_WEEKEND}) ${MOVE} ${phraseTable({
+  1: `[next|following] monday [after]|(next|following) (${WORKDAYS})`,
+  '-1': `friday before|previous (friday|${WORKDAYS})`,
+})}`.map((sign) =>
+  createDateStep('date', (date) =>
+    Number(sign) > 0 ? computeDate`WORKDAY(${date}-1,1)` : computeDate`WORKDAY(${date}+1,-1)`,
+  ),
 );
+
+const dateQuestion = phrase(
+  `when is (that|it) [due]|when does (it|that) (end|expire|finish|run out)|(what|which) date|(what|which) (date|day|time) (is (that|it)|(would|will) (that|it) be|does that (make it|give))|[what is|[i] (need|want)|give me|work out|calculate] ([that] [due|end|finish|expiry|renewal|delivery] date|deadline)`,
+).map((): Step => (input) => (isComputedMoment(input) ? input : null));
 
 export const shifts = mergeCategories(
   {
@@ -199,7 +212,7 @@ export const shifts = mergeCategories(
       ),
     ],
     decisions: [statedDate, plannedDate, birthday, wrapped`date (of|for) ${dateLiteral}`],
-    steps: [dateQuestion],
+    steps: [dateQuestion, weekendRule],
     requests: [
       pattern`same (date|day) as ${moment} [,] [but] ${offset} ${direction}`.map(
         ([date, found, sign]) => toStep([found, sign])(date),

@@ -64,7 +64,7 @@ const adjustment = choice(
   wrapped`[with|after|less|minus|at|apply|applying|take|taking|knock|give|-] ${reduction} [applied|taken off|(${IT})]`.map(
     lowerBy,
   ),
-  wrapped`(after|less|minus) ${createNamedRate('[income] tax|fee|fees|commission|deduction')} [is] [deducted|taken (off|out)]`.map(
+  wrapped`(after|less|minus|take off|deduct|subtract) ${createNamedRate('[income] tax|fee|fees|commission|deduction')} [is] [deducted|taken (off|out)]`.map(
     lowerBy,
   ),
   wrapped`(with|after) ${rate} (taken off|deducted|knocked off)`.map(lowerBy),
@@ -155,6 +155,9 @@ const commands: Category = {
         }),
       )
       .map((sum) => acceptOptions(sum, 'typedAsPercent')),
+    pattern`(reduce|cut|lower|scale) ${source} to ${rate} [of (itself|its (value|size)|what it is [now])]`.map(
+      ([input, percent]) => applyArithmetic('*', input, percent),
+    ),
     pattern`give ${source} ${choice(surcharge.map(raiseBy), reduction.map(lowerBy))}`.map(
       ([input, apply]) => apply(input),
     ),

@@ -113,6 +113,7 @@ export const functions = mergeCategories(
     ],
     requests: [
       quotient,
+      wrapped`square ${cellField}`.map((base) => computeNumber`${base}^2`),
       rescaled,
       pattern`(split|share|divide) ${source} [evenly|equally] ${shareCount} [evenly|equally]`.map(
         ([amount, count]) => applyArithmetic('/', amount, count),

@@ -68,7 +68,7 @@ const namedFormula = choice(
 );
 
 const priceForMargin =
-  wrapped`(what (do|should) i (sell [it] (at|for)|charge)|[what] [selling|sale] price [do i need|needed]) (for|to (get|make|hit|give)|that gives|at|with) ${rate} [profit|gross] margin ${WITH_INPUTS}`.map(
+  wrapped`(what (do|should) i (sell [it] (at|for)|charge)|[what] [selling|sale] price [do i need|needed]) (for|to (get|make|hit|give)|[that] gives [me]|at|with) ${rate} [profit|gross] margin ${WITH_INPUTS}`.map(
     (margin) =>
       deferValue(
         'number',

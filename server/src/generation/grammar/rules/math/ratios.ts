@@ -13,6 +13,8 @@ import {
 import {
   type Calculation,
   createImplicitField,
+  type Field,
+  type NumberLiteral,
   type Step,
   type Value,
 } from '../../semantics/values.ts';
@@ -140,12 +142,18 @@ const ratio = choice<readonly [Value, Value]>(
   }),
 );
 
-const weightedPart = pattern`${cellField} (is worth|worth|counts [for|as]|is weighted [at]|weighted [at]|makes up|is) ${percentage}`;
+const weightedPart = choice(
+  pattern`${percentage} of ${cellField}`.map(([weight, score]): [Field, NumberLiteral] => [
+    score,
+    weight,
+  ]),
+  pattern`${cellField} (is worth|worth|counts [for|as]|is weighted [at]|weighted [at]|makes up|is) ${percentage}`,
+);
 const FINAL_MARK = '[what is] (final|overall|weighted|total) (mark|grade|score|average|total)';
 
 /** Weights that add up to 100% leave no doubt that they are weights. */
 const weightedSum =
-  wrapped`[${FINAL_MARK} [:|,|where|if]] ${list(weightedPart, wrapped`(,|[,] and) ${weightedPart}`)} [[,|.] ${FINAL_MARK}]`
+  wrapped`[${FINAL_MARK} [:|,|=|is|where|if]] ${list(weightedPart, wrapped`(,|[,] and) ${weightedPart}`)} [[,|.] ${FINAL_MARK}]`
     .filter(
       (parts) =>
         parts.length > 1 &&

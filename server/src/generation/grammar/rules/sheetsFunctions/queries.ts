@@ -64,7 +64,7 @@ const summaryList = choice<List>(
 );
 
 const QUERY =
-  '[use|using|with|via|one|[can you] (write|make|give|do) [me]|[i] (need|want)] [a] query [formula|function]';
+  '[use|using|with|via|in|as|one|[can you] (write|make|give|do) [me]|[i] (need|want)] [a] query [formula|function]';
 const SOURCE = '[on|of|over|from|off|for|against]';
 
 /** "QUERY on A1:G12": before the request, or as the request if only conditions follow. */
@@ -94,9 +94,10 @@ export const queries: Category = {
       .withCost(2),
   ],
   steps: [
-    wrapped`(pivot|pivoted) [it] [on|by] ${rangeField}`.map((pivot) =>
-      toListStep((found) => (found.summaries ? { ...found, pivot } : null)),
-    ),
+    choice(
+      wrapped`(pivot|pivoted) [it] [on|by] ${rangeField}`,
+      wrapped`[with] ${rangeField} (across top|as columns)`,
+    ).map((pivot) => toListStep((found) => (found.summaries ? { ...found, pivot } : null))),
     wrapped`query (it|that) (for|to (get|show)) ${summaryList}`
       .withFacts(() => REQUIRES_QUERY)
       .map(summarizeTable),
@@ -106,7 +107,7 @@ export const queries: Category = {
   ],
   remarks: [
     wrapped`${queriedTable} [to|that|which|for]`,
-    phrase(`${QUERY} (to|that|for|which|over an|on an|giving|showing)`).withFacts(
+    phrase(`${QUERY} [to|that|for|which|over an|on an|giving|showing]`).withFacts(
       () => REQUIRES_QUERY,
     ),
     wrapped`(from|on|in|over|out of|using|data [in]|(data|table|range) (is|are) [in]) ${table}`.withCost(

@@ -12,7 +12,7 @@ import {
   defineStep,
   IT,
   mergeCategories,
-  source,
+  wholeSource,
 } from '../operations.ts';
 import { lowerCaseText } from '../texts.ts';
 import { concatenate } from './concatenation.ts';
@@ -51,7 +51,7 @@ const enclosure = brackets.map(
 
 /** "With a space" marks even a plain word as text: "put km after C2 with a space". */
 const spacedAffix =
-  pattern`(${ADD}) ${choice(fragment, lowerCaseText)} ${phraseTable({ start: AT_START, end: AT_END })} [of] ${source} [,] with a space [[in] between]`.map(
+  pattern`(${ADD}) ${choice(fragment, lowerCaseText)} ${phraseTable({ start: AT_START, end: AT_END })} [of] ${wholeSource} [,] with a space [[in] between]`.map(
     ([{ value }, side, text]) =>
       concatenate(
         side === 'start'
@@ -90,11 +90,11 @@ export const affixes = mergeCategories(
     requests: [
       spacedAffix,
       repetition,
-      pattern`(prepend|prefix) ${prefix} to ${source}`.map(applyStep),
-      pattern`append ${suffix} (to|onto) [end of] ${source}`.map(applyStep),
-      pattern`(put|add) ${enclosure} (around|round) ${source}`.map(applyStep),
-      pattern`(prefix|prepend) ${source} with ${prefix}`.map(([text, apply]) => apply(text)),
-      pattern`(wrap|enclose|surround|put) ${source} (in|with|inside) ${enclosure}`.map(
+      pattern`(prepend|prefix) ${prefix} to ${wholeSource}`.map(applyStep),
+      pattern`append ${suffix} (to|onto) [end of] ${wholeSource}`.map(applyStep),
+      pattern`(put|add) ${enclosure} (around|round) ${wholeSource}`.map(applyStep),
+      pattern`(prefix|prepend) ${wholeSource} with ${prefix}`.map(([text, apply]) => apply(text)),
+      pattern`(wrap|enclose|surround|put) ${wholeSource} (in|with|inside) ${enclosure}`.map(
         ([text, apply]) => apply(text),
       ),
     ],

@@ -4,6 +4,7 @@ import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { computeNumber, computeText } from '../../semantics/templates.ts';
 import {
   createNumberLiteral,
+  createTextLiteral,
   EMPTY_TEXT,
   type Step,
   type TextLiteral,
@@ -23,7 +24,7 @@ import {
   requireWord,
   source,
 } from '../operations.ts';
-import { digitsText, lowerCaseText } from '../texts.ts';
+import { digitsText, letterText, lowerCaseText } from '../texts.ts';
 import { brackets, characterCount, end, occurrence, PART, side, toSideStep } from './parts.ts';
 import { delimiter, fragment, symbol } from './rawTexts.ts';
 import { CHARACTER, combineSteps, createTextStep } from './textSteps.ts';
@@ -110,7 +111,7 @@ const removable = choice<Step>(
   phrase('last word').map(() =>
     createTextStep((text) => computeText`TEXTBEFORE(TRIM(${text})," ",-1)`),
   ),
-  phrase('[file] extension').map(() =>
+  phrase('[dot and] [file] extension').map(() =>
     createTextStep((text) => computeText`TEXTBEFORE(${text},".",-1)`),
   ),
 );
@@ -136,6 +137,15 @@ function replaceAll(found: Value[], text: Value): Step {
 }
 
 const replaceCommand = choice(
+  pattern`(add|put|insert) ${symbol} ${phraseTable({ before: 'before', after: 'after' })} (every|each|all) ${symbol}`.map(
+    ([added, position, found]) =>
+      substitute(
+        found,
+        createTextLiteral(
+          position === 'after' ? found.value + added.value : added.value + found.value,
+        ),
+      ),
+  ),
   pattern`(${REPLACE}) ${replaced.filter(([first]) => first?.kind !== 'field')} (${WITH}) ${replacement}`.map(
     ([found, text]) => replaceAll(found, text),
   ),
@@ -164,6 +174,9 @@ export const edits = mergeCategories(
       ).map(applyStep),
       pattern`(everything|all) (in|of|from) ${source} (but|except [for]|apart from) ${removable}`.map(
         ([text, apply]) => apply(text),
+      ),
+      pattern`(${REPLACE}) first ${characterCount} (of|in) ${source} (${WITH}) [a|an] ${choice<Value>(fragment, symbol, digitsText, letterText)}`.map(
+        ([length, text, found]) => computeText`REPLACE(${text},1,${length},${found})`,
       ),
       wrapped`trim ${source}`.map(trim),
       pattern`trim (spaces|whitespace) (${FROM}|around) ${source}`

@@ -6,11 +6,11 @@ import {
   applyStep,
   defineCommand,
   defineForm,
-  defineNoun,
   defineStep,
   IT,
   mergeCategories,
   source,
+  wholeSource,
 } from '../operations.ts';
 import { createTextStep } from './textSteps.ts';
 
@@ -54,9 +54,9 @@ const REST_UNCHANGED =
   '[,] [and|but] (leave|leaving|keep|keeping) (rest|everything else) (alone|[exactly] as [it] is|unchanged|same)';
 
 export const letterCases = mergeCategories(
-  defineForm(letterCase),
+  defineForm(letterCase, wholeSource),
   defineCommand(command, 'in|of|for'),
-  defineNoun(wrapped`${letterCase} [version]`, 'of|in|for'),
+  defineCommand(wrapped`${letterCase} [version]`, 'of|in|for'),
   defineStep(
     wrapped`(make|convert|change|put) [${IT}|everything] [to|into] ${letterCase}`.withCost(1),
   ),
@@ -64,7 +64,7 @@ export const letterCases = mergeCategories(
   { steps: [wrapped`+ ${letterCase}`] },
   {
     requests: [
-      pattern`${letterCase} ${source}`.map(applyStep),
+      pattern`${letterCase} ${wholeSource}`.map(applyStep),
       wrapped`(${CAPITALIZE}) [only] [very] first letter (of|in) ${source} ${REST_LOWER}`.map(
         toSentence,
       ),

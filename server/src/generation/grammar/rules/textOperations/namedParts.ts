@@ -4,7 +4,7 @@ import { phrase } from '../../parser/phrase.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { getLabelText, getRole } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
-import { acceptOptions, computeText, deferValue } from '../../semantics/templates.ts';
+import { computeText, deferValue } from '../../semantics/templates.ts';
 import { createImplicitField, type Step, type Value } from '../../semantics/values.ts';
 import { createList } from '../equalities.ts';
 import { field } from '../fields.ts';
@@ -65,7 +65,6 @@ function createEmailStep(side: 'beforeAtSign' | 'afterAtSign', needsLabel: boole
       /\b(e-?mail|address)\b/.test(getLabelText(email, scope)) ||
       scope.reading.getFacts('sample').some(({ text }) => text.includes('@'));
     assertValid(isEmail || !needsLabel, 'not known to be an email address');
-    scope.reading.takeOption('withoutMarker');
     scope.reading.takeOption(side);
     return side === 'beforeAtSign'
       ? computeText`TEXTBEFORE(${email},"@")`
@@ -83,7 +82,7 @@ const filePart = choice(
   phrase('[file] extension').map(() =>
     createTextStep((name, scope) => {
       assertValid(!/phone/.test(getLabelText(name, scope)), 'the extension of a telephone number');
-      return acceptOptions(computeText`TEXTAFTER(${name},".",-1)`, 'withoutMarker');
+      return computeText`TEXTAFTER(${name},".",-1)`;
     }),
   ),
   phrase('(file name|filename|name) without [its] extension').map(() =>
@@ -105,7 +104,7 @@ const initials = choice(
     (names) => deferValue('text', names, (scope) => joinInitials(names, scope)),
   ),
   // For a name of three words, "initials" can mean two letters or three.
-  requireWord(/^(two|2|last)$/, wrapped`[first and last] initials (from|of|for) ${field}`).map(
+  requireWord(/^(two|2|last|like)$/, wrapped`[first and last] initials (from|of|for) ${field}`).map(
     (name) =>
       deferValue('text', [name], (scope) =>
         joinInitials([name, getNamePart(name, 'last', scope)], scope),
@@ -188,7 +187,13 @@ export const namedParts = mergeCategories(
     wrapped`(flip|swap|switch|reverse|change|convert|turn|make) [it|them] [around|round] [to|into] ${reorderName}`,
   ),
   {
-    operands: [initials],
+    operands: [
+      initials,
+      pattern`${choice(emailPart, filePart)} (of|from|in) ${source} [,] (without|no|not including) (@ [sign|symbol]|dot)`
+        .map(applyStep)
+        .map(asNamedResult)
+        .withCost(-1),
+    ],
     // Inside a larger request, "the first name from A2" names the cell instead of a part of it.
     decisions: [
       reorderedSample.withCost(6),
@@ -208,6 +213,5 @@ export const namedParts = mergeCategories(
     withDots:
       'with (dots|periods|full stops)|[with] a (dot|period|full stop) after each [one|letter]',
     firstLetters: 'first (letter|letters) of (each|both) [one|name]',
-    withoutMarker: '(without|no|not including) (@ [sign|symbol]|dot)',
   }),
 );

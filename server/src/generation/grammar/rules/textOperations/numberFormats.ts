@@ -106,7 +106,7 @@ const keepText = phrase('[(keep|leave|keeping) [it|them]|it should stay] as text
 );
 
 const NUMBER =
-  '[real|actual|proper|plain|normal|regular] (number|numbers) [i can (sum|add up|use|do maths with)] [[,] [and] (not|rather than|instead of) (text|a (date|duration))]';
+  '[real|actual|proper|plain|normal|regular] (number|numbers) [with decimals] [i can (sum|add up|use|sort [on|by]|do maths with)] [[,] [and] (not|rather than|instead of) (text|a (date|duration))]';
 
 export const numberFormats = mergeCategories(
   defineForm(phrase(NUMBER).map(() => toNumber)),

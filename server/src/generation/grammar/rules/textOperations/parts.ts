@@ -118,7 +118,7 @@ function extractBetween([opening, closing]: readonly [Occurrence, Occurrence]): 
 }
 
 export const brackets = phraseTable({
-  '()': '([round] brackets|parentheses|parenthesis|parens) [\\( \\)]|\\( \\)',
+  '()': '([round] brackets|parentheses|parenthesis|parens) [\\( \\)]|\\( [and] \\)',
   '[]': 'square brackets [\\[ \\]]',
   '{}': 'curly (brackets|braces)|braces',
   '<>': 'angle brackets',

@@ -74,7 +74,7 @@ const markedWord = createRawParser(
   ([first, ...rest], text) =>
     !/[\s()]/.test(text) &&
     [first, ...rest].every((current) => current?.kind !== 'reference') &&
-    (rest.length > 0 || (first?.kind === 'code' && /^\D/.test(text))),
+    (rest.length > 0 || (first?.kind === 'code' && /^\D/.test(text)) || /^_\w/.test(text)),
 ).map(createTextLiteral);
 
 const SYMBOL_NAMES = {

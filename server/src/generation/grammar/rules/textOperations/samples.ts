@@ -1,4 +1,4 @@
-import { choice } from '../../parser/combinators.ts';
+import { choice, lookahead } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import type { Area } from '../../semantics/areas.ts';
 import type { Fact } from '../../semantics/facts.ts';
@@ -56,7 +56,11 @@ const describedField = choice<readonly [label: Label | null, location: Area, sam
   ...texts.map((text): Fact => ({ kind: 'sample', text })),
 ]);
 
-const workedExample = choice(
+const workedExample = choice<readonly [input: string, output: string]>(
+  pattern`(${LIKE}) ${exampleText} (for|from) ${exampleText}`.map(([output, input]) => [
+    input,
+    output,
+  ]),
   pattern`[${LIKE}|so [that]] [,|:] [a] ${exampleText} (${BECOMES}) ${exampleText}`,
   pattern`(${LIKE}|so [that]) [,|:] [a] ${exampleText} (is|->|=|(should|would) be) ${exampleText}`,
   pattern`\( ${exampleText} -> ${exampleText} \)`,
@@ -78,17 +82,28 @@ const sample = choice(
   text,
 }));
 
+/** "A badge like M. Lopez:" before the request that builds it. */
+const titledOutput =
+  pattern`[a|an] ${freeLabel} (${LIKE}) ${exampleText} ${lookahead((next) => next?.key === ':')}`.withFacts(
+    ([, output]) => ({ kind: 'workedExample', input: null, output }),
+  );
+
+/** An indefinite noun names no rows, unlike "for the North region". */
+const purpose = pattern`for (a|an) ${freeLabel} ${lookahead((next) => next?.key === 'i')}`;
+
 /** Promises about the data, which a formula that does not rely on them meets too. */
 const assurance = choice<unknown>(
   pattern`(there (is|are)|(it|they|each [one]) (has|have)) [only|always] [ever] [exactly|only] (one|a|1|two|2) ${symbol} [each|in (it|each [one])|per cell]`,
   phrase(
-    '[there are|they have] no middle names|(always|exactly) (two|2) (words|names)|(length|lengths) (varies|vary)|they are (all different|different) lengths',
+    '(fewer|less|all of it) if (its|it is) shorter|[there are|they have] no middle names|(always|exactly) (two|2) (words|names)|(length|lengths) (varies|vary)|they are (all different|different) lengths',
   ),
 );
 
 export const samples: Category = {
   remarks: [
     assurance,
+    purpose,
+    titledOutput,
     describedField,
     workedExample.withCost(2),
     expectedOutput.withCost(4),

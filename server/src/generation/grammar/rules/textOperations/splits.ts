@@ -16,7 +16,7 @@ const separator = wrapped`(at|on|by|using|wherever there is) [each|every] ${deli
 
 const direction = phraseTable({
   across:
-    '(into|across|over|to) [two|2|three|3] [separate|different|their own|multiple|individual] (columns|cells)|into first [name] and last (name|names)|across [row]',
+    '(into|across|over|to) [two|2|three|3] [separate|different|their own|multiple|individual] (columns|cells)|into first [name] and last (name|names)|across [row]|one per (column|cell) [going across]',
   down: '(into|down|to) [separate|different|their own] rows|down (a|one) column|downwards|vertically|one per row',
 });
 
