@@ -12,10 +12,9 @@ const CHARACTER_WIDTH_EM = 0.61;
 const LINE_HEIGHT_EM = TYPOGRAPHY.formula.lineHeight / TYPOGRAPHY.formula.fontSize;
 const MAX_FONT_SCALE = 2;
 
-/** A formula gets the largest of these sizes at which it fits in SHORT_LINE_COUNT lines. */
-const LARGE_FONT_SIZES = [TYPOGRAPHY.formula.fontSize, 15];
-const SMALL_FONT_SIZE = 14;
-const SHORT_LINE_COUNT = 4;
+const FONT_SIZES = { large: TYPOGRAPHY.formula.fontSize, medium: 15, small: 14 };
+/** A formula with more lines at the medium size gets the small one. */
+const MAX_MEDIUM_LINE_COUNT = 5;
 
 export interface FormulaLayout {
   lines: FormulaLine[];
@@ -42,9 +41,11 @@ export function useFormulaLayout(tokens: FormulaToken[]): FormulaLayout {
       };
     }
 
-    const largeLayout = LARGE_FONT_SIZES.map(createLayout).find(
-      (layout) => layout.lines.length <= SHORT_LINE_COUNT,
-    );
-    return largeLayout ?? createLayout(SMALL_FONT_SIZE);
+    const mediumLayout = createLayout(FONT_SIZES.medium);
+    if (mediumLayout.lines.length > MAX_MEDIUM_LINE_COUNT) return createLayout(FONT_SIZES.small);
+
+    // The large size is used unless it forces another break.
+    const largeLayout = createLayout(FONT_SIZES.large);
+    return largeLayout.lines.length > mediumLayout.lines.length ? mediumLayout : largeLayout;
   }, [tokens, textWidth, fontScale]);
 }

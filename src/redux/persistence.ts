@@ -4,7 +4,10 @@ import type { ZodType } from 'zod/v3';
 import { cacheSchema, draftSchema, preferencesSchema } from './persistedSchemas';
 import type { RootState } from './rootReducer';
 
-/** Increment a slice's version when its shape changes; a value of another version is discarded. */
+/**
+ * What a release has stored must load in every later one, so incrementing a version needs a
+ * migration from the previous one in `readSlice`. Only an unknown, newer version is discarded.
+ */
 const FORMAT_VERSIONS = { cache: 1, draft: 1, preferences: 1 };
 
 type SliceName = keyof typeof FORMAT_VERSIONS;

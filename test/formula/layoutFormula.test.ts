@@ -28,7 +28,8 @@ test('a nested call moves to the next line as a whole', () => {
 
 test('the argument after a broken one starts a line of its own', () => {
   expect(layOut('=IF(AND(A2>100,B2>100,C2>100),1,0)', 24)).toEqual([
-    '=IF(AND(A2>100, B2>100,',
+    '=IF(',
+    '  AND(A2>100, B2>100,',
     '    C2>100),',
     '  1, 0)',
   ]);

@@ -8,7 +8,7 @@ import { advanceTime, renderApp } from '../support/renderApp';
 
 describe('a session that was revoked on another device', () => {
   async function revokeOnResult() {
-    const app = await renderResult({ description: 'salary of Dana' });
+    const app = await renderResult({ description: 'confidential salary' });
     app.server.account.token = null;
     await app.pressButton('Share');
     await advanceTime();
@@ -27,7 +27,7 @@ describe('a session that was revoked on another device', () => {
     await revokeOnResult();
 
     expect(router.canGoBack()).toBe(false);
-    expect(screen.queryByText('salary of Dana', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText('confidential salary', { includeHiddenElements: true })).toBeNull();
   });
 
   test('keeps a shared formula open', async () => {

@@ -11,7 +11,7 @@ import { createTestServices } from '../support/createTestServices';
 import { createFakeServer, createServerWithSession } from '../support/fakeServer';
 import { createConversion, createConversions } from '../support/fixtures';
 
-const SECRET = 'salary of Dana';
+const SECRET = 'confidential salary';
 
 async function setUpStore(server = createServerWithSession()) {
   const services = createTestServices(server);
@@ -76,7 +76,7 @@ describe('ending a session', () => {
 
     void store.dispatch(endSession());
 
-    expect(JSON.stringify(store.getState())).not.toMatch(/Dana|stored-token/);
+    expect(JSON.stringify(store.getState())).not.toMatch(/confidential|stored-token/);
   });
 
   test('clears the storage and the token', async () => {
@@ -189,10 +189,10 @@ describe('the persisted cache', () => {
     expect(JSON.stringify(entries).length).toBeLessThan(MAX_CACHED_JSON_LENGTH);
   });
 
-  test('of another format version is discarded', async () => {
+  test('of an unknown, newer format version is discarded', async () => {
     const { services } = await setUpStoreWithUserData();
     const stored = JSON.parse((await AsyncStorage.getItem('formulark.cache')) ?? '');
-    await AsyncStorage.setItem('formulark.cache', JSON.stringify({ ...stored, version: 0 }));
+    await AsyncStorage.setItem('formulark.cache', JSON.stringify({ ...stored, version: 999 }));
 
     expect((await loadStore(services)).getState().cache.entries).toBeNull();
   });

@@ -53,11 +53,15 @@ export function layoutFormula(tokens: FormulaToken[], columnCount: number): Form
     const width = measureExpression(chunk, following);
     if (column + width <= columnCount || column <= indent) return false;
 
-    // An expression that breaks anyway starts here, so that "ROUND(" is not alone on its line.
+    // The outer call breaks before a nested one does, which shows the structure.
+    if (chunk.kind === 'nextArgument' || (chunk.kind === 'firstArgument' && chunk.opensGroup)) {
+      return true;
+    }
+
+    // An operation that breaks anyway starts here, so that "B2" is not alone on its line.
     const fitsNextLine = indent + width <= columnCount;
     const isLineShort = column - line.indent < columnCount / 2;
-    const canStartHere = chunk.kind !== 'nextArgument' && column + chunk.width <= columnCount;
-    return fitsNextLine || !isLineShort || !canStartHere;
+    return fitsNextLine || !isLineShort || column + chunk.width > columnCount;
   }
 
   chunks.forEach((chunk, index) => {

@@ -13,6 +13,8 @@ export interface Chunk {
   kind: ChunkKind;
   segments: FormulaSegment[];
   width: number;
+  /** True if the chunk ends in "(". */
+  opensGroup: boolean;
   /** A break of a lower rank is preferred: outer before inner, arguments before operators. */
   rank: number;
   indentLevel: number;
@@ -64,7 +66,7 @@ export function splitIntoChunks(tokens: FormulaToken[]): Chunk[] {
     const kind = getChunkKind(tokens[tokenIndex - 1], token);
     if (kind) {
       const rank = 2 * indentLevels.length + Number(kind === 'operator');
-      chunks.push({ kind, segments: [], width: 0, rank, indentLevel });
+      chunks.push({ kind, segments: [], width: 0, opensGroup: false, rank, indentLevel });
     }
 
     const chunk = chunks.at(-1);
@@ -72,6 +74,7 @@ export function splitIntoChunks(tokens: FormulaToken[]): Chunk[] {
     if (chunk) {
       chunk.segments.push({ text, tokenIndex });
       chunk.width += text.length;
+      chunk.opensGroup = token.kind === 'open';
     }
 
     if (token.kind === 'close') indentLevels.pop();
