@@ -23,6 +23,7 @@ export const NOTE_CODES = [
   'workdays_include_both_ends',
   'week_starts_on_sunday',
   'first_flow_discounted',
+  'counts_complete_periods',
 ] as const;
 
 /** A fact about a conversion that the user did not state. */

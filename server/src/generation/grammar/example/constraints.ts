@@ -93,7 +93,7 @@ function addEqualityLink(test: FormulaNode, layout: Layout, constraints: Constra
     left.type === 'reference' && left.end && right.type === 'reference' && !right.end;
   const [source] = layout.getSeries(left);
   const [key] = layout.getSeries(right);
-  if (!isRangeAndCell || !source || !key) return false;
+  if (!source || !key || (!isRangeAndCell && key !== source)) return false;
 
   if (key !== source) constraints.links.push({ key, source, isApproximate: false });
   if (key === source || key.positions.length === 1) constraints.groupColumns.add(source);

@@ -5,7 +5,6 @@ import { phrase } from '../parser/phrase.ts';
 import { isCell } from '../semantics/areas.ts';
 import { createOption } from '../semantics/facts.ts';
 import {
-  type Calculation,
   createImplicitField,
   isField,
   type Step,
@@ -15,6 +14,7 @@ import {
 import { field, rangeField } from './fields.ts';
 import { type Category, operand } from './nonterminals.ts';
 import { integer } from './numbers.ts';
+import { hasTrait, withTrait } from '../semantics/traits.ts';
 
 // An operation on one value is a Step. These helpers derive its word orders from one parser.
 
@@ -30,18 +30,21 @@ export const CONVERT = 'convert|turn|change|make|put|format|show|display|write|e
 export const source = choice<Value>(
   operand,
   wrapped`(each|every) ${rangeField}`.withFacts(() => ({ kind: 'fillDown' })).withCost(1),
-  phrase('it|them|that|this|these|those|each [one]').map(() => IMPLICIT),
+  phrase('it|them|that|this|these|those|each one').map(() => IMPLICIT),
 );
 
 /** What a command edits. "A dot after the first word of A2" changes a part and keeps the rest. */
 export const wholeSource = source.filter(
   (found) =>
-    !('isNamed' in found) &&
+    !hasTrait(found, 'named') &&
     !(
       found.kind === 'field' &&
       found.label?.words.some((word) => /^(word|letter|bracket)$/.test(word))
     ),
 );
+
+/** "The month of A2 plus 30 days" applies the noun first. */
+const nounSource = source.filter((found) => !hasTrait(found, 'shifted'));
 
 export const cellField = field.filter(({ area }) => area !== null && isCell(area));
 
@@ -79,13 +82,8 @@ export function defineStep(step: Parser<Step>): Category {
   return { steps: [step], decisions: [step.map((apply) => apply(IMPLICIT)).withCost(2)] };
 }
 
-/** The result of a noun, which a further noun more likely restates than refines. */
-interface NamedResult extends Calculation {
-  isNamed: true;
-}
-
-export function asNamedResult(result: Value | null): NamedResult | null {
-  return result?.kind === 'calculation' ? { ...result, isNamed: true } : null;
+export function asNamedResult(result: Value | null): Value | null {
+  return withTrait(result, 'named');
 }
 
 /** After a mere noun, another noun continues it: "the peak revenue month". */
@@ -95,7 +93,7 @@ function isLocated(input: Value): boolean {
 
 /** An operation that is a noun: "the last word of A2", or "keep the last word". */
 export function defineNoun(noun: Parser<Step>, prepositions = 'of|from|in|out of|for'): Category {
-  const applied = pattern`${noun} ${prepositions} ${source}`.map(applyStep).map(asNamedResult);
+  const applied = pattern`${noun} ${prepositions} ${nounSource}`.map(applyStep).map(asNamedResult);
   const step = choice(
     wrapped`[its|their] ${noun} [only|on its own]`.map(
       (apply): Step =>
@@ -105,7 +103,7 @@ export function defineNoun(noun: Parser<Step>, prepositions = 'of|from|in|out of
     wrapped`${EXTRACT} [its|their] ${noun} [only|out]`.map(
       (apply): Step =>
         (input) =>
-          'isNamed' in input ? null : asNamedResult(apply(input)),
+          hasTrait(input, 'named') ? null : asNamedResult(apply(input)),
     ),
   );
   return mergeCategories(
@@ -149,9 +147,13 @@ export function defineOptions(sources: Record<string, string>): Category {
   return { remarks };
 }
 
-/** Keeps a rule that matches widely from competing in descriptions that lack any of `keys`. */
+/** Keeps a rule that matches widely out of the descriptions that have none of `keys`. */
 export function requireWord<Result>(keys: RegExp, parser: Parser<Result>): Parser<Result> {
   return parser.filter((_, { tokens }) => tokens.some(({ key }) => keys.test(key)));
+}
+
+export function forbidWord<Result>(keys: RegExp, parser: Parser<Result>): Parser<Result> {
+  return parser.filter((_, { tokens }) => !tokens.some(({ key }) => keys.test(key)));
 }
 
 /** Lets a field take a step of `category` without a word between them: "A2 in upper case". */

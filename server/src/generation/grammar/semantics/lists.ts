@@ -1,7 +1,7 @@
 import { createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { buildTree } from '../../../formula/translation/engine/template.ts';
-import { type Area, isCell, isSingleColumn, listColumnIndexes } from './areas.ts';
+import { type Area, isCell, isSingleColumn, isSingleRow, listColumnIndexes } from './areas.ts';
 import { isFilled } from './compileAggregate.ts';
 import { compileCondition } from './compileCondition.ts';
 import { compileValue } from './compileValue.ts';
@@ -80,7 +80,10 @@ function resolveColumns({ columns }: List, scope: Scope): Selection['columns'] {
     columns.length === 0 && table ? [createAreaField({ ...table, firstRow })] : columns;
 
   const [first, ...others] = fields.map((column) => resolveField(column, toColumnScope(scope)));
-  assertValid(first && [first, ...others].every(({ area }) => !isCell(area)), 'a list of no range');
+  assertValid(
+    first && [first, ...others].every(({ area }) => !isSingleRow(area)),
+    'a list of no column',
+  );
   return [first, ...others];
 }
 

@@ -74,20 +74,32 @@ const sortedList = choice<List>(
 );
 
 const refinement = choice<Refinement>(
+  wrapped`[only] [show|keep|take] [only] top ${limit} [rows|results] [only]`.map(
+    (count): Refinement =>
+      (found) =>
+        found.limit || !found.sortKeys?.[0]?.direction ? null : { ...found, limit: count },
+  ),
   phrase(
     '[going|listed|spilled|laid out] (across [[a|one] row|columns]|horizontally|sideways|in (a|one) row) [[,] (not|instead of) down]',
   ).map(
     (): Refinement => (found) =>
       found.columns.length === 1 ? { ...found, isHorizontal: true } : null,
   ),
-  wrapped`[(${SORT}|${SORTED}|sorting|put) [it|them|list|result|results]] ${ordering}`.map(sortBy),
+  wrapped`(${SORT}|${SORTED}|sorting|put) [it|them|list|result|results] ${ordering}`.map(sortBy),
+  // Without a verb or a direction, "by B" can also filter or group.
+  ordering
+    .filter(
+      (keys, { description }) =>
+        keys.some(({ direction }) => direction) || / order\b/i.test(description),
+    )
+    .map(sortBy),
   phrase(`(sort|sorted) [it|them|list]|in order`)
     .map(() => sortBy(DEFAULT_ORDER))
     .withCost(4),
   phrase(
     `[with] (no|without [any]|remove|removing|minus) (${DUPLICATES})|[with] (${DUPLICATES}) removed|[${LIST}|show] each [one|name|value|item] [listed|mentioned|shown|appearing] [only] (once|one time) [only]|[only] once each|[only] one of each|(${DISTINCT}) [ones|values] only|deduped|deduplicated|[with] (nobody|no one|nothing|none) [listed|appearing] twice`,
   ).map((): Refinement => (found) => (found.limit ? null : { ...found, isDistinct: true })),
-  wrapped`([only] [show|keep|take] [only] (first|top)|limit [it] [to]|limited to|max) ${limit} [rows|results] [only]`.map(
+  wrapped`([only] [show|keep|take] [only] first|limit [it] [to]|limited to|max) ${limit} [rows|results] [only]`.map(
     (count): Refinement =>
       (found) =>
         found.limit ? null : { ...found, limit: count },

@@ -1,5 +1,5 @@
 import { choice, list, optional } from '../../parser/combinators.ts';
-import type { Parser } from '../../parser/Parser.ts';
+import type { ParseInput, Parser } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import type { Scale, SortKey } from '../../semantics/sortKeys.ts';
@@ -33,7 +33,7 @@ export const extreme = choice(
 );
 
 const FIRST = 'first|(at|on) top';
-const ITEM = '[one|ones|paid|value|values|number|total|totals|count]';
+const ITEM = '[one|ones|paid|value|values|number|total|totals|count|due]';
 
 const direction = wrapped`[in|from|with] ${choice(
   createDirections('unknown', 'descending|desc|decreasing', 'ascending|asc|increasing'),
@@ -79,9 +79,16 @@ const singleKey = choice(
   direction.map((found) => toSortKey([null, found])).withCost(1),
 );
 
+/** In "by B and C descending", the direction can cover both keys. */
+function isUnambiguous(keys: SortKey[], { tokens }: ParseInput): boolean {
+  const sharesDirection =
+    keys.length > 1 && !keys[0]?.direction && keys.at(-1)?.direction?.isDescending;
+  return !sharesDirection || tokens.some(({ key }) => key === 'then');
+}
+
 /** What follows "sort": "by B, biggest first", "A to Z". */
 export const ordering = choice(
-  wrapped`(${BY}) ${list(sortKey, nextKey)}`,
+  wrapped`(${BY}) ${list(sortKey, nextKey)}`.filter(isUnambiguous),
   singleKey.map((key) => [key]),
 );
 

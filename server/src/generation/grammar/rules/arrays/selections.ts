@@ -26,7 +26,7 @@ export const LIST =
 
 /** These can also ask for the one result of a lookup. */
 export const FETCH =
-  'pull [out|up|over]|extract|bring (back|over|up)|output|copy [over]|select|selecting|keep|fetch|grab|returning|showing|giving';
+  'pull [out|up|over]|extract|bring (back|over|up)|output|copy [over]|select|selecting|keep|fetch|grab|returning|showing|giving|lists|listing|selects|pulls';
 
 /** "out of A1:H12": the table that the other columns belong to. */
 export const table = area

@@ -14,7 +14,7 @@ import { integer, ordinal } from '../numbers.ts';
 import { applyStep, defineNoun, mergeCategories } from '../operations.ts';
 import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
-import { getWeekType } from './parts.ts';
+import { getWeekType, SUNDAY } from './calendars.ts';
 import { createOption } from '../../semantics/facts.ts';
 import { cell } from '../references.ts';
 
@@ -23,7 +23,6 @@ import { cell } from '../references.ts';
 /** A number is a day that every month has. */
 type Edge = 'start' | 'end' | 'firstWorkday' | 'lastWorkday' | number;
 
-const SUNDAY = 7;
 const SHORTEST_MONTH_LENGTH = 28;
 
 function getMonthEdge(date: Value, edge: Edge, monthOffset: number, scope: Scope): Value {
@@ -116,7 +115,21 @@ const weekEnding = choice(
     ),
   );
 
+const weekdayInMonth =
+  pattern`${phraseTable({ start: 'first|1st', end: 'last|final' })} ${weekdayName} (of|in) ${relativeMonth}`.map(
+    ([side, day, monthOffset]) =>
+      createDateStep('date', (date, scope) =>
+        findWeekday(
+          getMonthEdge(date, side, monthOffset, scope),
+          day,
+          side === 'start' ? 'after' : 'before',
+          true,
+        ),
+      ),
+  );
+
 const boundary = choice(
+  weekdayInMonth,
   weekEnding,
   pattern`${edge} of ${relativeMonth} [date]`.map(toMonthStep),
   phraseTable({ start: 'month start [date]', end: 'month end [date]|month-end [date]' }).map(

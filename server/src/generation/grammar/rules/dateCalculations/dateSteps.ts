@@ -38,3 +38,5 @@ export const moment = choice(source, wrapped`date (of|from) ${source}`.withCost(
     found.kind === 'implicit' ||
     (found.kind === 'calculation' && ['date', 'time', 'unknown'].includes(found.type)),
 );
+
+export const UNITS_PER_DAY = { day: 1, hour: 24, minute: 1440, second: 86_400 };

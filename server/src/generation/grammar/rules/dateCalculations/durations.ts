@@ -5,8 +5,8 @@ import { callFunction } from '../../semantics/compileValue.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { getLabelText } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
-import { computeNumber, deferValue } from '../../semantics/templates.ts';
-import type { Step, Value } from '../../semantics/values.ts';
+import { computeNumber, computeTime, deferValue } from '../../semantics/templates.ts';
+import { createNumberLiteral, type Step, type Value } from '../../semantics/values.ts';
 import {
   cellField,
   defineForm,
@@ -14,22 +14,25 @@ import {
   mergeCategories,
   requireWord,
   restrictStep,
+  source,
 } from '../operations.ts';
 import { LIKE } from '../textOperations/rawTexts.ts';
-import { createMeasure } from './intervals.ts';
+import { UNITS_PER_DAY } from './dateSteps.ts';
+import { createInterval, measureInterval } from './measureInterval.ts';
 import { createLabel } from '../../semantics/labels.ts';
 import { area } from '../references.ts';
+import { integer } from '../numbers.ts';
 
 // A time or duration as a plain number. Numbers has a type for durations; the others store days.
 
-const UNITS = {
-  day: { perDay: 1, numbersFunction: 'DUR2DAYS' },
-  hour: { perDay: 24, numbersFunction: 'DUR2HOURS' },
-  minute: { perDay: 1440, numbersFunction: 'DUR2MINUTES' },
-  second: { perDay: 86_400, numbersFunction: 'DUR2SECONDS' },
+const NUMBERS_FUNCTIONS = {
+  day: 'DUR2DAYS',
+  hour: 'DUR2HOURS',
+  minute: 'DUR2MINUTES',
+  second: 'DUR2SECONDS',
 };
 
-type Unit = keyof typeof UNITS;
+type Unit = keyof typeof NUMBERS_FUNCTIONS;
 
 /** "7:30" is a time and "2h 30m" is a duration. */
 function findKind(input: Value, scope: Scope): 'time' | 'duration' | null {
@@ -41,20 +44,23 @@ function findKind(input: Value, scope: Scope): 'time' | 'duration' | null {
   return /\btime$/.test(label) || samples.some((text) => /^\d+:\d\d/.test(text)) ? 'time' : null;
 }
 
+function asTime(input: Value): Value {
+  return input.kind === 'field' ? { ...input, type: 'time' } : input;
+}
+
 function convertDuration(duration: Value, unit: Unit): Value {
   return deferValue('number', [duration], (scope) => {
-    const { perDay, numbersFunction } = UNITS[unit];
     const kind = findKind(duration, scope);
-    const input = duration.kind === 'field' ? { ...duration, type: 'time' as const } : duration;
+    const input = asTime(duration);
 
     if (scope.reading.dialect.target === 'numbers') {
       assertValid(kind === 'duration', 'in Numbers, a time of day is no duration');
-      return callFunction('number', numbersFunction, [input]);
+      return callFunction('number', NUMBERS_FUNCTIONS[unit], [input]);
     }
     // Outside Numbers, "2h 30m" is text.
     const isText = scope.reading.getFacts('sample').some(({ text }) => /[a-z]/i.test(text));
     assertValid(kind && unit !== 'day' && !isText, 'not known to hold a time');
-    return computeNumber`${input}*${perDay}`;
+    return computeNumber`${input}*${UNITS_PER_DAY[unit]}`;
   });
 }
 
@@ -80,8 +86,12 @@ const complaint = wrapped`(${SHOWS}) ${choice<unknown>(
 )}`;
 
 const difference = wrapped`[when i] [do|type|use] [=] ${choice(
-  pattern`${cellField} (minus|-|less) ${cellField}`.map(([end, start]) => ({ start, end })),
-  pattern`(take|subtract) ${cellField} from ${cellField}`.map(([start, end]) => ({ start, end })),
+  pattern`${cellField} (minus|-|less) ${cellField}`.map(([end, start]) =>
+    createInterval(start, end),
+  ),
+  pattern`(take|subtract) ${cellField} from ${cellField}`.map(([start, end]) =>
+    createInterval(start, end),
+  ),
 )}`;
 
 const PLAIN_NUMBER = '[a] [plain|normal|regular|actual|real] number [of days]';
@@ -91,7 +101,38 @@ const WISH = `(,|.|but|and) [but] [i] [only] (want|need|would like) [only] [(it|
 const dayCount = choice(
   pattern`${difference} [,] ${complaint} ${WISH}`.map(([interval]) => interval),
   pattern`${complaint} ${difference} ${WISH}`.map(([, interval]) => interval),
-).map((interval) => createMeasure(['day', { ...interval, isOrdered: true }]));
+).map((interval) => measureInterval('day', interval));
+
+const roundingUnit = choice(
+  wrapped`${integer.filter((count) => count > 0)} [-] (minutes|minute|mins|min)`,
+  phraseTable({
+    1: 'minute',
+    15: 'quarter [of an] hour',
+    30: 'half [an] hour',
+    60: 'hour',
+  }).map(Number),
+);
+
+const roundingName = phraseTable({
+  ROUND: '[off] to nearest',
+  ROUNDUP: 'up to (nearest|next)',
+  ROUNDDOWN: 'down to (nearest|previous|last)',
+});
+
+/** A field of hours or minutes holds plain numbers, so only a stated time is rounded like this. */
+const roundedTime = pattern`round ${source} ${roundingName} ${roundingUnit}`.map(
+  ([time, name, minuteCount]) =>
+    deferValue('time', [time], (scope) => {
+      assertValid(
+        findKind(time, scope) === 'time' && scope.reading.dialect.target !== 'numbers',
+        'not known to hold a time',
+      );
+      const unitsPerDay = UNITS_PER_DAY.minute / minuteCount;
+      // The inner ROUND removes the binary error that would push an exact time to the next unit.
+      const units = computeNumber`ROUND(${asTime(time)}*${unitsPerDay},6)`;
+      return computeTime`${callFunction('number', name, [units, createNumberLiteral(0)])}/${unitsPerDay}`;
+    }),
+);
 
 const timeDeclaration = pattern`${area} (is|are|has|holds|contains) [a] ${phraseTable({
   time: '(time|times) [of day|value]',
@@ -106,5 +147,8 @@ const timeDeclaration = pattern`${area} (is|are|has|holds|contains) [a] ${phrase
 export const durations = mergeCategories(
   defineForm(durationForm),
   defineStep(durationForm.withCost(2)),
-  { decisions: [dayCount], remarks: [timeDeclaration, requireWord(/^number$/, complaint)] },
+  {
+    decisions: [dayCount, roundedTime],
+    remarks: [timeDeclaration, requireWord(/^number$/, complaint)],
+  },
 );

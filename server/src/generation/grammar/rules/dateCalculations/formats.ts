@@ -52,14 +52,19 @@ export function formatDate(date: Value, format: string, { reading }: Scope): Val
     .reduce((left, right) => computeText`${left}&${right}`);
 }
 
-function getNameCode(word: string, names: string[], letter: string): string | null {
+/** Null if `word` is none of `names`, and for "may", which is both a full and a short name. */
+export function getNameLength(word: string, names: string[]): 'short' | 'full' | null {
   const fullName = names
     .map((spellings) => spellings.split('|')[0] ?? '')
     .find((name) => name.startsWith(word));
-  // "May" is both a full and a short name.
   if (!fullName || fullName.length === ABBREVIATION_LENGTH) return null;
-  if (word === fullName) return letter.repeat(4);
-  return word.length === ABBREVIATION_LENGTH ? letter.repeat(3) : null;
+  if (word === fullName) return 'full';
+  return word.length === ABBREVIATION_LENGTH ? 'short' : null;
+}
+
+function getNameCode(word: string, names: string[], letter: string): string | null {
+  const length = getNameLength(word, names);
+  return length && letter.repeat(length === 'short' ? 3 : 4);
 }
 
 /** Returns null for "15 Mar", which does not show whether the fifth is "5" or "05". */
@@ -98,6 +103,19 @@ const format = rawText.map(readFormat);
 
 const TEXT = '[a] (text [string]|string|label)';
 
+/** "2025-Q1" or "Q1 2025". */
+const quarterLabel = wrapped`(${LIKE}) ${rawText}`.map((sample) => {
+  const [, before, after] = /^(?:\d{4}([ /-]?)Q[1-4]|Q[1-4]([ /-])\d{4})$/.exec(sample) ?? [];
+  if (before === undefined && after === undefined) return null;
+
+  return createDateStep('text', (date) => {
+    const quarter = computeNumber`ROUNDUP(MONTH(${date})/3,0)`;
+    return after === undefined
+      ? computeText`YEAR(${date})&${`${before}Q`}&${quarter}`
+      : computeText`"Q"&${quarter}&${after}&YEAR(${date})`;
+  });
+});
+
 export const dateForm = choice(
   wrapped`[${TEXT}|month and year [text|label]] [,|\(] [${LIKE}|in [format|form]|formatted [as|like]|format] ${format} [format] [\)] [[,] as ${TEXT}|${TEXT}]`,
   phraseTable({ 'yyyy-mm-dd': `iso (format|date) [${TEXT}]` }),
@@ -134,12 +152,13 @@ const parseDate = restrictStep(['text'], (text) =>
 const realDate = phrase('[real|proper|actual|normal] (date|dates)').map(() => parseDate);
 
 const monthAndYear =
-  pattern`(month and year|year and month) (from|of|for) ${moment} [,] [as] ${dateForm}`.map(
+  pattern`(month and year|year and month|year and quarter|quarter and year|label) [from|of|for] ${moment} [,] [as] ${choice(dateForm, quarterLabel)}`.map(
     ([date, apply]) => apply(date),
   );
 
 export const dateFormats = mergeCategories(
   { requests: [monthAndYear] },
+  defineForm(wrapped`[${TEXT}|year and quarter|quarter and year] [,] ${quarterLabel}`),
   defineForm(dateForm),
   defineForm(realDate),
 );

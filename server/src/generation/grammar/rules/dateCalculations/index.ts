@@ -1,4 +1,6 @@
 import { mergeCategories, withDirectSteps } from '../operations.ts';
+import { ages } from './ages.ts';
+import { calendars } from './calendars.ts';
 import { boundaries } from './boundaries.ts';
 import { durations } from './durations.ts';
 import { dateFormats } from './formats.ts';
@@ -8,5 +10,15 @@ import { dateParts } from './parts.ts';
 import { shifts } from './shifts.ts';
 
 export const dateCalculations = withDirectSteps(
-  mergeCategories(boundaries, dateFormats, dateParts, durations, holidays, intervals, shifts),
+  mergeCategories(
+    ages,
+    boundaries,
+    calendars,
+    dateFormats,
+    dateParts,
+    durations,
+    holidays,
+    intervals,
+    shifts,
+  ),
 );

@@ -1,9 +1,10 @@
-import { choice, lookahead, optional, token } from '../../parser/combinators.ts';
+import { choice, list, token } from '../../parser/combinators.ts';
+import type { Parser } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
-import { assertValid } from '../../semantics/Reading.ts';
 import { createOption } from '../../semantics/facts.ts';
-import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { getRole } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import {
   acceptOptions,
@@ -15,13 +16,11 @@ import {
 } from '../../semantics/templates.ts';
 import {
   createImplicitField,
-  createNumberLiteral,
   type Step,
   type Value,
   type ValueType,
 } from '../../semantics/values.ts';
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../../vocabulary/cellTexts.ts';
-import { monthName, weekdayName } from '../dates.ts';
 import {
   applyStep,
   defineCommand,
@@ -29,11 +28,14 @@ import {
   defineNoun,
   defineOptions,
   mergeCategories,
-  requireWord,
 } from '../operations.ts';
 import { LIKE } from '../textOperations/rawTexts.ts';
-import { createDateStep, moment } from './dateSteps.ts';
-import { formatDate } from './formats.ts';
+import { FISCAL, getFiscalMonth, getFiscalYear, getWeekType, hasFiscalYear } from './calendars.ts';
+import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
+import { formatDate, getNameLength } from './formats.ts';
+import { callWithHolidays } from './holidays.ts';
+
+// The year, month, weekday and other properties of one date.
 
 type Part = (date: Value, scope: Scope) => Value;
 
@@ -56,109 +58,100 @@ function requireOption(optionNames: string[], part: Part): Part {
   };
 }
 
-/** The type argument of WEEKDAY and WEEKNUM: 2 if weeks start on Monday, 1 for Sunday. */
-export function getWeekType({ reading }: Scope, defaultType: 1 | 2): number {
-  if (reading.takeOption('mondayFirst')) return 2;
-  if (reading.takeOption('sundayFirst')) return 1;
-  reading.addNote(defaultType === 2 ? 'week_starts_on_monday' : 'week_starts_on_sunday');
-  return defaultType;
+/** After "our school year starts in September", a bare "year" or "quarter" belongs to that year. */
+function getYear(date: Value, scope: Scope): Value {
+  return hasFiscalYear(scope) ? getFiscalYear(date, scope) : computeNumber`YEAR(${date})`;
 }
 
-const getWeekdayNumber: Part = (date, scope) =>
-  computeNumber`WEEKDAY(${date},${getWeekType(scope, 1)})`;
+function getQuarter(isFiscal: boolean): Part {
+  return (date, scope) => {
+    const month =
+      isFiscal || hasFiscalYear(scope)
+        ? getFiscalMonth(date, scope)
+        : computeNumber`MONTH(${date})`;
+    return acceptOptions(computeNumber`ROUNDUP(${month}/3,0)`, 'quarterNumber');
+  };
+}
 
-const getQuarter: Part = (date, scope) => {
-  const firstMonth = findRole('firstMonth', null, scope);
-  const month = firstMonth
-    ? computeNumber`MOD(MONTH(${date})-${firstMonth},12)+1`
-    : computeNumber`MONTH(${date})`;
-  assertValid(firstMonth || !scope.reading.takeOption('fiscal'), 'a fiscal year without its start');
-  scope.reading.takeOption('fiscal');
-  return acceptOptions(computeNumber`ROUNDUP(${month}/3,0)`, 'quarterNumber');
-};
-
-const getQuarterLabel: Part = (date, scope) => computeText`"Q"&${getQuarter(date, scope)}`;
-
-const getFiscalYear: Part = (date, scope) => {
-  const firstMonth = getRole('firstMonth', null, scope);
-  if (scope.reading.takeOption('namedAfterEnd'))
-    return computeNumber`YEAR(${date})+IF(MONTH(${date})>=${firstMonth},1,0)`;
-
-  assertValid(
-    scope.reading.takeOption('namedAfterStart'),
-    'a fiscal year that has two possible names',
+function getQuarterLabel(isFiscal: boolean): Part {
+  return requireOption(
+    ['quarterLabel'],
+    (date, scope) => computeText`"Q"&${getQuarter(isFiscal)(date, scope)}`,
   );
-  return computeNumber`YEAR(${date})-IF(MONTH(${date})<${firstMonth},1,0)`;
-};
+}
 
-/** After "our school year starts in September", a bare "year" is that one. */
-const getYear: Part = (date, scope) =>
-  findRole('firstMonth', null, scope) ? getFiscalYear(date, scope) : computeNumber`YEAR(${date})`;
+function getWeekdayNumber(date: Value, scope: Scope): Value {
+  return computeNumber`WEEKDAY(${date},${getWeekType(scope, 1)})`;
+}
 
-const FISCAL = 'fiscal|financial|tax|academic|school';
+function getDayOfYear(date: Value): Value {
+  return acceptOptions(computeNumber`DAYS(${date},DATE(YEAR(${date}),1,1))+1`, 'yearStartsAtOne');
+}
+
+function countWorkdaysInMonth(date: Value, scope: Scope): Value {
+  return callWithHolidays(
+    'NETWORKDAYS',
+    [computeDate`EOMONTH(${date},-1)+1`, computeDate`EOMONTH(${date},0)`],
+    scope,
+  );
+}
+
+/** `table` maps each phrase source to its calculation. */
+function createPartParser(type: ValueType, table: Record<string, Part>): Parser<Step> {
+  return choice(
+    ...Object.entries(table).map(([names, build]) =>
+      phrase(names).map(() => createDateStep(type, build)),
+    ),
+  );
+}
+
 const SHORT = 'short|abbreviated|(3|three) [-] letter|3-letter|three-letter';
-const QUARTER = '[calendar] quarter [number|of year]';
 const WEEKDAY = 'day of week|weekday|week day';
+const QUARTER = '[calendar] quarter [number|of year]';
+const HOW_MANY = 'number of|how many';
 
-const PARTS: [names: string, type: ValueType, part: Part][] = [
-  ['[4 digit] year [number|part]', 'number', getYear],
-  ['month [number|part]|number of month', 'number', (date) => computeNumber`MONTH(${date})`],
-  ['[full] (month name|name of month)', 'text', getName('m')],
-  ['month', 'text', requireOption(['shortName', 'fullName'], getName('m'))],
-  [`(${SHORT}) month [name]|month abbreviation`, 'text', getName('m', true)],
-  ['day of month|day number', 'number', (date) => computeNumber`DAY(${date})`],
-  [`${WEEKDAY}|[full] ((${WEEKDAY}|day) name|name of (${WEEKDAY}|day))`, 'text', getName('d')],
-  ['day', 'text', requireOption(['shortName', 'fullName'], getName('d'))],
-  [`(${SHORT}) (${WEEKDAY}|day) [name]`, 'text', getName('d', true)],
-  [`(${WEEKDAY}) (number|as a number)`, 'number', getWeekdayNumber],
-  [WEEKDAY, 'number', requireOption(['mondayFirst', 'sundayFirst'], getWeekdayNumber)],
-  [
-    'day [number] of year',
-    'number',
-    (date) =>
-      acceptOptions(computeNumber`DAYS(${date},DATE(YEAR(${date}),1,1))+1`, 'yearStartsAtOne'),
-  ],
-  ['iso week [number|of year]', 'number', (date) => computeNumber`ISOWEEKNUM(${date})`],
-  [
-    'week number|week of year',
-    'number',
-    (date, scope) => computeNumber`WEEKNUM(${date},${getWeekType(scope, 1)})`,
-  ],
-  [QUARTER, 'number', getQuarter],
-  [QUARTER, 'text', requireOption(['quarterLabel'], getQuarterLabel)],
-  [`((${FISCAL}) year|fy) [number]`, 'number', getFiscalYear],
-  [
-    '(number of|how many) days [are] [there] in [that] month',
-    'number',
-    (date) => computeNumber`DAY(EOMONTH(${date},0))`,
-  ],
-  [
-    '[number of|how many] days [are] (left|remaining) in [that] month',
-    'number',
-    (date) => computeNumber`DAYS(EOMONTH(${date},0),${date})`,
-  ],
-  [
-    '[number of|how many] days [are] (left|remaining) in [that] year',
-    'number',
-    (date) => computeNumber`DAYS(DATE(YEAR(${date}),12,31),${date})`,
-  ],
-  [
-    'hour [of day|number|part]',
-    'number',
-    (date) => acceptOptions(computeNumber`HOUR(${date})`, 'fullDayClock'),
-  ],
-  ['(minute|minutes) part', 'number', (date) => computeNumber`MINUTE(${date})`],
-];
+const numericPart = createPartParser('number', {
+  '[4 digit] year [number|part]': getYear,
+  [`((${FISCAL}) year|fy) [number]`]: getFiscalYear,
+  [QUARTER]: getQuarter(false),
+  [`(${FISCAL}) quarter [number]`]: getQuarter(true),
+  'month [number|part]|number of month': (date) => computeNumber`MONTH(${date})`,
+  'week number|week of year': (date, scope) =>
+    computeNumber`WEEKNUM(${date},${getWeekType(scope, 1)})`,
+  'iso week [number|of year]': (date) => computeNumber`ISOWEEKNUM(${date})`,
+  'day of month|day number': (date) => computeNumber`DAY(${date})`,
+  'day [number] of year': getDayOfYear,
+  [`(${WEEKDAY}) (number|as a number)`]: getWeekdayNumber,
+  [WEEKDAY]: requireOption(['mondayFirst', 'sundayFirst'], getWeekdayNumber),
+  'hour [of day|number|part]': (date) =>
+    acceptOptions(computeNumber`HOUR(${date})`, 'fullDayClock'),
+  '(minute|minutes) part': (date) => computeNumber`MINUTE(${date})`,
+  [`(${HOW_MANY}) days [are] [there] in [that] month`]: (date) =>
+    computeNumber`DAY(EOMONTH(${date},0))`,
+  [`(${HOW_MANY}) (${WORKDAYS}) [are] [there] in [that] month`]: countWorkdaysInMonth,
+});
 
-const calendarPart = choice(
-  ...PARTS.map(([names, type, build]) => phrase(names).map(() => createDateStep(type, build))),
-);
+const DAYS_LEFT = `[${HOW_MANY}] days [are] (left|remaining) in [that]`;
 
-const part = choice(
-  calendarPart,
-  pattern`(${FISCAL}) ${lookahead((next) => next?.key === 'quarter')} ${calendarPart}`
-    .map(([, apply]) => apply)
-    .withFacts(() => createOption('fiscal')),
+const remainingDays = createPartParser('number', {
+  [`${DAYS_LEFT} month`]: (date) => computeNumber`DAYS(EOMONTH(${date},0),${date})`,
+  [`${DAYS_LEFT} year`]: (date) => computeNumber`DAYS(DATE(YEAR(${date}),12,31),${date})`,
+});
+
+const namedPart = createPartParser('text', {
+  '[full] (month name|name of month)': getName('m'),
+  month: requireOption(['shortName', 'fullName'], getName('m')),
+  [`(${SHORT}) month [name]|month abbreviation`]: getName('m', true),
+  [`${WEEKDAY}|[full] ((${WEEKDAY}|day) name|name of (${WEEKDAY}|day))`]: getName('d'),
+  day: requireOption(['shortName', 'fullName'], getName('d')),
+  [`(${SHORT}) (${WEEKDAY}|day) [name]`]: getName('d', true),
+  [QUARTER]: getQuarterLabel(false),
+  [`(${FISCAL}) quarter`]: getQuarterLabel(true),
+});
+
+/** "A quarter of A2" is a fraction. */
+const part = choice(numericPart, remainingDays, namedPart).filter(
+  (_, { description }) => !/\b(a|one) quarter of\b/i.test(description),
 );
 
 /** In Numbers a date is no number, so it has no integer part. */
@@ -178,40 +171,17 @@ const timestampPart = choice<Step>(
   phrase('time (part|portion|only|of day|without date)').map(() => keepTime),
 );
 
-const NAMED_AFTER =
-  '([it] [is] (named|numbered|labelled|labeled) (after|for|by)|takes (name|number) of)';
-const FALLS = 'is|was|falls|fall|lands|land|belongs|belong';
+const sampleName = token(({ key }) => getNameLength(key, [...MONTH_NAMES, ...WEEKDAY_NAMES]));
 
-const sampleName = token(({ key }) => {
-  const names = [...MONTH_NAMES, ...WEEKDAY_NAMES].map(
-    (spellings) => spellings.split('|')[0] ?? '',
+/** "Like Mon, Tue". */
+const sampleNames =
+  wrapped`[${LIKE}|as|so] ${list(sampleName, wrapped`[,|or|/] ${sampleName}`)} [,] [etc|and so on]`.withFacts(
+    (lengths) =>
+      lengths.map((length) => createOption(length === 'short' ? 'shortName' : 'fullName')),
   );
-  if (names.includes(key)) return key.length > 3 ? 'fullName' : null;
-  return names.some((name) => name.slice(0, 3) === key) ? 'shortName' : null;
-});
-
-const nameSample =
-  pattern`[${LIKE}|as|so] ${sampleName} ${optional(pattern`[,|or|/] ${sampleName} ${optional(pattern`[,|/] ${sampleName}`)}`)} [,] [etc|and so on]`.withFacts(
-    ([name]) => createOption(name),
-  );
-
-const firstMonth =
-  wrapped`[(${FISCAL}) year|it] [that|which] (starts|starting|begins|beginning|runs from) [on|in] [1|1st] [of] ${monthName.filter((month) => month > 1)} [1|1st]`.withFacts(
-    (month) => createArgument('firstMonth', createNumberLiteral(month)),
-  );
-
-const weekStart = choice(
-  pattern`[with] [week|weeks] (start|starts|starting|begin|begins|beginning) [on] [a] ${weekdayName} ${optional(wrapped`[,] not ${weekdayName}`)}`.map(
-    ([day]) => day,
-  ),
-  wrapped`[with|where] ${weekdayName} (=|is|as|being) [day] (1|first day [of week]|start of week) [[,|and|to|through] (sunday|sun|saturday|sat) [=|is|as] 7]`,
-  wrapped`1 (=|is|for) ${weekdayName} [[,|and|to|through] 7 (=|is|for) (sunday|sun|saturday|sat)]`,
-)
-  .filter((day) => day === 1 || day === 7)
-  .withFacts((day) => createOption(day === 1 ? 'mondayFirst' : 'sundayFirst'));
 
 const dateFromParts = phrase(
-  `(make|build|create|combine|turn|put|join|merge) [it|them|these|those] [together] [into|as] (a|one) [single|proper|real|actual|full] date [from|out of|using|with]`,
+  '(make|build|create|combine|turn|put|join|merge) [it|them|these|those] [together] [into|as] (a|one) [single|proper|real|actual|full] date [from|out of|using|with]',
 ).map(() =>
   deferValue('date', [], (scope) => {
     const year = getRole('year', /^year$/, scope);
@@ -220,6 +190,21 @@ const dateFromParts = phrase(
     return computeDate`DATE(${year},${month},${day})`;
   }),
 );
+
+const FALLS = 'is|was|falls|fall|lands|land|belongs|belong';
+const SOMEONE = 'he|she|they|someone|it|i|each (person|one)';
+
+const question = choice(
+  pattern`(what|which) ${part} (is|does|did|was) ${moment} [${FALLS}] [in|on|into|to]`,
+  pattern`(what|which) ${part} (was|were) (${SOMEONE}) ${moment} [in|on]`,
+  pattern`[what|which] ${part} [that] ${moment} (${FALLS}) [in|on|into|to]`,
+  pattern`${remainingDays} after ${moment}`,
+).map(applyStep);
+
+const implicitQuestion =
+  wrapped`[in] (what|which) ${part} (was|were) (${SOMEONE}) (born|hired)`.map((apply) =>
+    apply(createImplicitField('date')),
+  );
 
 export const dateParts = mergeCategories(
   defineNoun(part, 'of|from|for|out of'),
@@ -231,34 +216,14 @@ export const dateParts = mergeCategories(
     ),
     'from|off|in|of',
   ),
-  {
-    requests: [
-      pattern`(what|which) ${part} (is|does|did|was) ${moment} [${FALLS}] [in|on|into|to]`.map(
-        applyStep,
-      ),
-      pattern`(what|which) ${part} (was|were) (he|she|they|someone|it|i) ${moment} [in|on]`.map(
-        applyStep,
-      ),
-      pattern`${requireWord(/^(left|remaining)$/, part)} after ${moment}`.map(applyStep),
-      pattern`[what|which] ${part} [that] ${moment} (${FALLS}) [in|on|into|to]`.map(applyStep),
-    ],
-    decisions: [
-      dateFromParts,
-      wrapped`[in] (what|which) ${part} (was|were) (he|she|they|each (person|one)) (born|hired)`.map(
-        (apply) => apply(createImplicitField('date')),
-      ),
-    ],
-    remarks: [nameSample, firstMonth, weekStart],
-  },
+  { requests: [question], decisions: [dateFromParts, implicitQuestion], remarks: [sampleNames] },
   defineOptions({
     fullName:
       '(spelled|spelt|written) (out [in full]|in full)|in (full|words)|as a (word|name)|(full|complete|whole) (name|word)|not [a] number',
     shortName: 'abbreviated|shortened|short [form|version|name]|[as] [first] (3|three) letters',
     quarterLabel: `(${LIKE}|as|[shown|written|formatted] (as|like)) (q1|q2|q3|q4) [(,|/|or) q2 [[,|/] q3 [[,|/|or] q4]]|(to|-) q4] [etc]|with [a] q in front`,
+    quarterNumber: '[as] [a number] [from] 1 (to|-|through) 4',
     yearStartsAtOne: '[so] ((1|1st) (jan|january)|(jan|january) (1|1st)) (=|is) [day] 1',
     fullDayClock: '[on|in|using] [a] 24 (hour|hr|h) (clock|time|format)|0 (to|-) 23',
-    quarterNumber: '[as] [a number] [from] 1 (to|-|through) 4',
-    namedAfterEnd: `${NAMED_AFTER} year it ends [in]`,
-    namedAfterStart: `${NAMED_AFTER} year it (starts|begins) [in]`,
   }),
 );

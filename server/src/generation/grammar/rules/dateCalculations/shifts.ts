@@ -16,10 +16,11 @@ import { field } from '../fields.ts';
 import { integer } from '../numbers.ts';
 import { applyStep, defineStep, IT, mergeCategories } from '../operations.ts';
 import { area, cell } from '../references.ts';
-import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
+import { createDateStep, moment, UNITS_PER_DAY, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
 import { freeLabel } from '../labels.ts';
 import { dateLiteral } from '../dates.ts';
+import { withTrait } from '../../semantics/traits.ts';
 
 type Unit = 'minute' | 'hour' | 'day' | 'workday' | 'week' | 'month' | 'year';
 type Sign = '+' | '-';
@@ -28,9 +29,6 @@ interface Offset {
   unit: Unit;
   amount: Value;
 }
-
-const HOURS_PER_DAY = 24;
-const MINUTES_PER_DAY = 1440;
 
 function scale(amount: Value, factor: number): Value {
   return amount.kind === 'number'
@@ -44,7 +42,7 @@ function applySign(amount: Value, sign: Sign): Value {
 }
 
 function shiftTime(time: Value, { unit, amount }: Offset, sign: Sign, { reading }: Scope): Value {
-  const unitsPerDay = unit === 'hour' ? HOURS_PER_DAY : MINUTES_PER_DAY;
+  const unitsPerDay = UNITS_PER_DAY[unit === 'hour' ? 'hour' : 'minute'];
   // TIME wraps around after a day and drops fractions. Numbers gets a DURATION, which does neither.
   const fitsTime =
     reading.dialect.target === 'numbers' ||
@@ -202,7 +200,7 @@ export const shifts = mergeCategories(
         wrapped`after ${offset} from`.map((found): [Offset, Sign] => [found, '+']),
       ).map(toStep)} ${moment}`.map(applyStep),
       pattern`${field} ${pattern`${operator} ${offset}`.map(([sign, found]) => toStep([found, sign]))}`
-        .map(([date, apply]) => apply(date))
+        .map(([date, apply]) => withTrait(apply(date), 'shifted'))
         .withCost(-1),
       pattern`(next|first|following) (${WORKDAYS}) (after|following) ${moment}`.map(([date]) =>
         toStep([{ unit: 'workday', amount: createNumberLiteral(1) }, '+'])(date),

@@ -4,7 +4,7 @@ import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
 import { acceptOptions, computeNumber, deferValue } from '../../semantics/templates.ts';
 import type { Step, Value } from '../../semantics/values.ts';
-import { applyArithmetic } from '../arithmetic.ts';
+import { applyArithmetic, takePercentage } from '../arithmetic.ts';
 import { field } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
 import { number } from '../numbers.ts';
@@ -157,6 +157,9 @@ const commands: Category = {
       .map((sum) => acceptOptions(sum, 'typedAsPercent')),
     pattern`(reduce|cut|lower|scale) ${source} to ${rate} [of (itself|its (value|size)|what it is [now])]`.map(
       ([input, percent]) => applyArithmetic('*', input, percent),
+    ),
+    pattern`[how much] (${TAX}) [amount] (at|of) ${rate} (on|for) ${source}`.map(
+      ([percent, amount]) => takePercentage(percent, amount),
     ),
     pattern`give ${source} ${choice(surcharge.map(raiseBy), reduction.map(lowerBy))}`.map(
       ([input, apply]) => apply(input),

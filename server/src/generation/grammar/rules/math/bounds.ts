@@ -3,14 +3,18 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { computeNumber } from '../../semantics/templates.ts';
 import type { Step, Value } from '../../semantics/values.ts';
-import { type Category, value } from '../nonterminals.ts';
+import { type Category, operand, value } from '../nonterminals.ts';
 import { number, UNIT } from '../numbers.ts';
 import { cellField, IT } from '../operations.ts';
 import { createNumericStep } from './numericSteps.ts';
 
 const NEVER = `[it|result|answer|total] (never|can not|can never|(must|should) (not|never)|(do not|never) let it|not to|without) [be|go|goes|going|drop|drops|dropping|fall|falls|pay|charge|show]`;
 
-const limit = choice<Value>(wrapped`${number} [${UNIT}|hours|days]`, cellField);
+const limit = choice<Value>(
+  operand.filter((found) => found.kind === 'calculation' && found.percentageBase !== undefined),
+  wrapped`${number} [${UNIT}|hours|days]`,
+  cellField,
+);
 
 function capAt(maximum: Value): Step {
   return createNumericStep((input) => computeNumber`MIN(${input},${maximum})`);

@@ -6,8 +6,8 @@ import { computeNumber, computePercent, deferValue, withNote } from '../../seman
 import { createAreaField, type Value } from '../../semantics/values.ts';
 import { rangeField } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
-import { number } from '../numbers.ts';
-import { cellField } from '../operations.ts';
+import { number, percentage } from '../numbers.ts';
+import { cellField, requireWord } from '../operations.ts';
 import { cell } from '../references.ts';
 import { toWholeRange } from './columns.ts';
 import { WITH_INPUTS } from './namedFormulas.ts';
@@ -37,6 +37,11 @@ const presentValue =
       computeNumber`${futureAmount}/(1+${percent})^${yearCount}`,
   );
 
+const effectiveRate =
+  pattern`(effective [annual|yearly] [interest] rate|apy) (for|of|from) ${choice<Value>(percentage, cellField)} [,] compounded ${phraseTable({ 4: 'quarterly', 12: 'monthly', 365: 'daily' })}`.map(
+    ([nominalRate, periodCount]) => computePercent`EFFECT(${nominalRate},${Number(periodCount)})`,
+  );
+
 const depreciation = phrase(
   `[annual|yearly] (straight-line|straight line) depreciation [per year|each year|a year] ${WITH_INPUTS}`,
 ).map(() =>
@@ -47,14 +52,15 @@ const depreciation = phrase(
   }),
 );
 
-const assetTerm = choice<readonly [role: string, input: Value]>(
-  pattern`${phraseTable({ assetCost: 'cost', salvage: '(salvage|residual|scrap) [value]' })} [of|is|=] ${amount}`,
-  pattern`${phraseTable({ life: '[useful] life [in years]|over' })} [of|is|=|in] ${amount} [years]`,
-)
-  .filter((_, { tokens }) => tokens.some(({ key }) => key === 'depreciation'))
-  .withFacts(([role, input]) => createArgument(role, input));
+const assetTerm = requireWord(
+  /^depreciation$/,
+  choice<readonly [role: string, input: Value]>(
+    pattern`${phraseTable({ assetCost: 'cost', salvage: '(salvage|residual|scrap) [value]' })} [of|is|=] ${amount}`,
+    pattern`${phraseTable({ life: '[useful] life [in years]|over' })} [of|is|=|in] ${amount} [years]`,
+  ),
+).withFacts(([role, input]) => createArgument(role, input));
 
 export const cashFlowFormulas: Category = {
-  decisions: [netPresentValue, internalRate, presentValue, depreciation],
+  decisions: [netPresentValue, internalRate, presentValue, effectiveRate, depreciation],
   remarks: [assetTerm],
 };

@@ -84,10 +84,10 @@ const shareCount = choice<Value>(
   )} [people|friends|of us]`,
 );
 
-const rescaled =
-  pattern`(scale|rescale|convert|turn) ${field} (from [[a] (mark|score)] out of|out of) ${divisor} (to|into) [[a] (mark|score)] out of ${divisor}`.map(
-    ([score, oldMaximum, newMaximum]) => computeNumber`${score}/${oldMaximum}*${newMaximum}`,
-  );
+const rescaled = choice(
+  pattern`${field} is [a (mark|score)] out of ${divisor} (,|.) (make|scale|convert|turn|what is) (it|that) [to|into|as] [a (mark|score)] out of ${divisor}`,
+  pattern`(scale|rescale|convert|turn) ${field} (from [[a] (mark|score)] out of|out of) ${divisor} (to|into) [[a] (mark|score)] out of ${divisor}`,
+).map(([score, oldMaximum, newMaximum]) => computeNumber`${score}/${oldMaximum}*${newMaximum}`);
 
 const bound = choice<Value | number>(integer, cellField);
 

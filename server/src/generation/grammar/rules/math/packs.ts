@@ -8,7 +8,8 @@ import { field } from '../fields.ts';
 import { number, UNIT } from '../numbers.ts';
 import { cellField, defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { asNumber } from './numericSteps.ts';
-import type { WholeNumber } from './rounding.ts';
+import { withTrait } from '../../semantics/traits.ts';
+import type { Scope } from '../../semantics/scope.ts';
 
 // A quantity divided into boxes, tables or other containers of one size.
 
@@ -50,17 +51,21 @@ const result = choice(
   wrapped`how many [${UNIT}] [are] ${phraseTable({ left: 'left over' })} [from|in|out of]`,
 );
 
-const packCount = pattern`${result} ${quantity}`.map(([kind, input]): WholeNumber => ({
-  roundedTo: kind === 'needed' ? 'up' : 'down',
-  ...deferValue('number', [], (scope) => {
-    const [amount, packSize] = [asNumber(input), getRole('packSize', null, scope)];
-    if (kind === 'left') return computeNumber`MOD(${amount},${packSize})`;
-    if (kind === 'full') return computeNumber`INT(${amount}/${packSize})`;
+function countPacks(kind: 'full' | 'needed' | 'left', amount: Value, scope: Scope): Value {
+  const packSize = getRole('packSize', null, scope);
+  if (kind === 'left') return computeNumber`MOD(${amount},${packSize})`;
+  if (kind === 'full') return computeNumber`INT(${amount}/${packSize})`;
 
-    scope.reading.takeOption('countsPartialPack');
-    return computeNumber`ROUNDUP(${amount}/${packSize},0)`;
-  }),
-}));
+  scope.reading.takeOption('countsPartialPack');
+  return computeNumber`ROUNDUP(${amount}/${packSize},0)`;
+}
+
+const packCount = pattern`${result} ${quantity}`.map(([kind, input]) =>
+  withTrait(
+    deferValue('number', [], (scope) => countPacks(kind, asNumber(input), scope)),
+    kind === 'needed' ? 'roundedUp' : 'roundedDown',
+  ),
+);
 
 export const packs = mergeCategories(
   { decisions: [packCount], remarks: [sizeRemark] },

@@ -113,6 +113,12 @@ export const ranks = mergeCategories(
   {
     operands: [
       ranking,
+      pattern`(scale|normalize|normalise|rescale) ${cellField} (from|to|between) 0 (to|and|-) 1 (using|with|based on|against) [(min|minimum) and (max|maximum) (of|in)] ${rangeField}`.map(
+        ([score, column]) => {
+          const range = toWholeRange(column);
+          return computeNumber`(${score}-MIN(${range}))/(MAX(${range})-MIN(${range}))`;
+        },
+      ),
       pattern`(z-score|z score|zscore) (of|for) ${cellField} (${AMONG}) ${rangeField} [,] [using|with] ${phraseTable({ STDEV: 'sample', STDEVP: 'population' })} (standard deviation|std dev)`.map(
         ([score, column, name]) => {
           const range = toWholeRange(column);

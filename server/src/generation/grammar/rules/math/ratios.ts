@@ -29,6 +29,7 @@ import { createAggregate } from '../aggregates.ts';
 import { WITH_INPUTS } from './namedFormulas.ts';
 import { label } from '../labels.ts';
 import { rowNoun } from '../rowFilters.ts';
+import { hasTrait } from '../../semantics/traits.ts';
 
 const OLD_LABELS =
   /\b(old|last|previous|prior|original|start|starting|before|initial|opening|purchase|buy|budget|baseline)\b/;
@@ -58,8 +59,13 @@ const change = phraseTable<Change>({
   decrease: `(${PERCENT}) (decrease|drop|reduction|discount|saved|saving|off)|discount (${PERCENT})`,
 });
 
+/** "Growth from 2023 to 2024" is not about those two numbers. */
+function isNoYear(found: Value): boolean {
+  return found.kind !== 'number' || !/^(19|20)\d\d$/.test(String(found.value));
+}
+
 const percentChange = choice<Value>(
-  pattern`${change} [[going] from] ${operand} to ${operand}`.map((parts) =>
+  pattern`${change} [[going] from] ${operand.filter(isNoYear)} to ${operand}`.map((parts) =>
     computeChange(...parts),
   ),
   pattern`${change} between ${operand} and ${operand}`.map(([kind, first, second]) =>
@@ -166,7 +172,12 @@ const weightedSum =
     );
 
 function retype(type: 'number' | 'percent'): Step {
-  return createNumericStep((input) => (input.kind === 'calculation' ? { ...input, type } : null));
+  return createNumericStep((input) => {
+    // "Two decimals, as a percentage" could refer to the fraction or to the displayed figure.
+    const isAmbiguous =
+      (type === 'percent' && hasTrait(input, 'rounded')) || hasTrait(input, 'roundedDown');
+    return input.kind === 'calculation' && !isAmbiguous ? { ...input, type } : null;
+  });
 }
 
 const FORMAT_LATER = `(i|we) (can|will) format [it|cell] (as [a] (${PERCENT})|myself|later) [myself|later]|to format as [a] (${PERCENT})`;

@@ -21,13 +21,9 @@ import {
   mergeCategories,
 } from '../operations.ts';
 import { createNumericStep } from './numericSteps.ts';
+import { hasTrait, withTrait } from '../../semantics/traits.ts';
 
 type Direction = 'nearest' | 'up' | 'down';
-
-/** A whole number by its nature, such as a count of boxes. */
-export interface WholeNumber extends Calculation {
-  roundedTo: Direction;
-}
 
 type Precision = { decimalCount: Value } | { multiple: Value } | { significantCount: number };
 
@@ -42,7 +38,7 @@ const NAMED_MULTIPLES = {
   0.01: 'cent|cents|penny|pence|hundredth|whole (cent|cents|penny)',
   0.05: 'nickel',
   0.1: 'tenth|dime',
-  0.25: 'quarter',
+  0.25: 'quarter [point|dollar|mark]',
   0.5: 'half [point|dollar|star|mark]',
   100: 'hundred|hundreds',
   1000: 'thousand|thousands|grand',
@@ -94,7 +90,7 @@ const precision = choice(
   wrapped`to [a] ${pattern`multiple of ${multiple}`.map(([found]) => found)}`,
 );
 
-function round(input: Value, direction: Direction, target: Precision): Value {
+function round(input: Value, direction: Direction, target: Precision): Calculation {
   const name = DIGIT_FUNCTIONS[direction];
   if ('decimalCount' in target) {
     return { ...callFunction('number', name, [input, target.decimalCount]), supportsArrays: true };
@@ -114,14 +110,17 @@ const WHOLE_NUMBER: Precision = { decimalCount: createNumberLiteral(0) };
 
 function toStep(direction: Direction, target: Precision = WHOLE_NUMBER): Step {
   return createNumericStep((input) => {
+    if (hasTrait(input, 'roundedUp'))
+      return direction === 'up' && target === WHOLE_NUMBER ? input : null;
+    if (hasTrait(input, 'roundedDown'))
+      return direction === 'down' && target === WHOLE_NUMBER ? input : null;
     // "One decimal" of a percentage could refer to the fraction or to the displayed figure.
-    const isAmbiguous = input.kind === 'calculation' && input.type === 'percent';
-    if ('roundedTo' in input && target === WHOLE_NUMBER)
-      return input.roundedTo === direction ? input : null;
+    if (input.kind === 'calculation' && input.type === 'percent') return null;
 
-    const rounded = round(input, direction, target);
-    if (isAmbiguous || rounded.kind !== 'calculation') return null;
-    return acceptOptions(rounded, `rounds ${direction}`);
+    return withTrait(
+      acceptOptions(round(input, direction, target), `rounds ${direction}`),
+      'rounded',
+    );
   });
 }
 

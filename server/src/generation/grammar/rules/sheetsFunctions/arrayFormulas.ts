@@ -23,7 +23,7 @@ const DRAGGING = '(drag|dragging|fill|filling|copy|copying) [it|anything|formula
 const spillRemark = choice<unknown>(
   phrase('all (at once|in one go)|(whole|entire) column (at once|in one go)'),
   requireWord(
-    /^(rows|spill|spills|dragging|filling|drag|column)$/,
+    /^(rows|spill|spills|dragging|filling|drag|column|top)$/,
     phrase(`${ONE_FORMULA} (that|which|to)`),
   ),
   phrase(

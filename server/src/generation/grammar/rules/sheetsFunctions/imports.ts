@@ -29,6 +29,9 @@ const typedAddress = token((current) => {
 const addressCell = cell.map(createAreaField);
 
 const link = choice<Value>(
+  pattern`${freeLabel} (keeps|has) [(her|his|their) [own]] ${FILE} (at|here) [:] ${typedAddress}`.map(
+    ([, address]) => address,
+  ),
   pattern`${optional(wrapped`${freeLabel} 's`)} ${FILE} is [at|here] [:] ${typedAddress}`.map(
     ([, address]) => address,
   ),

@@ -14,9 +14,9 @@ import {
   mergeCategories,
   wholeSource,
 } from '../operations.ts';
-import { lowerCaseText } from '../texts.ts';
+import { digitsText, lowerCaseText } from '../texts.ts';
 import { concatenate } from './concatenation.ts';
-import { brackets } from './parts.ts';
+import { brackets } from './delimitedParts.ts';
 import { delimiter, fragment } from './rawTexts.ts';
 
 // Text added before, after or around a value, and repeated text.
@@ -34,6 +34,7 @@ function append(suffix: Value): Step {
 }
 
 const literal = choice<Value>(
+  wrapped`[a] ${digitsText}`.withCost(2),
   delimiter,
   fragment,
   wrapped`${fragment} (and|plus|then) a space`.map(({ value }) => createTextLiteral(`${value} `)),
@@ -101,7 +102,7 @@ export const affixes = mergeCategories(
     steps: [
       wrapped`[with] ${prefix} [added] (in front|at (start|front|beginning)) [of (${IT})]`,
       wrapped`(prefixed (with|by)|prefix (${IT}) with|with prefix) ${prefix}`,
-      wrapped`[with] ${suffix} [added] ((at|on) end|after it)`,
+      wrapped`[with] ${suffix} [added] ((at|on) end|after [it])`,
       wrapped`(followed by|append) ${suffix}`.withCost(2),
       wrapped`add ${delimiter}`.map(append).withCost(2),
       bracketedSuffix.withCost(-1),

@@ -13,20 +13,13 @@ import {
   EMPTY_TEXT,
   type Value,
 } from '../../semantics/values.ts';
+import { withTrait } from '../../semantics/traits.ts';
 
 export const FIRST_NAME_LABELS = /^(first|given)( name)?$|^(firstname|forename)$/;
 export const LAST_NAME_LABELS = /^(last|family)( name)?$|^(lastname|surname)$/;
 
-interface Join extends Calculation {
-  isJoin: true;
-}
-
-function deferJoin(pieces: Value[], build: (scope: Scope) => Value): Join {
-  return { ...deferValue('text', pieces, build), isJoin: true };
-}
-
-export function isJoin(input: Value): boolean {
-  return 'isJoin' in input;
+function deferJoin(pieces: Value[], build: (scope: Scope) => Value): Calculation {
+  return withTrait(deferValue('text', pieces, build), 'joined');
 }
 
 function assertJoinable(piece: Value, scope: Scope): void {

@@ -25,12 +25,15 @@ import {
   source,
 } from '../operations.ts';
 import { digitsText, letterText, lowerCaseText } from '../texts.ts';
-import { brackets, characterCount, end, occurrence, PART, side, toSideStep } from './parts.ts';
+import { brackets, occurrence, side, toSideStep } from './delimitedParts.ts';
+import { characterCount, end, PART } from './parts.ts';
 import { delimiter, fragment, symbol } from './rawTexts.ts';
 import { CHARACTER, combineSteps, createTextStep } from './textSteps.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
-import { isJoin } from './concatenation.ts';
+import { hasTrait } from '../../semantics/traits.ts';
 import { step } from '../nonterminals.ts';
+import { dependsOnRows } from '../../semantics/rangeScope.ts';
+import { assertValid } from '../../semantics/Reading.ts';
 
 // Removing and replacing parts of a text.
 
@@ -45,11 +48,15 @@ const EXTRA_SPACES = `(extra|excess|stray|unwanted|spare|double|unnecessary|addi
 const trim = createTextStep((text) => computeText`TRIM(${text})`);
 
 function substitute(target: Value, replacement: Value, instance?: number): Step {
-  return createTextStep((text) =>
-    instance
+  return createTextStep((text, scope) => {
+    // "Remove Bob from column A" can mean his rows.
+    const removesWord =
+      target.kind === 'text' && /^\p{L}+$/u.test(target.value) && replacement === EMPTY_TEXT;
+    assertValid(!removesWord || !dependsOnRows(text, scope), 'a word removed from a column');
+    return instance
       ? computeText`SUBSTITUTE(${text},${target},${replacement},${instance})`
-      : computeText`SUBSTITUTE(${text},${target},${replacement})`,
-  );
+      : computeText`SUBSTITUTE(${text},${target},${replacement})`;
+  });
 }
 
 function cutEnd(text: Value, name: 'LEFT' | 'RIGHT', length: Value | number): Value {
@@ -105,6 +112,9 @@ const removable = choice<Step>(
   pattern`(${PART}) ${side} ${occurrence} [[,] (and|including|plus) (it|that|itself)]`.map(
     ([found, marker]) => toSideStep([found === 'after' ? 'before' : 'after', marker]),
   ),
+  phrase('first and last (character|char|letter|digit|characters|letters)').map(() =>
+    createTextStep((text) => computeText`MID(${text},2,LEN(${text})-2)`),
+  ),
   phrase('first word').map(() =>
     createTextStep((text) => computeText`TEXTAFTER(TRIM(${text})," ")`),
   ),
@@ -129,10 +139,13 @@ const replaced = choice<Value[]>(
   choice<Value>(lowerCaseText, digitsText, cellField).map((found) => [found]),
 );
 
-const REPLACE = 'replace|replacing|swap [out]|substitute|change|switch|turn|convert';
+const REPLACE = 'replace|replacing|swap [out]|substitute|change|switch|turn';
 const WITH = 'with|for|to|into|by';
 
+/** "Change Yes to 1" asks for a number, which SUBSTITUTE does not return. */
 function replaceAll(found: Value[], text: Value): Step {
+  const replacesWord = found.some((item) => item.kind === 'text' && /\p{L}/u.test(item.value));
+  if (replacesWord && text.kind === 'text' && /^\d+$/.test(text.value)) return () => null;
   return combineSteps(found.map((item) => substitute(item, text)));
 }
 
@@ -201,17 +214,20 @@ export const edits = mergeCategories(
     ],
     steps: [
       // After a join, "with no spaces" describes the separator.
-      wrapped`(without|with no|minus|no) [its] ${removable}`
+      wrapped`(without|with no|no) [its] ${removable}`
         .map(
           (apply): Step =>
             (input) =>
-              isJoin(input) ? null : apply(input),
+              hasTrait(input, 'joined') ? null : apply(input),
         )
         .withCost(2),
       phrase(
         '(without|with no|no) [a] (leading space|space (in front|at (start|front))|spaces around it)',
       ).map(() => trim),
       wrapped`[with] ${removable} (removed|stripped [out]|taken (out|off)|deleted)`,
+      pattern`minus ${end} ${characterCount}`.map(([name, length]) =>
+        createTextStep((text) => cutEnd(text, name, length)),
+      ),
       wrapped`with ${removable} (gone|dropped|trimmed)`,
       pattern`[with] ${targets} (replaced|swapped|changed|turned) (${WITH}) ${replacement}`.map(
         ([found, text]) => replaceAll(found, text),

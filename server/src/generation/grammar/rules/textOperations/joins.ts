@@ -1,4 +1,4 @@
-import { choice, list, token } from '../../parser/combinators.ts';
+import { choice, list } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { toList } from '../../semantics/lists.ts';
@@ -11,7 +11,7 @@ import { trailingFilter } from '../measures.ts';
 import { defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { FIRST_NAME_LABELS, joinList, joinPieces, LAST_NAME_LABELS } from './concatenation.ts';
 import { nameOrder } from './namedParts.ts';
-import { delimiter } from './rawTexts.ts';
+import { delimiter, namedWord } from './rawTexts.ts';
 import { JOIN, joinedValue, literalPiece } from './sequences.ts';
 
 // Cells or a range joined with one separator, which can stand in any clause.
@@ -30,15 +30,15 @@ const separatedBy = choice<Value>(
   phrase('comma-separated').map(() => createTextLiteral(', ')),
 );
 
-const anyWord = token(({ kind, text }) => (kind === 'word' ? text : null));
-
 const separatorRemark = withSeparator(
   choice<Value>(
     wrapped`(with|using|put|and) [only] ${delimiter} [${BETWEEN}]`,
     wrapped`${delimiter} (${BETWEEN})`,
     wrapped`(separated|split|divided|delimited) (by|with) ${delimiter}`,
     wrapped`[as a] ${separatedBy} [list]`,
-    wrapped`with word ${anyWord} (${BETWEEN})`.map((word) => createTextLiteral(` ${word} `)),
+    wrapped`with ${namedWord} (${BETWEEN})`
+      .map(({ value }) => createTextLiteral(` ${value} `))
+      .withCost(-1),
     phrase(
       '[each [one]] on (its own|a new|separate|their own|two|2) (line|lines) [in (same|one) cell]',
     ).map(() => computeText`CHAR(10)`),
@@ -58,6 +58,9 @@ const pieces = choice<Value[]>(
 ).filter((found) => found.length > 1 && !endsInSymbol(found));
 
 const joinedCells = choice(
+  pattern`(add|put|insert) ${withSeparator(delimiter)} [in] between ${pieces}`.map(([, found]) =>
+    joinPieces(found, false),
+  ),
   wrapped`(${JOIN}|put) [together] ${pieces} ${TOGETHER}`.map((found) => joinPieces(found, false)),
   wrapped`(concatenate|concat) ${pieces} ${TOGETHER}`
     .map((found) => joinPieces(found, true))

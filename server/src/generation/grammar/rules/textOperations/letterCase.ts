@@ -13,6 +13,8 @@ import {
   wholeSource,
 } from '../operations.ts';
 import { createTextStep } from './textSteps.ts';
+import { hasTrait } from '../../semantics/traits.ts';
+import type { Step } from '../../semantics/values.ts';
 
 const UPPER =
   'uppercase|upper case|upper-case|caps|capitals|capital letters|block capitals|uppercased';
@@ -20,7 +22,7 @@ const LOWER = 'lowercase|lower case|lower-case|small letters|lowercased';
 const CAPITALIZE = 'capitalize|capitalise|uppercase';
 const CAPITALIZED = 'capitalized|capitalised|[a] capital|uppercase|upper case';
 const EACH_WORD = '(each|every) (word|name)';
-const REST_LOWER = `[,] [and|with|but] [make] (rest|everything else) [in] (${LOWER}|lower|small)`;
+const REST_LOWER = `[,] [and|with|but] [make] [all] (rest|everything else) [is|are] [in] (${LOWER}|lower|small)`;
 
 const toUpper = createTextStep((text) => computeText`UPPER(${text})`);
 const toLower = createTextStep((text) => computeText`LOWER(${text})`);
@@ -32,16 +34,24 @@ const capitalizeFirst = createTextStep(
   (text) => computeText`UPPER(LEFT(${text},1))&MID(${text},2,LEN(${text}))`,
 );
 
-export const letterCase = choice(
+const caseName = choice(
   phrase(`[all] [in] (${UPPER})`).map(() => toUpper),
   phrase(`[all] [in] (${LOWER})`).map(() => toLower),
   phrase(
     `(proper|title) case|[with] [a] (capital|capitals) [letter] (at start of|on|for) ${EACH_WORD}|[with] [only] (first letter of ${EACH_WORD}|${EACH_WORD}) (${CAPITALIZED}) [${REST_LOWER}]`,
   ).map(() => toProper),
-  phrase(`sentence case|[with] [only] [very] first letter (${CAPITALIZED}) ${REST_LOWER}`).map(
+  phrase(`sentence case|[with] [only] [very] first letter [is] (${CAPITALIZED}) ${REST_LOWER}`).map(
     () => toSentence,
   ),
 );
+
+/** "Make the first letter of A2 upper case" keeps the other letters. */
+export const letterCase = caseName.map((apply, { description }): Step => {
+  const editsPart = /\b(make|turn|change|convert) (only |just )?(the )?(first|last)\b/i.test(
+    description,
+  );
+  return (input) => (editsPart && hasTrait(input, 'named') ? null : apply(input));
+});
 
 const command = choice(
   phrase(`(${CAPITALIZE}) [only] (first letter of ${EACH_WORD}|${EACH_WORD}) [${REST_LOWER}]`).map(
@@ -64,11 +74,14 @@ export const letterCases = mergeCategories(
   { steps: [wrapped`+ ${letterCase}`] },
   {
     requests: [
+      pattern`(tidy|fix|clean) [up] ${wholeSource} so [that] [it is] ${letterCase}`.map(
+        ([text, apply]) => apply(text),
+      ),
       pattern`${letterCase} ${wholeSource}`.map(applyStep),
       wrapped`(${CAPITALIZE}) [only] [very] first letter (of|in) ${source} ${REST_LOWER}`.map(
         toSentence,
       ),
-      wrapped`(${CAPITALIZE}) [only] [very] first letter (of|in) ${source} ${REST_UNCHANGED}`.map(
+      wrapped`(${CAPITALIZE}) [only] [very] first letter (of|in) ${source} [${REST_UNCHANGED}]`.map(
         capitalizeFirst,
       ),
     ],

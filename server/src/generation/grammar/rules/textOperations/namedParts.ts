@@ -20,7 +20,8 @@ import {
   requireWord,
   source,
 } from '../operations.ts';
-import { extractItem } from './parts.ts';
+import { extractItem } from './delimitedParts.ts';
+import { SPACE } from './parts.ts';
 import { LIKE, rawText } from './rawTexts.ts';
 import { createTextStep } from './textSteps.ts';
 import { expectedOutput } from './samples.ts';
@@ -48,7 +49,7 @@ function getNamePart(name: Value, part: 'first' | 'last', scope: Scope): Value {
     'a part of something other than a name',
   );
   if (!isSurnameFirst(scope))
-    return extractItem(computeText`TRIM(${name})`, ' ', part === 'first' ? 1 : -1);
+    return extractItem(computeText`TRIM(${name})`, SPACE, part === 'first' ? 1 : -1);
   return part === 'first'
     ? computeText`TRIM(TEXTAFTER(${name},","))`
     : computeText`TEXTBEFORE(${name},",")`;

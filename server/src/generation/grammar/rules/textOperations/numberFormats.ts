@@ -14,6 +14,7 @@ import {
   defineStep,
   IT,
   mergeCategories,
+  requireWord,
   restrictStep,
   source,
 } from '../operations.ts';
@@ -40,7 +41,7 @@ function padDigits(input: Value, digitCount: number): Value {
 const padding = choice(
   wrapped`with ${ZEROS} ${targetWidth}`,
   wrapped`${targetWidth} [,] (with|using|by adding) ${ZEROS}`,
-  wrapped`${targetWidth.filter((_, { tokens }) => tokens.some(({ key }) => key === 'digits'))}`,
+  requireWord(/^digits$/, targetWidth),
 );
 
 function toPadStep(digitCount: number): Step {

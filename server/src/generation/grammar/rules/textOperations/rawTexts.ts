@@ -1,4 +1,4 @@
-import { choice, token, type TokenRun, tokenRuns } from '../../parser/combinators.ts';
+import { choice, lookahead, token, type TokenRun, tokenRuns } from '../../parser/combinators.ts';
 import type { Parser } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
@@ -7,6 +7,8 @@ import { createTextLiteral, type TextLiteral, type Value } from '../../semantics
 import type { Token } from '../../tokens/token.ts';
 import { isReservedWord } from '../../vocabulary/reservedWords.ts';
 import { markedText, quotedText } from '../texts.ts';
+import { createLabel } from '../../semantics/labels.ts';
+import { isMoneyLabel } from '../../vocabulary/nouns.ts';
 
 // Texts that consist of more than words: "INV-", "dd/mm/yyyy", "Lopez, Maria", a comma.
 
@@ -152,8 +154,28 @@ export const delimiter = choice<Value>(
   wrapped`[a] ${quotedText.filter(({ value }) => value !== '')}`,
 );
 
-/** A text to add, find or remove. */
-export const fragment = wrapped`[word|text|letters|letter|prefix|suffix|string] ${choice<TextLiteral>(
-  markedText.filter(({ value }) => value !== ''),
-  markedWord,
-)}`;
+const anyWord = token(({ kind, text }) => (kind === 'word' ? createTextLiteral(text) : null));
+
+/** "The word of": after that marker, even a reserved word is text. */
+export const namedWord =
+  pattern`${lookahead((next) => next?.omittedWord === 'the')} word ${anyWord}`.map(
+    ([, text]) => text,
+  );
+
+const MARKER = 'word|text|letters|letter|prefix|suffix|string';
+
+const nonEmptyText = markedText.filter(({ value }) => value !== '');
+
+/** A text that cannot be the name of an amount: quoted, announced, or more than a word. */
+export const explicitText = choice<TextLiteral>(
+  quotedText.filter(({ value }) => value !== ''),
+  wrapped`[${MARKER}] ${markedWord}`,
+  wrapped`(${MARKER}) ${nonEmptyText}`,
+  namedWord.withCost(1),
+);
+
+/** A text to add, find or remove. "Remove VAT from A2" is about an amount instead. */
+export const fragment = choice(
+  explicitText,
+  nonEmptyText.filter(({ value }) => !isMoneyLabel(createLabel(value))).withCost(1),
+);

@@ -3,13 +3,13 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { assertUnambiguous } from '../../semantics/Reading.ts';
 import { type Calculation, createTextLiteral, type Value } from '../../semantics/values.ts';
 import { dateForm } from '../dateCalculations/formats.ts';
-import { cellField } from '../operations.ts';
+import { cellField, forbidWord } from '../operations.ts';
 import { type Category, operand } from '../nonterminals.ts';
 import { integer } from '../numbers.ts';
 import { concatenate } from './concatenation.ts';
 import { letterCase } from './letterCase.ts';
 import { textPart } from './parts.ts';
-import { delimiter, fragment, symbol } from './rawTexts.ts';
+import { delimiter, explicitText, symbol } from './rawTexts.ts';
 
 // A text spelled out piece by piece: "the first 3 letters of C2, then a dash, then B2".
 
@@ -32,7 +32,7 @@ const repeatedSymbol =
     ([times, { value }]) => createTextLiteral(value.repeat(times)),
   );
 
-export const literalPiece = choice<Value>(delimiter, repeatedSymbol, fragment.withCost(2));
+export const literalPiece = choice<Value>(delimiter, repeatedSymbol, explicitText.withCost(1));
 
 const piece = choice<Piece>(
   choice(joinedValue, literalPiece).map((value) => ({ value })),
@@ -94,9 +94,7 @@ const maskedText =
   );
 
 /** In a conditional, "then" and commas separate its parts. */
-const unconditionalSequence = sequence.filter(
-  (_, { tokens }) => !tokens.some(({ key }) => /^(if|otherwise|else|where|when)$/.test(key)),
-);
+const unconditionalSequence = forbidWord(/^(if|otherwise|else|where|when)$/, sequence);
 
 export const sequences: Category = {
   requests: [wrapped`(${JOIN}) ${sequence}`, unconditionalSequence],

@@ -10,9 +10,9 @@ import type { Category } from '../nonterminals.ts';
 import { source } from '../operations.ts';
 import { delimiter } from './rawTexts.ts';
 
-const SPLIT = '(split|separate|break) [up|out|apart]';
+const SPLIT = '(split|separate|break|spread) [up|out|apart]';
 
-const separator = wrapped`(at|on|by|using|wherever there is) [each|every] ${delimiter}`;
+const separator = wrapped`[splitting] (at|on|by|using|wherever there is) [each|every] ${delimiter}`;
 
 const direction = phraseTable({
   across:
