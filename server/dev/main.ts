@@ -1,3 +1,4 @@
+import './loadEnvFile.ts';
 import cors from 'cors';
 import { pino } from 'pino';
 import { portSchema } from '../src/configuration.ts';

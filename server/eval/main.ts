@@ -1,3 +1,4 @@
+import '../dev/loadEnvFile.ts';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createFormulaEvaluator } from '../src/formula/evaluation/createFormulaEvaluator.ts';
