@@ -1,5 +1,5 @@
 import { type Match, type ParseInput, type Parser, ParseState } from './parser/Parser.ts';
-import { aside, description } from './rules/grammar.ts';
+import { grammar } from './rules/grammar.ts';
 import { area } from './rules/references.ts';
 import type { Value } from './semantics/values.ts';
 import type { Token } from './tokens/token.ts';
@@ -13,7 +13,9 @@ export interface ParseResult {
 
 export function parseDescription(input: ParseInput): ParseResult {
   const state = new ParseState(input);
-  const matches = description.parse(state, 0).toSorted((first, second) => first.cost - second.cost);
+  const matches = grammar.description
+    .parse(state, 0)
+    .toSorted((first, second) => first.cost - second.cost);
   return { matches, unparsedTokens: input.tokens.slice(state.furthestIndex) };
 }
 
@@ -32,7 +34,8 @@ export function moveAsides(input: ParseInput): ParseInput | null {
     const openIndex = current.key === ')' ? keptTokens.findLastIndex(({ key }) => key === '(') : -1;
     const content = openIndex > 0 ? keptTokens.slice(openIndex + 1) : [];
     // "(col B)" belongs to the noun before it.
-    const isAside = content.length > 0 && !isComplete(area, content) && isComplete(aside, content);
+    const isAside =
+      content.length > 0 && !isComplete(area, content) && isComplete(grammar.aside, content);
 
     if (isAside) {
       keptTokens.length = openIndex;

@@ -1,4 +1,4 @@
-import { extendMatches, uniteStarts } from './combinators.ts';
+import { extendMatches, peek, uniteStarts } from './combinators.ts';
 import { type Match, Parser, type ParseState, type Start } from './Parser.ts';
 import { phrase } from './phrase.ts';
 
@@ -80,4 +80,14 @@ export function wrapped<Slots extends Slot[]>(
   ...slots: Slots
 ): Parser<SlotResults<Slots>[0]> {
   return pattern(strings, ...slots).map((results) => results[0]);
+}
+
+/** `parser`, where `guard` matches without consuming anything. */
+export function after<Result>(guard: Parser<unknown>, parser: Parser<Result>): Parser<Result> {
+  return pattern`${guard} ${parser}`.map(([, result]) => result);
+}
+
+/** The matches of `parser` that start with a phrase of `source`. */
+export function startingWith<Result>(source: string, parser: Parser<Result>): Parser<Result> {
+  return after(peek(phrase(source)), parser);
 }

@@ -10,22 +10,16 @@ import { isSameSubject } from '../semantics/resolveCondition.ts';
 import { resolveField } from '../semantics/resolveField.ts';
 import { type RowQuery, selectRows } from '../semantics/rowSet.ts';
 import type { Scope } from '../semantics/scope.ts';
-import {
-  createImplicitField,
-  createNumberLiteral,
-  createScalar,
-  type Field,
-  type Value,
-} from '../semantics/values.ts';
+import { createImplicitField, createScalar, type Field, type Value } from '../semantics/values.ts';
 import { isKnownNoun, isMoneyLabel, isUnitLabel } from '../vocabulary/nouns.ts';
 import { createAggregate } from './aggregates.ts';
-import { compareWith, IS_BLANK, IS_FILLED } from './complements.ts';
-import { applyToImplicit, explicitTest } from './conditions.ts';
+import { compareWithZero, countRowsSoFar, IS_BLANK, IS_FILLED } from './complements.ts';
+import { explicitTest } from './conditions/conditions.ts';
+import { applyToImplicit } from './conditions/predicates.ts';
 import { bareEquality, textEquality } from './equalities.ts';
 import { field, rangeField } from './fields.ts';
 import { selection, toQuery, trailingFilter } from './measures.ts';
 import { type Category, complement, condition, rowFilter } from './nonterminals.ts';
-import { countRowsSoFar } from './predicates.ts';
 import { rowNoun, statedRows } from './rowFilters.ts';
 
 const HOW_MANY = 'how many [of]|[total] (number|no [.]|#) of';
@@ -74,9 +68,9 @@ const kindOfCell = choice<Predicate>(
   bareEquality.withCost(1),
   phrase('blanks|empties').map(() => IS_BLANK),
   phrase('not (blank|empty|blanks)').map(() => IS_FILLED),
-  phrase('zeros|zeroes|0s').map(() => compareWith('=', createNumberLiteral(0))),
-  phrase('negatives').map(() => compareWith('<', createNumberLiteral(0))),
-  phrase('positives').map(() => compareWith('>', createNumberLiteral(0))),
+  phrase('zeros|zeroes|0s').map(() => compareWithZero('=')),
+  phrase('negatives').map(() => compareWithZero('<')),
+  phrase('positives').map(() => compareWithZero('>')),
 );
 
 const cellNoun = choice<unknown>(

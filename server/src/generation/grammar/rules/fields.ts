@@ -23,7 +23,7 @@ export const LOCATED_IN = `[anywhere] in|at|under|down|across|along|(which|that)
 const CONTENT = `(what|whatever|whichever|whoever) (is|i [have] (${TYPE})) (in|into)|contents of|value of
   |(everything|anything|all|stuff|those|ones|any) (in|from)|all [of]|whole of|their|its`;
 
-function toField([fieldLabel, fieldArea]: [Label, Area]): Field {
+export function toField([fieldLabel, fieldArea]: [Label, Area]): Field {
   return { kind: 'field', label: fieldLabel, area: fieldArea };
 }
 
@@ -100,3 +100,9 @@ export const field = withMention(choice(locatedField, namedField));
 
 /** A field that is not known to be one cell. */
 export const rangeField = field.filter((found) => !found.area || !isCell(found.area));
+
+export function isCellField({ area: location }: Field): boolean {
+  return location !== null && isCell(location);
+}
+
+export const cellField = field.filter(isCellField);

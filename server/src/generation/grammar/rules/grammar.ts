@@ -1,24 +1,26 @@
 import { chain, choice } from '../parser/combinators.ts';
 import { wrapped } from '../parser/pattern.ts';
-import { brackets } from './brackets.ts';
-import { conditionals } from './conditionals.ts';
-import { fallbacks } from './fallbacks.ts';
-import { extremeLookups } from './extremeLookups.ts';
-import { gridLookups } from './gridLookups.ts';
-import { positions } from './positions.ts';
-import { tierLookups } from './tierLookups.ts';
-import { statistics } from './statistics.ts';
-import { lookups } from './lookups.ts';
 import { aggregates } from './aggregates.ts';
 import { arithmetic, expression } from './arithmetic.ts';
 import { arrays } from './arrays/index.ts';
-import { coreComplements } from './complements.ts';
-import { conditionRules } from './conditions.ts';
+import { declarations } from './clauses/declarations.ts';
+import { aside, description } from './clauses/description.ts';
+import { modifiers } from './clauses/modifiers.ts';
+import { cellState } from './complements.ts';
+import { comparison } from './conditions/comparisons.ts';
+import { compoundCondition } from './conditions/conditions.ts';
+import { dateComplement } from './conditions/dateComplements.ts';
 import { counts } from './counts.ts';
 import { dateCalculations } from './dateCalculations/index.ts';
-import { declarations } from './declarations.ts';
+import { brackets } from './logic/brackets.ts';
+import { conditionals } from './logic/conditionals.ts';
+import { fallbacks } from './logic/fallbacks.ts';
+import { extremeLookups } from './lookups/extremeLookups.ts';
+import { gridLookups } from './lookups/gridLookups.ts';
+import { lookups } from './lookups/lookups.ts';
+import { positions } from './lookups/positions.ts';
+import { tierLookups } from './lookups/tierLookups.ts';
 import { math } from './math/index.ts';
-import { modifiers } from './modifiers.ts';
 import {
   calculation,
   type Category,
@@ -33,15 +35,16 @@ import {
 } from './nonterminals.ts';
 import { rowFilterRules } from './rowFilters.ts';
 import { sheetsFunctions } from './sheetsFunctions/index.ts';
+import { statistics } from './statistics.ts';
+import { sums } from './sums.ts';
 import { textOperations } from './textOperations/index.ts';
-
-export { aside, description } from './description.ts';
 
 const CATEGORIES: Category[] = [
   declarations,
   modifiers,
   arithmetic,
   aggregates,
+  sums,
   counts,
   statistics,
   conditionals,
@@ -65,8 +68,8 @@ calculation.define(
   chain(command, wrapped`[and [then]] ${step}`.withCost(1), (input, apply) => apply(input)),
 );
 request.define(command);
-complement.define(...coreComplements);
-condition.define(...conditionRules);
+complement.define(comparison, dateComplement, cellState);
+condition.define(compoundCondition);
 rowFilter.define(...rowFilterRules);
 
 for (const category of CATEGORIES) {
@@ -76,3 +79,6 @@ for (const category of CATEGORIES) {
   complement.define(...(category.complements ?? []));
   remark.define(...(category.remarks ?? []));
 }
+
+/** The start rules. They work only once this module has defined the nonterminals. */
+export const grammar = { description, aside };

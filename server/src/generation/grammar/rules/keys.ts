@@ -1,22 +1,17 @@
 import { choice } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
-import { isCell } from '../semantics/areas.ts';
+import { phrase } from '../parser/phrase.ts';
 import { inCurrentRow } from '../semantics/compileValue.ts';
 import type { Key } from '../semantics/keyColumns.ts';
-import { phrase } from '../parser/phrase.ts';
 import { createImplicitField, type Field, type Value } from '../semantics/values.ts';
 import { isKnownNoun } from '../vocabulary/nouns.ts';
 import { toSingular } from '../vocabulary/wordSet.ts';
 import { dateLiteral, monthText } from './dates.ts';
 import { codeLikeCell } from './equalities.ts';
-import { field } from './fields.ts';
+import { cellField, field, isCellField } from './fields.ts';
 import { label } from './labels.ts';
 import { number } from './numbers.ts';
 import { cellText, letterText } from './texts.ts';
-
-function isCellField({ area }: Field): boolean {
-  return area !== null && isCell(area);
-}
 
 function toFieldKey(source: Field): Key {
   return {
@@ -26,7 +21,7 @@ function toFieldKey(source: Field): Key {
   };
 }
 
-export const cellKey = field.filter(isCellField).map(toFieldKey);
+export const cellKey = cellField.map(toFieldKey);
 
 /** "it": the only declared field that nothing else refers to. */
 export const DECLARED_KEY: Key = {

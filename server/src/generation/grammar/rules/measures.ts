@@ -4,15 +4,15 @@ import { phraseTable } from '../parser/phrase.ts';
 import { allowArrays, applyOperator, callFunction } from '../semantics/compileValue.ts';
 import { type Condition, joinOptional } from '../semantics/conditions.ts';
 import type { RowQuery } from '../semantics/rowSet.ts';
-import { createImplicitField, createNumberLiteral, type Value } from '../semantics/values.ts';
+import { createImplicitField, type Value } from '../semantics/values.ts';
 import { ACTION } from '../vocabulary/phrases.ts';
-import { compareWith } from './complements.ts';
-import { applyToImplicit } from './conditions.ts';
+import { compareWithZero } from './complements.ts';
+import { isWithin } from './conditions/dateComplements.ts';
+import { period } from './conditions/periods.ts';
+import { applyToImplicit } from './conditions/predicates.ts';
 import { textEquality } from './equalities.ts';
 import { rangeField } from './fields.ts';
 import { rowFilter } from './nonterminals.ts';
-import { period } from './periods.ts';
-import { isWithin } from './dateComplements.ts';
 import { rowNoun, statedRows } from './rowFilters.ts';
 
 /** What is aggregated, with a condition that is part of its noun phrase. */
@@ -57,7 +57,7 @@ export const selection = choice<Selection>(
   pattern`[only] [all] ${sign} [numbers|values|ones] [in|from] ${rangeField}`.map(
     ([operator, measure]) => ({
       measure,
-      condition: compareWith(operator, createNumberLiteral(0)).apply(measure),
+      condition: compareWithZero(operator).apply(measure),
     }),
   ),
   // "the values over 100 in B" names the column after its condition.

@@ -1,9 +1,9 @@
 import { choice, token, tokenRuns } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
+import { createNumberLiteral, type NumberLiteral } from '../semantics/values.ts';
 import { isReservedWord } from '../vocabulary/reservedWords.ts';
 import { toSingular } from '../vocabulary/wordSet.ts';
-import { createNumberLiteral, type NumberLiteral } from '../semantics/values.ts';
 
 const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);

@@ -1,20 +1,19 @@
 import { chain, choice } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
-import { MATCHES_DECLARED_CELL, matchKey } from '../semantics/keyColumns.ts';
 import { inCurrentRow } from '../semantics/compileValue.ts';
 import { compare, type Condition, join, negate } from '../semantics/conditions.ts';
-import { createImplicitField, createNumberLiteral } from '../semantics/values.ts';
+import { MATCHES_DECLARED_CELL, matchKey } from '../semantics/keyColumns.ts';
 import { isEntityLabel } from '../vocabulary/nouns.ts';
 import { ACTION, EXCLUDING, ROWS } from '../vocabulary/phrases.ts';
-import { compareWith, IS_BLANK } from './complements.ts';
-import { applyToImplicit, explicitTest } from './conditions.ts';
+import { compareWithZero, IS_BLANK } from './complements.ts';
+import { explicitTest } from './conditions/conditions.ts';
+import { applyToImplicit, verbalPredicate, withMorePredicates } from './conditions/predicates.ts';
 import { createList, markedEquality, textEquality } from './equalities.ts';
 import { field } from './fields.ts';
 import { cellKey } from './keys.ts';
 import { label } from './labels.ts';
 import { complement, condition } from './nonterminals.ts';
-import { verbalPredicate, withMorePredicates } from './predicates.ts';
 import { rowSpan, sheetName } from './references.ts';
 
 const WHERE =
@@ -71,10 +70,10 @@ const selection = choice(
 
 const excludedKind = choice(
   phrase("[any|all] (zeros|zeroes|zero|0|0s|0 's|zero (values|amounts|cells|scores))").map(() =>
-    compareWith('=', createNumberLiteral(0)),
+    compareWithZero('='),
   ),
   phrase('[any|all] (negatives|negative (values|numbers|amounts|ones))').map(() =>
-    compareWith('<', createNumberLiteral(0)),
+    compareWithZero('<'),
   ),
   phrase('[any|all|those] (blanks|empties|blank|empty|(blank|empty) (cells|ones|rows|values))').map(
     () => IS_BLANK,

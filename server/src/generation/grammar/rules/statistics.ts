@@ -23,8 +23,8 @@ import { rangeField, withMention } from './fields.ts';
 import { label } from './labels.ts';
 import { combinedColumns, IMPLICIT_MEASURE, query, toQuery, trailingFilter } from './measures.ts';
 import type { Category } from './nonterminals.ts';
-import { rowNoun } from './rowFilters.ts';
 import { integer, ordinal } from './numbers.ts';
+import { rowNoun } from './rowFilters.ts';
 
 const MAX_LISTED_RANK = 10;
 

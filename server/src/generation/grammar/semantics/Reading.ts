@@ -53,6 +53,10 @@ export class Reading {
     return facts;
   }
 
+  hasOption(name: string): boolean {
+    return this.getFacts('option').some((option) => option.name === name);
+  }
+
   /** True if the description states the option, which the caller must then honour. */
   takeOption(name: string): boolean {
     const options = this.getFacts('option').filter((option) => option.name === name);

@@ -31,6 +31,10 @@ export function createColumnArea(columnIndex: number): Area {
   };
 }
 
+export function toWholeColumn(area: Area): Area {
+  return { ...area, firstRow: null, lastRow: null };
+}
+
 export function isSingleColumn(area: Area): boolean {
   return area.firstColumn === area.lastColumn;
 }

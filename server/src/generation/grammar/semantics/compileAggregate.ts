@@ -1,20 +1,16 @@
-import {
-  createBinary,
-  createCall,
-  createNumber,
-  createString,
-} from '../../../formula/syntax/builders.ts';
+import { createBinary, createCall } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { isEntityLabel, isGenericLabel } from '../vocabulary/nouns.ts';
-import { createColumnArea, formatStart, isSingleColumn } from './areas.ts';
-import { compileCondition, createNotBlank, joinNodes, toNumericMask } from './compileCondition.ts';
+import { getLabelType, isEntityLabel, isTransactionLabel } from '../vocabulary/nouns.ts';
+import { isSingleColumn, isSingleRow } from './areas.ts';
+import { compileCondition, joinNodes, toNumericMask } from './compileCondition.ts';
 import { compileRange, compileValue } from './compileValue.ts';
-import { type Condition, getMembers, getTests, isJunction, join, negate } from './conditions.ts';
-import { canMatchHeader, compileCriteria, type Criterion, toCriteria } from './criteria.ts';
-import { dependsOnRows, findSpan, getRangeAreas } from './rangeScope.ts';
+import { type Condition, getMembers, join, negate } from './conditions.ts';
+import { compileCriteria, type Criterion, toCriteria } from './criteria.ts';
+import { dependsOnRows, getRangeAreas, isUnbounded, toColumnScope } from './rangeScope.ts';
 import { assertValid } from './Reading.ts';
 import { isSameSubject } from './resolveCondition.ts';
 import { resolveField } from './resolveField.ts';
+import { compileListAggregate, toRowValues } from './rowAggregates.ts';
 import { hasUniformWidth, type RowQuery, type RowSet, selectRows } from './rowSet.ts';
 import type { Scope } from './scope.ts';
 import { createAreaField, isField, type Value } from './values.ts';
@@ -138,11 +134,7 @@ export function omitBlankGuard(rowSet: RowSet, measure: Value | undefined): RowS
   return { ...rowSet, condition: members.length > 0 ? join('and', members) : undefined };
 }
 
-export function compileNumericAggregate(
-  name: NumericFunction,
-  query: RowQuery,
-  scope: Scope,
-): FormulaNode {
+function compileOverRows(name: NumericFunction, query: RowQuery, scope: Scope): FormulaNode {
   const rowSet = omitBlankGuard(selectRows(query, scope), query.values[0]);
   assertValid(
     query.values.every((value) => dependsOnRows(value, rowSet.columnScope)),
@@ -162,4 +154,51 @@ export function compileNumericAggregate(
   return name === 'SUM'
     ? compileSumProduct(measure, rowSet)
     : createCall(name, [compileSelectedValues(measure, rowSet)]);
+}
+
+/** "The cheapest product" asks for a name, and a column of dates has no sum. */
+function assertMeasurable(name: NumericFunction, measure: Value, scope: Scope): void {
+  const label = measure.kind === 'field' ? resolveField(measure, toColumnScope(scope)).label : null;
+  if (!label) return;
+
+  const type = getLabelType(label);
+  const holdsNumbers =
+    name === 'MIN' || name === 'MAX' ? isTransactionLabel(label) : isEntityLabel(label);
+  assertValid(type !== 'text' || holdsNumbers, 'an aggregate of text');
+  assertValid(type !== 'date' || name !== 'SUM', 'a sum of dates');
+}
+
+/** AVERAGE skips empty cells, so this divides by the number of cells instead. */
+function compileAverageOfAllCells(query: RowQuery, scope: Scope): FormulaNode {
+  const rowSet = selectRows(query, scope);
+  const rangeScope = rowSet.createScope('wholeColumn');
+  const { area } = resolveField(getMeasure(query), rangeScope);
+  assertValid(!rowSet.condition && !isUnbounded(rangeScope), 'no bounded range');
+
+  const range = compileValue(getMeasure(query), rangeScope);
+  assertValid(isSingleRow(area) || isSingleColumn(area), 'a block');
+  return createBinary(
+    '/',
+    createCall('SUM', [range]),
+    createCall(isSingleRow(area) ? 'COLUMNS' : 'ROWS', [range]),
+  );
+}
+
+export function compileAggregate(
+  statedName: NumericFunction,
+  query: RowQuery,
+  scope: Scope,
+): FormulaNode {
+  const { reading } = scope;
+  const name = statedName === 'STDEV' && reading.takeOption('population') ? 'STDEVP' : statedName;
+  if (name === 'AVERAGE' && reading.takeOption('blankAsZero'))
+    return compileAverageOfAllCells(query, scope);
+
+  const isPerRow = !query.condition && toRowValues(query.values, scope) !== null;
+  const node = isPerRow
+    ? compileListAggregate(name, query.values, scope)
+    : compileOverRows(name, query, scope);
+  // Afterwards, so that assumed columns get their letters in the order of the conditions.
+  query.values.forEach((measure) => assertMeasurable(name, measure, scope));
+  return node;
 }

@@ -5,12 +5,24 @@ import {
   createString,
   createUnary,
 } from '../../../formula/syntax/builders.ts';
-import type { BinaryOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
+import type {
+  BinaryOperator,
+  ComparisonOperator,
+  FormulaNode,
+} from '../../../formula/syntax/nodes.ts';
 import { compileValue } from './compileValue.ts';
-import { type Condition, getMembers, isJunction, type Test, type TextMatch } from './conditions.ts';
+import {
+  type Condition,
+  getMembers,
+  getTests,
+  isJunction,
+  type Test,
+  type TextMatch,
+} from './conditions.ts';
 import { isUnbounded } from './rangeScope.ts';
 import { resolveCondition } from './resolveCondition.ts';
 import type { Scope } from './scope.ts';
+import type { Value } from './values.ts';
 
 export function escapeWildcards(text: string): string {
   return text.replace(/[~*?]/g, '~$&');
@@ -60,37 +72,34 @@ function compileTest(test: Test, scope: Scope): FormulaNode {
     : createBinary(test.operator, subject, operand);
 }
 
-/** True if the test holds for an empty cell although it is about values. */
-function passesBlankByAccident(test: Test, scope: Scope): boolean {
+function holdsForZero(operator: ComparisonOperator, bound: number): boolean {
+  if (operator === '<>') return false;
+  return (
+    (operator.includes('=') && bound === 0) ||
+    (operator.startsWith('<') && bound > 0) ||
+    (operator.startsWith('>') && bound < 0)
+  );
+}
+
+/** True if the condition holds for an empty cell although it is about values. */
+function passesBlankByAccident(condition: Condition, scope: Scope): boolean {
+  const test = condition.kind === 'not' ? condition.condition : condition;
   if (test.kind === 'function') return test.needsBlankGuard;
   if (test.kind !== 'comparison' || test.operand.kind === 'text') return false;
 
   const { operator, operand, subject } = test;
   if (subject.kind === 'calculation') return isUnbounded(scope) && operator !== '>';
-  if (operand.kind !== 'number')
-    return operator !== '>' && operator !== '<>' && isOrderOfBlanks(test, scope);
+  if (operand.kind === 'number') return holdsForZero(operator, operand.value);
 
-  const results = {
-    '=': 0 === operand.value,
-    '<>': false,
-    '<': 0 < operand.value,
-    '<=': 0 <= operand.value,
-    '>': 0 > operand.value,
-    '>=': 0 >= operand.value,
-  };
-  return results[operator];
+  // An empty cell is below every date, and the empty rows of two open ranges are equal.
+  const comparesOpenRanges = isUnbounded(scope) && operand.kind === 'field' && operator === '>=';
+  return operator === '<' || operator === '<=' || comparesOpenRanges;
 }
 
-/** An empty cell is below every date, and the empty rows of two open ranges are equal. */
-function isOrderOfBlanks(test: Test & { kind: 'comparison' }, scope: Scope): boolean {
-  if (test.operator === '<' || test.operator === '<=') return true;
-  return isUnbounded(scope) && test.operand.kind === 'field' && test.operator === '>=';
-}
-
-function getGuardedNode(test: Test, scope: Scope): FormulaNode {
-  let value = test.subject;
-  while (value.kind === 'calculation' && value.operands[0]) value = value.operands[0];
-  return compileValue(value, scope);
+/** The field at the bottom of a subject such as WEEKDAY(A). */
+function findTestedField(value: Value): Value {
+  const [operand] = value.kind === 'calculation' ? value.operands : [];
+  return operand ? findTestedField(operand) : value;
 }
 
 /** The factors whose product is non-zero in the rows that match `condition`. */
@@ -102,13 +111,11 @@ function compileFactors(condition: Condition, scope: Scope): FormulaNode[] {
       return [createBinary('>', joinNodes('+', terms), createNumber(0))];
     }
 
-    const test = (member.kind === 'not' ? member.condition : member) as Test;
-    const node = compileBoolean(member, scope);
-    const needsGuard =
-      member.kind === 'not'
-        ? test.kind === 'function' && test.needsBlankGuard
-        : passesBlankByAccident(test, scope);
-    return needsGuard ? [node, createNotBlank(getGuardedNode(test, scope))] : [node];
+    const guardedTests = passesBlankByAccident(member, scope) ? getTests(member) : [];
+    const guards = guardedTests.map(({ subject }) =>
+      createNotBlank(compileValue(findTestedField(subject), scope)),
+    );
+    return [compileBoolean(member, scope), ...guards];
   });
 }
 

@@ -7,19 +7,18 @@ import {
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { isEntityLabel, isGenericLabel } from '../vocabulary/nouns.ts';
 import { createColumnArea, formatStart, isSingleColumn } from './areas.ts';
+import { findCriteria, getMeasure, isFilled, omitBlankGuard } from './compileAggregate.ts';
 import { compileCondition, createNotBlank, joinNodes, toNumericMask } from './compileCondition.ts';
-import { compileRange, compileValue } from './compileValue.ts';
-import { type Condition, getMembers, getTests, isJunction, join, negate } from './conditions.ts';
-import { canMatchHeader, compileCriteria, type Criterion, toCriteria } from './criteria.ts';
+import { compileValue } from './compileValue.ts';
+import { type Condition, getTests, isJunction, join } from './conditions.ts';
+import { canMatchHeader, compileCriteria } from './criteria.ts';
 import { dependsOnRows, findSpan, getRangeAreas, needsBoundedRows } from './rangeScope.ts';
 import { assertValid } from './Reading.ts';
 import { isSameSubject } from './resolveCondition.ts';
 import { resolveField } from './resolveField.ts';
-import { hasUniformWidth, type RowQuery, type RowSet, selectRows } from './rowSet.ts';
+import { type RowQuery, type RowSet, selectRows } from './rowSet.ts';
 import type { Scope } from './scope.ts';
 import { createAreaField, isField, type Value } from './values.ts';
-
-import { findCriteria, getMeasure, isFilled, omitBlankGuard } from './compileAggregate.ts';
 
 function matchesEmptyRow(condition: Condition, scope: Scope): boolean {
   if (isJunction(condition)) {

@@ -1,12 +1,7 @@
-import {
-  createBinary,
-  createBoolean,
-  createCall,
-  createEmpty,
-  createNumber,
-} from '../../../formula/syntax/builders.ts';
-import type { FormulaNode, ReferenceNode } from '../../../formula/syntax/nodes.ts';
-import { isSingleColumn, isSingleRow } from './areas.ts';
+import { createCall, createNumber } from '../../../formula/syntax/builders.ts';
+import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
+import { isIdentifierLabel, isTierLabel } from '../vocabulary/nouns.ts';
+import { type Area, isSingleColumn, isSingleRow } from './areas.ts';
 import { compileCondition, toNumericMask } from './compileCondition.ts';
 import { compileValue, inCurrentRow } from './compileValue.ts';
 import {
@@ -16,18 +11,25 @@ import {
   getConditionValues,
   getMembers,
   getTests,
+  isEquality,
   type TextMatch,
 } from './conditions.ts';
-import { findJoin, getApproximation } from './keyColumns.ts';
-import { getBindings, getValueType, type ResolvedField, resolveField } from './resolveField.ts';
 import { compileWildcardPattern } from './criteria.ts';
+import { findJoin, getApproximation } from './keyColumns.ts';
+import { catchError, compileSearch, type Search } from './lookupForms.ts';
 import { dependsOnRows, getRangeAreas, needsBoundedRows } from './rangeScope.ts';
 import { assertUnambiguous, assertValid, type Reading } from './Reading.ts';
 import { isSameSubject } from './resolveCondition.ts';
+import {
+  getBindings,
+  getFieldType,
+  getValueType,
+  type ResolvedField,
+  resolveField,
+} from './resolveField.ts';
 import { type RowQuery, type RowSet, selectRows } from './rowSet.ts';
 import { type Scope, toRowScope } from './scope.ts';
-import { type Calculation, createScalar, type Value } from './values.ts';
-import { getLabelType, isIdentifierLabel, isTierLabel } from '../vocabulary/nouns.ts';
+import { type Calculation, createScalar, type Field, type Value } from './values.ts';
 
 export interface Lookup {
   /** Its one value is the column to return. */
@@ -43,124 +45,11 @@ export interface Lookup {
   returnsRow?: boolean;
 }
 
-const MATCH_MODES = { exact: 0, smaller: -1, larger: 1, wildcard: 2 };
-
-interface Search {
-  key: FormulaNode;
-  keys: FormulaNode;
-  results: FormulaNode;
-  mode: keyof typeof MATCH_MODES;
-}
-
-function createSearch(lookup: Lookup, result: Value, condition: Condition, rowSet: RowSet): Search {
-  const hasKey =
-    isKeyTest(condition) &&
-    condition.subject.kind === 'field' &&
-    !dependsOnRows(condition.operand, rowSet.columnScope);
-  const isCaseSensitive = rowSet.columnScope.reading
-    .getFacts('option')
-    .some(({ name }) => name === 'caseSensitive');
-
-  if (!hasKey || isCaseSensitive) {
-    assertValid(!lookup.approximation, 'an approximate match on several conditions');
-    const scope = rowSet.createScope(
-      needsBoundedRows(rowSet.columnScope) ? 'bounded' : 'belowHeader',
-    );
-    return {
-      key: createNumber(1),
-      keys: toNumericMask(compileCondition(condition, scope)),
-      results: compileValue(result, scope),
-      mode: 'exact',
-    };
-  }
-
-  assertValid(
-    lookup.approximation ||
-      !isSameSubject(condition.subject, result, rowSet.columnScope) ||
-      condition.kind === 'textMatch',
-    'the key column as the result',
-  );
-  const scope = rowSet.createScope(condition.kind === 'textMatch' ? 'belowHeader' : 'wholeColumn');
-  const [keys, results] = [compileValue(condition.subject, scope), compileValue(result, scope)];
-  return condition.kind === 'textMatch'
-    ? { key: compileWildcardPattern(condition, scope), keys, results, mode: 'wildcard' }
-    : {
-        key: compileValue(condition.operand, scope),
-        keys,
-        results,
-        mode: lookup.approximation ?? 'exact',
-      };
-}
-
-function createXlookup(
-  { key, keys, results, mode }: Search,
-  isLast: boolean,
-  fallback?: FormulaNode,
-): FormulaNode {
-  const args = [
-    key,
-    keys,
-    results,
-    fallback ?? createEmpty(),
-    createNumber(MATCH_MODES[mode]),
-    createNumber(-1),
-  ];
-  if (isLast) return createCall('XLOOKUP', args);
-  if (mode !== 'exact') return createCall('XLOOKUP', args.slice(0, 5));
-  return createCall('XLOOKUP', args.slice(0, fallback ? 4 : 3));
-}
-
-/** VLOOKUP or HLOOKUP over the block from the keys to the results. */
-function createTableLookup(
-  name: 'VLOOKUP' | 'HLOOKUP',
-  { key, keys, results, mode }: Search,
-): FormulaNode {
-  assertValid(
-    keys.type === 'reference' && results.type === 'reference' && mode !== 'larger',
-    `no form of ${name}`,
-  );
-
-  const getIndex = ({ start }: ReferenceNode): number =>
-    (name === 'VLOOKUP' ? start.column : start.row)?.index ?? 0;
-  const offset = getIndex(results) - getIndex(keys);
-  assertValid(offset >= 0, `${name} cannot return what precedes its keys`);
-  return createCall(name, [
-    key,
-    { ...keys, end: results.end },
-    createNumber(offset + 1),
-    createBoolean(mode === 'smaller'),
-  ]);
-}
-
-function createClassicLookup(search: Search, isLast: boolean, { reading }: Scope): FormulaNode {
-  const { key, keys, results, mode } = search;
-  if (mode === 'smaller') reading.addNote('needs_ascending_keys');
-
-  const name = (['VLOOKUP', 'HLOOKUP'] as const).find((candidate) =>
-    reading.isFunctionRequired(candidate),
-  );
-  assertValid(
-    mode !== 'larger' && !(isLast && (name || mode !== 'exact')),
-    'no form without XLOOKUP',
-  );
-  if (name) return createTableLookup(name, search);
-
-  if (isLast) {
-    const mask = keys.type === 'reference' ? createBinary('=', keys, key) : keys;
-    return createCall('LOOKUP', [
-      createNumber(2),
-      createBinary('/', createNumber(1), mask),
-      results,
-    ]);
-  }
-  return createCall('INDEX', [
-    results,
-    createCall('MATCH', [key, keys, createNumber(mode === 'smaller' ? 1 : 0)]),
-  ]);
-}
-
-function catchError(node: FormulaNode, fallback: FormulaNode | undefined): FormulaNode {
-  return fallback ? createCall('IFERROR', [node, fallback]) : node;
+/** A lookup with its parts resolved. */
+interface ResolvedLookup extends Lookup {
+  result: Value;
+  condition: Condition;
+  rowSet: RowSet;
 }
 
 export function getStatedApproximation(reading: Reading): Lookup['approximation'] {
@@ -170,126 +59,162 @@ export function getStatedApproximation(reading: Reading): Lookup['approximation'
 }
 
 function isKeyTest(condition: Condition): condition is Comparison | TextMatch {
-  return (
-    condition.kind === 'textMatch' ||
-    (condition.kind === 'comparison' && condition.operator === '=')
+  return condition.kind === 'textMatch' || isEquality(condition);
+}
+
+function getKeyColumns({ condition, rowSet }: ResolvedLookup): ResolvedField[] {
+  return getTests(condition).flatMap(({ subject }) =>
+    subject.kind === 'field' ? resolveField(subject, rowSet.columnScope) : [],
   );
 }
 
-/** Adds what the other clauses and the searched column say about the kind of match. */
-function applyMatchOptions(
-  lookup: Lookup,
-  condition: Condition,
-  scope: Scope,
-): [Lookup, Condition] {
-  const { reading } = scope;
-  const occurrence = reading.takeOption('lastMatch') ? 'last' : lookup.occurrence;
-  const isUnique = reading.takeOption('uniqueMatch');
-  assertValid(
-    isUnique || occurrence || getMembers(condition, 'and').some(isKeyTest),
-    'a list rather than a lookup',
-  );
+function isIdentifier({ label }: Field): boolean {
+  return label !== null && isIdentifierLabel(label);
+}
 
-  const keyColumns = getTests(condition).flatMap(({ subject }) =>
-    subject.kind === 'field' ? resolveField(subject, scope) : [],
+function assertAsksForOneRow(lookup: ResolvedLookup, reading: Reading): void {
+  if (reading.takeOption('uniqueMatch') || lookup.occurrence) return;
+  assertValid(getMembers(lookup.condition, 'and').some(isKeyTest), 'a list rather than a lookup');
+
+  const hasUniqueKeys = getKeyColumns(lookup).some(
+    (column) => isIdentifier(column) || column.area.sheetName !== null,
   );
-  const isIdentifier = keyColumns.some(({ label }) => label && isIdentifierLabel(label));
   assertValid(
-    !lookup.needsUniqueMatch ||
-      isUnique ||
-      occurrence ||
-      isIdentifier ||
-      lookup.fallback ||
-      keyColumns.some(({ area }) => area.sheetName !== null),
+    !lookup.needsUniqueMatch || hasUniqueKeys || lookup.fallback,
     'a total rather than a lookup',
   );
-  if (condition.kind !== 'comparison' || condition.operator !== '=')
-    return [{ ...lookup, occurrence }, condition];
+}
 
-  if (reading.takeOption('partialMatch')) {
-    return [
-      { ...lookup, occurrence },
-      { ...condition, kind: 'textMatch', position: 'anywhere' },
-    ];
-  }
-  const isTextKey =
-    condition.operand.kind === 'text' ||
-    (condition.operand.kind === 'field' && getValueType(condition.operand, scope) === 'text');
+function assertMatchingShapes({ result, condition, rowSet, returnsRow }: ResolvedLookup): void {
+  const getAreas = (value: Value): Area[] => getRangeAreas(value, rowSet.columnScope);
+  const keyAreas = getConditionValues(condition).flatMap(getAreas);
+  const areas = returnsRow ? keyAreas : [...keyAreas, ...getAreas(result)];
+  assertValid(areas.every(isSingleColumn) || areas.every(isSingleRow), 'a lookup in a block');
+}
+
+/** What the other clauses and the searched column say about a key that has no exact match. */
+function findApproximation(
+  lookup: ResolvedLookup,
+  { subject, operand }: Comparison,
+): Lookup['approximation'] {
+  const scope = lookup.rowSet.columnScope;
+  const [keyColumn] = getKeyColumns(lookup);
+  if (operand.kind !== 'calculation' && getValueType(operand, scope) === 'text') return undefined;
+
   const approximation =
-    lookup.approximation ??
-    (isTextKey
-      ? undefined
-      : (getStatedApproximation(reading) ?? getApproximation(keyColumns[0]?.label ?? null)));
-  const mentionsTiers = getBindings(reading, ['declaration', 'mention']).some(({ label }) =>
-    isTierLabel(label),
-  );
-  const isAmount = !isTextKey && !isIdentifier && getValueType(condition.subject, scope) !== 'text';
+    getStatedApproximation(scope.reading) ?? getApproximation(keyColumn?.label ?? null);
+  const mentionsTiers = getBindings(scope.reading).some(({ label }) => isTierLabel(label));
+  const isAmount =
+    !(keyColumn && isIdentifier(keyColumn)) && getValueType(subject, scope) !== 'text';
   assertUnambiguous(
     approximation || !mentionsTiers || !isAmount,
     'an exact match in a table of tiers',
   );
-  return [{ ...lookup, occurrence, approximation }, condition];
+  return approximation;
 }
 
-function compileLookup(statedLookup: Lookup, scope: Scope): FormulaNode {
-  const { query } = statedLookup;
-  const rowSet = selectRows(query, { ...scope, readFoundRow: undefined });
-  const [result] = query.values;
-  const areas = rowSet.rangeValues.flatMap((value) => getRangeAreas(value, rowSet.columnScope));
+function createMaskSearch({
+  result,
+  condition,
+  rowSet,
+  approximation,
+}: ResolvedLookup): Omit<Search, 'findsLast'> {
+  assertValid(!approximation, 'an approximate match on several conditions');
+
+  const scope = rowSet.createScope(
+    needsBoundedRows(rowSet.columnScope) ? 'bounded' : 'belowHeader',
+  );
+  const keys = toNumericMask(compileCondition(condition, scope));
+  return { key: createNumber(1), keys, results: compileValue(result, scope), mode: 'exact' };
+}
+
+function createWildcardSearch(
+  { result, rowSet }: ResolvedLookup,
+  test: TextMatch,
+): Omit<Search, 'findsLast'> {
+  const scope = rowSet.createScope('belowHeader');
+  const [keys, results] = [compileValue(test.subject, scope), compileValue(result, scope)];
+  return { key: compileWildcardPattern(test, scope), keys, results, mode: 'wildcard' };
+}
+
+function createSearch(lookup: ResolvedLookup): Omit<Search, 'findsLast'> {
+  const { result, condition, rowSet } = lookup;
+  const { reading } = rowSet.columnScope;
+  const hasOneKey =
+    isKeyTest(condition) &&
+    condition.subject.kind === 'field' &&
+    !dependsOnRows(condition.operand, rowSet.columnScope);
+  if (!hasOneKey || reading.hasOption('caseSensitive')) return createMaskSearch(lookup);
+
+  if (condition.kind === 'textMatch') return createWildcardSearch(lookup, condition);
+  if (reading.takeOption('partialMatch')) {
+    return createWildcardSearch(lookup, { ...condition, kind: 'textMatch', position: 'anywhere' });
+  }
+
+  const mode = lookup.approximation ?? findApproximation(lookup, condition) ?? 'exact';
+  assertValid(
+    mode !== 'exact' || !isSameSubject(condition.subject, result, rowSet.columnScope),
+    'the key column as the result',
+  );
+
+  const scope = rowSet.createScope('wholeColumn');
+  const [keys, results] = [compileValue(condition.subject, scope), compileValue(result, scope)];
+  return { key: compileValue(condition.operand, scope), keys, results, mode };
+}
+
+function compileNthMatch(
+  { result, condition, rowSet }: ResolvedLookup,
+  position: number,
+): FormulaNode {
+  const scope = rowSet.createScope('belowHeader');
+  const matches = createCall('FILTER', [
+    compileValue(result, scope),
+    compileCondition(condition, scope),
+  ]);
+  return createCall('INDEX', [matches, createNumber(position)]);
+}
+
+function compileLookup(stated: Lookup, scope: Scope): FormulaNode {
+  const { reading } = scope;
+  const rowSet = selectRows(stated.query, { ...scope, readFoundRow: undefined });
+  const [result] = stated.query.values;
   assertValid(
     result && rowSet.condition && dependsOnRows(result, rowSet.columnScope),
     'nothing to look up',
   );
-  const isWholeRow = getRangeAreas(result, rowSet.columnScope).some(
-    (area) => !isSingleColumn(area) && !isSingleRow(area),
-  );
-  const keyAreas = getConditionValues(rowSet.condition).flatMap((value) =>
-    getRangeAreas(value, rowSet.columnScope),
-  );
-  assertValid(
-    (isWholeRow ? keyAreas : areas).every(isSingleColumn) || areas.every(isSingleRow),
-    'a lookup in a block',
-  );
-  assertValid(!isWholeRow || statedLookup.returnsRow, 'a block as the result');
-  scope.reading.isSpill ||= isWholeRow;
 
-  const { reading } = scope;
-  const [lookup, condition] = applyMatchOptions(statedLookup, rowSet.condition, rowSet.columnScope);
-  const { occurrence = 1 } = lookup;
+  const occurrence = reading.takeOption('lastMatch') ? 'last' : stated.occurrence;
+  const lookup = { ...stated, occurrence, result, condition: rowSet.condition, rowSet };
+  assertMatchingShapes(lookup);
+  assertAsksForOneRow(lookup, reading);
+  if (lookup.returnsRow) reading.isSpill = true;
+
   const fallback = lookup.fallback && compileValue(lookup.fallback, toRowScope(scope));
-  if (occurrence !== 1 && occurrence !== 'last') {
-    const rangeScope = rowSet.createScope('belowHeader');
-    const matches = createCall('FILTER', [
-      compileValue(result, rangeScope),
-      compileCondition(rowSet.condition, rangeScope),
-    ]);
-    return catchError(createCall('INDEX', [matches, createNumber(occurrence)]), fallback);
+  if (typeof occurrence === 'number' && occurrence > 1) {
+    return catchError(compileNthMatch(lookup, occurrence), fallback);
   }
-
-  const search = createSearch(lookup, result, condition, rowSet);
-  const isClassic =
-    reading.isFunctionForbidden('XLOOKUP') ||
-    ['VLOOKUP', 'HLOOKUP', 'INDEX'].some((name) => reading.isFunctionRequired(name));
-  return isClassic
-    ? catchError(createClassicLookup(search, occurrence === 'last', scope), fallback)
-    : createXlookup(search, occurrence === 'last', fallback);
+  return compileSearch(
+    { ...createSearch(lookup), findsLast: occurrence === 'last' },
+    fallback,
+    reading,
+  );
 }
 
 export function createLookup(lookup: Lookup): Calculation {
   const [result] = lookup.query.values;
-  const labelType =
-    result?.kind === 'field' && result.label ? getLabelType(result.label) : 'unknown';
+  const labelType = result?.kind === 'field' ? getFieldType(result) : 'unknown';
+  // A column of names, such as "invoice", can hold numbers as well.
+  const type = labelType === 'text' ? 'unknown' : labelType;
+
   return {
-    ...createScalar(labelType === 'text' ? 'unknown' : labelType, (scope) =>
-      compileLookup(lookup, scope),
-    ),
+    ...createScalar(type, (scope) => compileLookup(lookup, scope)),
     withFallback: (fallback) => createLookup({ ...lookup, fallback }),
   };
 }
 
 /** Reads `column` in the row that the declarations link to the current one, if they do. */
 export function compileJoin(column: ResolvedField, scope: Scope): FormulaNode | null {
-  const join = findJoin(column, scope.reading);
-  const condition = join && compare(join.keyColumn, '=', inCurrentRow(join.key));
+  const link = findJoin(column, scope.reading);
+  const condition = link && compare(link.keyColumn, '=', inCurrentRow(link.key));
   return condition && compileLookup({ query: { values: [column], condition } }, scope);
 }

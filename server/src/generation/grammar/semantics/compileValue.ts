@@ -15,7 +15,7 @@ import {
   getStatedSpan,
 } from './rangeScope.ts';
 import { assertValid } from './Reading.ts';
-import { getFieldType, resolveField, type ResolvedField, resolveImplicit } from './resolveField.ts';
+import { getFieldType, type ResolvedField, resolveField, resolveImplicit } from './resolveField.ts';
 import { type Scope, toRowScope } from './scope.ts';
 import {
   type Calculation,

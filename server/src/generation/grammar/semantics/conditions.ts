@@ -69,6 +69,8 @@ const OPPOSITE_OPERATORS: Record<ComparisonOperator, ComparisonOperator> = {
   '<=': '>',
 };
 
+export const MIRRORED_OPERATORS = { '>': '<', '>=': '<=', '<': '>', '<=': '>=' } as const;
+
 export function compare(subject: Value, operator: ComparisonOperator, operand: Value): Comparison {
   return { kind: 'comparison', subject, operator, operand };
 }
@@ -149,4 +151,20 @@ export function getConditionValues(condition: Condition): Value[] {
 
 export function hasStatedSubjects(condition: Condition): boolean {
   return getTests(condition).every(({ subject }) => subject.kind !== 'implicit');
+}
+
+export function isEquality(condition: Condition): condition is Comparison & { operator: '=' } {
+  return condition.kind === 'comparison' && condition.operator === '=';
+}
+
+export function defer(subject: Value, resolve: DeferredCondition['resolve']): Condition {
+  return { kind: 'deferred', subject, resolve };
+}
+
+/** A predicate whose condition depends on the rest of the description. */
+export function deferPredicate(
+  type: ValueType,
+  resolve: (subject: Value, scope: Scope) => Condition,
+): Predicate {
+  return { type, apply: (subject) => defer(subject, (scope) => resolve(subject, scope)) };
 }

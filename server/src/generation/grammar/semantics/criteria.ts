@@ -56,7 +56,7 @@ function areExclusive(conditions: Condition[], scope: Scope): boolean {
  * Returns null if the resolved `condition` needs an array formula.
  */
 export function toCriteria(condition: Condition, scope: Scope): Criterion[][] | null {
-  if (scope.reading.getFacts('option').some(({ name }) => name === 'caseSensitive')) return null;
+  if (scope.reading.hasOption('caseSensitive')) return null;
 
   let alternatives: Criterion[][] = [[]];
   for (const member of getMembers(condition, 'and')) {

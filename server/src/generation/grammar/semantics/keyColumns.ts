@@ -34,7 +34,7 @@ export function getApproximation(label: Label | null): 'smaller' | 'larger' | un
 }
 
 export function getDeclaredRanges(reading: Reading): Binding[] {
-  const ranges = getBindings(reading, ['declaration', 'mention']).filter(
+  const ranges = getBindings(reading).filter(
     ({ area }) => isSingleColumn(area) !== isSingleRow(area),
   );
   return ranges.filter(

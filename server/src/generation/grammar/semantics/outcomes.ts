@@ -1,21 +1,21 @@
+import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
+import { mentionsMoney } from '../vocabulary/nouns.ts';
+import { createColumnArea, isCell } from './areas.ts';
 import { applyOperator } from './compileValue.ts';
 import { type Condition, getTests } from './conditions.ts';
+import { createLabel } from './labels.ts';
 import { assertUnambiguous, assertValid } from './Reading.ts';
 import { isLiteralEquality, isSameSubject } from './resolveCondition.ts';
 import { findField, getFieldType, getUnmentionedDeclarations } from './resolveField.ts';
 import type { Scope } from './scope.ts';
 import {
   createAreaField,
-  EMPTY_TEXT,
   createTextLiteral,
+  EMPTY_TEXT,
   type Step,
   type TextLiteral,
   type Value,
 } from './values.ts';
-import { createColumnArea, isCell } from './areas.ts';
-import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
-import { mentionsMoney } from '../vocabulary/nouns.ts';
-import { createLabel } from './labels.ts';
 
 /** What a branch yields. All but "value" depend on the other branches. */
 export type Outcome =

@@ -27,7 +27,10 @@ export interface Binding extends ResolvedField {
   label: Label;
 }
 
-export function getBindings(reading: Reading, kinds: ('declaration' | 'mention')[]): Binding[] {
+export function getBindings(
+  reading: Reading,
+  kinds: ('declaration' | 'mention')[] = ['declaration', 'mention'],
+): Binding[] {
   return kinds
     .flatMap((kind) => reading.getFacts(kind))
     .flatMap(({ label, area }) => (label && area ? [{ kind: 'field' as const, label, area }] : []));
@@ -118,7 +121,7 @@ function findUnlabelledDeclaration(label: Label, reading: Reading): Binding | nu
 /** Returns null if neither the description nor the header row places `label`. */
 export function findField(label: Label, scope: Scope, isColumn = false): ResolvedField | null {
   const { reading } = scope;
-  const bindings = getBindings(reading, ['declaration', 'mention']);
+  const bindings = getBindings(reading);
   const matches = findByLabel(
     label,
     bindings.filter(({ area }) => !isColumn || !isCell(area)),
@@ -131,10 +134,7 @@ export function findField(label: Label, scope: Scope, isColumn = false): Resolve
 
 /** Adds the label, and for a whole column the rows, that a declaration gives to `area`. */
 function completeField(label: Label | null, area: Area, reading: Reading): ResolvedField {
-  const bindings = [
-    ...getBindings(reading, ['declaration', 'mention']),
-    ...getHeaderBindings(reading),
-  ];
+  const bindings = [...getBindings(reading), ...getHeaderBindings(reading)];
   const binding =
     bindings.find((candidate) => isSameArea(candidate.area, area)) ??
     bindings.find((candidate) => isSameColumn(candidate.area, area) && isVertical(candidate.area));
@@ -194,7 +194,7 @@ function getCandidates(type: ValueType, { reading, rows }: Scope): ResolvedField
   const cells = unmentioned.filter(({ area }) => isCell(area));
   if (type === 'unknown') return cells.length > 0 ? cells : unmentioned;
 
-  const mentioned = type === 'date' ? getBindings(reading, ['declaration', 'mention']) : [];
+  const mentioned = type === 'date' ? getBindings(reading) : [];
   const candidateGroups = [
     unmentioned.filter((field) => hasType(field, type)),
     mentioned.filter((field) => isUsable(field) && hasType(field, type)),

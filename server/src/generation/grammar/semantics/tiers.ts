@@ -1,4 +1,10 @@
-import { compare, type Comparison, type Condition, getMembers, join } from './conditions.ts';
+import {
+  compare,
+  type Comparison,
+  type Condition,
+  getMembers,
+  joinOptional,
+} from './conditions.ts';
 import { assertUnambiguous } from './Reading.ts';
 import { isSameSubject } from './resolveCondition.ts';
 import type { Scope } from './scope.ts';
@@ -22,7 +28,6 @@ interface Interval {
   origin: string;
   low: Bound;
   high: Bound;
-  result: Value;
 }
 
 const EPSILON = 1e-6;
@@ -35,7 +40,7 @@ function getPosition(operand: Value): { origin: string; value: number } | null {
   return position ? { origin: position.origin, value: position.dayCount } : null;
 }
 
-function toInterval({ condition, result }: Tier, scope: Scope): Interval | null {
+function toInterval(condition: Condition | null, scope: Scope): Interval | null {
   let interval: Interval | null = null;
 
   for (const comparison of condition ? getMembers(condition, 'and') : []) {
@@ -50,7 +55,6 @@ function toInterval({ condition, result }: Tier, scope: Scope): Interval | null 
       origin: position.origin,
       low: { position: -Infinity },
       high: { position: Infinity },
-      result,
     };
     if (position.origin !== interval.origin || !isSameSubject(subject, interval.subject, scope))
       return null;
@@ -73,7 +77,7 @@ function isBounded({ low, high }: Interval): boolean {
 }
 
 /** True if `outer`, tested first, would leave nothing or only a shared bound for `inner` to decide. */
-export function isWithinTier(inner: Tier, outer: Tier, scope: Scope): boolean {
+export function isWithinInterval(inner: Condition, outer: Condition, scope: Scope): boolean {
   const [innerInterval, outerInterval] = [toInterval(inner, scope), toInterval(outer, scope)];
   if (!innerInterval || !outerInterval || !isOnSameScale(innerInterval, outerInterval, scope))
     return false;
@@ -109,26 +113,31 @@ function closeGap(interval: Interval, intervals: Interval[]): Interval {
   return { ...interval, high: { position: next.low.position - EPSILON, comparison } };
 }
 
-/** Drops the bounds that earlier tiers have already decided. Other lists of tiers stay as they are. */
+/** Drops the bounds that earlier tiers have already decided, if the last tiers share one scale. */
 export function simplifyTiers(tiers: Tier[], scope: Scope): Tier[] {
-  const intervals = tiers.flatMap((tier) => toInterval(tier, scope) ?? []);
+  const tierIntervals = tiers.map(({ condition }) => toInterval(condition, scope));
+  const firstIndex = tierIntervals.findIndex((interval) => interval !== null);
+  const intervals = tierIntervals.slice(firstIndex);
   const [first] = intervals;
-  const leadingTiers = tiers.slice(0, tiers.length - intervals.length);
-  const isOneScale = first && intervals.every((interval) => isOnSameScale(interval, first, scope));
-  if (!isOneScale || leadingTiers.some((tier) => toInterval(tier, scope))) return tiers;
+  if (!first || !intervals.every((interval) => interval !== null)) return tiers;
+  if (!intervals.every((interval) => isOnSameScale(interval, first, scope))) return tiers;
 
   let [remainingLow, remainingHigh] = [-Infinity, Infinity];
-  const simplifiedTiers = intervals.map((interval): Tier => {
-    const { low, high, result } = closeGap(interval, intervals);
+  return tiers.map((tier, index): Tier => {
+    const interval = intervals[index - firstIndex];
+    if (!interval) return tier;
+
+    const { low, high } = closeGap(interval, intervals);
     const needsLow = low.position > remainingLow + EPSILON / 2;
     const needsHigh = high.position < remainingHigh - EPSILON / 2;
     if (!needsLow) remainingLow = Math.max(remainingLow, high.position + EPSILON);
     if (!needsHigh) remainingHigh = Math.min(remainingHigh, low.position - EPSILON);
 
-    const bounds = new Set(
-      [needsLow && low.comparison, needsHigh && high.comparison].flatMap((bound) => bound || []),
-    );
-    return { condition: bounds.size > 0 ? join('and', [...bounds]) : null, result };
+    // An equality is both bounds of its interval.
+    const bounds = new Set([
+      needsLow ? low.comparison : undefined,
+      needsHigh ? high.comparison : undefined,
+    ]);
+    return { condition: joinOptional([...bounds]) ?? null, result: tier.result };
   });
-  return [...leadingTiers, ...simplifiedTiers];
 }

@@ -84,6 +84,10 @@ export function createAreaField(area: Area): Field {
   return { kind: 'field', label: null, area };
 }
 
+export function createNamedField(label: Label): Field {
+  return { kind: 'field', label, area: null };
+}
+
 export function createNumberLiteral(value: number): NumberLiteral {
   return { kind: 'number', value, isPercent: false };
 }

@@ -1,5 +1,5 @@
-import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
 import type { Notation } from '../../../formula/notation.ts';
+import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
 import type { TokenContent } from './token.ts';
 
 type Groups = Partial<Record<string, string>>;

@@ -35,7 +35,7 @@ const CALCULATION_WORDS = toWordSet(`
   matching corresponding visible hidden filtered highlighted bold coloured colored selected checked
   unchecked ticked unticked random sorted reverse reversed character char digit decimal uppercase
   lowercase capital space vowel prefix suffix outlier today yesterday tomorrow weekend weekday
-  workday ytd remaining column sheet range formula look find search lookup vlookup xlookup query importrange arrayformula
+  workday ytd remaining column sheet range formula look find search lookup vlookup xlookup comma dash hyphen slash dot colon semicolon underscore parenthesis linked query importrange arrayformula
   hlookup index pull fetch bring display write print calculate convert remove delete hide highlight
   make turn leave keep take apply check compare fix extract split replace insert move send called
   chart graph plot protect lock unlock predict guess shade underline merge freeze export notify

@@ -1,14 +1,14 @@
-import { createCall } from '../../../formula/syntax/builders.ts';
-import { findNodes } from '../../../formula/syntax/traverse.ts';
-import { choice, optional } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { calculate } from '../semantics/compileValue.ts';
-import { assertValid } from '../semantics/Reading.ts';
-import { EMPTY_TEXT, type Step, type Value } from '../semantics/values.ts';
-import { field } from './fields.ts';
-import { freeLabel } from './labels.ts';
+import { createCall } from '../../../../formula/syntax/builders.ts';
+import { findNodes } from '../../../../formula/syntax/traverse.ts';
+import { choice, optional } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { calculate } from '../../semantics/compileValue.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { EMPTY_TEXT, type Step, type Value } from '../../semantics/values.ts';
+import { field } from '../fields.ts';
+import { freeLabel } from '../labels.ts';
+import { type Category, condition } from '../nonterminals.ts';
 import { createOverride } from './conditionals.ts';
-import { type Category, condition } from './nonterminals.ts';
 import { fallbackResult } from './outcomes.ts';
 
 /** These give an error when nothing matches. SUMIFS and MAXIFS give 0, which no fallback catches. */

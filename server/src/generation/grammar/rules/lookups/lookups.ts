@@ -1,14 +1,14 @@
-import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { choice, lookahead, optional, token } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
-import { isSingleRow } from '../semantics/areas.ts';
-import { createConditional } from '../semantics/compileConditional.ts';
-import { createLookup, type Lookup } from '../semantics/compileLookup.ts';
-import { compileValue } from '../semantics/compileValue.ts';
-import { type Condition, getTests } from '../semantics/conditions.ts';
-import { createOption } from '../semantics/facts.ts';
-import { matchKey } from '../semantics/keyColumns.ts';
+import type { FormulaNode } from '../../../../formula/syntax/nodes.ts';
+import { choice, lookahead, optional, token } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { isSingleRow } from '../../semantics/areas.ts';
+import { createConditional } from '../../semantics/compileConditional.ts';
+import { createLookup, type Lookup } from '../../semantics/compileLookup.ts';
+import { compileValue } from '../../semantics/compileValue.ts';
+import { type Condition, getTests } from '../../semantics/conditions.ts';
+import { createOption } from '../../semantics/facts.ts';
+import { matchKey } from '../../semantics/keyColumns.ts';
 import {
   createAreaField,
   createImplicitField,
@@ -16,32 +16,33 @@ import {
   type Field,
   type ImplicitField,
   type Value,
-} from '../semantics/values.ts';
+} from '../../semantics/values.ts';
 import {
   DATE_VERBS,
   getHeadNoun,
   isAdditiveLabel,
   isEntityLabel,
   isPersonLabel,
-} from '../vocabulary/nouns.ts';
-import { conditional } from './conditionals.ts';
-import { applyToImplicit, explicitTest } from './conditions.ts';
-import { textEquality } from './equalities.ts';
-import { field, rangeField } from './fields.ts';
-import { DECLARED_KEY, key } from './keys.ts';
-import { label } from './labels.ts';
+} from '../../vocabulary/nouns.ts';
+import { sheetPlace } from '../clauses/sheetLayouts.ts';
+import { explicitTest } from '../conditions/conditions.ts';
+import { applyToImplicit } from '../conditions/predicates.ts';
+import { textEquality } from '../equalities.ts';
+import { field, rangeField } from '../fields.ts';
+import { DECLARED_KEY, key } from '../keys.ts';
+import { label } from '../labels.ts';
+import { conditional } from '../logic/conditionals.ts';
+import { type Category, condition, rowFilter } from '../nonterminals.ts';
+import { integer, ordinal } from '../numbers.ts';
+import { rowNoun } from '../rowFilters.ts';
 import {
   matchIn,
   requireFunction,
-  rowSearch,
   type RowSearch,
+  rowSearch,
   SEARCH_IN,
   searchedField,
 } from './lookupSearches.ts';
-import { type Category, condition, rowFilter } from './nonterminals.ts';
-import { integer, ordinal } from './numbers.ts';
-import { rowNoun } from './rowFilters.ts';
-import { sheetPlace } from './sheetLayouts.ts';
 
 const RETURN = `return|returns|returning|give|gives|giving|get|gets|bring (back|over|in|across)|brings back|bring|pull [back|in|out|over|through|across]|pulls
   |show|shows|fetch|grab|output|display|tell|copy [over]|retrieve|fill in|[i] (want|need)|take|spit out|read|result [is]`;

@@ -1,30 +1,35 @@
-import { choice, optional } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase, phraseTable } from '../parser/phrase.ts';
-import { createLookup } from '../semantics/compileLookup.ts';
+import { choice, optional } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { createLookup } from '../../semantics/compileLookup.ts';
 import {
   allowArrays,
   applyOperator,
   callFunction,
   compileValue,
-} from '../semantics/compileValue.ts';
-import { compare, type Condition, join, joinOptional } from '../semantics/conditions.ts';
-import { toColumnScope } from '../semantics/rangeScope.ts';
-import { assertValid } from '../semantics/Reading.ts';
-import { findField, getFieldType, getValueType } from '../semantics/resolveField.ts';
-import { createImplicitField, createScalar, type Field, type Value } from '../semantics/values.ts';
-import { isEntityLabel, isMoneyLabel, isNameLabel } from '../vocabulary/nouns.ts';
-import { createAggregate, EARLIEST, HIGHEST, LATEST, LOWEST } from './aggregates.ts';
-import { applyToImplicit } from './conditions.ts';
-import { textEquality } from './equalities.ts';
-import { rangeField } from './fields.ts';
-import { key } from './keys.ts';
-import { label } from './labels.ts';
+} from '../../semantics/compileValue.ts';
+import { compare, type Condition, join, joinOptional } from '../../semantics/conditions.ts';
+import { toColumnScope } from '../../semantics/rangeScope.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { findField, getFieldType, getValueType } from '../../semantics/resolveField.ts';
+import {
+  createImplicitField,
+  createScalar,
+  type Field,
+  type Value,
+} from '../../semantics/values.ts';
+import { isEntityLabel, isMoneyLabel, isNameLabel } from '../../vocabulary/nouns.ts';
+import { createAggregate, EARLIEST, HIGHEST, LATEST, LOWEST } from '../aggregates.ts';
+import { applyToImplicit } from '../conditions/predicates.ts';
+import { textEquality } from '../equalities.ts';
+import { rangeField } from '../fields.ts';
+import { key } from '../keys.ts';
+import { label } from '../labels.ts';
+import { type Category, rowFilter } from '../nonterminals.ts';
+import { ordinal, unit } from '../numbers.ts';
+import { rowNoun } from '../rowFilters.ts';
+import { createRanked } from '../statistics.ts';
 import { NO_SUBJECT, PERSON, singularField } from './lookups.ts';
-import { type Category, rowFilter } from './nonterminals.ts';
-import { ordinal, unit } from './numbers.ts';
-import { rowNoun } from './rowFilters.ts';
-import { createRanked } from './statistics.ts';
 
 /** The row in which `measure` is highest or lowest. */
 interface Extreme {

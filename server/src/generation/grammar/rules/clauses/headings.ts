@@ -1,8 +1,8 @@
-import { tokenRuns } from '../parser/combinators.ts';
-import { createLabel } from '../semantics/labels.ts';
-import type { Token } from '../tokens/token.ts';
-import { isReservedWord } from '../vocabulary/reservedWords.ts';
-import { toWordSet } from '../vocabulary/wordSet.ts';
+import { tokenRuns } from '../../parser/combinators.ts';
+import { createLabel } from '../../semantics/labels.ts';
+import type { Token } from '../../tokens/token.ts';
+import { isReservedWord } from '../../vocabulary/reservedWords.ts';
+import { toWordSet } from '../../vocabulary/wordSet.ts';
 
 const MAX_WORD_COUNT = 9;
 

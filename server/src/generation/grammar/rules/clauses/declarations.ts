@@ -1,14 +1,14 @@
-import { choice, lookbehind, optional } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
-import { isCell, isSingleColumn } from '../semantics/areas.ts';
-import { createOption } from '../semantics/facts.ts';
-import { createLabel } from '../semantics/labels.ts';
-import { freeLabel } from './labels.ts';
+import { choice, lookbehind, optional } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { isCell, isSingleColumn } from '../../semantics/areas.ts';
+import { createOption } from '../../semantics/facts.ts';
+import { createLabel } from '../../semantics/labels.ts';
+import { freeLabel } from '../labels.ts';
+import type { Category } from '../nonterminals.ts';
+import { area, cell, OWN_SHEET, sheetName } from '../references.ts';
+import { rowRange } from '../rowFilters.ts';
 import { ASCENDING, declarationList } from './declarationItems.ts';
-import type { Category } from './nonterminals.ts';
-import { area, cell, OWN_SHEET, sheetName } from './references.ts';
-import { rowRange } from './rowFilters.ts';
 import { I_HAVE, sheetLayout } from './sheetLayouts.ts';
 
 const HERE = `(on|in) ${OWN_SHEET} [,|:] [i have]|${OWN_SHEET} (has|:)|here [,]`;

@@ -1,11 +1,11 @@
-import { choice, tokenRuns } from '../parser/combinators.ts';
-import { pattern } from '../parser/pattern.ts';
-import { hasStatedSubjects } from '../semantics/conditions.ts';
-import type { Token } from '../tokens/token.ts';
-import { CALENDAR_WORDS } from '../vocabulary/cellTexts.ts';
-import { CONNECTIVES } from '../vocabulary/reservedWords.ts';
-import { toWordSet } from '../vocabulary/wordSet.ts';
-import { condition } from './nonterminals.ts';
+import { choice, tokenRuns } from '../../parser/combinators.ts';
+import { pattern } from '../../parser/pattern.ts';
+import { hasStatedSubjects } from '../../semantics/conditions.ts';
+import type { Token } from '../../tokens/token.ts';
+import { CALENDAR_WORDS } from '../../vocabulary/cellTexts.ts';
+import { CONNECTIVES } from '../../vocabulary/reservedWords.ts';
+import { toWordSet } from '../../vocabulary/wordSet.ts';
+import { condition } from '../nonterminals.ts';
 
 const MAX_WORD_COUNT = 5;
 

@@ -1,21 +1,21 @@
-import { choice } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
-import type { Outcome } from '../semantics/outcomes.ts';
-import { createNumberLiteral, EMPTY_TEXT, type Value } from '../semantics/values.ts';
-import { SHOW } from '../vocabulary/phrases.ts';
-import { pronoun } from './arithmetic.ts';
-import { booleanLiteral } from './equalities.ts';
-import { freeLabel } from './labels.ts';
-import { calculation, step } from './nonterminals.ts';
-import { number, UNIT } from './numbers.ts';
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import type { Outcome } from '../../semantics/outcomes.ts';
+import { createNumberLiteral, EMPTY_TEXT, type Value } from '../../semantics/values.ts';
+import { SHOW } from '../../vocabulary/phrases.ts';
+import { pronoun } from '../arithmetic.ts';
+import { booleanLiteral } from '../equalities.ts';
+import { freeLabel } from '../labels.ts';
+import { calculation, step } from '../nonterminals.ts';
+import { number, UNIT } from '../numbers.ts';
 import {
   judgementText,
   letterText,
   lowerCaseText,
   resultText,
   unmarkedResultText,
-} from './texts.ts';
+} from '../texts.ts';
 
 const IT = '[it|them|that|cell|row|result]';
 

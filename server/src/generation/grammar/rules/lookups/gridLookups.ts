@@ -1,9 +1,9 @@
-import { createCall, createNumber } from '../../../formula/syntax/builders.ts';
-import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { choice, optional } from '../parser/combinators.ts';
-import type { ParseInput } from '../parser/Parser.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase, phraseTable } from '../parser/phrase.ts';
+import { createCall, createNumber } from '../../../../formula/syntax/builders.ts';
+import type { FormulaNode } from '../../../../formula/syntax/nodes.ts';
+import { choice, optional } from '../../parser/combinators.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import {
   type Area,
   isCell,
@@ -11,18 +11,18 @@ import {
   isSingleColumn,
   isSingleRow,
   isVertical,
-} from '../semantics/areas.ts';
-import { compileRange, compileValue } from '../semantics/compileValue.ts';
-import type { Key } from '../semantics/keyColumns.ts';
-import { findByLabel } from '../semantics/labels.ts';
-import { assertValid, type Reading } from '../semantics/Reading.ts';
-import { getBindings } from '../semantics/resolveField.ts';
-import type { Scope } from '../semantics/scope.ts';
-import { createAreaField, createScalar, type Value } from '../semantics/values.ts';
-import { functionName } from './aggregates.ts';
-import { rangeField } from './fields.ts';
-import { key } from './keys.ts';
-import type { Category } from './nonterminals.ts';
+} from '../../semantics/areas.ts';
+import { compileRange, compileValue } from '../../semantics/compileValue.ts';
+import type { Key } from '../../semantics/keyColumns.ts';
+import { findByLabel } from '../../semantics/labels.ts';
+import { assertValid, type Reading } from '../../semantics/Reading.ts';
+import { getBindings } from '../../semantics/resolveField.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import { createAreaField, createScalar, type Value } from '../../semantics/values.ts';
+import { functionName } from '../aggregates.ts';
+import { rangeField } from '../fields.ts';
+import { key } from '../keys.ts';
+import type { Category } from '../nonterminals.ts';
 
 type Axis = 'row' | 'column';
 
@@ -87,9 +87,7 @@ function toAxis(area: Area): Axis {
 }
 
 function findAxis({ axis, label }: GridKey, reading: Reading): Axis | undefined {
-  const ranges = getBindings(reading, ['declaration', 'mention']).filter(
-    ({ area }) => isVertical(area) || isHorizontal(area),
-  );
+  const ranges = getBindings(reading).filter(({ area }) => isVertical(area) || isHorizontal(area));
   const [range] = label ? findByLabel(label, ranges) : [];
   return axis ?? (range && toAxis(range.area));
 }

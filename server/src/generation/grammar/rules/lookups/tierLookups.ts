@@ -1,33 +1,33 @@
-import { choice, optional } from '../parser/combinators.ts';
-import type { ParseInput } from '../parser/Parser.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
-import { type Area, isCell, isSameColumn, isSingleColumn } from '../semantics/areas.ts';
-import { createLookup, getStatedApproximation } from '../semantics/compileLookup.ts';
-import { compileValue, inCurrentRow } from '../semantics/compileValue.ts';
-import { compare } from '../semantics/conditions.ts';
-import { createOption } from '../semantics/facts.ts';
-import { getApproximation, getDeclaredRanges } from '../semantics/keyColumns.ts';
-import { findByLabel } from '../semantics/labels.ts';
-import { assertValid, type Reading } from '../semantics/Reading.ts';
-import type { Scope } from '../semantics/scope.ts';
-import { getBindings } from '../semantics/resolveField.ts';
+import { choice, optional } from '../../parser/combinators.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { type Area, isCell, isSameColumn, isSingleColumn } from '../../semantics/areas.ts';
+import { createLookup, getStatedApproximation } from '../../semantics/compileLookup.ts';
+import { compileValue, inCurrentRow } from '../../semantics/compileValue.ts';
+import { compare } from '../../semantics/conditions.ts';
+import { createOption } from '../../semantics/facts.ts';
+import { getApproximation, getDeclaredRanges } from '../../semantics/keyColumns.ts';
+import { findByLabel } from '../../semantics/labels.ts';
+import { assertValid, type Reading } from '../../semantics/Reading.ts';
+import { getBindings } from '../../semantics/resolveField.ts';
+import type { Scope } from '../../semantics/scope.ts';
 import {
   createAreaField,
   createImplicitField,
   createScalar,
   type Field,
   type Value,
-} from '../semantics/values.ts';
-import { getLabelType, isEntityLabel } from '../vocabulary/nouns.ts';
-import { field, rangeField } from './fields.ts';
-import { label } from './labels.ts';
-import { matchIn, searchedField } from './lookupSearches.ts';
+} from '../../semantics/values.ts';
+import { getLabelType, isEntityLabel } from '../../vocabulary/nouns.ts';
+import { field, rangeField } from '../fields.ts';
+import { key } from '../keys.ts';
+import { label } from '../labels.ts';
+import type { Category } from '../nonterminals.ts';
+import { number } from '../numbers.ts';
+import { area } from '../references.ts';
 import { returnClause, singularField } from './lookups.ts';
-import type { Category } from './nonterminals.ts';
-import { number } from './numbers.ts';
-import { key } from './keys.ts';
-import { area } from './references.ts';
+import { matchIn, searchedField } from './lookupSearches.ts';
 
 const TIER = 'tier|band|bracket|level|grade|range';
 
@@ -75,7 +75,7 @@ function findTierColumns(
 function findAmount(amount: Value, bounds: Field, { reading }: Scope): Value {
   if (amount.kind !== 'implicit') return amount;
 
-  const [found, ...others] = getBindings(reading, ['declaration', 'mention']).filter(
+  const [found, ...others] = getBindings(reading).filter(
     ({ area: place, label: name }) =>
       place.sheetName === null &&
       getLabelType(name) !== 'text' &&

@@ -1,14 +1,20 @@
-import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
-import type { ComparisonOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { choice, list, lookahead, optional, tokenRuns } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase, phraseTable } from '../parser/phrase.ts';
-import { compare, type Condition, join, type Predicate } from '../semantics/conditions.ts';
-import { createNoteFact } from '../semantics/facts.ts';
-import { getValueType, resolveField, resolveImplicit } from '../semantics/resolveField.ts';
-import type { Scope } from '../semantics/scope.ts';
-import { createNumberLiteral, createTextLiteral, type Value } from '../semantics/values.ts';
-import { getHeadNoun } from '../vocabulary/nouns.ts';
+import { createBinary, createCall, createNumber } from '../../../../formula/syntax/builders.ts';
+import type { ComparisonOperator, FormulaNode } from '../../../../formula/syntax/nodes.ts';
+import { choice, list, lookahead, optional, tokenRuns } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import {
+  compare,
+  type Condition,
+  join,
+  MIRRORED_OPERATORS,
+  type Predicate,
+} from '../../semantics/conditions.ts';
+import { createNoteFact } from '../../semantics/facts.ts';
+import { getValueType, resolveField, resolveImplicit } from '../../semantics/resolveField.ts';
+import type { Scope } from '../../semantics/scope.ts';
+import { createNumberLiteral, createTextLiteral, type Value } from '../../semantics/values.ts';
+import { getHeadNoun } from '../../vocabulary/nouns.ts';
 import {
   dayOfMonth,
   duration,
@@ -18,11 +24,10 @@ import {
   TODAY,
   weekdayName,
   year,
-} from './dates.ts';
-import { value } from './nonterminals.ts';
-import { createMonths, period, type Period } from './periods.ts';
+} from '../dates.ts';
+import { value } from '../nonterminals.ts';
+import { createMonths, type Period, period } from './periods.ts';
 
-const MIRRORED_OPERATORS = { '>': '<', '>=': '<=', '<': '>', '<=': '>=' } as const;
 const FRIDAY = 5;
 
 function createDatePredicate(apply: Predicate['apply']): Predicate {

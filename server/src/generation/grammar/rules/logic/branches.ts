@@ -1,8 +1,8 @@
-import type { ComparisonOperator } from '../../../formula/syntax/nodes.ts';
-import { choice, list, Nonterminal } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase, phraseTable } from '../parser/phrase.ts';
-import type { Branch } from '../semantics/compileConditional.ts';
+import type { ComparisonOperator } from '../../../../formula/syntax/nodes.ts';
+import { choice, list, Nonterminal } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import type { Branch } from '../../semantics/compileConditional.ts';
 import {
   compare,
   type Condition,
@@ -10,19 +10,18 @@ import {
   join,
   negate,
   type Predicate,
-} from '../semantics/conditions.ts';
-import type { Outcome } from '../semantics/outcomes.ts';
-import { assertValid } from '../semantics/Reading.ts';
-import { createImplicitField, type Value } from '../semantics/values.ts';
-import { IF } from '../vocabulary/phrases.ts';
-import { applyToImplicit } from './conditions.ts';
-import { isSameSubject } from '../semantics/resolveCondition.ts';
-import { label } from './labels.ts';
-import { field } from './fields.ts';
-import { bareEquality } from './equalities.ts';
-import { complement, condition } from './nonterminals.ts';
-import { predicate } from './predicates.ts';
-import { rowNoun } from './rowFilters.ts';
+} from '../../semantics/conditions.ts';
+import type { Outcome } from '../../semantics/outcomes.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { isSameSubject } from '../../semantics/resolveCondition.ts';
+import { createImplicitField, type Value } from '../../semantics/values.ts';
+import { IF } from '../../vocabulary/phrases.ts';
+import { applyToImplicit, predicate } from '../conditions/predicates.ts';
+import { bareEquality } from '../equalities.ts';
+import { field } from '../fields.ts';
+import { label } from '../labels.ts';
+import { complement, condition } from '../nonterminals.ts';
+import { rowNoun } from '../rowFilters.ts';
 import { outcome } from './outcomes.ts';
 
 export const THEN = '[,] [then] [,]|. then|->|=|:|-';

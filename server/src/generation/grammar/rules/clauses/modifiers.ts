@@ -1,19 +1,19 @@
-import { isKnownFunction } from '../../../formula/catalog/catalog.ts';
-import { EXCEL_VERSIONS } from '../../../formula/dialect.ts';
-import { choice, optional, token } from '../parser/combinators.ts';
-import type { Parser } from '../parser/Parser.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
-import { createOption, type Fact } from '../semantics/facts.ts';
-import { isEntityLabel, isKnownNoun } from '../vocabulary/nouns.ts';
-import { toSingular } from '../vocabulary/wordSet.ts';
-import { EACH_ROW } from '../vocabulary/phrases.ts';
-import { INCLUSIVE } from './complements.ts';
-import { createList } from './equalities.ts';
-import { label } from './labels.ts';
-import type { Category } from './nonterminals.ts';
-import { markedText, quotedText, resultText } from './texts.ts';
-import { area } from './references.ts';
+import { isKnownFunction } from '../../../../formula/catalog/catalog.ts';
+import { EXCEL_VERSIONS } from '../../../../formula/dialect.ts';
+import { choice, optional, token } from '../../parser/combinators.ts';
+import type { Parser } from '../../parser/Parser.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { createOption, type Fact } from '../../semantics/facts.ts';
+import { isEntityLabel, isKnownNoun } from '../../vocabulary/nouns.ts';
+import { EACH_ROW } from '../../vocabulary/phrases.ts';
+import { toSingular } from '../../vocabulary/wordSet.ts';
+import { INCLUSIVE } from '../conditions/comparisons.ts';
+import { createList } from '../equalities.ts';
+import { label } from '../labels.ts';
+import type { Category } from '../nonterminals.ts';
+import { area } from '../references.ts';
+import { markedText, quotedText, resultText } from '../texts.ts';
 
 const DRAG =
   'drag|dragged|dragging|copy|copied|copying|fill|filled|filling|pull|pulled|pulling|autofill';

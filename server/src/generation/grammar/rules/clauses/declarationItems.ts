@@ -1,15 +1,15 @@
-import { choice, list } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
-import type { Area } from '../semantics/areas.ts';
-import { createOption } from '../semantics/facts.ts';
-import { createLabel } from '../semantics/labels.ts';
-import type { Label } from '../semantics/values.ts';
-import { STATUS_TEXTS } from '../vocabulary/cellTexts.ts';
-import { isKnownNoun } from '../vocabulary/nouns.ts';
-import { LOCATED_IN } from './fields.ts';
-import { freeLabel } from './labels.ts';
-import { area, cell } from './references.ts';
+import { choice, list } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import type { Area } from '../../semantics/areas.ts';
+import { createOption } from '../../semantics/facts.ts';
+import { createLabel } from '../../semantics/labels.ts';
+import type { Label } from '../../semantics/values.ts';
+import { STATUS_TEXTS } from '../../vocabulary/cellTexts.ts';
+import { isKnownNoun } from '../../vocabulary/nouns.ts';
+import { LOCATED_IN } from '../fields.ts';
+import { freeLabel } from '../labels.ts';
+import { area, cell } from '../references.ts';
 
 export interface Declaration {
   label: Label;

@@ -1,16 +1,16 @@
-import { chain, choice, lookahead, optional } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
-import type { Parser } from '../parser/Parser.ts';
-import type { Condition } from '../semantics/conditions.ts';
-import type { Fact } from '../semantics/facts.ts';
-import type { Label, Step, Value } from '../semantics/values.ts';
-import { getLabelType, isKnownLabelWord, isMoneyLabel } from '../vocabulary/nouns.ts';
-import { toSingular } from '../vocabulary/wordSet.ts';
+import { chain, choice, lookahead, optional } from '../../parser/combinators.ts';
+import type { Parser } from '../../parser/Parser.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import type { Condition } from '../../semantics/conditions.ts';
+import type { Fact } from '../../semantics/facts.ts';
+import type { Label, Step, Value } from '../../semantics/values.ts';
+import { getLabelType, isKnownLabelWord, isMoneyLabel } from '../../vocabulary/nouns.ts';
+import { toSingular } from '../../vocabulary/wordSet.ts';
+import { freeLabel } from '../labels.ts';
+import { condition, remark, request, rowFilter, step } from '../nonterminals.ts';
+import { rowNoun } from '../rowFilters.ts';
 import { heading } from './headings.ts';
-import { freeLabel } from './labels.ts';
-import { condition, remark, request, rowFilter, step } from './nonterminals.ts';
-import { rowNoun } from './rowFilters.ts';
 
 const GREETING =
   'hi [there]|hey [there]|hello|thanks [a lot|so much|in advance]|thank you|thx|ty|cheers|ok|okay|so|help|quick (one|question)|sorry|if possible';

@@ -1,18 +1,18 @@
-import { choice, list, optional } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
-import { applyOperator, callFunction } from '../semantics/compileValue.ts';
+import { choice, list, optional } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { applyOperator, callFunction } from '../../semantics/compileValue.ts';
+import { createLabel } from '../../semantics/labels.ts';
 import {
   createImplicitField,
   createNumberLiteral,
   type Field,
   type Value,
-} from '../semantics/values.ts';
-import { field } from './fields.ts';
-import { createLabel } from '../semantics/labels.ts';
-import { freeLabel } from './labels.ts';
-import { type Category, operand } from './nonterminals.ts';
-import { number, UNIT } from './numbers.ts';
+} from '../../semantics/values.ts';
+import { field } from '../fields.ts';
+import { freeLabel } from '../labels.ts';
+import { type Category, operand } from '../nonterminals.ts';
+import { number, UNIT } from '../numbers.ts';
 
 /** A rate that applies to one part of an amount. */
 interface Bracket {

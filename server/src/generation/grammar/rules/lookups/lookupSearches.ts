@@ -1,17 +1,17 @@
-import { choice, optional } from '../parser/combinators.ts';
-import type { Parser } from '../parser/Parser.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase } from '../parser/phrase.ts';
-import { type Area, isSingleColumn, isSingleRow } from '../semantics/areas.ts';
-import { compare, type Condition } from '../semantics/conditions.ts';
-import { createOption } from '../semantics/facts.ts';
-import { type Key, matchKey } from '../semantics/keyColumns.ts';
-import { createAreaField, type Field } from '../semantics/values.ts';
-import { rangeField } from './fields.ts';
-import { key } from './keys.ts';
-import { condition } from './nonterminals.ts';
-import { areaOnBareSheet } from './references.ts';
-import { sheetPlace } from './sheetLayouts.ts';
+import { choice, optional } from '../../parser/combinators.ts';
+import type { Parser } from '../../parser/Parser.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { type Area, isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
+import { compare, type Condition } from '../../semantics/conditions.ts';
+import { createOption } from '../../semantics/facts.ts';
+import { type Key, matchKey } from '../../semantics/keyColumns.ts';
+import { createAreaField, type Field } from '../../semantics/values.ts';
+import { sheetPlace } from '../clauses/sheetLayouts.ts';
+import { rangeField } from '../fields.ts';
+import { key } from '../keys.ts';
+import { condition } from '../nonterminals.ts';
+import { areaOnBareSheet } from '../references.ts';
 
 /** Which row a lookup finds. */
 export interface RowSearch {

@@ -1,16 +1,20 @@
-import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
-import type { ComparisonOperator } from '../../../formula/syntax/nodes.ts';
-import { choice, token } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { phrase, phraseTable } from '../parser/phrase.ts';
-import { isCell } from '../semantics/areas.ts';
-import { applyOperator, calculate, callFunction, inCurrentRow } from '../semantics/compileValue.ts';
-import { createNoteFact } from '../semantics/facts.ts';
-import { createLabel } from '../semantics/labels.ts';
-import { createNumberLiteral, type Field, type Value } from '../semantics/values.ts';
-import { addDays, createDate, duration, monthName, shiftDate, TODAY, year } from './dates.ts';
-import { field, withMention } from './fields.ts';
-import { ordinal } from './numbers.ts';
+import { createBinary, createCall, createNumber } from '../../../../formula/syntax/builders.ts';
+import type { ComparisonOperator } from '../../../../formula/syntax/nodes.ts';
+import { choice, token } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
+import {
+  applyOperator,
+  calculate,
+  callFunction,
+  inCurrentRow,
+} from '../../semantics/compileValue.ts';
+import { createNoteFact } from '../../semantics/facts.ts';
+import { createLabel } from '../../semantics/labels.ts';
+import { createNumberLiteral, type Field, type Value } from '../../semantics/values.ts';
+import { addDays, createDate, duration, monthName, shiftDate, TODAY, year } from '../dates.ts';
+import { cellField, withMention } from '../fields.ts';
+import { ordinal } from '../numbers.ts';
 
 /** The dates from `start` up to `end`, which `endOperator` includes or excludes. */
 export interface Period {
@@ -78,8 +82,6 @@ const quarter = choice(
   token(({ key }) => (/^q[1-4]$/.test(key) ? Number(key[1]) : null)),
   wrapped`${ordinal.filter((index) => index <= 4)} quarter`,
 );
-
-const cellField = field.filter(({ area }) => area !== null && isCell(area));
 
 const calendarPeriod = choice(
   pattern`[month of] ${monthName} [of|,] ${year}`.map(([month, found]) =>

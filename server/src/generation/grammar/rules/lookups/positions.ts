@@ -1,20 +1,20 @@
-import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
-import { choice } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
-import { isSingleColumn, isSingleRow } from '../semantics/areas.ts';
-import { createLookup } from '../semantics/compileLookup.ts';
-import { compileRange, compileValue } from '../semantics/compileValue.ts';
-import type { Key } from '../semantics/keyColumns.ts';
-import { assertValid } from '../semantics/Reading.ts';
-import { getFieldType } from '../semantics/resolveField.ts';
-import { createNumberLiteral, createScalar, type Field, type Value } from '../semantics/values.ts';
-import { compareWith, IS_FILLED } from './complements.ts';
-import { rangeField } from './fields.ts';
-import { predicate } from './predicates.ts';
-import { key } from './keys.ts';
-import { phrase } from '../parser/phrase.ts';
-import { type Category, complement } from './nonterminals.ts';
-import { integer, ordinal } from './numbers.ts';
+import { createBinary, createCall, createNumber } from '../../../../formula/syntax/builders.ts';
+import { choice } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
+import { createLookup } from '../../semantics/compileLookup.ts';
+import { compileRange, compileValue } from '../../semantics/compileValue.ts';
+import type { Key } from '../../semantics/keyColumns.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { getFieldType } from '../../semantics/resolveField.ts';
+import { createScalar, type Field, type Value } from '../../semantics/values.ts';
+import { compareWithZero, IS_FILLED } from '../complements.ts';
+import { predicate } from '../conditions/predicates.ts';
+import { rangeField } from '../fields.ts';
+import { key } from '../keys.ts';
+import { type Category, complement } from '../nonterminals.ts';
+import { integer, ordinal } from '../numbers.ts';
 
 const line = rangeField.filter(
   ({ area }) => area !== null && (isSingleColumn(area) || isSingleRow(area)),
@@ -76,7 +76,7 @@ export const positions: Category = {
     ),
     pattern`${firstOrLast} ${choice(
       complement,
-      phrase('not zero').map(() => compareWith('<>', createNumberLiteral(0))),
+      phrase('not zero').map(() => compareWithZero('<>')),
     )} ${ENTRY} [in|of|from] ${line}`.map(([occurrence, found, range]) =>
       createLookup({ query: { values: [range], condition: found.apply(range) }, occurrence }),
     ),
