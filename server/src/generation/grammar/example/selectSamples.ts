@@ -1,13 +1,13 @@
 import { getNumberValue } from '../../../formula/syntax/literals.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findCalls, findNodes } from '../../../formula/syntax/traverse.ts';
+import { isCompatibleType } from '../semantics/bindings.ts';
 import type { FieldUsage } from '../semantics/Reading.ts';
-import { isCompatibleType } from '../semantics/resolveField.ts';
 import type { Label, ValueType } from '../semantics/values.ts';
 import { getHeadNoun, isGenericLabel } from '../vocabulary/nouns.ts';
 import type { Constraints } from './constraints.ts';
 import { findHints } from './findHints.ts';
-import { isHorizontal, type Layout, type Series } from './Layout.ts';
+import { isHorizontal, Layout, type Series } from './Layout.ts';
 import { createDelimitedSample, type Sample, SAMPLES } from './samples.ts';
 
 export interface ExampleSource {

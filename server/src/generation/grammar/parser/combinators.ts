@@ -171,3 +171,24 @@ export class Nonterminal<Result> extends Parser<Result> {
     this.alternatives.push(...alternatives);
   }
 }
+
+/** Consumes nothing; matches if the description has a token for which `isAccepted` holds. */
+export function requireToken(isAccepted: (candidate: Token) => boolean): Parser<unknown> {
+  return nothing.filter((_result, { tokens }) => tokens.some(isAccepted));
+}
+
+export function requireKey(keyPattern: RegExp): Parser<unknown> {
+  return requireToken(({ key }) => keyPattern.test(key));
+}
+
+/** The text that `parser` matches, as it was typed. */
+export function typedAs(parser: Parser<unknown>): Parser<string> {
+  const findMatches = (state: ParseState, index: number): Match<string>[] => {
+    const { tokens, description } = state.input;
+    return parser.parse(state, index).map((match) => ({
+      ...match,
+      result: description.slice(tokens[index]?.start, tokens[match.end - 1]?.end),
+    }));
+  };
+  return new Parser(findMatches, () => parser.getStart());
+}

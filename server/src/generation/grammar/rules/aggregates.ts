@@ -1,13 +1,14 @@
 import { choice, optional } from '../parser/combinators.ts';
 import { pattern, startingWith, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
+import { getFieldType } from '../semantics/bindings.ts';
 import { compileAggregate, type NumericFunction } from '../semantics/compileAggregate.ts';
 import { callFunction, inCurrentRow } from '../semantics/compileValue.ts';
 import { compare, type Condition, joinOptional } from '../semantics/conditions.ts';
 import { MATCHES_DECLARED_CELL } from '../semantics/keyColumns.ts';
 import { toColumnScope } from '../semantics/rangeScope.ts';
 import { assertValid } from '../semantics/Reading.ts';
-import { getFieldType, getValueType } from '../semantics/resolveField.ts';
+import { getValueType } from '../semantics/resolveField.ts';
 import { compileListAggregate } from '../semantics/rowAggregates.ts';
 import type { RowQuery } from '../semantics/rowSet.ts';
 import {

@@ -3,27 +3,27 @@ import { choice, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { compileCount, compileDistinctCount } from '../semantics/compileCount.ts';
-import { applyOperator, calculate, compileRange, compileValue } from '../semantics/compileValue.ts';
+import { calculate, compileRange, compileValue } from '../semantics/compileValue.ts';
 import { type Condition, getTests, joinOptional, type Predicate } from '../semantics/conditions.ts';
-import { assertUnambiguous, assertValid } from '../semantics/Reading.ts';
+import { assertUnambiguous } from '../semantics/Reading.ts';
 import { isSameSubject } from '../semantics/resolveCondition.ts';
 import { resolveField } from '../semantics/resolveField.ts';
 import { type RowQuery, selectRows } from '../semantics/rowSet.ts';
 import type { Scope } from '../semantics/scope.ts';
 import { createImplicitField, createScalar, type Field, type Value } from '../semantics/values.ts';
-import { isKnownNoun, isMoneyLabel, isUnitLabel } from '../vocabulary/nouns.ts';
+import { isKnownNoun, isUnitLabel } from '../vocabulary/nouns.ts';
 import { createAggregate } from './aggregates.ts';
 import { compareWithZero, countRowsSoFar, IS_BLANK, IS_FILLED } from './complements.ts';
 import { explicitTest } from './conditions/conditions.ts';
 import { applyToImplicit } from './conditions/predicates.ts';
 import { bareEquality, textEquality } from './equalities.ts';
 import { field, rangeField } from './fields.ts';
-import { selection, toQuery, trailingFilter } from './measures.ts';
+import { trailingFilter } from './measures.ts';
 import { type Category, complement, condition, rowFilter } from './nonterminals.ts';
 import { rowNoun, statedRows } from './rowFilters.ts';
 
 const HOW_MANY = 'how many [of]|[total] (number|no [.]|#) of';
-const COUNT = `count [up] [of|how many|number of]|${HOW_MANY}|counts|headcount [of]|countif|countifs|counting`;
+export const COUNT = `count [up] [of|how many|number of]|${HOW_MANY}|counts|headcount [of]|countif|countifs|counting`;
 const ARE_THERE =
   '[are there|there are|is there|do (i|we) have|(i|we) have|have (i|we) got|in total|altogether]';
 const IN = '[are [there|listed]|is|do i have] (in|from|across|on|within|under)';
@@ -40,7 +40,7 @@ function asksForSum(query: RowQuery, scope: Scope): boolean {
   return !isTested;
 }
 
-function createCount(query: RowQuery, canBeSum = false): Value {
+export function createCount(query: RowQuery, canBeSum = false): Value {
   return createScalar('number', (scope) => {
     if (!asksForSum(query, scope)) return compileCount(query, scope);
 
@@ -50,7 +50,7 @@ function createCount(query: RowQuery, canBeSum = false): Value {
 }
 
 /** "The apples in A" could name the column or the text to count in it. */
-const countedField = rangeField.filter(
+export const countedField = rangeField.filter(
   ({ label }) =>
     label === null || (label.words.some(isKnownNoun) && !/^\p{Lu}\p{Ll}/u.test(label.text)),
 );
@@ -92,7 +92,7 @@ const leadingCondition = choice(
 );
 const optionalFilter = optional(countFilter);
 
-const countQuery = choice<RowQuery>(
+export const countQuery = choice<RowQuery>(
   pattern`[in] ${countedField} ${ARE_THERE} ${choice(trailingFilter, countFilter)} ${ARE_THERE}`.map(
     ([counted, filter]) => ({ values: [counted], condition: filter }),
   ),
@@ -135,36 +135,6 @@ const distinctField = choice<Value>(
   phrase('ones|values').map(() => createImplicitField('unknown')),
 );
 
-const SHARE = '[what] (percent|percentage|fraction|proportion|share|part|%) of';
-
-/** The matching rows, out of those in which the counted or the first tested column is filled. */
-function createShareOfRows(query: RowQuery): Value {
-  return createScalar('percent', (scope) => {
-    const { condition: found } = selectRows(query, scope);
-    const [firstTest, ...otherTests] = found ? getTests(found) : [];
-    const population = query.values[0] ?? firstTest?.subject;
-    assertValid(
-      population?.kind === 'field' && firstTest && firstTest.kind !== 'blank',
-      'no population',
-    );
-    assertUnambiguous(
-      scope.reading.getFacts('filter').length === 0 &&
-        otherTests.every((test) => isSameSubject(test.subject, firstTest.subject, scope)),
-      'a condition that can narrow the population',
-    );
-    assertValid(
-      !asksForSum(query, scope) &&
-        (population.label === null ||
-          !isMoneyLabel(population.label) ||
-          isSameSubject(population, firstTest.subject, scope)),
-      'a share of rows or of their sum',
-    );
-
-    const total = createCount({ values: [population], condition: undefined });
-    return compileValue(applyOperator('percent', '/', createCount(query), total), scope);
-  });
-}
-
 export const counts: Category = {
   operands: [
     wrapped`${COUNT} [all] ${countQuery}`.map((query) => createCount(query)).withCost(1),
@@ -189,36 +159,5 @@ export const counts: Category = {
         return createScalar('number', (scope) => compileDistinctCount(query, scope));
       },
     ),
-    wrapped`${SHARE} ${countQuery}`.map(createShareOfRows),
-    pattern`(${SHARE}|what (percent|percentage|fraction)|${COUNT}) ${countQuery} [,] out of [all] [of] ${countedField.filter(({ area }) => area !== null)}`
-      .map(([query, population]) =>
-        applyOperator(
-          'percent',
-          '/',
-          createCount(query),
-          createCount({ values: [population], condition: undefined }),
-        ),
-      )
-      .filter((_share, { tokens }) =>
-        tokens.some(({ key }) =>
-          /^(percent|percentage|fraction|proportion|share|rate|decimal|%)$/.test(key),
-        ),
-      ),
-    pattern`${SHARE} [total] [in|of] ${selection} (is|was|comes|came|went|goes) ${choice(rowFilter, condition)}`
-      .map(([found, filter]) => {
-        const isMeasure =
-          found.measure.kind === 'field' &&
-          found.measure.label &&
-          (isMoneyLabel(found.measure.label) || isUnitLabel(found.measure.label));
-        return isMeasure
-          ? applyOperator(
-              'percent',
-              '/',
-              createAggregate('SUM', toQuery(found, filter)),
-              createAggregate('SUM', toQuery(found)),
-            )
-          : null;
-      })
-      .withCost(-1),
   ],
 };

@@ -3,6 +3,7 @@ import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phraseTable } from '../parser/phrase.ts';
 import { isCell } from '../semantics/areas.ts';
+import { getFieldType } from '../semantics/bindings.ts';
 import {
   compare,
   type Condition,
@@ -12,7 +13,7 @@ import {
 } from '../semantics/conditions.ts';
 import { createNoteFact } from '../semantics/facts.ts';
 import { assertValid } from '../semantics/Reading.ts';
-import { getFieldType, resolveField, resolveImplicit } from '../semantics/resolveField.ts';
+import { resolveField, resolveImplicit } from '../semantics/resolveField.ts';
 import type { Scope } from '../semantics/scope.ts';
 import {
   createTextLiteral,

@@ -34,6 +34,7 @@ import {
   value,
 } from './nonterminals.ts';
 import { rowFilterRules } from './rowFilters.ts';
+import { shares } from './shares.ts';
 import { sheetsFunctions } from './sheetsFunctions/index.ts';
 import { statistics } from './statistics.ts';
 import { sums } from './sums.ts';
@@ -46,6 +47,7 @@ const CATEGORIES: Category[] = [
   aggregates,
   sums,
   counts,
+  shares,
   statistics,
   conditionals,
   brackets,

@@ -1,5 +1,6 @@
-import { choice, type TokenRun, tokenRuns } from '../parser/combinators.ts';
+import { choice, type TokenRun, tokenRuns, typedAs } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
+import { phrase } from '../parser/phrase.ts';
 import { createLabel } from '../semantics/labels.ts';
 import type { Label } from '../semantics/values.ts';
 import { isTitleCase, type Token } from '../tokens/token.ts';
@@ -14,8 +15,16 @@ const KNOWN_WORD_COST = 1;
 const UNKNOWN_WORD_COST = 3;
 
 /** Names of columns whose words would otherwise be read as a calculation. */
-const COMPOUND_LABELS =
-  /^((first|last|middle) names?|(order|invoice|line|bill) totals?|date of birth|(net|gross) (pay|amounts?|sales|profit|price|salary)|(stock|units|quantity) (on hand|in stock)|(time|clock|check) (in|out)|money (in|out)|(price|cost|rate|pay) per (unit|item|hour|night|day|kg|mile|km|person)|(look up|search) (value|key|term)|(lower|upper) (limit|bound|threshold)s?)$/;
+const compoundName = phrase(`
+  (first|last|middle) (name|names)|(order|invoice|line|bill) (total|totals)|date of birth
+  |(net|gross) (pay|amount|amounts|sales|profit|price|salary)|(stock|units|quantity) (on hand|in stock)
+  |(time|clock|check|money) (in|out)|(price|cost|rate|pay) per (unit|item|hour|night|day|kg|mile|km|person)
+  |(look up|search) (value|key|term)|(lower|upper) (limit|limits|bound|bounds|threshold|thresholds)
+`);
+
+const compoundLabel = typedAs(compoundName)
+  .map(createLabel)
+  .withCost(2 * KNOWN_WORD_COST);
 
 function isKnown({ key }: Token): boolean {
   return isKnownLabelWord(key) || isKnownLabelWord(toSingular(key));
@@ -36,11 +45,10 @@ function createLabelParser(isLabel: (words: Token[]) => boolean): Parser<Label> 
 
     for (let tokenCount = 1; tokenCount <= maxCount; tokenCount += 1) {
       const words = tokens.slice(index, index + tokenCount);
-      const isCompound = COMPOUND_LABELS.test(words.map(({ key }) => key).join(' '));
       const isInterrupted = words.slice(1).some((word) => word.omittedWord !== null);
-      if (isInterrupted || (!isCompound && !isLabel(words))) continue;
+      if (isInterrupted || !isLabel(words)) continue;
 
-      const cost = isCompound ? 2 : words.reduce((sum, word) => sum + getWordCost(word), 0);
+      const cost = words.reduce((sum, word) => sum + getWordCost(word), 0);
       const label = createLabel(description.slice(words[0]?.start, words.at(-1)?.end));
       runs.push({ result: label, tokenCount, cost });
     }
@@ -55,42 +63,27 @@ function isAdjective({ key }: Token): boolean {
 }
 
 /** A word before the noun could select rows ("the overdue amounts"), so it must be a known one. */
-function isColumnLabel(words: Token[]): boolean {
-  const head = words.at(-1);
-  if (!head || !words.every(isOrdinaryWord)) return false;
+function canModify(word: Token, head: Token): boolean {
+  const isPlural = toSingular(word.key) !== word.key;
+  if (isPlural && !/^(sales|maths|hours|units|days|miles|items|points|goals)$/.test(word.key))
+    return false;
 
-  if (words.length > 1 && words[0]?.key === 'total') return false;
+  // "The total sales" is a sum, and "the Home category" is a text and its column.
+  if (word.key === 'total' || (isTitleCase(word) && !isTitleCase(head))) return false;
 
   // Before these nouns, any noun tells which column is meant: "heart rate".
   const takesAnyNoun = /^(rate|time|size|date|id|code|name|level|type|status)s?$/.test(head.key);
-  if (
-    !words
-      .slice(0, -1)
-      .every(
-        (word) => isKnown(word) || (takesAnyNoun && !isAdjective(word) && !word.startsSentence),
-      )
-  )
-    return false;
+  return isKnown(word) || (takesAnyNoun && !isAdjective(word) && !word.startsSentence);
+}
 
-  if (
-    words
-      .slice(0, -1)
-      .some(
-        ({ key }) =>
-          toSingular(key) !== key &&
-          !/^(sales|maths|hours|units|days|miles|items|points|goals)$/.test(key),
-      )
-  )
-    return false;
-  // "The Home category" is a text and its column.
-  if (words.some(isTitleCase) && !isTitleCase(head)) return false;
+function isColumnLabel(words: Token[]): boolean {
+  const head = words.at(-1);
+  if (!head || !words.every(isOrdinaryWord)) return false;
+  if (!words.slice(0, -1).every((word) => canModify(word, head))) return false;
   if (isKnown(head)) return words.some(({ key }) => isKnownNoun(toSingular(key)));
-  if (/^totals?$/.test(head.key)) return true;
 
   // "Bristol (column F)" is what the column holds, not its name.
-  if (isTitleCase(head)) return false;
-
-  return !isAdjective(head) && words.length < 3;
+  return !isTitleCase(head) && !isAdjective(head) && words.length < 3;
 }
 
 function isFreeLabel(words: Token[]): boolean {
@@ -117,11 +110,12 @@ const headerLabel = tokenRuns(({ tokens, description, headerColumns }, index) =>
 });
 
 /** A noun that stands for a column inside a request. */
-export const label = choice(createLabelParser(isColumnLabel), headerLabel);
+export const label = choice(createLabelParser(isColumnLabel), compoundLabel, headerLabel);
 
 /** Any name. It is safe where nothing can be selected: for a cell, or in a declaration. */
 export const freeLabel = choice(
   createLabelParser(isFreeLabel),
+  compoundLabel,
   headerLabel,
   quotedText.map(({ value }) => createLabel(value)).withCost(4),
 );

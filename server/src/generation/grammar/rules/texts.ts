@@ -9,16 +9,11 @@ import {
   CALENDAR_WORDS,
   COMPOUND_NAMES,
   KEYWORD_TEXTS,
-  RESULT_OPENERS,
-  RESULT_PARTICLES,
-  RESULT_TERMINATORS,
-  RESULT_TEXTS,
   STATUS_TEXTS,
 } from '../vocabulary/cellTexts.ts';
 import { isEntityLabel, isKnownNoun } from '../vocabulary/nouns.ts';
 import {
   CONNECTIVES,
-  isFunctionWord,
   isJudgementWord,
   isQualifierWord,
   isReservedWord,
@@ -27,9 +22,14 @@ import {
 import { toSingular } from '../vocabulary/wordSet.ts';
 
 const MAX_WORD_COUNT = 5;
-const MAX_RESULT_WORD_COUNT = 3;
 
-interface WordRun {
+export const MARKED_COST = 1;
+export const LOWER_CASE_COST = 3;
+const SUFFIXED_NAME_COST = 4;
+const CONTINUED_NAME_COST = 6;
+const LOWER_CASE_PAIR_COST = 8;
+
+export interface WordRun {
   words: [Token, ...Token[]];
   /** The keys, joined by spaces. */
   keys: string;
@@ -37,7 +37,7 @@ interface WordRun {
 }
 
 /** Unquoted text, as typed. `getCost` returns null for a run of words that is no text. */
-function createTextParser(getCost: (run: WordRun) => number | null): Parser<TextLiteral> {
+export function createTextParser(getCost: (run: WordRun) => number | null): Parser<TextLiteral> {
   return tokenRuns(({ tokens, description }, index) => {
     const runs: TokenRun<TextLiteral>[] = [];
     const [first, ...rest] = tokens.slice(index, index + MAX_WORD_COUNT);
@@ -54,7 +54,7 @@ function createTextParser(getCost: (run: WordRun) => number | null): Parser<Text
   });
 }
 
-function isNameWord(word: Token | undefined): boolean {
+export function isNameWord(word: Token | undefined): boolean {
   if (word?.kind === 'code') return true;
   if (word?.kind !== 'word' || !word.isCapitalized || CONNECTIVES.has(word.key)) return false;
 
@@ -66,7 +66,7 @@ function isNameWord(word: Token | undefined): boolean {
 }
 
 /** The "12" of "Store 12" and the "B" of "Team B". */
-function isNameSuffix({ kind, text, omittedWord }: Token): boolean {
+export function isNameSuffix({ kind, text, omittedWord }: Token): boolean {
   return (
     omittedWord === null && (kind === 'number' || kind === 'word') && /^(\d+|[A-Z])$/.test(text)
   );
@@ -90,12 +90,13 @@ function getNameCost({ words, keys, next }: WordRun): number | null {
 
   const isName = (word: Token, index: number): boolean =>
     isNameWord(word) || (word.key === '&' && index > 0 && isNameWord(words[index + 1]));
-  if (words.every(isName)) return isNameWord(next) && next?.omittedWord === null ? null : 1;
+  if (words.every(isName))
+    return isNameWord(next) && next?.omittedWord === null ? null : MARKED_COST;
 
   const last = words.at(-1);
   if (!last || words.length < 2 || !words.slice(0, -1).every(isName)) return null;
   if (CALENDAR_WORDS.has(words[0].key) || words[0].kind === 'code') return null;
-  if (isNameSuffix(last)) return 4;
+  if (isNameSuffix(last)) return SUFFIXED_NAME_COST;
 
   // "Office supplies" is one name, but "North region" is a name and its label.
   const endsPhrase =
@@ -106,85 +107,36 @@ function getNameCost({ words, keys, next }: WordRun): number | null {
     !isKnownNoun(toSingular(last.key)) &&
     !isJudgementWord(last.key) &&
     !/(ed|ing)$/.test(last.key);
-  return isContinuation ? 6 : null;
+  return isContinuation ? CONTINUED_NAME_COST : null;
 }
 
 function getCellTextCost(run: WordRun): number | null {
   const { words, keys, next } = run;
   if (COMPOUND_NAMES.has(keys)) return 0;
-  if (STATUS_TEXTS.has(keys) && !isNameWord(next)) return words[0].isCapitalized ? 1 : 2;
+  if (STATUS_TEXTS.has(keys) && !isNameWord(next))
+    return MARKED_COST + Number(!words[0].isCapitalized);
   return getNameCost(run);
 }
 
-function getLowerCaseCost({ words, keys }: WordRun): number | null {
-  const isText = (word: Token): boolean =>
-    isPlainWord(word) &&
-    !word.isCapitalized &&
-    !isJudgementWord(word.key) &&
-    !CALENDAR_WORDS.has(word.key);
-  if (words.length > 2 || !words.every(isText) || STATUS_TEXTS.has(keys)) return null;
-  // "E = prices" describes a column.
-  if (
-    words.some(
-      ({ key }) => toSingular(key) !== key && key !== 'sales' && isKnownNoun(toSingular(key)),
-    )
-  )
-    return null;
-  return words.length === 1 ? 3 : 8;
+/** In "E = prices", the plural describes the column. */
+function isColumnPlural(key: string): boolean {
+  return toSingular(key) !== key && key !== 'sales' && isKnownNoun(toSingular(key));
 }
 
-function continuesResult({ kind, key, isCapitalized }: Token): boolean {
-  if (kind !== 'word' && kind !== 'code') return false;
+function isLowerCaseWord(word: Token): boolean {
+  const { key, isCapitalized } = word;
   return (
-    !CONNECTIVES.has(key) &&
-    (isCapitalized
-      ? key.length > 1
-      : RESULT_PARTICLES.has(key) || (!RESULT_TERMINATORS.has(key) && !isReservedWord(key)))
+    isPlainWord(word) &&
+    !isCapitalized &&
+    !isJudgementWord(key) &&
+    !CALENDAR_WORDS.has(key) &&
+    !isColumnPlural(key)
   );
 }
 
-/** "Over budget": after a capital, any words up to the next part of the request. */
-function getResultCost({ words, keys }: WordRun): number | null {
-  const [first, ...rest] = words;
-  if (
-    KEYWORD_TEXTS.has(keys) &&
-    !(keys === 'empty' && first.isCapitalized && !first.startsSentence)
-  ) {
-    return /^(today|tomorrow|zero)$/.test(keys) && first.isCapitalized && !first.startsSentence
-      ? 1
-      : null;
-  }
-  if (
-    words.length === 2 &&
-    isNameWord(first) &&
-    /^(top|tier|band|level|grade|group|zone|class|phase|set|stage|year|room|table)$/.test(
-      first.key,
-    ) &&
-    rest.every(isNameSuffix)
-  )
-    return 1;
-
-  const isListed = STATUS_TEXTS.has(keys) || RESULT_TEXTS.has(keys);
-  if (!isListed && words.length > MAX_RESULT_WORD_COUNT) return null;
-  if (isListed && (first.isCapitalized || first.omittedWord === null))
-    return first.isCapitalized ? 1 : 3;
-
-  const last = words.at(-1);
-  const isUnfinished =
-    rest.length > 0 &&
-    last &&
-    !last.isCapitalized &&
-    isFunctionWord(last.key) &&
-    !/^(up|out|now|yet|more)$/.test(last.key);
-  const isOpener = first.isCapitalized && RESULT_OPENERS.has(first.key);
-  if (words.every(isNameWord)) return 1;
-  return (isNameWord(first) || isOpener) && rest.every(continuesResult) && !isUnfinished
-    ? 2 * words.length - 1
-    : null;
-}
-
-function isMarkedResult({ words: [first], keys }: WordRun): boolean {
-  return !first.startsSentence || STATUS_TEXTS.has(keys) || RESULT_TEXTS.has(keys);
+function getLowerCaseCost({ words, keys }: WordRun): number | null {
+  if (words.length > 2 || !words.every(isLowerCaseWord) || STATUS_TEXTS.has(keys)) return null;
+  return words.length === 1 ? LOWER_CASE_COST : LOWER_CASE_PAIR_COST;
 }
 
 export const quotedText = token((current) =>
@@ -202,27 +154,13 @@ export const cellText = choice(markedText, lowerCaseText);
 /** "high", "overdue": a status in one sheet, something to work out in another. */
 export const judgementText = createTextParser(({ words: [first, second] }) =>
   !second && !first.isCapitalized && first.omittedWord === null && isJudgementWord(first.key)
-    ? 4
+    ? LOWER_CASE_COST + 1
     : null,
 );
 
 /** A single letter as text: the grade "A", the answer "Y". */
 export const letterText = token(({ kind, text }) =>
   kind === 'word' && /^[A-Zb-hj-z]$/.test(text) ? createTextLiteral(text) : null,
-);
-
-/** Text for a formula to show. */
-export const resultText = choice(
-  quotedText,
-  token(({ text }) =>
-    /^[\p{Extended_Pictographic}✓✗✘★]$/u.test(text) ? createTextLiteral(text) : null,
-  ),
-  createTextParser((run) => (isMarkedResult(run) ? getResultCost(run) : null)),
-);
-
-/** "Call home if ...": at the start of a sentence, a capital does not show that words are text. */
-export const unmarkedResultText = createTextParser((run) =>
-  isMarkedResult(run) ? null : getResultCost(run),
 );
 
 /** A number as it was typed, for searching inside text. */

@@ -80,7 +80,9 @@ function findMovingReferences(references: ReferenceNode[], reading: Reading): Re
       reading,
     );
 
-  const rows = candidates.map(getRow);
+  // Beside a cell, a one-row range is more likely a row of a table than the formula's own row.
+  const cells = candidates.filter((reference) => !reference.end);
+  const rows = (cells.some((cell) => getRow(cell) > 1) ? cells : candidates).map(getRow);
   const firstDataRow = rows.includes(FIRST_DATA_ROW) ? FIRST_DATA_ROW : rows.find((row) => row > 1);
   const currentRow = reading.rowColumns[0]?.firstRow ?? firstDataRow;
 
@@ -121,14 +123,18 @@ export function anchorReferences(tree: FormulaNode, reading: Reading): PlacedFor
     if (!isGrowingRange) return { tree, placementKind: 'single' };
   }
 
-  const readsOwnColumns = references.some(
-    (reference) => !spansOneRow(reference) && !reference.qualifier,
-  );
+  // A cell beside the columns that it is looked up in is an input; one among them is a row's own.
+  const ownColumns = references
+    .filter((reference) => !spansOneRow(reference) && !reference.qualifier)
+    .map(getColumn);
+  const hasOnlyInputs =
+    ownColumns.length > 0 &&
+    moving.every((reference) => getColumn(reference) > Math.max(...ownColumns));
   const isFillDown =
     isStated ||
     reading.rowColumns.length > 0 ||
     moving.length === 0 ||
-    (!readsOwnColumns && moving.some((reference) => getRow(reference) === FIRST_DATA_ROW));
+    (!hasOnlyInputs && moving.some((reference) => getRow(reference) === FIRST_DATA_ROW));
 
   const anchoredTree = mapTree(tree, (node) => {
     const isKept =

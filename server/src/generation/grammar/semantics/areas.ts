@@ -60,6 +60,14 @@ export function isSameColumn(first: Area, second: Area): boolean {
   );
 }
 
+export function includesColumns(outer: Area, inner: Area): boolean {
+  return (
+    outer.sheetName === inner.sheetName &&
+    outer.firstColumn <= inner.firstColumn &&
+    inner.lastColumn <= outer.lastColumn
+  );
+}
+
 export function isSameSpan(first: RowSpan, second: RowSpan): boolean {
   return first.firstRow === second.firstRow && first.lastRow === second.lastRow;
 }

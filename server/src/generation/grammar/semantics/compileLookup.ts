@@ -2,6 +2,7 @@ import { createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { isIdentifierLabel, isTierLabel } from '../vocabulary/nouns.ts';
 import { type Area, isSingleColumn, isSingleRow } from './areas.ts';
+import { getBindings, getFieldType, type ResolvedField } from './bindings.ts';
 import { compileCondition, toNumericMask } from './compileCondition.ts';
 import { compileValue, inCurrentRow } from './compileValue.ts';
 import {
@@ -20,13 +21,7 @@ import { catchError, compileSearch, type Search } from './lookupForms.ts';
 import { dependsOnRows, getRangeAreas, needsBoundedRows } from './rangeScope.ts';
 import { assertUnambiguous, assertValid, type Reading } from './Reading.ts';
 import { isSameSubject } from './resolveCondition.ts';
-import {
-  getBindings,
-  getFieldType,
-  getValueType,
-  type ResolvedField,
-  resolveField,
-} from './resolveField.ts';
+import { getValueType, resolveField } from './resolveField.ts';
 import { type RowQuery, type RowSet, selectRows } from './rowSet.ts';
 import { type Scope, toRowScope } from './scope.ts';
 import { type Calculation, createScalar, type Field, type Value } from './values.ts';

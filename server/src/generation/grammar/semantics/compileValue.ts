@@ -7,6 +7,7 @@ import {
 } from '../../../formula/syntax/builders.ts';
 import type { BinaryOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { type Area, isCell, isSingleRow, isVertical, toReferenceNode } from './areas.ts';
+import { getFieldType, type ResolvedField } from './bindings.ts';
 import {
   createRangeScope,
   dependsOnRows,
@@ -15,7 +16,7 @@ import {
   getStatedSpan,
 } from './rangeScope.ts';
 import { assertValid } from './Reading.ts';
-import { getFieldType, type ResolvedField, resolveField, resolveImplicit } from './resolveField.ts';
+import { resolveField, resolveImplicit } from './resolveField.ts';
 import { type Scope, toRowScope } from './scope.ts';
 import {
   type Calculation,

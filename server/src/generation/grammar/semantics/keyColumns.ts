@@ -1,15 +1,10 @@
 import { getHeadNoun } from '../vocabulary/nouns.ts';
 import { isCell, isSameColumn, isSingleColumn, isSingleRow, isVertical } from './areas.ts';
+import { type Binding, getBindings, getFieldType, type ResolvedField } from './bindings.ts';
 import { compare, type Condition } from './conditions.ts';
 import { findByLabel } from './labels.ts';
 import { assertValid, type Reading } from './Reading.ts';
-import {
-  type Binding,
-  findField,
-  getBindings,
-  getFieldType,
-  type ResolvedField,
-} from './resolveField.ts';
+import { findField } from './resolveField.ts';
 import { type Scope, toRowScope } from './scope.ts';
 import { createImplicitField, type Field, type Label, type Value } from './values.ts';
 

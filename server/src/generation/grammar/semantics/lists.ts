@@ -2,6 +2,7 @@ import { createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { buildTree } from '../../../formula/translation/engine/template.ts';
 import { type Area, isCell, isSingleColumn, isSingleRow, listColumnIndexes } from './areas.ts';
+import type { ResolvedField } from './bindings.ts';
 import { isFilled } from './compileAggregate.ts';
 import { compileCondition } from './compileCondition.ts';
 import { compileValue } from './compileValue.ts';
@@ -15,7 +16,7 @@ import {
 } from './rangeScope.ts';
 import { assertValid } from './Reading.ts';
 import { isLiteralEquality, isSameSubject } from './resolveCondition.ts';
-import { type ResolvedField, resolveField } from './resolveField.ts';
+import { resolveField } from './resolveField.ts';
 import { selectRows } from './rowSet.ts';
 import { type Scope, toRowScope } from './scope.ts';
 import { type ResolvedSortKey, resolveSortKey, type SortKey } from './sortKeys.ts';

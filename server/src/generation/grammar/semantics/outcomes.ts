@@ -1,12 +1,13 @@
 import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
 import { mentionsMoney } from '../vocabulary/nouns.ts';
 import { createColumnArea, isCell } from './areas.ts';
+import { getFieldType, getUnmentionedDeclarations } from './bindings.ts';
 import { applyOperator } from './compileValue.ts';
 import { type Condition, getTests } from './conditions.ts';
 import { createLabel } from './labels.ts';
 import { assertUnambiguous, assertValid } from './Reading.ts';
 import { isLiteralEquality, isSameSubject } from './resolveCondition.ts';
-import { findField, getFieldType, getUnmentionedDeclarations } from './resolveField.ts';
+import { findField } from './resolveField.ts';
 import type { Scope } from './scope.ts';
 import {
   createAreaField,

@@ -1,5 +1,6 @@
 import { isSingleColumn } from './areas.ts';
 import { type Condition, getConditionValues, getTests, join } from './conditions.ts';
+import { findImplicitField } from './inferField.ts';
 import {
   createRangeScope,
   dependsOnRows,
@@ -9,7 +10,6 @@ import {
 } from './rangeScope.ts';
 import { assertUnambiguous, assertValid } from './Reading.ts';
 import { resolveCondition } from './resolveCondition.ts';
-import { findImplicitField } from './resolveField.ts';
 import { type Scope, withSubject } from './scope.ts';
 import type { Value } from './values.ts';
 

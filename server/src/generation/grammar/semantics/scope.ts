@@ -1,8 +1,8 @@
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import type { RowSpan } from './areas.ts';
+import type { ResolvedField } from './bindings.ts';
 import type { Condition } from './conditions.ts';
 import type { Reading } from './Reading.ts';
-import type { ResolvedField } from './resolveField.ts';
 import type { Value } from './values.ts';
 
 /** The rows that the columns of one aggregate, list or lookup share. */

@@ -1,13 +1,9 @@
 import { isCell, isSingleColumn } from './areas.ts';
+import { getFieldType, isCompatibleType, type ResolvedField } from './bindings.ts';
 import { type Condition, getTests } from './conditions.ts';
 import { toColumnScope } from './rangeScope.ts';
 import { assertValid } from './Reading.ts';
-import {
-  getFieldType,
-  isCompatibleType,
-  type ResolvedField,
-  resolveField,
-} from './resolveField.ts';
+import { resolveField } from './resolveField.ts';
 import { type Scope, withSubject } from './scope.ts';
 import { createImplicitField, type Value } from './values.ts';
 

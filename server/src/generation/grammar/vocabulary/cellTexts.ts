@@ -46,6 +46,11 @@ export const RESULT_OPENERS = toWordSet(
   'longer shorter higher lower bigger smaller later earlier older same needs top too not no everyone',
 );
 
+/** Results that a number or letter completes: "Tier 2". */
+export const NUMBERED_RESULTS = toWordSet(
+  'top tier band level grade group zone class phase set stage year room table',
+);
+
 /** Reserved words that can still continue an unquoted result: "Sign up", "Keep going". */
 export const RESULT_PARTICLES = toWordSet(
   'up out off of now yet more going found missing listed needed match',

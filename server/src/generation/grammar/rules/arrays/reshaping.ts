@@ -1,15 +1,15 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phraseTable } from '../../parser/phrase.ts';
 import { isVertical, toReferenceNode } from '../../semantics/areas.ts';
+import type { ResolvedField } from '../../semantics/bindings.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
-import type { ResolvedField } from '../../semantics/resolveField.ts';
 import { acceptOptions, asSpill, computeDate, computeNumber } from '../../semantics/templates.ts';
 import { type Calculation, createScalar, type Value } from '../../semantics/values.ts';
 import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
 import { integer } from '../numbers.ts';
-import { phraseTable } from '../../parser/phrase.ts';
 import { cellField } from '../operations.ts';
 
 // Lists that change the shape of their ranges, or have no range.

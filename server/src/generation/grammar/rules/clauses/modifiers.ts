@@ -13,7 +13,8 @@ import { createList } from '../equalities.ts';
 import { label } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
 import { area } from '../references.ts';
-import { markedText, quotedText, resultText } from '../texts.ts';
+import { resultText } from '../resultTexts.ts';
+import { markedText, quotedText } from '../texts.ts';
 
 const DRAG =
   'drag|dragged|dragging|copy|copied|copying|fill|filled|filling|pull|pulled|pulling|autofill';

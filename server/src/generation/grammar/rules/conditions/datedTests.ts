@@ -1,8 +1,8 @@
 import { choice, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
+import { getBindings, getFieldType } from '../../semantics/bindings.ts';
 import { type Condition, defer, type Predicate } from '../../semantics/conditions.ts';
 import { assertValid } from '../../semantics/Reading.ts';
-import { getBindings, getFieldType } from '../../semantics/resolveField.ts';
 import { createImplicitField, type Label } from '../../semantics/values.ts';
 import { DATE_VERBS } from '../../vocabulary/nouns.ts';
 import { locate, location } from './invertedTests.ts';

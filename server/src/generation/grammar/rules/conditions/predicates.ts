@@ -2,6 +2,7 @@ import { chain, choice } from '../../parser/combinators.ts';
 import type { Parser } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { isCompatibleType } from '../../semantics/bindings.ts';
 import {
   compare,
   type Condition,
@@ -12,7 +13,6 @@ import {
   type Predicate,
 } from '../../semantics/conditions.ts';
 import { assertValid } from '../../semantics/Reading.ts';
-import { isCompatibleType } from '../../semantics/resolveField.ts';
 import { createImplicitField, type Label, type Value } from '../../semantics/values.ts';
 import { isIdentifierLabel } from '../../vocabulary/nouns.ts';
 import { IS } from '../../vocabulary/phrases.ts';

@@ -1,6 +1,10 @@
 import { choice } from '../../parser/combinators.ts';
 import { wrapped } from '../../parser/pattern.ts';
+import { isCell } from '../../semantics/areas.ts';
+import type { ResolvedField } from '../../semantics/bindings.ts';
 import { callFunction, compileRange } from '../../semantics/compileValue.ts';
+import { toColumnScope } from '../../semantics/rangeScope.ts';
+import { resolveField } from '../../semantics/resolveField.ts';
 import { createArgument, findRole } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import {
@@ -12,9 +16,6 @@ import {
 import { EXCLUDING } from '../../vocabulary/phrases.ts';
 import { defineOptions, mergeCategories } from '../operations.ts';
 import { area } from '../references.ts';
-import { isCell } from '../../semantics/areas.ts';
-import { toColumnScope } from '../../semantics/rangeScope.ts';
-import { type ResolvedField, resolveField } from '../../semantics/resolveField.ts';
 
 const HOLIDAYS = '[bank|public|company] (holidays|holiday [list|dates])|days off';
 

@@ -14,7 +14,7 @@ import { equalityAfterIs } from '../equalities.ts';
 import { field, rangeField } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { type Category, complement, condition, value } from '../nonterminals.ts';
-import { resultText } from '../texts.ts';
+import { resultText } from '../resultTexts.ts';
 import { branches, canStandAlone, nestedConditional, otherwise, THEN } from './branches.ts';
 import { fallbackResult, outcome } from './outcomes.ts';
 

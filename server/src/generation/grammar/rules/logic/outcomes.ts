@@ -9,13 +9,8 @@ import { booleanLiteral } from '../equalities.ts';
 import { freeLabel } from '../labels.ts';
 import { calculation, step } from '../nonterminals.ts';
 import { number, UNIT } from '../numbers.ts';
-import {
-  judgementText,
-  letterText,
-  lowerCaseText,
-  resultText,
-  unmarkedResultText,
-} from '../texts.ts';
+import { resultText, unmarkedResultText } from '../resultTexts.ts';
+import { judgementText, letterText, lowerCaseText } from '../texts.ts';
 
 const IT = '[it|them|that|cell|row|result]';
 

@@ -1,6 +1,7 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { getFieldType } from '../../semantics/bindings.ts';
 import { createLookup } from '../../semantics/compileLookup.ts';
 import {
   allowArrays,
@@ -11,7 +12,7 @@ import {
 import { compare, type Condition, join, joinOptional } from '../../semantics/conditions.ts';
 import { toColumnScope } from '../../semantics/rangeScope.ts';
 import { assertValid } from '../../semantics/Reading.ts';
-import { findField, getFieldType, getValueType } from '../../semantics/resolveField.ts';
+import { findField, getValueType } from '../../semantics/resolveField.ts';
 import {
   createImplicitField,
   createScalar,
@@ -29,7 +30,8 @@ import { type Category, rowFilter } from '../nonterminals.ts';
 import { ordinal, unit } from '../numbers.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { createRanked } from '../statistics.ts';
-import { NO_SUBJECT, PERSON, singularField } from './lookups.ts';
+import { PERSON } from './lookups.ts';
+import { NO_SUBJECT, singularField } from './resultColumns.ts';
 
 /** The row in which `measure` is highest or lowest. */
 interface Extreme {

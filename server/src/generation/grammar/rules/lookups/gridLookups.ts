@@ -1,8 +1,7 @@
 import { createCall, createNumber } from '../../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../../formula/syntax/nodes.ts';
-import { choice, optional } from '../../parser/combinators.ts';
-import type { ParseInput } from '../../parser/Parser.ts';
-import { pattern, wrapped } from '../../parser/pattern.ts';
+import { choice, optional, requireToken } from '../../parser/combinators.ts';
+import { after, pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import {
   type Area,
@@ -12,11 +11,11 @@ import {
   isSingleRow,
   isVertical,
 } from '../../semantics/areas.ts';
+import { getBindings, getStatedAreas } from '../../semantics/bindings.ts';
 import { compileRange, compileValue } from '../../semantics/compileValue.ts';
 import type { Key } from '../../semantics/keyColumns.ts';
 import { findByLabel } from '../../semantics/labels.ts';
 import { assertValid, type Reading } from '../../semantics/Reading.ts';
-import { getBindings } from '../../semantics/resolveField.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { createAreaField, createScalar, type Value } from '../../semantics/values.ts';
 import { functionName } from '../aggregates.ts';
@@ -56,11 +55,7 @@ function findOnlyArea(areas: Area[], isAccepted: (area: Area) => boolean): Area 
 
 /** The row labels, the column headers and the cells between them, told apart by their shapes. */
 function findGrid(reading: Reading): Grid {
-  const areas = reading.facts.flatMap(
-    (fact) =>
-      (['mention', 'declaration', 'table'].includes(fact.kind) && 'area' in fact && fact.area) ||
-      [],
-  );
+  const areas = getStatedAreas(reading);
   const [row, column] = [findOnlyArea(areas, isVertical), findOnlyArea(areas, isHorizontal)];
   assertValid(row && column, 'no row labels and column headers');
 
@@ -187,7 +182,7 @@ const headedColumn = choice(
 
 function aggregateHeadedColumn([name, header]: [string, Key]): Value {
   return createScalar('number', (scope) => {
-    const areas = scope.reading.facts.flatMap((fact) => ('area' in fact && fact.area) || []);
+    const areas = getStatedAreas(scope.reading);
     const [block, headers] = [findOnlyArea(areas, isBlock), findOnlyArea(areas, isHorizontal)];
     assertValid(block && headers?.firstColumn === block.firstColumn, 'no block under headers');
 
@@ -200,11 +195,10 @@ function aggregateHeadedColumn([name, header]: [string, Key]): Value {
   });
 }
 
-function hasHeaderRange(_result: unknown, { tokens }: ParseInput): boolean {
-  return tokens.some((current) => current.kind === 'reference' && isHorizontal(current.area));
-}
-
-const withHeaderRange = phrase('').filter(hasHeaderRange);
+/** Without a row of headers, these wordings would only crowd out the parses of other lookups. */
+const withHeaderRange = requireToken(
+  (current) => current.kind === 'reference' && isHorizontal(current.area),
+);
 
 export const gridLookups: Category = {
   operands: [
@@ -224,5 +218,5 @@ export const gridLookups: Category = {
     pattern`(${TWO_WAY}) [over|on|of|in] ${rangeField} [:|,|.|-] ${gridKeys}`.map(([, keys]) =>
       lookUpInGrid(keys),
     ),
-  ].map((parser) => pattern`${withHeaderRange} ${parser}`.map(([, found]) => found)),
+  ].map((parser) => after(withHeaderRange, parser)),
 };

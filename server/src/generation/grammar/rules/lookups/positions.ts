@@ -3,25 +3,30 @@ import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
+import { getFieldType } from '../../semantics/bindings.ts';
 import { createLookup } from '../../semantics/compileLookup.ts';
 import { compileRange, compileValue } from '../../semantics/compileValue.ts';
+import type { Predicate } from '../../semantics/conditions.ts';
 import type { Key } from '../../semantics/keyColumns.ts';
 import { assertValid } from '../../semantics/Reading.ts';
-import { getFieldType } from '../../semantics/resolveField.ts';
 import { createScalar, type Field, type Value } from '../../semantics/values.ts';
 import { compareWithZero, IS_FILLED } from '../complements.ts';
 import { predicate } from '../conditions/predicates.ts';
 import { rangeField } from '../fields.ts';
 import { key } from '../keys.ts';
 import { type Category, complement } from '../nonterminals.ts';
-import { integer, ordinal } from '../numbers.ts';
+import { ordinal } from '../numbers.ts';
+import { columnNumber, rowNumber } from './resultColumns.ts';
+
+// Where a value is in a list, and which value is at a position.
 
 const line = rangeField.filter(
   ({ area }) => area !== null && (isSingleColumn(area) || isSingleRow(area)),
 );
+const boundedField = rangeField.filter(({ area }) => area !== null && area.firstRow !== null);
 
 /** `origin` is "sheet" for a row number, and "range" for a position that counts from its start. */
-function findPosition({ value }: Key, range: Field, origin: 'sheet' | 'range'): Value {
+function findPosition([{ value }, range]: [Key, Field], origin: 'sheet' | 'range'): Value {
   return createScalar('number', (scope) => {
     const rangeNode = compileRange(range, scope, 'wholeColumn');
     assertValid(rangeNode.type === 'reference', 'not a range');
@@ -34,76 +39,71 @@ function findPosition({ value }: Key, range: Field, origin: 'sheet' | 'range'): 
 
 const keyInLine = pattern`${key} [is|appears|sits|first appears] [on|at|in] (in|within|on|of) ${line} [on|in]`;
 
-const FILLED = '[not (blank|empty)|filled [in]]';
-const ENTRY = '[value|entry|cell|thing|item|one] [entered|typed|filled in]';
+const rowOfKey = choice(
+  wrapped`(row [number] (of|for|where)|(what|which) row [number] [is|does|has]) ${keyInLine}`,
+  pattern`[in|on] (what|which) row [number] (in|of) ${line} (has|contains|is) ${key} [in|on]`.map(
+    ([range, found]): [Key, Field] => [found, range],
+  ),
+).filter(([, { area }]) => area !== null && isSingleColumn(area));
 
-/** "The last date" is more likely the latest one. */
-const entryLine = wrapped`${FILLED} ${ENTRY} [in|of|from] ${line}`.filter(
-  (range) => getFieldType(range) !== 'date' && !/^name/.test(range.label?.text ?? ''),
+/** From column A on, a column's number is also its position. */
+const columnOfKey =
+  wrapped`(column number (of|for|where)|(what|which) column number [is|has]) ${keyInLine}`.filter(
+    ([, { area }]) => area?.firstColumn === 1 && isSingleRow(area),
+  );
+
+const positionOfKey = choice(
+  rowOfKey.map((parts) => findPosition(parts, 'sheet')),
+  choice(columnOfKey, wrapped`(position of|what position is) ${keyInLine}`).map((parts) =>
+    findPosition(parts, 'range'),
+  ),
 );
 
-function findEntry(range: Field, occurrence: 1 | 'last'): Value {
-  return createLookup({
-    query: { values: [range], condition: IS_FILLED.apply(range) },
-    occurrence,
-  });
+const FILLED = 'not (blank|empty)|filled [in]';
+const ENTRY = '[value|entry|cell|thing|item|one] [entered|typed|filled in] [in|of|from]';
+
+function findEntry(occurrence: 1 | 'last', found: Predicate, range: Field): Value {
+  return createLookup({ query: { values: [range], condition: found.apply(range) }, occurrence });
 }
 
-const firstOrLast = choice<1 | 'last'>(
+const end = choice<1 | 'last'>(
   phrase('first').map(() => 1),
   phrase('last').map(() => 'last'),
 );
+const quality = choice(
+  complement,
+  phrase('not zero').map(() => compareWithZero('<>')),
+);
 
-export const positions: Category = {
-  operands: [
-    choice(
-      wrapped`row [number] (of|for|where) ${keyInLine}`,
-      wrapped`(what|which) row [number] [is|does|has] ${keyInLine}`,
-      pattern`[in|on] (what|which) row [number] (in|of) ${line} (has|contains|is) ${key} [in|on]`.map(
-        ([range, found]): [Key, Field] => [found, range],
-      ),
-    )
-      .filter(([, { area }]) => area !== null && isSingleColumn(area))
-      .map(([found, range]) => findPosition(found, range, 'sheet')),
-    choice(
-      wrapped`column number (of|for|where) ${keyInLine}`,
-      wrapped`(what|which) column number [is|has] ${keyInLine}`,
-    )
-      .filter(([, { area }]) => area?.firstColumn === 1 && isSingleRow(area))
-      .map(([found, range]) => findPosition(found, range, 'range')),
-    wrapped`(position of|what position is) ${keyInLine}`.map(([found, range]) =>
-      findPosition(found, range, 'range'),
-    ),
-    pattern`${firstOrLast} ${choice(
-      complement,
-      phrase('not zero').map(() => compareWithZero('<>')),
-    )} ${ENTRY} [in|of|from] ${line}`.map(([occurrence, found, range]) =>
-      createLookup({ query: { values: [range], condition: found.apply(range) }, occurrence }),
-    ),
-    pattern`[value|cell|number] (in|at) ${choice(wrapped`row ${integer}`, wrapped`${ordinal} row`)} [,|and] ${choice(wrapped`column ${integer}`, wrapped`${ordinal} column`)} (of|in) ${rangeField.filter(({ area }) => area !== null && area.firstRow !== null)}`.map(
-      ([row, column, block]) =>
-        createScalar('unknown', (scope) =>
-          createCall('INDEX', [
-            compileRange(block, scope, 'wholeColumn'),
-            createNumber(row),
-            createNumber(column),
-          ]),
-        ),
-    ),
-    pattern`${firstOrLast} ${ENTRY} [in|of|from] ${line} (that|which) ${predicate.filter(({ type }) => type !== 'text')}`.map(
-      ([occurrence, range, found]) =>
-        createLookup({ query: { values: [range], condition: found.apply(range) }, occurrence }),
-    ),
-    wrapped`(last|final|bottom) ${entryLine}`.map((range) => findEntry(range, 'last')).withCost(1),
-    wrapped`first (not (blank|empty)|filled [in]) ${ENTRY} (in|of|from) ${line}`.map((range) =>
-      findEntry(range, 1),
-    ),
-    pattern`${ordinal} ${ENTRY} [in|of|from] ${line.filter(({ area }) => area?.firstRow !== null)}`
-      .map(([position, range]) =>
-        createScalar('unknown', (scope) =>
-          createCall('INDEX', [compileRange(range, scope, 'wholeColumn'), createNumber(position)]),
-        ),
-      )
-      .withCost(3),
-  ],
-};
+/** "The last date" is more likely the latest one, and "the last name" a surname. */
+const entryLine = line.filter(
+  (range) => getFieldType(range) !== 'date' && !range.label?.text.startsWith('name'),
+);
+
+const endEntry = choice(
+  wrapped`(last|final|bottom) [${FILLED}] ${ENTRY} ${entryLine}`
+    .map((range) => findEntry('last', IS_FILLED, range))
+    .withCost(1),
+  wrapped`first ${FILLED} ${ENTRY} ${line}`.map((range) => findEntry(1, IS_FILLED, range)),
+  pattern`${end} ${quality} ${ENTRY} ${line}`.map((parts) => findEntry(...parts)),
+  pattern`${end} ${ENTRY} ${line} (that|which) ${predicate}`.map(([occurrence, range, found]) =>
+    found.type === 'text' ? null : findEntry(occurrence, found, range),
+  ),
+);
+
+function readAt(range: Field, indexes: number[]): Value {
+  return createScalar('unknown', (scope) =>
+    createCall('INDEX', [compileRange(range, scope, 'wholeColumn'), ...indexes.map(createNumber)]),
+  );
+}
+
+const entryAt = choice(
+  pattern`${ordinal} ${ENTRY} ${line}`
+    .map(([index, range]) => (range.area?.firstRow ? readAt(range, [index]) : null))
+    .withCost(3),
+  pattern`[value|cell|number] (in|at) ${rowNumber} [,|and] ${columnNumber} (of|in) ${boundedField}`.map(
+    ([row, column, block]) => readAt(block, [row, column]),
+  ),
+);
+
+export const positions: Category = { operands: [positionOfKey, endEntry, entryAt] };

@@ -1,0 +1,97 @@
+import { choice, optional } from '../../parser/combinators.ts';
+import { pattern, wrapped } from '../../parser/pattern.ts';
+import { isSingleRow } from '../../semantics/areas.ts';
+import { createLookup, type Lookup } from '../../semantics/compileLookup.ts';
+import { type Condition, getTests } from '../../semantics/conditions.ts';
+import {
+  createAreaField,
+  createImplicitField,
+  type Field,
+  type Value,
+} from '../../semantics/values.ts';
+import { rangeField } from '../fields.ts';
+import { label } from '../labels.ts';
+import { integer, ordinal } from '../numbers.ts';
+import type { RowSearch } from './lookupSearches.ts';
+
+// "... and return column C": the second half of a lookup.
+
+const RETURN = `return|returns|returning|give|gives|giving|get|gets|(bring|brings) [back|over|in|across]
+  |pull [back|in|out|over|through|across]|pulls|show|shows|fetch|grab|output|display|tell|copy [over]
+  |retrieve|fill in|[i] (want|need)|take|spit out|read|result [is]`;
+
+export const MATCHING = `[me] [back] [its|their|that [person 's|row 's]|his|her]
+  [matching|corresponding|associated]`;
+
+const FROM = '[value|what is|whatever is] [in|from]';
+
+const FROM_THAT_ROW = `[(from|in|on|for|of) (that|same|matching) (row|line)|next to it|beside it|for it
+  |there|back|(under|below) it]`;
+
+/** The returned column is never the subject of "for Acme". */
+export const NO_SUBJECT = createImplicitField('unknown');
+
+export function lookUp(
+  result: Value,
+  found: Condition,
+  options: Omit<Lookup, 'query'> = {},
+): Value {
+  return createLookup({
+    query: { values: [result], condition: found, subject: NO_SUBJECT },
+    ...options,
+  });
+}
+
+/** A plural asks for a list or a total. */
+export const singularField = rangeField.filter(
+  ({ label: name }) =>
+    !name?.isPlural ||
+    /^(hours|points|miles|minutes|days|terms|credits|calories)$/i.test(name.text),
+);
+
+export const columnNumber = choice(
+  wrapped`column [number|index] ${integer}`,
+  wrapped`${ordinal} column`,
+);
+export const rowNumber = choice(wrapped`row ${integer}`, wrapped`${ordinal} row`);
+
+export type ResultColumn = { field: Field } | { columnNumber: number } | { rowNumber: number };
+
+function getTableColumn({ table }: RowSearch, position: number): Field | null {
+  const columnIndex = (table?.firstColumn ?? 0) + position - 1;
+  const isInTable = table && position > 0 && columnIndex <= table.lastColumn;
+  return isInTable
+    ? createAreaField({ ...table, firstColumn: columnIndex, lastColumn: columnIndex })
+    : null;
+}
+
+/** The part of row `rowIndex` that lies under the searched headers. */
+function getRowBelow({ condition: found, table }: RowSearch, rowIndex: number): Field | null {
+  const [test] = getTests(found);
+  const area = test?.subject.kind === 'field' ? test.subject.area : null;
+  // In a table that starts below row 1, "row 3" can count from the sheet or from the table.
+  const isUnambiguous = area && isSingleRow(area) && (!table || table.firstRow === 1);
+  return isUnambiguous ? createAreaField({ ...area, firstRow: rowIndex, lastRow: rowIndex }) : null;
+}
+
+function getResultField(search: RowSearch, column: ResultColumn): Field | null {
+  if ('field' in column) return column.field;
+  return 'columnNumber' in column
+    ? getTableColumn(search, column.columnNumber)
+    : getRowBelow(search, column.rowNumber);
+}
+
+export function completeLookup([search, column]: [RowSearch, ResultColumn]): Value | null {
+  const result = getResultField(search, column);
+  return result && lookUp(result, search.condition, { occurrence: search.occurrence });
+}
+
+const resultColumn = choice<ResultColumn>(
+  wrapped`${FROM} ${rangeField}`.map((found) => ({ field: found })),
+  pattern`${optional(label)} [,] ${FROM} [\(] ${columnNumber} [\)]`.map(([, position]) => ({
+    columnNumber: position,
+  })),
+  pattern`${optional(label)} ${FROM} ${rowNumber}`.map(([, position]) => ({ rowNumber: position })),
+);
+
+export const returnClause = wrapped`[,|.|->] [and|then|and then|to] [${RETURN}] ${MATCHING} ${resultColumn} ${FROM_THAT_ROW}`;
