@@ -20,7 +20,10 @@ function generateFormula(
 ): Candidate | Refusal {
   const refuse = (details: RephraseDetails): Refusal => ({
     status: 'refused',
-    details: { ...details, suggestion: findSuggestion(request.description) },
+    details: {
+      ...details,
+      suggestion: findSuggestion(request.description, request.dialect.target),
+    },
   });
 
   const interpretation = interpretDescription(request);

@@ -17,6 +17,8 @@ interface ExecutionContext {
   sheets: SheetData[];
   position: CellPosition;
   evaluator: FormulaEvaluator;
+  /** Drops the last rows of a list if they only copy the empty rows below the example. */
+  omitsEmptyRows?: boolean;
 }
 
 /** A reference to an empty cell shows nothing in Sheets, and 0 in Excel and Numbers. */
@@ -28,7 +30,7 @@ function resolveEmptyCells(rows: ComputedValue[][], target: Target): ComputedVal
 /** Evaluates `trees`, which are in the dialect of `target`, in one workbook. */
 export async function executeFormulas(
   trees: FormulaNode[],
-  { target, sheets, position, evaluator }: ExecutionContext,
+  { target, sheets, position, evaluator, omitsEmptyRows }: ExecutionContext,
   { isFillDown = false } = {},
 ): Promise<EvaluationResult[]> {
   const translations = trees.map((tree) => translateToCanonical(tree, target));
@@ -41,7 +43,8 @@ export async function executeFormulas(
   return translations.map((translation) => {
     const result = 'tree' in translation ? results.shift() : undefined;
     if (result?.status !== 'computed') return result ?? { status: 'unavailable' };
-    return { status: 'computed', rows: resolveEmptyCells(result.rows, target) };
+    const rows = omitsEmptyRows ? trimEmptyRows(result.rows) : result.rows;
+    return { status: 'computed', rows: resolveEmptyCells(rows, target) };
   });
 }
 

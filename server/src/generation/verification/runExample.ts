@@ -82,7 +82,8 @@ export async function runExample(
   }
 
   const position = getFormulaPosition(getPlacement(tree, candidate));
-  const context = { target, sheets: input.sheets, position, evaluator };
+  const omitsEmptyRows = input.expectedRows === null;
+  const context = { target, sheets: input.sheets, position, evaluator, omitsEmptyRows };
   const result = await executeFilledFormula(tree, input.filledRowCount, context);
 
   if (result.status === 'unavailable') return { status: 'omitted' };

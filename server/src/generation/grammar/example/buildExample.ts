@@ -1,16 +1,16 @@
-import { formatAddress } from '../../../formula/evaluation/cellAddress.ts';
-import { toCellValue } from '../../../formula/evaluation/cellValues.ts';
-import type { CellType, SheetData } from '../../../formula/evaluation/types.ts';
+import type { CellType } from '../../../formula/evaluation/types.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findCalls, findNodes } from '../../../formula/syntax/traverse.ts';
 import type { ExampleInput } from '../../types.ts';
 import type { CompiledReading } from '../semantics/compileReading.ts';
-import type { Label } from '../semantics/values.ts';
-import { findConstraints } from './constraints.ts';
+import { estimateValue } from '../semantics/estimateValue.ts';
+import { readsOneCell } from '../semantics/workedExamples.ts';
+import { type Constraints, findConstraints } from './constraints.ts';
+import { createSheets, hasHeaderRow } from './createSheets.ts';
 import { fillSeries } from './fillSeries.ts';
-import { isHorizontal, Layout, MAX_ROW_COUNT, type Series } from './Layout.ts';
+import { Layout, MAX_ROW_COUNT, type Series } from './Layout.ts';
 import { normalizeLookups } from './lookups.ts';
-import type { Sample } from './samples.ts';
+import { type Sample, SAMPLES } from './samples.ts';
 import { findLabel, selectSamples } from './selectSamples.ts';
 
 /** Enough for a calculation that treats every row alike. */
@@ -18,6 +18,19 @@ const MIN_ROW_COUNT = 3;
 
 /** The engine runs neither. */
 const UNEVALUATED_FUNCTIONS = ['QUERY', 'IMPORTRANGE'];
+
+const TEXT_FUNCTIONS = [
+  'LEFT',
+  'RIGHT',
+  'MID',
+  'LEN',
+  'SUBSTITUTE',
+  'TEXTBEFORE',
+  'TEXTAFTER',
+  'TEXTSPLIT',
+  'REGEXEXTRACT',
+  'REGEXREPLACE',
+];
 
 /** The index of the argument whose values, and so whose types, each function returns. */
 const RESULT_ARGUMENT_INDEXES = new Map(
@@ -41,22 +54,6 @@ function findResultSeries(node: FormulaNode, layout: Layout): Series[] {
   return argument ? findResultSeries(argument, layout) : [];
 }
 
-function toHeader(label: Label | null, sample: Sample): string {
-  return label ? label.text.charAt(0).toUpperCase() + label.text.slice(1) : sample.header;
-}
-
-/** Row 1 gets a header above each column of data, and above an input cell that is alone in row 2. */
-function needsHeader(series: Series, layout: Layout): boolean {
-  const [first] = series.positions;
-  const isShared = layout.series.some(
-    (other) =>
-      other !== series &&
-      other.sheetName === series.sheetName &&
-      other.positions.some(({ columnIndex }) => columnIndex === first?.columnIndex),
-  );
-  return !isShared && !isHorizontal(series) && first?.rowIndex !== 1;
-}
-
 function countFilledRows(tree: FormulaNode, layout: Layout): number {
   const counts = findNodes(tree, 'reference')
     .filter((reference) => layout.isMoving(reference))
@@ -78,48 +75,68 @@ function getRowCount(tree: FormulaNode): number {
   return hasRange || hasBranches ? MAX_ROW_COUNT : MIN_ROW_COUNT;
 }
 
+/** A criterion that compares with a number or date never matches an empty cell. */
+function countsEmptyCell(test: FormulaNode): boolean {
+  const isOrdering = test.type === 'binary' && test.operator !== '=' && test.operator !== '<>';
+  return !isOrdering && estimateValue(test, () => null) === true;
+}
+
+/** The empty rows below the example would be part of the count, and its result a puzzle. */
+function countsUnseenRows(tree: FormulaNode, { tests }: Constraints): boolean {
+  const isCount = findCalls(tree, ['COUNTBLANK', 'COUNTIF', 'COUNTIFS']).length > 0;
+  const hasUnseenRows = findNodes(tree, 'reference').some(
+    ({ start, end }) => (end?.row?.index ?? 0) - (start.row?.index ?? 0) >= MAX_ROW_COUNT,
+  );
+  return isCount && hasUnseenRows && tests.length > 0 && tests.every(countsEmptyCell);
+}
+
+/** "A2 looks like AB-123" is a better example than any other text. */
+function getTypedTexts({ tree, reading }: CompiledReading): string[] {
+  const readsText = findCalls(tree, TEXT_FUNCTIONS).length > 0;
+  return readsText && readsOneCell(tree) ? reading.getFacts('sample').map(({ text }) => text) : [];
+}
+
+function getResultTypes(
+  compiled: CompiledReading,
+  series: Series[],
+  samples: Map<Series, Sample>,
+): CellType[] {
+  const copiedTypes = series.flatMap((found) => samples.get(found)?.type ?? []);
+  if (copiedTypes.length > 0) return copiedTypes;
+  return [compiled.resultType === 'unknown' ? 'number' : compiled.resultType];
+}
+
 /**
- * Builds a small sheet on which the formula of `reading` shows what it does. `isFillDown` refers
+ * Builds a small sheet on which the formula of `compiled` shows what it does. `isFillDown` refers
  * to the translated formula, which in old Excel is filled down in place of a spill.
  */
 export function buildExample(compiled: CompiledReading, isFillDown: boolean): ExampleInput | null {
   const tree = normalizeLookups(compiled.tree);
-  if (findCalls(tree, UNEVALUATED_FUNCTIONS).length > 0) return null;
-
   const hasMovingCells = compiled.placementKind === 'fillDown';
-  const layout = new Layout(tree, hasMovingCells, getRowCount(tree));
+  const typedTexts = getTypedTexts(compiled);
+  const layout = new Layout(
+    tree,
+    hasMovingCells,
+    Math.min(typedTexts.length || Infinity, getRowCount(tree)),
+  );
   const constraints = findConstraints(tree, layout);
+  if (findCalls(tree, UNEVALUATED_FUNCTIONS).length > 0 || countsUnseenRows(tree, constraints))
+    return null;
+
   const { usages } = compiled.reading;
   const samples = selectSamples({ tree, layout, constraints, usages });
   const values = fillSeries(samples, { layout, constraints, isFillDown: hasMovingCells });
-  const hasHeaderRow = layout.series.every(
-    (series) => series.positions[1]?.rowIndex !== 2 || isHorizontal(series),
-  );
+  const filled = [...samples].map(([series, sample]) => ({
+    series,
+    label: findLabel(series, usages),
+    sample: typedTexts.length > 0 ? SAMPLES.sentence : sample,
+    values: typedTexts.length > 0 ? typedTexts : (values.get(series) ?? []),
+  }));
 
-  const sheets: SheetData[] = [
-    null,
-    ...new Set(layout.series.flatMap(({ sheetName }) => sheetName ?? [])),
-  ].map((name) => ({ name, cells: {} }));
-  for (const [series, sample] of samples) {
-    const cells = sheets.find(({ name }) => name === series.sheetName)?.cells ?? {};
-    series.positions.forEach((position, index) => {
-      const cell = toCellValue(values.get(series)?.[index] ?? null, sample.type);
-      if (cell) cells[formatAddress(position)] = cell;
-      if (index === 0 && hasHeaderRow && needsHeader(series, layout)) {
-        const value = toHeader(findLabel(series, usages), sample);
-        cells[formatAddress({ ...position, rowIndex: 1 })] = { type: 'text', value };
-      }
-    });
-  }
-
-  const copiedTypes = findResultSeries(tree, layout).flatMap(
-    (series) => samples.get(series)?.type ?? [],
-  );
-  const statedType: CellType = compiled.resultType === 'unknown' ? 'number' : compiled.resultType;
   return {
-    sheets,
-    hasHeaderRow,
-    resultTypes: copiedTypes.length > 0 ? copiedTypes : [statedType],
+    sheets: createSheets(filled),
+    hasHeaderRow: hasHeaderRow(filled),
+    resultTypes: getResultTypes(compiled, findResultSeries(tree, layout), samples),
     filledRowCount: isFillDown ? countFilledRows(tree, layout) : 1,
     expectedRows: null,
   };

@@ -4,7 +4,7 @@ import { createBinary, createNumber, createString } from '../../../formula/synta
 import { getNumberValue, isOmitted } from '../../../formula/syntax/literals.ts';
 import type { CallNode, ComparisonOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { isComparisonOperator } from '../../../formula/syntax/precedence.ts';
-import { findCalls, getChildren } from '../../../formula/syntax/traverse.ts';
+import { findCalls, findNodes, getChildren, mapTree } from '../../../formula/syntax/traverse.ts';
 import { buildTree } from '../../../formula/translation/engine/template.ts';
 import type { Layout, Series } from './Layout.ts';
 
@@ -28,6 +28,8 @@ export interface Constraints {
   /** True if the formula has a result for a key that is not found. */
   handlesMissingKey: boolean;
 }
+
+type Match = [range: FormulaNode, key: FormulaNode];
 
 const TEST_FUNCTIONS = ['ISNUMBER', 'ISEVEN', 'ISODD', 'EXACT'];
 const GROUPING_FUNCTIONS = ['UNIQUE', 'MODE'];
@@ -70,34 +72,77 @@ function isTest(node: FormulaNode): boolean {
 function findTests(node: FormulaNode): FormulaNode[] {
   const isNegation = node.type === 'call' && node.name === 'NOT';
   const innerTests = isNegation && isTest(node) ? [] : getChildren(node).flatMap(findTests);
-  const criteria = node.type === 'call' ? findCriterionTests(node) : [];
-  const tests = [...criteria, ...innerTests];
+  const impliedTests = node.type === 'call' ? findImpliedTests(node) : [];
+  const tests = [...impliedTests, ...innerTests];
   return tests.length === 0 && isTest(node) ? [node] : tests;
 }
 
-function findCriterionTests(call: CallNode): FormulaNode[] {
-  if (call.name === 'COUNTBLANK') return [buildTree`${call.args}=""`];
-
-  return getCriteria(call).flatMap((criterion) => {
+function listCriteria(call: CallNode): Match[] {
+  return getCriteria(call).flatMap((criterion): Match[] => {
     const range = call.args[call.args.indexOf(criterion) - 1];
-    return range ? toTest(range, criterion) : [];
+    return range ? [[range, criterion]] : [];
   });
 }
 
-/** Turns `range=cell` into a link. Returns false for any other test. */
-function addEqualityLink(test: FormulaNode, layout: Layout, constraints: Constraints): boolean {
-  if (test.type !== 'binary' || test.operator !== '=') return false;
+/** The comparisons that a function makes without an operator. */
+function findImpliedTests(call: CallNode): FormulaNode[] {
+  const [subject, ...others] = call.args;
+  if (!subject) return [];
+  if (call.name === 'COUNTBLANK') return [buildTree`${subject}=""`];
+  if (call.name === 'SWITCH') {
+    const cases = others.filter((_, index) => index % 2 === 0 && index < others.length - 1);
+    return cases.map((found) => createBinary('=', subject, found));
+  }
+
+  const [bound] = others;
+  const isBounded = /^M(IN|AX)$/.test(call.name) && bound && getNumberValue(bound) !== null;
+  if (isBounded) return [createBinary('>', subject, bound)];
+  return listCriteria(call).flatMap(([range, criterion]) =>
+    criterion.type === 'reference' ? [] : toTest(range, criterion),
+  );
+}
+
+/** A test of a looked-up value is a test of the column that it comes from. */
+function replaceLookups(test: FormulaNode): FormulaNode {
+  return mapTree(test, (node) => {
+    if (node.type !== 'call') return node;
+    if (node.name === 'XLOOKUP') return node.args[2] ?? node;
+    return node.name === 'INDEX' ? (node.args[0] ?? node) : node;
+  });
+}
+
+export function isBlankTest(test: FormulaNode): boolean {
+  return findNodes(test, 'string').some(({ value }) => value === '');
+}
+
+/** Links the cell or range `keyNode` to the range that is compared with it. */
+function addMatch([range, keyNode]: Match, layout: Layout, constraints: Constraints): void {
+  const [source] = layout.getSeries(range);
+  const [key] = layout.getSeries(keyNode);
+  if (!source || !key) return;
+
+  if (key !== source) constraints.links.push({ key, source, isApproximate: false });
+  if (key === source || key.positions.length === 1) constraints.groupColumns.add(source);
+}
+
+/** Returns null unless `test` is `range=cell`. */
+function toMatch(test: FormulaNode): Match | null {
+  if (test.type !== 'binary' || test.operator !== '=') return null;
 
   const { left, right } = test;
   const isRangeAndCell =
     left.type === 'reference' && left.end && right.type === 'reference' && !right.end;
-  const [source] = layout.getSeries(left);
-  const [key] = layout.getSeries(right);
-  if (!source || !key || (!isRangeAndCell && key !== source)) return false;
+  return isRangeAndCell ? [left, right] : null;
+}
 
-  if (key !== source) constraints.links.push({ key, source, isApproximate: false });
-  if (key === source || key.positions.length === 1) constraints.groupColumns.add(source);
-  return true;
+/** `B2:B9<>""` beside another test of B only keeps empty rows out, which teaches nothing. */
+function isGuard(test: FormulaNode, tests: FormulaNode[], layout: Layout): boolean {
+  if (test.type !== 'binary' || test.operator !== '<>' || !isBlankTest(test)) return false;
+
+  const [series] = layout.getSeries(test.left);
+  return tests.some(
+    (other) => !isBlankTest(other) && series && layout.findSeries(other).includes(series),
+  );
 }
 
 function addLookup({ args }: CallNode, layout: Layout, constraints: Constraints): void {
@@ -115,10 +160,11 @@ function addLookup({ args }: CallNode, layout: Layout, constraints: Constraints)
 
 /** `tree` has passed through normalizeLookups. */
 export function findConstraints(tree: FormulaNode, layout: Layout): Constraints {
+  const tests = findTests(tree).map(replaceLookups);
   const lookups = findCalls(tree, ['XLOOKUP', 'XMATCH']);
   const groupedNodes = findCalls(tree, GROUPING_FUNCTIONS).flatMap(({ args }) => args[0] ?? []);
   const constraints: Constraints = {
-    tests: [],
+    tests: tests.filter((test) => !toMatch(test) && !isGuard(test, tests, layout)),
     links: [],
     keyColumns: new Set(),
     thresholdColumns: new Set(),
@@ -128,8 +174,9 @@ export function findConstraints(tree: FormulaNode, layout: Layout): Constraints 
       lookups.some(({ args }) => !isOmitted(args[3])),
   };
 
-  for (const test of findTests(tree)) {
-    if (!addEqualityLink(test, layout, constraints)) constraints.tests.push(test);
+  const matches = [...tests.map(toMatch), ...findNodes(tree, 'call').flatMap(listCriteria)];
+  for (const match of matches) {
+    if (match) addMatch(match, layout, constraints);
   }
   for (const lookup of lookups) addLookup(lookup, layout, constraints);
   return constraints;

@@ -1,11 +1,11 @@
 import type { ComputedValue } from '../../../formula/evaluation/types.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { findNodes } from '../../../formula/syntax/traverse.ts';
-import type { Constraints, Link } from './constraints.ts';
+import { type Constraints, isBlankTest, type Link } from './constraints.ts';
 import { estimateValue, getTodaySerial } from '../semantics/estimateValue.ts';
 import { type Layout, MAX_ROW_COUNT, type Series } from './Layout.ts';
 import { listCandidates, type Probe } from './listCandidates.ts';
 import type { Sample } from './samples.ts';
+import { findNodes } from '../../../formula/syntax/traverse.ts';
 
 /** This row passes every test, and it is the one that a lookup finds. */
 const FOUND_ROW_INDEX = 2;
@@ -28,7 +28,12 @@ function getSampleValues({ type, values }: Sample, rotation: number): ComputedVa
   const rotated = GROUP_INDEXES.map(
     (_, index) => values[(index + rotation) % MAX_ROW_COUNT] ?? null,
   );
-  return type === 'date' ? rotated.map((offset) => getTodaySerial() + Number(offset)) : rotated;
+  if (type === 'date') return rotated.map((offset) => getTodaySerial() + Number(offset));
+  if (type !== 'number') return rotated;
+
+  // Otherwise both columns would have the same total.
+  const increment = rotation * Math.floor(Math.min(...rotated.map(Number)) / 3);
+  return rotated.map((value) => Number(value) + increment);
 }
 
 /** Round numbers from zero to at least the highest of `values`. */
@@ -47,13 +52,15 @@ function createThresholds(
 
 function copyKeys({ key, source }: Link, { values, constraints }: Filling): ComputedValue[] {
   const sourceValues = values.get(source) ?? [];
-  const keys = KEY_ROW_INDEXES.map((index) => sourceValues[index] ?? sourceValues[0] ?? null);
+  // A second key of the same column finds another row.
+  const offset = constraints.links.filter(
+    (link) => link.source === source && values.has(link.key),
+  ).length;
+  const keys = KEY_ROW_INDEXES.map(
+    (index) => sourceValues[(index + offset) % sourceValues.length] ?? null,
+  );
   if (!constraints.handlesMissingKey || key.positions.length === 1) return keys;
   return keys.with(MISSING_KEY_ROW_INDEX, typeof keys[0] === 'number' ? 999 : 'Other');
-}
-
-function isBlankTest(test: FormulaNode): boolean {
-  return findNodes(test, 'string').some(({ value }) => value === '');
 }
 
 /** Groups `candidates` by the tests that they pass, with the group that passes the most first. */
@@ -94,8 +101,9 @@ function solveTests(
   for (const [rowIndex, sampleValue] of sample.values.entries()) {
     const probe: Probe = (node, candidate) =>
       estimateValue(node, (reference) => {
-        const [referenced] = filling.layout.getSeries(reference);
-        if (!referenced || referenced === series) return candidate;
+        const block = filling.layout.getSeries(reference);
+        const [referenced] = block;
+        if (!referenced || block.includes(series)) return candidate;
         return filling.values.get(referenced)?.[referenced.positions.length > 1 ? rowIndex : 0];
       });
 
@@ -133,7 +141,9 @@ function solveTests(
     useCounts[kind] += 1;
 
     const members = group?.members ?? [sampleValue];
-    chosen.push(members.find((member) => !chosen.includes(member)) ?? members[0] ?? null);
+    const isNew = (member: ComputedValue): boolean =>
+      chosen.every((earlier) => String(earlier).toLowerCase() !== String(member).toLowerCase());
+    chosen.push(members.find(isNew) ?? members[0] ?? null);
   }
   filling.testedCount += 1;
   return chosen;
@@ -154,10 +164,14 @@ function createValues(
     return createThresholds(sampleValues, sample, series.positions.length);
   }
 
-  // A test is solved for the last of its series, when the others have their values.
+  // A test is solved for the last of its series, when the others have their values, and for each
+  // column of a block.
   const tests = constraints.tests.filter((test) => {
     const unfilled = layout.findSeries(test).filter((other) => !values.has(other));
-    return unfilled.length === 1 && unfilled[0] === series;
+    const isBlockTest = findNodes(test, 'reference').some(
+      (node) => layout.getSeries(node).length > 1,
+    );
+    return unfilled.includes(series) && (unfilled.length === 1 || isBlockTest);
   });
   const baseValues = constraints.groupColumns.has(series)
     ? GROUP_INDEXES.map((index) => sampleValues[index] ?? null)

@@ -46,6 +46,7 @@ const ARGUMENT_SAMPLES = new Map<string, (Sample | null)[]>(
     TRIM: [SAMPLES.untidyName],
     'UPPER LOWER PROPER': [SAMPLES.mixedCaseName],
     VALUE: [SAMPLES.numericText],
+    REPT: [null, SAMPLES.rating],
     TEXTJOIN: [null, null, SAMPLES.firstName],
     UNIQUE: [SAMPLES.product],
     'SUMIF AVERAGEIF': [null, null, amount],
@@ -61,6 +62,12 @@ const SOURCE_INDEXES: Partial<Record<string, number>> = {
   INDEX: 0,
   FILTER: 0,
   IFERROR: 0,
+};
+
+const RESULT_SAMPLES: Partial<Record<string, Sample>> = {
+  TIME: time,
+  MONTH: SAMPLES.months,
+  YEAR: SAMPLES.calendarYear,
 };
 
 const MAX_SMALL_THRESHOLD = 100;
@@ -81,11 +88,14 @@ function getArgumentSamples(call: CallNode, inherited: Sample | null): (Sample |
   if (sourceIndex !== undefined)
     return call.args.map((_, index) => (index === sourceIndex ? inherited : null));
 
+  if (call.name === 'VALUE' && call.args[0]?.type === 'call') return [SAMPLES.numberedCode];
   if (call.name === 'TEXT') return [getFormatSample(second)];
   if (call.name === 'DATEDIF') {
     return [third?.type === 'string' && third.value === 'Y' ? birthDate : hireDate, endDate];
   }
   if (call.name.startsWith('ROUND') && (getNumberValue(second) ?? 0) < 0) return [SAMPLES.large];
+
+  if (inherited === SAMPLES.numberedCode) return [inherited];
 
   const samples = ARGUMENT_SAMPLES.get(call.name);
   if (samples) return samples;
@@ -99,7 +109,7 @@ function getCounterpartSample(node: FormulaNode): Sample | null {
   if (node.type === 'string') return node.value === '' ? null : SAMPLES.other;
   if (node.type === 'boolean') return SAMPLES.checkbox;
   if (node.type === 'postfix') return SAMPLES.percent;
-  if (node.type === 'call' && node.name === 'TIME') return time;
+  if (node.type === 'call' && node.name in RESULT_SAMPLES) return RESULT_SAMPLES[node.name] ?? null;
 
   const root = node.type === 'binary' ? node.left : node;
   if (root.type === 'call' && DATE_FUNCTIONS.includes(root.name)) return date;
@@ -113,13 +123,20 @@ function getOperandSamples(
   inherited: Sample | null,
 ): (Sample | null)[] {
   if (operator === '&') return [SAMPLES.firstName, SAMPLES.lastName];
-  if (operator === '*' || operator === '/' || operator === '^') return [amount, quantity];
+  if (operator === '^') return [SAMPLES.value, SAMPLES.years];
+  if (operator === '/' && (getNumberValue(right) ?? 0) > MAX_SMALL_THRESHOLD)
+    return [SAMPLES.large];
+  if (operator === '/' && getNumberValue(right) !== null) return [SAMPLES.value];
+  if (operator === '*' || operator === '/') return [amount, quantity];
 
   const [leftSample, rightSample] = [getCounterpartSample(right), getCounterpartSample(left)];
   if (operator === '=' || operator === '<>') return [leftSample, rightSample];
+  const isGrowthFactor = (operator === '+' || operator === '-') && getNumberValue(left) === 1;
+  if (isGrowthFactor) return [null, SAMPLES.interest];
   if (operator === '+') return [inherited ?? amount, amount];
   if (operator === '-' && findCalls(right, ['TODAY']).length > 0) return [dueDate];
-  if (operator === '-' && getNumberValue(right) !== null) return [inherited ?? amount];
+  if (operator === '-' && getNumberValue(right) !== null)
+    return [inherited?.type === 'date' ? inherited : leftSample];
   return [leftSample ?? amount, rightSample ?? amount];
 }
 

@@ -2,6 +2,7 @@ import type { CellType, ComputedValue } from '../../../formula/evaluation/types.
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findCalls, findNodes } from '../../../formula/syntax/traverse.ts';
 import { type Estimate, getTodaySerial } from '../semantics/estimateValue.ts';
+import { isBlankTest } from './constraints.ts';
 
 /** Estimates `node` with `candidate` in the cell that is being filled. */
 export type Probe = (node: FormulaNode, candidate: ComputedValue) => Estimate;
@@ -53,6 +54,7 @@ function listNumbers(
   const decimalCount = { date: 0, time: 9, percent: 4 }[type as string] ?? 2;
   return STEP_COUNTS.map((count) => threshold + count * getStep(threshold, type))
     .filter((value) => Math.sign(value) === Math.sign(threshold))
+    .filter((value) => type !== 'percent' || threshold >= 1 || value <= 1)
     .map((value) => Number(value.toFixed(decimalCount)));
 }
 
@@ -90,7 +92,7 @@ export function listCandidates(
 ): ComputedValue[] {
   const { type, sampleValue, rowIndex } = cell;
   const comparison = test.type === 'call' && test.name === 'NOT' ? (test.args[0] ?? test) : test;
-  if (findNodes(test, 'string').some(({ value }) => value === '')) return [];
+  if (isBlankTest(test)) return [];
   if (typeof sampleValue !== 'number') {
     const otherCell =
       comparison.type === 'binary'

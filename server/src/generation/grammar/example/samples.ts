@@ -37,18 +37,23 @@ const FIRST_NAMES =
 
 /** Where two samples share a noun or a value, the first is used. */
 export const SAMPLES = {
-  amount: createSample('number', 'Amount', 'amount sale revenue total', [480, 900, 150, 1200, 320]),
+  amount: createSample(
+    'number',
+    'Amount',
+    'amount sale revenue total rent',
+    [480, 900, 150, 1200, 320],
+  ),
   price: createSample('number', 'Price', 'price fee charge bill subtotal', [24.5, 60, 18, 125, 42]),
   cost: createSample(
     'number',
     'Cost',
-    'cost tip shipping discount rate wage',
+    'cost tip shipping discount rate hourly wage',
     [14, 45, 12, 80, 30],
   ),
   quantity: createSample(
     'number',
     'Units',
-    'quantity unit stock count item sold credit level day night guest weight',
+    'quantity unit stock count item sold credit level day night guest weight size goal visit distance mile km',
     [12, 20, 4, 30, 8],
   ),
   salary: createSample(
@@ -111,15 +116,15 @@ export const SAMPLES = {
     'date',
     'Due date',
     'due deadline expiry expiration renewal',
-    [12, 30, 3, 45, 21],
+    [12, -9, 30, 45, -21],
   ),
   endDate: createSample(
     'date',
     'End date',
     'end finish paid delivery delivered ship shipped',
-    [-29, -4, -66, -2, -101],
+    [-29, -131, -389, -2, -236],
   ),
-  date: createSample('date', 'Date', 'date', [-40, -18, -73, -5, -131]),
+  date: createSample('date', 'Date', 'date', [-40, -158, -396, -5, -271]),
   endTime: createTimes('End', 'end finish out', [17, 16.5, 18.25, 12, 15.75]),
   time: createTimes('Start', 'start in', [9, 8.5, 10, 7.75, 9.25]),
 
@@ -132,7 +137,7 @@ export const SAMPLES = {
   email: createTexts(
     'Email',
     'email',
-    'maria@example.com|Ben.C@example.org|priya@example.net|tom@example.com|aiko@example.org',
+    'maria@example.com|Ben.Carter@example.org|sales.team@example.net|tom@example.com|aiko@example.org',
   ),
   phone: createTexts(
     'Phone',
@@ -170,7 +175,11 @@ export const SAMPLES = {
     'region zone territory area branch store',
     'North|South|East|West|Central',
   ),
-  city: createTexts('City', 'city town location office', 'London|Paris|Boston|Madrid|Berlin'),
+  city: createTexts(
+    'City',
+    'city town location office destination',
+    'London|Paris|Boston|Madrid|Berlin',
+  ),
   country: createTexts('Country', 'country', 'France|Canada|Spain|Japan|Germany'),
   department: createTexts(
     'Department',
@@ -197,12 +206,12 @@ export const SAMPLES = {
   monthName: createTexts('Month', 'month', 'Jan|Feb|Mar|Apr|May'),
   sentence: createTexts(
     'Text',
-    'text description memo note comment sentence title',
+    'text description memo note comment sentence title subject',
     'call back on Monday morning|sent the new price list|waiting for a reply|order confirmed|ask about delivery dates',
   ),
   name: createTexts(
     'Name',
-    'name person student employee staff rep owner manager member player',
+    'name person student employee staff rep owner manager member player donor tenant guest agent driver teacher patient volunteer worker assignee',
     'Maria Lopez|Ben Carter|Priya Shah|Tom Novak|Aiko Mori',
   ),
   other: createTexts('Category', '', 'Other|Misc|General|Various|Unsorted'),
@@ -213,27 +222,14 @@ export const SAMPLES = {
   ),
   mixedCaseName: createTexts('Name', '', 'maria lopez|BEN CARTER|Priya shah|tom Novak|Aiko Mori'),
   numericText: createTexts('Text', '', '120|45|3080|7|615'),
-  compactDate: createTexts('Text', '', '20250314|20241102|20260125|20250730|20231209'),
+  numberedCode: createTexts('Code', '', 'INV-1042|INV-2318|INV-3907|INV-4475|INV-5120'),
+  surnameFirst: createTexts(
+    'Name',
+    '',
+    'Lopez, Maria|Carter, Ben|Shah, Priya|Novak, Tom|Mori, Aiko',
+  ),
+  group: createTexts('Class', 'class group room', '7A|7B|8A|8B|9A'),
+  channel: createTexts('Channel', 'channel source campaign', 'Email|Search|Social|Radio|Print'),
+  subject: createTexts('Course', 'course', 'Biology|History|Maths|Art|Music'),
   bracketed: createTexts('Text', '', 'Lamp (blue)|Desk (oak)|Chair (black)|Shelf (pine)|Mug (red)'),
 } satisfies Record<string, Sample>;
-
-const TEXT_PARTS = [
-  ['red', 'large', 'cotton', 'new'],
-  ['blue', 'small', 'wool', 'sale'],
-  ['green', 'medium', 'linen', 'new'],
-  ['black', 'large', 'silk', 'used'],
-  ['white', 'small', 'denim', 'sale'],
-];
-
-/** Texts in which `delimiters` occur in turn, `occurrenceCount` times in all. */
-export function createDelimitedSample(delimiters: string[], occurrenceCount: number): Sample {
-  const values = TEXT_PARTS.map(([first = '', ...others]) => {
-    const parts = Array.from({ length: occurrenceCount }, (_, index) => {
-      const delimiter = delimiters[index % delimiters.length] ?? '';
-      const separator = /^\p{L}{2,}$/u.test(delimiter) ? ` ${delimiter} ` : delimiter;
-      return separator + others[index % others.length];
-    });
-    return first + parts.join('');
-  });
-  return createSample('text', 'Text', '', values);
-}

@@ -1,16 +1,17 @@
-import { getNumberValue } from '../../../formula/syntax/literals.ts';
+import type { CellType } from '../../../formula/evaluation/types.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findCalls, findNodes } from '../../../formula/syntax/traverse.ts';
 import { isCompatibleType } from '../semantics/bindings.ts';
 import type { FieldUsage } from '../semantics/Reading.ts';
-import type { Label, ValueType } from '../semantics/values.ts';
-import { getHeadNoun, isGenericLabel } from '../vocabulary/nouns.ts';
+import type { Label } from '../semantics/values.ts';
+import { isGenericLabel } from '../vocabulary/nouns.ts';
 import type { Constraints } from './constraints.ts';
 import { findHints } from './findHints.ts';
-import { isHorizontal, Layout, type Series } from './Layout.ts';
-import { createDelimitedSample, type Sample, SAMPLES } from './samples.ts';
+import { isHorizontal, type Layout, type Series } from './Layout.ts';
+import { type Sample, SAMPLES } from './samples.ts';
+import { ensureDelimiters } from './sampleTexts.ts';
 
-export interface ExampleSource {
+interface ExampleSource {
   tree: FormulaNode;
   layout: Layout;
   constraints: Constraints;
@@ -19,7 +20,7 @@ export interface ExampleSource {
 
 const ALL_SAMPLES: Sample[] = Object.values(SAMPLES);
 
-const DEFAULT_SAMPLES: Record<Exclude<ValueType, 'unknown'>, Sample> = {
+const DEFAULT_SAMPLES: Record<CellType, Sample> = {
   text: SAMPLES.name,
   number: SAMPLES.amount,
   percent: SAMPLES.interest,
@@ -29,25 +30,24 @@ const DEFAULT_SAMPLES: Record<Exclude<ValueType, 'unknown'>, Sample> = {
 };
 
 /** These show what a function does, so they replace the sample that a label suggests. */
-const DEMONSTRATIVE_SAMPLES = [SAMPLES.untidyName, SAMPLES.numericText, SAMPLES.signed];
-
-/** Realistic texts for common delimiters. */
-const DELIMITED_SAMPLES = [
-  SAMPLES.name,
-  SAMPLES.code,
-  SAMPLES.fileName,
-  SAMPLES.email,
-  SAMPLES.bracketed,
+const DEMONSTRATIVE_SAMPLES = [
+  SAMPLES.untidyName,
+  SAMPLES.numericText,
+  SAMPLES.numberedCode,
+  SAMPLES.signed,
 ];
 
-/** The index of the delimiter argument; the text is the other one of the first two. */
-const DELIMITER_INDEXES: Record<string, number> = {
-  FIND: 0,
-  SUBSTITUTE: 1,
-  TEXTBEFORE: 1,
-  TEXTAFTER: 1,
-  TEXTSPLIT: 1,
-};
+/** Arithmetic also applies to dates, and "&" to anything, so these hints prove no type. */
+const WEAK_HINTS = [
+  SAMPLES.amount,
+  SAMPLES.value,
+  SAMPLES.quantity,
+  SAMPLES.firstName,
+  SAMPLES.lastName,
+];
+
+/** These say less than the other words of their label: "product name", "due date". */
+const VAGUE_NOUNS = ['name', 'date', 'time', 'rate'];
 
 function findUsages({ sheetName, positions: [first] }: Series, usages: FieldUsage[]): FieldUsage[] {
   return usages.filter(
@@ -64,22 +64,13 @@ export function findLabel(series: Series, usages: FieldUsage[]): Label | null {
   return labels.find((label) => !isGenericLabel(label)) ?? null;
 }
 
-function findSampleByLabel(label: Label | null, type: ValueType): Sample | undefined {
-  if (!label) return undefined;
-
-  // "Name" and "date" say less than the word before them: "product name", "due date".
-  const head = getHeadNoun(label);
-  const nouns =
-    /^(name|date|time|rate)$/.test(head) || label.words[0] === 'phone'
-      ? label.words
-      : [head, ...label.words];
-  const candidates = ALL_SAMPLES.filter((sample) => isCompatibleType(sample.type, type));
-  const matches = nouns.flatMap((noun) =>
-    candidates.filter((sample) => sample.nouns.includes(noun)),
-  );
-  const isRateOfPay = /^(hourly|pay|day|daily)$/.test(label.words[0] ?? '') && head === 'rate';
-  if (isRateOfPay) return SAMPLES.cost;
-  return matches.find((sample) => sample.type === type) ?? matches[0];
+/** The samples for the nouns of `label`, from the most telling noun to the least. */
+function listSamplesByLabel(label: Label | null): Sample[] {
+  const words = label?.words.toReversed() ?? [];
+  const isVague = (word: string): boolean =>
+    VAGUE_NOUNS.includes(word) || (word === 'number' && words.includes('phone'));
+  const nouns = [...words.filter((word) => !isVague(word)), ...words.filter(isVague)];
+  return nouns.flatMap((noun) => ALL_SAMPLES.filter((sample) => sample.nouns.includes(noun)));
 }
 
 /** The sample that holds a text with which `series` is compared: the regions for "North". */
@@ -96,67 +87,44 @@ function findSampleByLiteral(
   );
 }
 
-/** Replaces `sample` unless its texts contain every delimiter that the formula searches for. */
-function ensureDelimiters(series: Series, sample: Sample, { tree, layout }: ExampleSource): Sample {
-  const searches = findCalls(tree, Object.keys(DELIMITER_INDEXES)).flatMap(({ name, args }) => {
-    const index = DELIMITER_INDEXES[name] ?? 0;
-    const [delimiter, text] = [args[index], args[1 - index]];
-    const isMatch =
-      delimiter?.type === 'string' && text && layout.findSeries(text).includes(series);
-    return isMatch ? { delimiter: delimiter.value, instance: getNumberValue(args[2]) ?? 1 } : [];
-  });
-  const delimiters = [...new Set(searches.map(({ delimiter }) => delimiter))];
-  const count = Math.max(...searches.map(({ instance }) => Math.abs(instance)));
-
-  const hasDelimiters = ({ values }: Sample): boolean =>
-    values.every((value) => delimiters.every((text) => String(value).split(text).length > count));
-  return (
-    [sample, ...DELIMITED_SAMPLES].find(hasDelimiters) ??
-    createDelimitedSample(delimiters.toReversed(), Math.max(count, delimiters.length, 2))
+/** What the formula does with a series outweighs its noun, unless that fits any type. */
+function inferType(series: Series, hints: Sample[], usages: FieldUsage[]): CellType | undefined {
+  const [statedType] = findUsages(series, usages).flatMap(({ type }) =>
+    type === 'unknown' ? [] : type,
   );
+  const strongHint = hints.find((sample) => !WEAK_HINTS.includes(sample));
+  if (statedType === 'time') return statedType;
+  if (strongHint) return strongHint.type;
+
+  const isCalculatedWith = hints.some(({ type }) => type === 'number');
+  return statedType === 'text' && isCalculatedWith ? 'number' : (statedType ?? hints[0]?.type);
 }
 
 /** Returns undefined if nothing is known about `series`. */
-function findSample(
-  series: Series,
-  hintedSamples: Sample[],
-  source: ExampleSource,
-): Sample | undefined {
-  const demonstrative = hintedSamples.find((sample) => DEMONSTRATIVE_SAMPLES.includes(sample));
+function findSample(series: Series, hints: Sample[], source: ExampleSource): Sample | undefined {
+  const demonstrative = hints.find((sample) => DEMONSTRATIVE_SAMPLES.includes(sample));
   if (demonstrative) return demonstrative;
 
-  // Arithmetic also applies to dates and "&" to anything, so those hints yield to a stated type.
-  const weakSamples = [
-    SAMPLES.amount,
-    SAMPLES.value,
-    SAMPLES.quantity,
-    SAMPLES.firstName,
-    SAMPLES.lastName,
-  ];
-  const strongHint = hintedSamples.find((sample) => !weakSamples.includes(sample));
-  const statedTypes = findUsages(series, source.usages).map(({ type }) => type);
-  const statedType = statedTypes.find((type) => type !== 'unknown');
-  const isComputedText = statedType === 'text' && hintedSamples.includes(SAMPLES.amount);
-  const isTime = statedType === 'time' || (statedType === 'date' && !strongHint);
-  const type =
-    isTime || (statedType && !strongHint && !isComputedText)
-      ? statedType
-      : (strongHint ?? hintedSamples[0])?.type;
-
-  const hint = [strongHint, ...hintedSamples].find(
-    (sample) => sample && type && isCompatibleType(sample.type, type),
+  const type = inferType(series, hints, source.usages);
+  // "Start" and "end" name times only where the formula treats them so.
+  const labelled = listSamplesByLabel(findLabel(series, source.usages)).filter(
+    (sample) => (sample.type === 'time') === (type === 'time'),
   );
+  if (!type) return labelled[0];
+
+  const fits = (sample: Sample): boolean => isCompatibleType(sample.type, type);
   return (
     (type === 'text' ? findSampleByLiteral(series, source) : undefined) ??
-    findSampleByLabel(findLabel(series, source.usages), type ?? 'unknown') ??
-    hint ??
-    (type && DEFAULT_SAMPLES[type])
+    labelled.find((sample) => sample.type === type) ??
+    labelled.find((sample) => fits(sample) || hints.length === 0) ??
+    hints.find((sample) => fits(sample) && !WEAK_HINTS.includes(sample)) ??
+    hints.find(fits) ??
+    DEFAULT_SAMPLES[type]
   );
 }
 
 function getFallbackSample(series: Series, { constraints, layout, tree }: ExampleSource): Sample {
   if (constraints.thresholdColumns.has(series)) return SAMPLES.amount;
-  if (isHorizontal(series)) return SAMPLES.monthName;
   if (constraints.keyColumns.has(series) || constraints.groupColumns.has(series))
     return SAMPLES.product;
   if (constraints.thresholdColumns.size > 0) return SAMPLES.tier;
@@ -171,10 +139,9 @@ export function selectSamples(source: ExampleSource): Map<Series, Sample> {
   const hints = [...constraints.tests, tree].flatMap((node) => findHints(node, layout));
   const knownSamples = new Map(
     layout.series.map((series) => {
-      const hintedSamples = hints
-        .filter((hint) => hint.series === series)
-        .map(({ sample }) => sample);
-      return [series, findSample(series, hintedSamples, source)];
+      const isHeaderRow = isHorizontal(series) && !constraints.thresholdColumns.has(series);
+      const ownHints = hints.filter((hint) => hint.series === series).map(({ sample }) => sample);
+      return [series, isHeaderRow ? SAMPLES.monthName : findSample(series, ownHints, source)];
     }),
   );
 
@@ -188,7 +155,7 @@ export function selectSamples(source: ExampleSource): Map<Series, Sample> {
   return new Map(
     [...knownSamples].map(([series, sample = getFallbackSample(series, source)]) => [
       series,
-      ensureDelimiters(series, sample, source),
+      ensureDelimiters(series, sample, tree, layout),
     ]),
   );
 }

@@ -36,6 +36,7 @@ function roundDigits(
 
 const NUMERIC_FUNCTIONS: Partial<Record<string, (...values: number[]) => Estimate>> = {
   ABS: Math.abs,
+  AVERAGE: (...values) => values.reduce((sum, value) => sum + value, 0) / values.length,
   CEILING: (value, multiple) => Math.ceil(value / multiple) * multiple,
   DATE: toSerial,
   DAY: (date) => getDateParts(date)[2],
@@ -142,9 +143,6 @@ function estimateOperation(operator: BinaryOperator, left: Estimate, right: Esti
 
 function estimateCall(name: string, values: Estimate[]): Estimate {
   const [first, second, third] = values;
-  // A condition on a looked-up value is a condition on the column that it comes from.
-  if (name === 'XLOOKUP') return third;
-  if (name === 'INDEX') return first;
   if (name === 'IF' && first !== undefined) return first ? second : third;
   if (values.includes(undefined)) return undefined;
 

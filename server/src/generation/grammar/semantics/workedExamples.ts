@@ -12,12 +12,15 @@ function parseNumber(text: string): number | null {
   return digits ? Number(digits.replaceAll(',', '')) / (percentSign ? 100 : 1) : null;
 }
 
+export function readsOneCell(tree: FormulaNode): boolean {
+  const references = findNodes(tree, 'reference');
+  const addresses = new Set(references.map(({ start }) => JSON.stringify(start)));
+  return addresses.size === 1 && references.every(({ end }) => !end);
+}
+
 /** The result of `tree` if the only cell that it reads holds `input`. */
 function runOnInput(tree: FormulaNode, input: string): Estimate {
-  const addresses = new Set(
-    findNodes(tree, 'reference').map(({ start, end }) => JSON.stringify([start, end])),
-  );
-  return addresses.size === 1 ? estimateValue(tree, () => parseNumber(input) ?? input) : undefined;
+  return readsOneCell(tree) ? estimateValue(tree, () => parseNumber(input) ?? input) : undefined;
 }
 
 function isExpected(result: Estimate, output: string): boolean {
