@@ -5,7 +5,7 @@ import type { Label } from '../semantics/values.ts';
 import { isHorizontal, type Series } from './Layout.ts';
 import type { Sample } from './samples.ts';
 
-export interface FilledSeries {
+interface FilledSeries {
   series: Series;
   label: Label | null;
   sample: Sample;

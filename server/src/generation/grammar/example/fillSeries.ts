@@ -1,11 +1,11 @@
 import type { ComputedValue } from '../../../formula/evaluation/types.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
-import { type Constraints, isBlankTest, type Link } from './constraints.ts';
+import { findNodes } from '../../../formula/syntax/traverse.ts';
 import { estimateValue, getTodaySerial } from '../semantics/estimateValue.ts';
+import { type Constraints, isBlankTest, type Link } from './constraints.ts';
 import { type Layout, MAX_ROW_COUNT, type Series } from './Layout.ts';
 import { listCandidates, type Probe } from './listCandidates.ts';
 import type { Sample } from './samples.ts';
-import { findNodes } from '../../../formula/syntax/traverse.ts';
 
 /** This row passes every test, and it is the one that a lookup finds. */
 const FOUND_ROW_INDEX = 2;

@@ -6,7 +6,7 @@ import type { Layout, Series } from './Layout.ts';
 import { type Sample, SAMPLES } from './samples.ts';
 
 /** What the formula reveals about the contents of a series. */
-export interface Hint {
+interface Hint {
   series: Series;
   sample: Sample;
 }

@@ -131,7 +131,11 @@ function getFallbackSample(series: Series, { constraints, layout, tree }: Exampl
 
   // A list starts with a column of names, and a lookup returns numbers.
   const isList = findCalls(tree, ['FILTER', 'SORT', 'SORTBY', 'COUNTA']).length > 0;
-  return isList && layout.findSeries(tree)[0] === series ? SAMPLES.name : SAMPLES.amount;
+  const isRanking =
+    layout.series.length === 1 && findCalls(tree, ['SORT']).some(({ args }) => args.length > 1);
+  return isList && !isRanking && layout.findSeries(tree)[0] === series
+    ? SAMPLES.name
+    : SAMPLES.amount;
 }
 
 export function selectSamples(source: ExampleSource): Map<Series, Sample> {
@@ -141,7 +145,12 @@ export function selectSamples(source: ExampleSource): Map<Series, Sample> {
     layout.series.map((series) => {
       const isHeaderRow = isHorizontal(series) && !constraints.thresholdColumns.has(series);
       const ownHints = hints.filter((hint) => hint.series === series).map(({ sample }) => sample);
-      return [series, isHeaderRow ? SAMPLES.monthName : findSample(series, ownHints, source)];
+      const sample = isHeaderRow ? SAMPLES.monthName : findSample(series, ownHints, source);
+      const isUnordered = sample?.type === 'text' || sample?.type === 'boolean';
+      return [
+        series,
+        isUnordered && constraints.thresholdColumns.has(series) ? SAMPLES.amount : sample,
+      ];
     }),
   );
 

@@ -4,6 +4,7 @@ import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { isCell } from '../semantics/areas.ts';
 import { createOption } from '../semantics/facts.ts';
+import { hasTrait, withTrait } from '../semantics/traits.ts';
 import {
   createImplicitField,
   isField,
@@ -14,7 +15,6 @@ import {
 import { field, rangeField } from './fields.ts';
 import { type Category, operand } from './nonterminals.ts';
 import { integer } from './numbers.ts';
-import { hasTrait, withTrait } from '../semantics/traits.ts';
 
 // An operation on one value is a Step. These helpers derive its word orders from one parser.
 

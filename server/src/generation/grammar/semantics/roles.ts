@@ -1,6 +1,6 @@
+import type { Fact } from './facts.ts';
 import { assertValid } from './Reading.ts';
 import { resolveField, resolveImplicit } from './resolveField.ts';
-import type { Fact } from './facts.ts';
 import type { Scope } from './scope.ts';
 import type { Field, Value } from './values.ts';
 

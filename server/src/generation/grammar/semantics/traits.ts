@@ -1,7 +1,7 @@
 import type { Calculation, Value } from './values.ts';
 
 /** How a calculation was worded, which decides whether a following clause can apply to it. */
-export type Trait =
+type Trait =
   /** By a noun, "the surname from A2". A further noun more likely restates it than refines it. */
   | 'named'
   | 'joined'

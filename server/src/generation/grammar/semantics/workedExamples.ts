@@ -1,8 +1,8 @@
+import { getNumberValue, listOperands } from '../../../formula/syntax/literals.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { findNodes } from '../../../formula/syntax/traverse.ts';
 import { type Estimate, estimateValue } from './estimateValue.ts';
 import { assertValid, type Reading } from './Reading.ts';
-import { getNumberValue, listOperands } from '../../../formula/syntax/literals.ts';
 
 const TOLERANCE = 1e-9;
 

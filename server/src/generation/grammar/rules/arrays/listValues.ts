@@ -3,8 +3,8 @@ import { compileQuery } from '../../semantics/compileQuery.ts';
 import { join, type Condition } from '../../semantics/conditions.ts';
 import { isImported } from '../../semantics/imports.ts';
 import { compileList, type List, type ListValue, toList } from '../../semantics/lists.ts';
-import { createScalar, type Step } from '../../semantics/values.ts';
 import { assertValid } from '../../semantics/Reading.ts';
+import { createScalar, type Step } from '../../semantics/values.ts';
 
 /** Returns null if the clause does not fit the list. */
 export type Refinement = (list: List) => List | null;

@@ -1,6 +1,7 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
+import { createOption } from '../../semantics/facts.ts';
 import type { List } from '../../semantics/lists.ts';
 import { createImplicitField, type Value } from '../../semantics/values.ts';
 import { EXCLUDING } from '../../vocabulary/phrases.ts';
@@ -23,7 +24,6 @@ import {
   table,
   toFilteredList,
 } from './selections.ts';
-import { createOption } from '../../semantics/facts.ts';
 import { limit, topList } from './topLists.ts';
 
 const DISTINCT = 'unique|distinct|different|deduplicated|deduped';
@@ -109,9 +109,9 @@ const refinement = choice<Refinement>(
 /** Names the columns of a list whose request had none: "the 3 cheapest. I want the whole row". */
 const columnChoice =
   wrapped`[[i] [only] (want|need)|show [me]|return|give me|with|${LIST}|${FETCH}] ${columns} [back]`.map(
-    (found): Refinement =>
-      (current) =>
-        current.columns.length === 0 && !current.summaries ? { ...current, columns: found } : null,
+    (chosen): Refinement =>
+      (found) =>
+        found.columns.length === 0 && !found.summaries ? { ...found, columns: chosen } : null,
   );
 
 const BLANKS = 'blanks|empties|gaps|(blank|empty) (cells|ones|rows|values)';

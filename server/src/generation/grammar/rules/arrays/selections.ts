@@ -1,4 +1,5 @@
 import { choice, list, optional } from '../../parser/combinators.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { isSingleColumn, listColumnIndexes } from '../../semantics/areas.ts';
@@ -12,11 +13,10 @@ import {
 } from '../../semantics/values.ts';
 import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
+import { freeLabel } from '../labels.ts';
 import { condition, rowFilter } from '../nonterminals.ts';
 import { area } from '../references.ts';
 import { rowNoun, statedRows } from '../rowFilters.ts';
-import type { ParseInput } from '../../parser/Parser.ts';
-import { freeLabel } from '../labels.ts';
 
 // What a list shows, and which rows it keeps.
 

@@ -6,11 +6,11 @@ import type { List } from '../../semantics/lists.ts';
 import type { Field, Value } from '../../semantics/values.ts';
 import { getLabelType } from '../../vocabulary/nouns.ts';
 import { rangeField } from '../fields.ts';
+import { label } from '../labels.ts';
 import { integer } from '../numbers.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { type Direction, extreme } from './orders.ts';
 import { columns, filter, people } from './selections.ts';
-import { label } from '../labels.ts';
 
 // "The top 3 amounts", "the names of the 5 highest paid".
 

@@ -1,6 +1,7 @@
 import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { createOption } from '../../semantics/facts.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { acceptOptions, computeDate } from '../../semantics/templates.ts';
 import {
@@ -12,11 +13,10 @@ import {
 import { TODAY, weekdayName } from '../dates.ts';
 import { integer, ordinal } from '../numbers.ts';
 import { applyStep, defineNoun, mergeCategories } from '../operations.ts';
+import { cell } from '../references.ts';
+import { getWeekType, SUNDAY } from './calendars.ts';
 import { createDateStep, moment, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
-import { getWeekType, SUNDAY } from './calendars.ts';
-import { createOption } from '../../semantics/facts.ts';
-import { cell } from '../references.ts';
 
 // The first and last day of the month, quarter, year or week that a date lies in.
 

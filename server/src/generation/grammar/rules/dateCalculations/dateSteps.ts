@@ -1,11 +1,11 @@
+import { choice } from '../../parser/combinators.ts';
+import { wrapped } from '../../parser/pattern.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { getValueType } from '../../semantics/resolveField.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { deferValue } from '../../semantics/templates.ts';
 import type { Step, Value, ValueType } from '../../semantics/values.ts';
 import { restrictStep, source } from '../operations.ts';
-import { choice } from '../../parser/combinators.ts';
-import { wrapped } from '../../parser/pattern.ts';
 
 export const WORKDAYS =
   '[net] (working|business|work|week|school) (day|days)|workday|workdays|weekday|weekdays';

@@ -2,11 +2,13 @@ import { choice, optional, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
+import { createLabel } from '../../semantics/labels.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { getLabelText } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeNumber, computeTime, deferValue } from '../../semantics/templates.ts';
 import { createNumberLiteral, type Step, type Value } from '../../semantics/values.ts';
+import { integer } from '../numbers.ts';
 import {
   cellField,
   defineForm,
@@ -16,12 +18,10 @@ import {
   restrictStep,
   source,
 } from '../operations.ts';
+import { area } from '../references.ts';
 import { LIKE } from '../textOperations/rawTexts.ts';
 import { UNITS_PER_DAY } from './dateSteps.ts';
 import { createInterval, measureInterval } from './measureInterval.ts';
-import { createLabel } from '../../semantics/labels.ts';
-import { area } from '../references.ts';
-import { integer } from '../numbers.ts';
 
 // A time or duration as a plain number. Numbers has a type for durations; the others store days.
 

@@ -3,6 +3,7 @@ import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
+import { assertValid } from '../../semantics/Reading.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeDate, computeNumber, computeText, deferValue } from '../../semantics/templates.ts';
 import { createTextLiteral, type Value } from '../../semantics/values.ts';
@@ -10,7 +11,6 @@ import { MONTH_NAMES, WEEKDAY_NAMES } from '../../vocabulary/cellTexts.ts';
 import { defineForm, mergeCategories, restrictStep } from '../operations.ts';
 import { LIKE, rawText } from '../textOperations/rawTexts.ts';
 import { createDateStep, moment } from './dateSteps.ts';
-import { assertValid } from '../../semantics/Reading.ts';
 
 const ABBREVIATION_LENGTH = 3;
 const MONTHS_PER_YEAR = 12;

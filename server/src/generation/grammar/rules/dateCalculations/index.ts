@@ -1,7 +1,7 @@
 import { mergeCategories, withDirectSteps } from '../operations.ts';
 import { ages } from './ages.ts';
-import { calendars } from './calendars.ts';
 import { boundaries } from './boundaries.ts';
+import { calendars } from './calendars.ts';
 import { durations } from './durations.ts';
 import { dateFormats } from './formats.ts';
 import { holidays } from './holidays.ts';

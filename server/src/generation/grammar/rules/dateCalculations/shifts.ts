@@ -5,6 +5,7 @@ import { applyOperator } from '../../semantics/compileValue.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeDate, computeNumber, computeTime } from '../../semantics/templates.ts';
+import { withTrait } from '../../semantics/traits.ts';
 import {
   createAreaField,
   createImplicitField,
@@ -12,15 +13,14 @@ import {
   type Step,
   type Value,
 } from '../../semantics/values.ts';
+import { dateLiteral } from '../dates.ts';
 import { field } from '../fields.ts';
+import { freeLabel } from '../labels.ts';
 import { integer } from '../numbers.ts';
 import { applyStep, defineStep, IT, mergeCategories } from '../operations.ts';
 import { area, cell } from '../references.ts';
 import { createDateStep, moment, UNITS_PER_DAY, WORKDAYS } from './dateSteps.ts';
 import { callWithHolidays } from './holidays.ts';
-import { freeLabel } from '../labels.ts';
-import { dateLiteral } from '../dates.ts';
-import { withTrait } from '../../semantics/traits.ts';
 
 type Unit = 'minute' | 'hour' | 'day' | 'workday' | 'week' | 'month' | 'year';
 type Sign = '+' | '-';

@@ -1,18 +1,18 @@
 import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { applyOperator } from '../../semantics/compileValue.ts';
 import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
 import { acceptOptions, computeNumber, deferValue } from '../../semantics/templates.ts';
 import type { Step, Value } from '../../semantics/values.ts';
 import { applyArithmetic, takePercentage } from '../arithmetic.ts';
 import { field } from '../fields.ts';
+import { freeLabel } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
 import { number } from '../numbers.ts';
 import { applyStep, defineStep, IT, mergeCategories, requireWord, source } from '../operations.ts';
 import { createNumericStep } from './numericSteps.ts';
 import { rate } from './rates.ts';
-import { freeLabel } from '../labels.ts';
-import { applyOperator } from '../../semantics/compileValue.ts';
 
 // Prices and other amounts, raised or lowered by a percentage.
 

@@ -1,10 +1,10 @@
 import { isCell, isSameColumn } from '../../semantics/areas.ts';
+import { compileRange } from '../../semantics/compileValue.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { resolveField } from '../../semantics/resolveField.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { createScalar, type Field, type Value } from '../../semantics/values.ts';
 import { asNumber } from './numericSteps.ts';
-import { compileRange } from '../../semantics/compileValue.ts';
 
 /** The column or vertical range that holds `input`: for B2, column B or its declared rows. */
 export function toColumn(input: Value, scope: Scope): Field {

@@ -6,13 +6,13 @@ import { assertValid } from '../../semantics/Reading.ts';
 import { createArgument, findRole, getLabelText } from '../../semantics/roles.ts';
 import { computeNumber, deferValue } from '../../semantics/templates.ts';
 import { createImplicitField, type NumberLiteral, type Value } from '../../semantics/values.ts';
+import { applyArithmetic } from '../arithmetic.ts';
+import { field } from '../fields.ts';
+import { freeLabel } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
 import { number } from '../numbers.ts';
 import { CONVERT, source } from '../operations.ts';
-import { field } from '../fields.ts';
 import { asNumber } from './numericSteps.ts';
-import { applyArithmetic } from '../arithmetic.ts';
-import { freeLabel } from '../labels.ts';
 
 interface Unit {
   names: string;

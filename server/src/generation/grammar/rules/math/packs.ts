@@ -2,14 +2,14 @@ import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { createArgument, getRole } from '../../semantics/roles.ts';
+import type { Scope } from '../../semantics/scope.ts';
 import { computeNumber, deferValue } from '../../semantics/templates.ts';
+import { withTrait } from '../../semantics/traits.ts';
 import { createImplicitField, type Value } from '../../semantics/values.ts';
 import { field } from '../fields.ts';
 import { number, UNIT } from '../numbers.ts';
 import { cellField, defineOptions, mergeCategories, requireWord } from '../operations.ts';
 import { asNumber } from './numericSteps.ts';
-import { withTrait } from '../../semantics/traits.ts';
-import type { Scope } from '../../semantics/scope.ts';
 
 // A quantity divided into boxes, tables or other containers of one size.
 

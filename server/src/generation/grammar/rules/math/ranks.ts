@@ -8,6 +8,7 @@ import { assertValid } from '../../semantics/Reading.ts';
 import { resolveField } from '../../semantics/resolveField.ts';
 import { getLabelText } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
+import { UNORDERED_LABELS } from '../../semantics/sortKeys.ts';
 import { computeNumber, computePercent, deferValue } from '../../semantics/templates.ts';
 import { createImplicitField, createScalar, type Value } from '../../semantics/values.ts';
 import { HIGHEST, LOWEST } from '../aggregates.ts';
@@ -17,7 +18,6 @@ import { cellField, defineOptions, mergeCategories } from '../operations.ts';
 import { toColumn, toWholeRange } from './columns.ts';
 import { asNumber } from './numericSteps.ts';
 import { createGrowingRange } from './runningTotals.ts';
-import { UNORDERED_LABELS } from '../../semantics/sortKeys.ts';
 
 interface Ranking {
   ranked: Value;

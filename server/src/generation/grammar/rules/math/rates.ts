@@ -1,8 +1,8 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { getLabelText } from '../../semantics/roles.ts';
-import { assertValid } from '../../semantics/Reading.ts';
 import { createLabel } from '../../semantics/labels.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { getLabelText } from '../../semantics/roles.ts';
 import { deferValue } from '../../semantics/templates.ts';
 import type { Field, Value } from '../../semantics/values.ts';
 import { field, withMention } from '../fields.ts';

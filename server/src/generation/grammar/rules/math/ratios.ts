@@ -10,6 +10,7 @@ import {
   computePercent,
   deferValue,
 } from '../../semantics/templates.ts';
+import { hasTrait } from '../../semantics/traits.ts';
 import {
   type Calculation,
   createImplicitField,
@@ -18,18 +19,17 @@ import {
   type Step,
   type Value,
 } from '../../semantics/values.ts';
+import { createAggregate } from '../aggregates.ts';
 import { field, rangeField } from '../fields.ts';
+import { label } from '../labels.ts';
 import { type Category, operand, value } from '../nonterminals.ts';
 import { integer, percentage } from '../numbers.ts';
 import { cellField, CONVERT } from '../operations.ts';
+import { rowNoun } from '../rowFilters.ts';
 import { toColumn, toWholeRange } from './columns.ts';
+import { WITH_INPUTS } from './namedFormulas.ts';
 import { createNumericStep } from './numericSteps.ts';
 import { PERCENT } from './rates.ts';
-import { createAggregate } from '../aggregates.ts';
-import { WITH_INPUTS } from './namedFormulas.ts';
-import { label } from '../labels.ts';
-import { rowNoun } from '../rowFilters.ts';
-import { hasTrait } from '../../semantics/traits.ts';
 
 const OLD_LABELS =
   /\b(old|last|previous|prior|original|start|starting|before|initial|opening|purchase|buy|budget|baseline)\b/;

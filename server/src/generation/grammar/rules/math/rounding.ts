@@ -3,6 +3,7 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
 import { acceptOptions, computeNumber } from '../../semantics/templates.ts';
+import { hasTrait, withTrait } from '../../semantics/traits.ts';
 import {
   type Calculation,
   createNumberLiteral,
@@ -21,7 +22,6 @@ import {
   mergeCategories,
 } from '../operations.ts';
 import { createNumericStep } from './numericSteps.ts';
-import { hasTrait, withTrait } from '../../semantics/traits.ts';
 
 type Direction = 'nearest' | 'up' | 'down';
 

@@ -3,8 +3,8 @@ import { pattern } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { createOption, type Fact } from '../../semantics/facts.ts';
 import type { Category } from '../nonterminals.ts';
-import { statedRows } from '../rowFilters.ts';
 import { requireWord } from '../operations.ts';
+import { statedRows } from '../rowFilters.ts';
 
 // semantics/spillRows.ts turns the formula of one row into the formula of all rows.
 

@@ -1,5 +1,6 @@
 import { choice, optional, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
 import { isCell, toReferenceNode } from '../../semantics/areas.ts';
 import { isImported, LINK_ROLE } from '../../semantics/imports.ts';
 import type { ListValue } from '../../semantics/lists.ts';
@@ -7,11 +8,10 @@ import { assertValid } from '../../semantics/Reading.ts';
 import { createArgument } from '../../semantics/roles.ts';
 import { createAreaField, createTextLiteral, type Value } from '../../semantics/values.ts';
 import { createListValue } from '../arrays/listValues.ts';
-import type { Category } from '../nonterminals.ts';
-import { area, cell } from '../references.ts';
-import { requireWord } from '../operations.ts';
 import { freeLabel } from '../labels.ts';
-import { phrase } from '../../parser/phrase.ts';
+import type { Category } from '../nonterminals.ts';
+import { requireWord } from '../operations.ts';
+import { area, cell } from '../references.ts';
 
 const FILE =
   '[this|that|a|an] [other|another|different|separate|external|second|source] [google] (spreadsheet|file|workbook|sheet|doc)';

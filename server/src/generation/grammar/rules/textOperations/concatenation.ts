@@ -6,6 +6,7 @@ import { getValueType } from '../../semantics/resolveField.ts';
 import { findRole, getLabelText } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeText, deferValue } from '../../semantics/templates.ts';
+import { withTrait } from '../../semantics/traits.ts';
 import {
   type Calculation,
   createScalar,
@@ -13,7 +14,6 @@ import {
   EMPTY_TEXT,
   type Value,
 } from '../../semantics/values.ts';
-import { withTrait } from '../../semantics/traits.ts';
 
 export const FIRST_NAME_LABELS = /^(first|given)( name)?$|^(firstname|forename)$/;
 export const LAST_NAME_LABELS = /^(last|family)( name)?$|^(lastname|surname)$/;

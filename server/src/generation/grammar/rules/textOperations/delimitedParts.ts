@@ -1,8 +1,8 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
-import { assertValid, type Reading } from '../../semantics/Reading.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
+import { assertValid, type Reading } from '../../semantics/Reading.ts';
 import { computeText } from '../../semantics/templates.ts';
 import {
   createNumberLiteral,
@@ -18,7 +18,7 @@ import { createTextStep } from './textSteps.ts';
 
 type Side = 'before' | 'after';
 
-export interface Occurrence {
+interface Occurrence {
   marker: Value;
   /** One-based; -1 is the last. */
   instance: number;

@@ -1,7 +1,11 @@
 import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { callFunction } from '../../semantics/compileValue.ts';
+import { dependsOnRows } from '../../semantics/rangeScope.ts';
+import { assertValid } from '../../semantics/Reading.ts';
 import { computeNumber, computeText } from '../../semantics/templates.ts';
+import { hasTrait } from '../../semantics/traits.ts';
 import {
   createNumberLiteral,
   createTextLiteral,
@@ -11,6 +15,7 @@ import {
   type Value,
 } from '../../semantics/values.ts';
 import { createList } from '../equalities.ts';
+import { step } from '../nonterminals.ts';
 import { ordinal } from '../numbers.ts';
 import {
   applyStep,
@@ -29,11 +34,6 @@ import { brackets, occurrence, side, toSideStep } from './delimitedParts.ts';
 import { characterCount, end, PART } from './parts.ts';
 import { delimiter, fragment, symbol } from './rawTexts.ts';
 import { CHARACTER, combineSteps, createTextStep } from './textSteps.ts';
-import { callFunction } from '../../semantics/compileValue.ts';
-import { hasTrait } from '../../semantics/traits.ts';
-import { step } from '../nonterminals.ts';
-import { dependsOnRows } from '../../semantics/rangeScope.ts';
-import { assertValid } from '../../semantics/Reading.ts';
 
 // Removing and replacing parts of a text.
 

@@ -2,6 +2,8 @@ import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { computeText } from '../../semantics/templates.ts';
+import { hasTrait } from '../../semantics/traits.ts';
+import type { Step } from '../../semantics/values.ts';
 import {
   applyStep,
   defineCommand,
@@ -13,8 +15,6 @@ import {
   wholeSource,
 } from '../operations.ts';
 import { createTextStep } from './textSteps.ts';
-import { hasTrait } from '../../semantics/traits.ts';
-import type { Step } from '../../semantics/values.ts';
 
 const UPPER =
   'uppercase|upper case|upper-case|caps|capitals|capital letters|block capitals|uppercased';

@@ -20,12 +20,12 @@ import {
   requireWord,
   source,
 } from '../operations.ts';
+import { FIRST_NAME_LABELS, LAST_NAME_LABELS } from './concatenation.ts';
 import { extractItem } from './delimitedParts.ts';
 import { SPACE } from './parts.ts';
 import { LIKE, rawText } from './rawTexts.ts';
-import { createTextStep } from './textSteps.ts';
 import { expectedOutput } from './samples.ts';
-import { FIRST_NAME_LABELS, LAST_NAME_LABELS } from './concatenation.ts';
+import { createTextStep } from './textSteps.ts';
 
 // Parts of names, email addresses and file names.
 

@@ -2,13 +2,13 @@ import { choice, lookahead, token, type TokenRun, tokenRuns } from '../../parser
 import type { Parser } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { createLabel } from '../../semantics/labels.ts';
 import { computeText } from '../../semantics/templates.ts';
 import { createTextLiteral, type TextLiteral, type Value } from '../../semantics/values.ts';
 import type { Token } from '../../tokens/token.ts';
+import { isMoneyLabel } from '../../vocabulary/nouns.ts';
 import { isReservedWord } from '../../vocabulary/reservedWords.ts';
 import { markedText, quotedText } from '../texts.ts';
-import { createLabel } from '../../semantics/labels.ts';
-import { isMoneyLabel } from '../../vocabulary/nouns.ts';
 
 // Texts that consist of more than words: "INV-", "dd/mm/yyyy", "Lopez, Maria", a comma.
 

@@ -1,5 +1,7 @@
 import { choice, lookahead } from '../../parser/combinators.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import type { Area } from '../../semantics/areas.ts';
 import type { Fact } from '../../semantics/facts.ts';
 import type { Label } from '../../semantics/values.ts';
@@ -7,8 +9,6 @@ import { freeLabel } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
 import { area } from '../references.ts';
 import { LIKE, rawText, symbol } from './rawTexts.ts';
-import type { ParseInput } from '../../parser/Parser.ts';
-import { phrase, phraseTable } from '../../parser/phrase.ts';
 
 // Examples in a description. semantics/workedExamples.ts checks the formula against them.
 

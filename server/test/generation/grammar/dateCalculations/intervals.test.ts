@@ -1,0 +1,61 @@
+import { describe } from 'vitest';
+import { testFormulas, testRefusals } from '../support.ts';
+
+describe('days', () => {
+  testFormulas([
+    ['number of days from C2 to D2', '=D2-C2'],
+    ['days from C2 to D2 counting both days', '=D2-C2+1'],
+    ['days between today and A2', '=ABS(A2-TODAY())'],
+    ['days left until B2, negative if its already gone', '=B2-TODAY()'],
+    [
+      'working days from C2 to D2, excluding the holidays in K1:K5',
+      '=NETWORKDAYS(C2,D2,$K$1:$K$5)',
+    ],
+  ]);
+
+  testFormulas(
+    [
+      ['number of days from C2 to D2', '=DUR2DAYS(D2-C2)'],
+      [
+        'when I do D2-C2 Numbers gives me something like 11d. I just want the days as a plain number',
+        '=DUR2DAYS(D2-C2)',
+      ],
+    ],
+    { target: 'numbers' },
+  );
+});
+
+describe('months, years and ages', () => {
+  testFormulas([
+    ['full months between E2 and the date in J1', '=DATEDIF(E2,$J$1,"M")'],
+    ['full weeks since C2', '=INT((TODAY()-C2)/7)'],
+    ['age from the date of birth in E2 as of 1 September 2027', '=DATEDIF(E2,DATE(2027,9,1),"Y")'],
+  ]);
+});
+
+describe('hours', () => {
+  testFormulas([
+    ['hours from D2 to E2 minus a 30 minute break', '=(E2-D2)*24-30/60'],
+    ['hours from D2 to E2, shifts can go past midnight', '=MOD((E2-D2)*24,24)'],
+    ['the time in E2 as decimal hours', '=E2*24'],
+    ['round the time in A2 to the nearest 15 minutes', '=ROUND(ROUND(A2*96,6),0)/96'],
+  ]);
+
+  testFormulas(
+    [
+      ['minutes between D2 and E2', '=DUR2MINUTES(E2-D2)'],
+      ['the duration in E2 as hours', '=DUR2HOURS(E2)'],
+    ],
+    { target: 'numbers' },
+  );
+});
+
+describe('near misses', () => {
+  testRefusals([
+    'weeks between A2 and B2',
+    'years between A2 and B2 to 1 decimal',
+    'days between A2 and B2 excluding Sundays',
+    'days from A2 to B2 excluding holidays',
+    'age of the invoice in A2',
+  ]);
+});
