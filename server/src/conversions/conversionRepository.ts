@@ -36,15 +36,15 @@ export async function insertConversion(
 ): Promise<StoredConversion | null> {
   const { userId, requestId, description, target, excelVersion, formula, details } = conversion;
   const searchText = toSearchText(description, formula);
-  const { rows } = await database.query<StoredConversion>(
+  const { rows } = await database.query<Pick<StoredConversion, 'id' | 'createdAt'>>(
     `INSERT INTO conversions
        (user_id, request_id, description, target, excel_version, formula, search_text, details)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      ON CONFLICT (user_id, request_id) DO NOTHING
-     RETURNING ${CONVERSION_COLUMNS}`,
+     RETURNING id, created_at AS "createdAt"`,
     [userId, requestId, description, target, excelVersion, formula, searchText, details],
   );
-  return rows[0] ?? null;
+  return rows[0] ? { ...conversion, ...rows[0] } : null;
 }
 
 export async function findConversion(
