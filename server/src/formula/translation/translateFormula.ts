@@ -16,7 +16,7 @@ import { TranslationError } from './engine/TranslationError.ts';
 import { translateToNumbers } from './numbers/fromCanonical.ts';
 import { translateFromNumbers } from './numbers/toCanonical.ts';
 import { translateToExcel } from './olderExcel/fromCanonical.ts';
-import { findGridSizeDependentCall } from './shared/gridSize.ts';
+import { findGridSizeDependentCall } from './common/gridSize.ts';
 import { translateToSheets } from './sheets/fromCanonical.ts';
 import { translateFromSheets } from './sheets/toCanonical.ts';
 

@@ -2,7 +2,7 @@ import { isConstant, listOperands } from '../../formula/syntax/literals.ts';
 import type { BinaryNode, ComparisonOperator, FormulaNode } from '../../formula/syntax/nodes.ts';
 import { isComparison } from '../../formula/syntax/precedence.ts';
 import { isCondition, isDate, isEmptyString } from '../../formula/translation/engine/operands.ts';
-import { readCriterion } from '../../formula/translation/shared/criteria.ts';
+import { readCriterion } from '../../formula/translation/common/criteria.ts';
 import { describeValue } from './describeValue.ts';
 import { joinPhrases, quoteText, type StepContext } from './phrases.ts';
 

@@ -17,10 +17,10 @@ import {
 import { isScalar } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { rejectNode } from '../engine/TranslationError.ts';
-import { countCaptureGroups } from '../shared/regularExpressions.ts';
-import { TEXT_EXTRACTION_REWRITES } from '../shared/textExtraction.ts';
-import { COMMON_TEXT_REWRITE_FROM_CANONICAL } from '../shared/textFunctions.ts';
-import { createUnrollingRewrite } from '../shared/unrolling.ts';
+import { countCaptureGroups } from '../common/regularExpressions.ts';
+import { TEXT_EXTRACTION_REWRITES } from '../common/textExtraction.ts';
+import { COMMON_TEXT_REWRITE_FROM_CANONICAL } from '../common/textFunctions.ts';
+import { createUnrollingRewrite } from '../common/unrolling.ts';
 import { CONDITIONAL_SUM_REWRITE } from './conditionalSums.ts';
 import { convertDateDifferences, DURATION_REWRITES_FROM_CANONICAL } from './durations.ts';
 import { EQUIVALENT_FORMS } from './equivalents.ts';

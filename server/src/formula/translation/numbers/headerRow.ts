@@ -4,8 +4,8 @@ import { isComparison } from '../../syntax/precedence.ts';
 import { getChildren, listNodes } from '../../syntax/traverse.ts';
 import { matchCall } from '../engine/operands.ts';
 import { isWholeColumn } from '../engine/ranges.ts';
-import { readCriterion } from '../shared/criteria.ts';
-import { hasWildcards } from '../shared/wildcards.ts';
+import { readCriterion } from '../common/criteria.ts';
+import { hasWildcards } from '../common/wildcards.ts';
 
 // A whole column excludes the header row in Numbers and includes it in Excel. The two are equal
 // only where a text header cannot change the result.

@@ -6,7 +6,7 @@ import { selectColumn } from '../engine/ranges.ts';
 import { compileCallRewrites } from '../engine/rewrite.ts';
 import { isArray, isSingleColumn } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
-import { hasWildcards } from '../shared/wildcards.ts';
+import { hasWildcards } from '../common/wildcards.ts';
 
 // Numbers has neither IFNA nor ISNA. IFERROR would also hide other errors, such as a division by
 // zero, so it replaces IFNA only around a call whose sole failure is a failed search.

@@ -5,7 +5,7 @@ import { readNumber } from '../engine/operands.ts';
 import { compilePatterns, reversePatterns } from '../engine/pattern.ts';
 import { applyRewrites, compileCallRewrites } from '../engine/rewrite.ts';
 import { buildTree } from '../engine/template.ts';
-import { COMMON_TEXT_REWRITE_TO_CANONICAL } from '../shared/textFunctions.ts';
+import { COMMON_TEXT_REWRITE_TO_CANONICAL } from '../common/textFunctions.ts';
 import { DURATION_REWRITES_TO_CANONICAL } from './durations.ts';
 import { EQUIVALENT_FORMS } from './equivalents.ts';
 import { convertReferencesToCanonical, resolveCurrentRow } from './references.ts';

@@ -7,7 +7,7 @@ import { selectColumn } from '../engine/ranges.ts';
 import { compileCallRewrites, restrictToMissingFunctions } from '../engine/rewrite.ts';
 import { buildColumnCount, isSingleColumn } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
-import { readRowSort } from '../shared/sortKeys.ts';
+import { readRowSort } from '../common/sortKeys.ts';
 
 function selectRows(array: FormulaNode, count: FormulaNode, firstRow?: FormulaNode): FormulaNode {
   const rows = firstRow

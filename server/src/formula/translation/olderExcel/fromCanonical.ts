@@ -4,7 +4,7 @@ import type { FormulaNode } from '../../syntax/nodes.ts';
 import { compilePatterns } from '../engine/pattern.ts';
 import { applyPasses, restrictToMissingFunctions } from '../engine/rewrite.ts';
 import { isArray } from '../engine/sizes.ts';
-import { createUnrollingRewrite } from '../shared/unrolling.ts';
+import { createUnrollingRewrite } from '../common/unrolling.ts';
 import { ARRAY_REWRITE } from './arrays.ts';
 import { convertToFillDown } from './fillDown.ts';
 import { rewriteListSummary } from './listSummaries.ts';

@@ -3,7 +3,7 @@ import type { FormulaNode } from '../../syntax/nodes.ts';
 import { isSameTree, joinChain } from '../engine/operands.ts';
 import { expandToWholeColumns, getFirstCell } from '../engine/ranges.ts';
 import { buildTree } from '../engine/template.ts';
-import { escapeCellWildcards } from '../shared/wildcards.ts';
+import { escapeCellWildcards } from '../common/wildcards.ts';
 import type { List } from './readList.ts';
 
 /** Greater than every row number, so that `rank*ROW_FACTOR+row` sorts by rank and then by row. */

@@ -6,7 +6,7 @@ import { isEmptyString, joinChain, readFlag, readNumber } from '../engine/operan
 import { compileCallRewrites, type CallRewrite, type Rewrite } from '../engine/rewrite.ts';
 import { isScalar, isSingleColumn } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
-import { handlesErrors } from '../shared/errorValues.ts';
+import { handlesErrors } from '../common/errorValues.ts';
 import { buildItem, buildRowCount, buildRowTest } from './listFormulas.ts';
 import { isPlainRange, readList, selectListColumn, type List } from './readList.ts';
 

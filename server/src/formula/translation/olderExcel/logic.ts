@@ -13,7 +13,7 @@ import {
 } from '../engine/rewrite.ts';
 import { isArray } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
-import { convertCriteria } from '../shared/criteria.ts';
+import { convertCriteria } from '../common/criteria.ts';
 
 type Branch = [condition: FormulaNode, result: FormulaNode];
 

@@ -5,8 +5,8 @@ import { getFirstCell, isColumnRange } from '../engine/ranges.ts';
 import { compileCallRewrites, restrictToMissingFunctions } from '../engine/rewrite.ts';
 import { isArray, isComputedArray, isSingleColumn, isSingleRow } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
-import { handleNotFound } from '../shared/errorValues.ts';
-import { escapeWildcards } from '../shared/wildcards.ts';
+import { handleNotFound } from '../common/errorValues.ts';
+import { escapeWildcards } from '../common/wildcards.ts';
 
 const MATCH_MODES = { exact: 0, nextSmaller: -1, nextLarger: 1, wildcard: 2 };
 const SEARCH_MODES = { first: 1, last: -1, binaryAscending: 2, binaryDescending: -2 };

@@ -4,7 +4,7 @@ import { getArguments, isCondition, isSameTree, readFlag, readNumber } from '../
 import { isColumnRange, selectColumn, type ColumnRange } from '../engine/ranges.ts';
 import { isSingleColumn, isSingleRow } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
-import { readRowSort, type SortKey } from '../shared/sortKeys.ts';
+import { readRowSort, type SortKey } from '../common/sortKeys.ts';
 
 /** What nested calls of FILTER, UNIQUE, SORT, SORTBY and TAKE do to the rows of one range. */
 export interface List {

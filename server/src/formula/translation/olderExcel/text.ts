@@ -15,7 +15,7 @@ import {
   buildOccurrenceCount,
   buildOccurrencePosition,
   TEXT_EXTRACTION_REWRITES,
-} from '../shared/textExtraction.ts';
+} from '../common/textExtraction.ts';
 
 const MAX_JOINED_CELL_COUNT = 50;
 const MAX_TEXT_LENGTH = 32_767;

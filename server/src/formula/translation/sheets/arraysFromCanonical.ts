@@ -6,8 +6,8 @@ import { compileCallRewrites, type CallRewrite, type Rewrite } from '../engine/r
 import { buildColumnCount, isArray } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { rejectNode } from '../engine/TranslationError.ts';
-import { readRowSort, type RowSort } from '../shared/sortKeys.ts';
-import { findArraySelectors } from '../shared/unrolling.ts';
+import { readRowSort, type RowSort } from '../common/sortKeys.ts';
+import { findArraySelectors } from '../common/unrolling.ts';
 
 /** Even inside ARRAYFORMULA, these read only the first element of an array of criteria. */
 export const NON_ITERATING_FUNCTIONS = ['SUMIFS', 'AVERAGEIF', 'AVERAGEIFS', 'MAXIFS', 'MINIFS'];

@@ -14,9 +14,9 @@ import { compileCallRewrites, type Rewrite } from '../engine/rewrite.ts';
 import { isArray, isComputedArray, isSingleColumn, isSingleRow } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { rejectNode } from '../engine/TranslationError.ts';
-import { convertCriteria } from '../shared/criteria.ts';
-import { testsErrorType } from '../shared/errorValues.ts';
-import { findArraySelectors } from '../shared/unrolling.ts';
+import { convertCriteria } from '../common/criteria.ts';
+import { testsErrorType } from '../common/errorValues.ts';
+import { findArraySelectors } from '../common/unrolling.ts';
 import { NON_ITERATING_FUNCTIONS } from './arraysFromCanonical.ts';
 
 function convertOrder(isAscending: FormulaNode): FormulaNode {

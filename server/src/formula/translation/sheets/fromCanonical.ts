@@ -8,8 +8,8 @@ import { isOpenEnded } from '../engine/ranges.ts';
 import { applyPasses, compileCallRewrites, type Rewrite } from '../engine/rewrite.ts';
 import { isComputedArray, isSingleColumn } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
-import { COMMON_TEXT_REWRITE_FROM_CANONICAL } from '../shared/textFunctions.ts';
-import { createUnrollingRewrite } from '../shared/unrolling.ts';
+import { COMMON_TEXT_REWRITE_FROM_CANONICAL } from '../common/textFunctions.ts';
+import { createUnrollingRewrite } from '../common/unrolling.ts';
 import { ARRAY_REWRITES, NON_ITERATING_FUNCTIONS } from './arraysFromCanonical.ts';
 import { TEXT_REWRITE } from './textFromCanonical.ts';
 

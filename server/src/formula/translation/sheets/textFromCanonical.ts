@@ -9,8 +9,8 @@ import {
   applyCaseMode,
   countCaptureGroups,
   removeCaptureGroups,
-} from '../shared/regularExpressions.ts';
-import { TEXT_EXTRACTION_REWRITES } from '../shared/textExtraction.ts';
+} from '../common/regularExpressions.ts';
+import { TEXT_EXTRACTION_REWRITES } from '../common/textExtraction.ts';
 
 const WHOLE_MATCH_MODE = 0;
 const CAPTURE_GROUPS_MODE = 2;

@@ -5,7 +5,7 @@ import { compileCallRewrites, type CallRewrite } from '../engine/rewrite.ts';
 import { isArray } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { rejectNode } from '../engine/TranslationError.ts';
-import { countCaptureGroups, extractCaseMode } from '../shared/regularExpressions.ts';
+import { countCaptureGroups, extractCaseMode } from '../common/regularExpressions.ts';
 
 /** Excel's regular expression functions convert a number to text themselves. */
 function removeTextConversion(text: FormulaNode): FormulaNode {

@@ -10,7 +10,7 @@ import { applyPasses, type Rewrite } from '../engine/rewrite.ts';
 import { isArray } from '../engine/sizes.ts';
 import { buildTree } from '../engine/template.ts';
 import { rejectNode } from '../engine/TranslationError.ts';
-import { COMMON_TEXT_REWRITE_TO_CANONICAL } from '../shared/textFunctions.ts';
+import { COMMON_TEXT_REWRITE_TO_CANONICAL } from '../common/textFunctions.ts';
 import { ARRAY_REWRITES } from './arraysToCanonical.ts';
 import { removeEmptyRows } from './emptyRows.ts';
 import { TEXT_REWRITE } from './textToCanonical.ts';

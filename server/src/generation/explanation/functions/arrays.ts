@@ -3,7 +3,7 @@ import { getNumberValue, isOmitted } from '../../../formula/syntax/literals.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { readFlag, splitPairs } from '../../../formula/translation/engine/operands.ts';
 import { selectColumn } from '../../../formula/translation/engine/ranges.ts';
-import { readRowSort, type SortKey } from '../../../formula/translation/shared/sortKeys.ts';
+import { readRowSort, type SortKey } from '../../../formula/translation/common/sortKeys.ts';
 import { chooseByMode, chooseByTarget, readMode } from '../chooseExplanation.ts';
 import { describeCondition } from '../describeCondition.ts';
 import { describeValue, describeValues } from '../describeValue.ts';

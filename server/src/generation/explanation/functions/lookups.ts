@@ -2,7 +2,7 @@ import { isOmitted, listOperands } from '../../../formula/syntax/literals.ts';
 import type { CallNode } from '../../../formula/syntax/nodes.ts';
 import { isCondition, readNumber } from '../../../formula/translation/engine/operands.ts';
 import { selectColumn } from '../../../formula/translation/engine/ranges.ts';
-import { hasWildcards } from '../../../formula/translation/shared/wildcards.ts';
+import { hasWildcards } from '../../../formula/translation/common/wildcards.ts';
 import { readMode } from '../chooseExplanation.ts';
 import { describeCondition, describePattern } from '../describeCondition.ts';
 import { describeValue } from '../describeValue.ts';

@@ -1,4 +1,4 @@
-import { countCaptureGroups } from '../../../formula/translation/shared/regularExpressions.ts';
+import { countCaptureGroups } from '../../../formula/translation/common/regularExpressions.ts';
 import { chooseByMode, chooseByTarget, readMode } from '../chooseExplanation.ts';
 import { fillExplanation } from '../fillExplanation.ts';
 import { formatOrdinal, type CallExplainer, type ExplanationTable } from '../phrases.ts';
