@@ -7,8 +7,28 @@ import type { Token } from './tokens/token.ts';
 export interface ParseResult {
   /** The complete parses, cheapest first. */
   matches: Match<Value>[];
-  /** The tokens from the first that no rule accepted. */
-  unparsedTokens: Token[];
+  /** If there is none: the words after the last complete clause, up to where parsing failed. */
+  unparsedText?: string;
+}
+
+function isClauseBreak({ key }: Token): boolean {
+  return key === ',' || key === '.';
+}
+
+function findUnparsedText(state: ParseState): string | undefined {
+  const { tokens, description } = state.input;
+  const parsedCount = Math.max(0, ...grammar.clauses.parse(state, 0).map(({ end }) => end));
+  const start = tokens.findIndex(
+    (current, index) => index >= parsedCount && !isClauseBreak(current),
+  );
+  const end = tokens.findIndex(
+    (current, index) => index > start && index >= state.furthestIndex && isClauseBreak(current),
+  );
+
+  const unparsedTokens = start < 0 ? [] : tokens.slice(start, end < 0 ? undefined : end);
+  return unparsedTokens.length > 0
+    ? description.slice(unparsedTokens[0]?.start, unparsedTokens.at(-1)?.end)
+    : undefined;
 }
 
 export function parseDescription(input: ParseInput): ParseResult {
@@ -16,7 +36,7 @@ export function parseDescription(input: ParseInput): ParseResult {
   const matches = grammar.description
     .parse(state, 0)
     .toSorted((first, second) => first.cost - second.cost);
-  return { matches, unparsedTokens: input.tokens.slice(state.furthestIndex) };
+  return matches.length > 0 ? { matches } : { matches, unparsedText: findUnparsedText(state) };
 }
 
 /**

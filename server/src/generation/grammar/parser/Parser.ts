@@ -6,8 +6,8 @@ import type { Token } from '../tokens/token.ts';
 
 /** The cheapest matches are kept for each parser and token span. */
 const MAX_MATCHES_PER_SPAN = 10;
-/** Bounds the work for one description; ordinary ones need less than a tenth of it. */
-const MAX_STEP_COUNT = 400_000;
+/** Bounds the work for one description; long ordinary ones need a third of it. */
+const MAX_STEP_COUNT = 300_000;
 
 export class StepLimitError extends Error {}
 

@@ -25,6 +25,7 @@ import { isCellField } from './fields.ts';
 import { label } from './labels.ts';
 import { IMPLICIT_MEASURE, query, selection, toQuery, trailingFilter } from './measures.ts';
 import { type Category, operand, rowFilter } from './nonterminals.ts';
+import { atClauseEnd } from './punctuation.ts';
 
 export const HIGHEST = `highest|biggest|largest|greatest|max|maximum|top|best|most expensive|priciest
   |dearest|peak|heaviest|hottest`;
@@ -80,7 +81,7 @@ const nameFirst = choice(
   pattern`${numericNoun} ${functionName} [:] ${query}`
     .map(([, name, found]) => createAggregate(name, found))
     .withCost(4),
-  wrapped`${functionName} [[of] (them|those|these|it|that|that column|lot|ones (i|we) have)] [all]`
+  wrapped`${functionName} [[of] (them|those|these|it|that|that column|lot|ones (i|we) have)] [all] ${atClauseEnd}`
     .map((name) => createAggregate(name, IMPLICIT_QUERY))
     .withCost(2),
   wrapped`multiply [together] ${query} [together]`
@@ -123,11 +124,20 @@ function hasUnambiguousSheets(values: Value[]): boolean {
   return Boolean(sheetNames[0]) || !sheetNames.at(-1);
 }
 
+/** "Total cost, cost in B and quantity in C" is a noun and its declarations. */
+function isFollowedByDeclarations(values: Value[]): boolean {
+  const areLocated = values.map((found) => found.kind !== 'field' || found.area !== null);
+  return !areLocated[0] && areLocated.includes(true);
+}
+
 /** A calculation in the list would make "sum of B and average of C" one request. */
 const valueList = createList(
   operand.filter(({ kind }) => kind !== 'calculation'),
   'and|&',
-).filter((values) => values.length > 1 && hasUnambiguousSheets(values));
+).filter(
+  (values) =>
+    values.length > 1 && hasUnambiguousSheets(values) && !isFollowedByDeclarations(values),
+);
 
 const cellList = valueList.filter((values) =>
   values.every((found) => found.kind !== 'field' || isCellField(found)),

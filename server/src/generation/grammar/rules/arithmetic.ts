@@ -1,7 +1,7 @@
 import { createBinary, createCall } from '../../../formula/syntax/builders.ts';
 import type { ArithmeticOperator } from '../../../formula/syntax/nodes.ts';
 import { chain, choice } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
+import { after, pattern, startingWith, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { allowArrays, applyOperator, calculate } from '../semantics/compileValue.ts';
 import { getValueType } from '../semantics/resolveField.ts';
@@ -17,6 +17,7 @@ import { field } from './fields.ts';
 import { freeLabel } from './labels.ts';
 import { type Category, operand, value } from './nonterminals.ts';
 import { number, percentage } from './numbers.ts';
+import { atStepStart, insideClause } from './punctuation.ts';
 
 const PRECEDENCES: Record<ArithmeticOperator, number> = { '+': 1, '-': 1, '*': 2, '/': 2, '^': 3 };
 
@@ -164,6 +165,20 @@ function toStep(operator: ArithmeticOperator): (right: Value) => Step {
 
 const IT = '[it|that|this|result|total|answer]';
 
+const operationStep = choice(
+  wrapped`((multiply|multiplied|times) ${IT} by|times|x|*) ${operand}`.map(toStep('*')),
+  wrapped`(divide|divided) ${IT} by ${operand}`.map(toStep('/')),
+  wrapped`(add [on]|plus) ${value} [to (it|that)]`.map(toStep('+')),
+  wrapped`(subtract|minus|less|deduct|take away) ${value} [from (it|that)]`.map(toStep('-')),
+);
+
+/** Without a comma, "then" or a command, a step could regroup "B2 plus C2 times D2". */
+const separatedStep = choice(
+  after(atStepStart, operationStep),
+  after(insideClause, startingWith('multiply|divide|add|subtract|deduct', operationStep)),
+  wrapped`all ${operationStep}`,
+);
+
 export const arithmetic: Category = {
   operands: [
     field,
@@ -197,11 +212,5 @@ export const arithmetic: Category = {
       applyArithmetic('+', left, right),
     ),
   ],
-  steps: [
-    wrapped`(multiply|multiplied|times) ${IT} by ${operand}`.map(toStep('*')),
-    wrapped`(times|x|*) ${operand}`.map(toStep('*')),
-    wrapped`[all] (divide|divided) ${IT} by ${operand}`.map(toStep('/')),
-    wrapped`(add [on]|plus) ${value} [to (it|that)]`.map(toStep('+')),
-    wrapped`(subtract|minus|less|deduct|take away) ${value} [from (it|that)]`.map(toStep('-')),
-  ].map((parser) => parser.withCost(2)),
+  steps: [separatedStep.withCost(2)],
 };

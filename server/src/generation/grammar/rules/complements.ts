@@ -70,6 +70,10 @@ function testRemainder(divisor: number, remainder: number): Predicate {
   return createTest('number', compile, true);
 }
 
+export function isMultipleOf(divisor: number): Predicate | null {
+  return divisor > 0 ? testRemainder(divisor, 0) : null;
+}
+
 function isChecked(isTrue: boolean): Predicate {
   return {
     type: 'boolean',
@@ -129,9 +133,7 @@ export const cellState = choice(
   phrase('[an] even [number]').map(() => testRemainder(2, 0)),
   phrase('[an] odd [number]').map(() => testRemainder(2, 1)),
   phrase('a whole number|an integer').map(() => testRemainder(1, 0)),
-  wrapped`(divisible by|a multiple of) ${integer}`.map((divisor) =>
-    divisor > 0 ? testRemainder(divisor, 0) : null,
-  ),
+  wrapped`(divisible by|a multiple of) ${integer}`.map(isMultipleOf),
   phraseTable({
     ISNUMBER: 'a number|numeric|numbers',
     ISTEXT: 'text',

@@ -18,6 +18,7 @@ import { explicitTest } from './conditions/conditions.ts';
 import { applyToImplicit } from './conditions/predicates.ts';
 import { bareEquality, textEquality } from './equalities.ts';
 import { field, rangeField } from './fields.ts';
+import { label } from './labels.ts';
 import { trailingFilter } from './measures.ts';
 import { type Category, complement, condition, rowFilter } from './nonterminals.ts';
 import { rowNoun, statedRows } from './rowFilters.ts';
@@ -95,6 +96,9 @@ const optionalFilter = optional(countFilter);
 export const countQuery = choice<RowQuery>(
   pattern`[in] ${countedField} ${ARE_THERE} ${choice(trailingFilter, countFilter)} ${ARE_THERE}`.map(
     ([counted, filter]) => ({ values: [counted], condition: filter }),
+  ),
+  pattern`${label.filter(isUnitLabel)} (are [there]|do i have) in ${rangeField} ${trailingFilter}`.map(
+    ([name, counted, filter]) => ({ values: [{ ...counted, label: name }], condition: filter }),
   ),
   pattern`${rowNoun} (are [there|listed]|do i have) in ${rangeField} ${trailingFilter}`.map(
     ([, counted, filter]) => ({ values: [counted], condition: filter }),

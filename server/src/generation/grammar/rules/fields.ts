@@ -50,6 +50,7 @@ export const locatedField = choice(
     wrapped`[all [of]|their|its] [two|three|four|five] ${label} [there]`,
     rangeArea,
   ),
+  pattern`${label.filter(({ words }) => words.length > 1)} ${rangeArea}`.map(toField).withCost(2),
   pattern`${label} [no|#] from ${area}`.map(toField).withCost(1),
   pattern`${area} ${label.filter(({ words }) => words.every(isKnownLabelWord))}`
     .map(([found, name]) => toField([name, found]))

@@ -4,7 +4,7 @@ import { aggregates } from './aggregates.ts';
 import { arithmetic, expression } from './arithmetic.ts';
 import { arrays } from './arrays/index.ts';
 import { declarations } from './clauses/declarations.ts';
-import { aside, description } from './clauses/description.ts';
+import { aside, clauses, description } from './clauses/description.ts';
 import { modifiers } from './clauses/modifiers.ts';
 import { cellState } from './complements.ts';
 import { comparison } from './conditions/comparisons.ts';
@@ -83,4 +83,4 @@ for (const category of CATEGORIES) {
 }
 
 /** The start rules. They work only once this module has defined the nonterminals. */
-export const grammar = { description, aside };
+export const grammar = { description, clauses, aside };

@@ -1,4 +1,4 @@
-import { choice, token } from '../parser/combinators.ts';
+import { choice, token, tokenRuns } from '../parser/combinators.ts';
 import { createTextLiteral } from '../semantics/values.ts';
 import { isTitleCase, type Token } from '../tokens/token.ts';
 import {
@@ -65,9 +65,21 @@ const pictogram = token(({ text }) =>
   /^[\p{Extended_Pictographic}✓✗✘★]$/u.test(text) ? createTextLiteral(text) : null,
 );
 
+/** "A+", "B-". */
+const signedGrade = tokenRuns(({ tokens }, index) => {
+  const [letter, sign, next] = tokens.slice(index, index + 3);
+  const text = `${letter?.text}${sign?.text}`;
+  const isGrade =
+    /^[A-F][+-]$/.test(text) &&
+    letter?.end === sign?.start &&
+    (sign?.end !== next?.start || next?.kind === 'symbol');
+  return isGrade ? [{ result: createTextLiteral(text), tokenCount: 2 }] : [];
+});
+
 export const resultText = choice(
   quotedText,
   pictogram,
+  signedGrade,
   createTextParser((run) => (isMarked(run) ? getResultCost(run) : null)),
 );
 

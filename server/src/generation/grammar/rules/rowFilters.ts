@@ -43,7 +43,7 @@ const bareSelection = choice(
 const selection = choice(
   wrapped`${WHERE} ${condition}`,
   wrapped`(with|having) ${condition}`.withCost(1),
-  wrapped`(for|from|by|in|on|of|at|to|among|(attributable|related|charged|paid|sold|going|went|sent) to|(made|done|handled|sold|placed|owned) by) ${explicitTest}`.withCost(
+  wrapped`(for|from|by|in|on|of|at|to|among|(attributable|related|charged|paid|sold|going|went|sent) to|(made|done|handled|sold|placed|owned|played) by|[that] [i|we] paid (in|by|with)) ${explicitTest}`.withCost(
     1,
   ),
   explicitTest.withCost(3),

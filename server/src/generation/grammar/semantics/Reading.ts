@@ -2,12 +2,24 @@ import type { Dialect } from '../../../formula/dialect.ts';
 import type { Notation } from '../../../formula/notation.ts';
 import type { Note } from '../../notes.ts';
 import type { ColumnMapping, NamedColumn } from '../../types.ts';
+import { StepLimitError } from '../parser/Parser.ts';
 import type { Area } from './areas.ts';
 import type { Fact, FactOfKind } from './facts.ts';
 import type { ImplicitField, Label, ValueType } from './values.ts';
 
+/** A step can read its input twice, so that a short description can ask for a huge formula. */
+const MAX_VISIT_COUNT = 20_000;
+
 /** This reading makes no sense; another reading of the same words may. */
-export class InvalidReadingError extends Error {}
+export class InvalidReadingError extends Error {
+  constructor(
+    reason: string,
+    /** The words to quote to the user, if they are known. */
+    readonly text?: string,
+  ) {
+    super(reason);
+  }
+}
 
 /** The words have two meanings, so no reading of them may be answered. */
 export class AmbiguousReadingError extends Error {}
@@ -34,6 +46,7 @@ export class Reading {
   isSpill = false;
   /** The part of the request that took the "filter" facts. */
   filteredQuery: object | null = null;
+  private visitCount = 0;
 
   constructor(
     readonly facts: readonly Fact[],
@@ -41,6 +54,14 @@ export class Reading {
     readonly headerColumns: NamedColumn[],
     readonly notation: Notation,
   ) {}
+
+  /** Called for each value that a recursive function visits; it bounds the work for a reading. */
+  countVisit(): void {
+    this.visitCount += 1;
+    if (this.visitCount > MAX_VISIT_COUNT) {
+      throw new StepLimitError(`Compiling exceeded MAX_VISIT_COUNT (${MAX_VISIT_COUNT})`);
+    }
+  }
 
   getFacts<Kind extends Fact['kind']>(kind: Kind): FactOfKind<Kind>[] {
     return this.facts.filter((fact): fact is FactOfKind<Kind> => fact.kind === kind);

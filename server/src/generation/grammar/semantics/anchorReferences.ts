@@ -83,7 +83,11 @@ function findMovingReferences(references: ReferenceNode[], reading: Reading): Re
   // Beside a cell, a one-row range is more likely a row of a table than the formula's own row.
   const cells = candidates.filter((reference) => !reference.end);
   const rows = (cells.some((cell) => getRow(cell) > 1) ? cells : candidates).map(getRow);
-  const firstDataRow = rows.includes(FIRST_DATA_ROW) ? FIRST_DATA_ROW : rows.find((row) => row > 1);
+  const isOwnRow =
+    cells.length > 0 || new Set(rows).size === 1 || reading.getFacts('fillDown').length > 0;
+  const firstDataRow = rows.includes(FIRST_DATA_ROW)
+    ? FIRST_DATA_ROW
+    : rows.find((row) => row > 1 && isOwnRow);
   const currentRow = reading.rowColumns[0]?.firstRow ?? firstDataRow;
 
   const inCurrentRow = candidates.filter(

@@ -3,7 +3,7 @@ import { isCalendarLabel, isGenericLabel, isKnownLabelWord } from '../vocabulary
 import { createColumnArea, isCell } from './areas.ts';
 import { type Binding, getBindings, getFieldType, getStatedAreas, mapColumn } from './bindings.ts';
 import { createLabel } from './labels.ts';
-import { assertValid, type Reading } from './Reading.ts';
+import { InvalidReadingError, type Reading } from './Reading.ts';
 import type { Scope } from './scope.ts';
 import type { Label } from './values.ts';
 
@@ -36,7 +36,9 @@ function findFreeColumn(reading: Reading): number {
 
 /** Gives the nouns of "sum sales where region is North" the first free columns. */
 export function assumeColumn(label: Label, scope: Scope): Binding {
-  assertValid(canAssumeColumns(scope) && isColumnName(label), 'unplaced noun');
+  if (!canAssumeColumns(scope) || !isColumnName(label)) {
+    throw new InvalidReadingError('unplaced noun', label.text);
+  }
 
   const { reading } = scope;
   const mapping = reading.columnMappings.find(

@@ -85,6 +85,7 @@ function hasDeclaredColumn(
 
 /** Replaces an implicit field with the scope's subject or with a declared field. */
 export function resolveImplicit(value: Value, scope: Scope): Exclude<Value, ImplicitField> {
+  scope.reading.countVisit();
   if (value.kind !== 'implicit') return value;
 
   const { subject, reading, rows } = scope;

@@ -26,14 +26,18 @@ export function toRowScope(scope: Scope): Scope {
   return { ...scope, rows: null };
 }
 
-function hasImplicitField(value: Value): boolean {
+function hasImplicitField(value: Value, reading: Reading): boolean {
+  reading.countVisit();
   return (
     value.kind === 'implicit' ||
-    (value.kind === 'calculation' && value.operands.some(hasImplicitField))
+    (value.kind === 'calculation' &&
+      value.operands.some((operand) => hasImplicitField(operand, reading)))
   );
 }
 
 export function withSubject(scope: Scope, subject: Value | null): Scope {
   // An implicit subject would resolve to itself.
-  return subject === null || hasImplicitField(subject) ? scope : { ...scope, subject };
+  return subject === null || hasImplicitField(subject, scope.reading)
+    ? scope
+    : { ...scope, subject };
 }

@@ -78,6 +78,7 @@ const SPELLING_VARIANTS: Record<string, string> = {
   from: 'frm',
   greater: 'grater greather',
   highest: 'higest heighest hightest',
+  how: 'hwo',
   many: 'mnay',
   multiply: 'multipy mulitply',
   negative: 'negitive negtive',

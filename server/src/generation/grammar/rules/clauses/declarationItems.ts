@@ -74,7 +74,7 @@ const declaration = choice(
   pattern`${area} [is|are|=|:|-|contains|contain|shows] ${knownNoun}`
     .map(toReversedDeclaration)
     .withCost(1),
-  pattern`[when|if|whenever] (i|we) [will|want to|(would|should) like to] (type|enter|put|pick|select|choose|scan|write|key|paste) ${noun} (in|into) ${cell}`.map(
+  pattern`[when|if|whenever] (i|we) [will|want to|(would|should) like to] (type|enter|put|pick|select|choose|scan|write|key|paste) ${noun} [from a (dropdown|drop down)] (in|into) ${cell}`.map(
     toDeclaration,
   ),
   wrapped`(i|we) [only] (type|enter|put) part of ${pattern`${noun} (in|into) ${cell}`}`

@@ -1,11 +1,13 @@
 import { choice, lookbehind, optional } from '../../parser/combinators.ts';
-import { pattern, wrapped } from '../../parser/pattern.ts';
+import { after, pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { isCell, isSingleColumn } from '../../semantics/areas.ts';
 import { createOption } from '../../semantics/facts.ts';
 import { createLabel } from '../../semantics/labels.ts';
+import { isKnownLabelWord } from '../../vocabulary/nouns.ts';
 import { freeLabel } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
+import { atClauseStart, atStepStart, insideClause } from '../punctuation.ts';
 import { area, cell, OWN_SHEET, sheetName } from '../references.ts';
 import { rowRange } from '../rowFilters.ts';
 import { ASCENDING, declarationList } from './declarationItems.ts';
@@ -18,9 +20,7 @@ const tableArea = area.filter((found) => !isSingleColumn(found));
 
 const unlabelledColumn = choice(
   wrapped`(they are|those are|these are|it is|its|that is|which (is|are)) [all] [in] ${area}`,
-  pattern`${lookbehind((previous) => !previous || /^[,.:-]$/.test(previous.key))} [in|from] ${rangeArea}`
-    .map(([, found]) => found)
-    .withCost(3),
+  after(atClauseStart, wrapped`[in|from] ${rangeArea}`).withCost(3),
 );
 
 /** In "B3 in Table 2", the sheet is that of the cell. */
@@ -35,9 +35,20 @@ const tableLayout =
       })),
   );
 
+const anyDeclarations = wrapped`[${I_HAVE}|with|given|${HERE}] ${declarationList} [here]`;
+
+/** Directly after other words, "overdue amounts in C" is more likely the object of a request. */
+const ownDeclarations = choice(
+  after(atStepStart, anyDeclarations),
+  after(
+    insideClause,
+    anyDeclarations.filter(([first]) => Boolean(first?.label.words.every(isKnownLabelWord))),
+  ),
+);
+
 export const declarations: Category = {
   remarks: [
-    wrapped`[${I_HAVE}|with|given|${HERE}] ${declarationList} [here]`
+    ownDeclarations
       .withFacts((found) => found.map((declaration) => ({ kind: 'declaration', ...declaration })))
       .withCost(1),
     wrapped`[${I_HAVE}|from|using] [a] ${sheetLayout}`,

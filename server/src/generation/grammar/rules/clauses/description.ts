@@ -121,7 +121,7 @@ const nextClause = choice(
 );
 
 interface Progress {
-  value: Value | undefined;
+  value?: Value;
 }
 
 /** There is one request, and each step applies to what the clauses before it have computed. */
@@ -133,14 +133,12 @@ function addClause({ value }: Progress, next: Clause): Progress | null {
   return result ? { value: result } : null;
 }
 
-const clauses = chain(
-  choice(
-    clause,
-    leadingFilter,
-    wrapped`${choice<unknown>(titleClause, introduction)} (,|.)`.map((): Clause => ({
-      kind: 'remark',
-    })),
-  ).map((first) => addClause({ value: undefined }, first)),
+const preamble = wrapped`${choice<unknown>(titleClause, introduction)} (,|.)`.map((): Clause => ({
+  kind: 'remark',
+}));
+
+export const clauses = chain(
+  choice(clause, leadingFilter, preamble).map((first) => addClause({}, first)),
   nextClause,
   addClause,
 );

@@ -33,7 +33,9 @@ function isRestated(words: Token[], request: Token[]): boolean {
 function endsHeading(tokens: Token[], index: number): boolean {
   const [text, ...nextKeys] = [tokens[index]?.text, tokens[index + 1]?.key, tokens[index + 2]?.key];
   return (
-    text === ':' || text === '?' || (text === ',' && /^(i mean|ie |i \.)/.test(nextKeys.join(' ')))
+    text === ':' ||
+    text === '?' ||
+    (text === ',' && /^(i mean|ie |i \.|that is)/.test(nextKeys.join(' ')))
   );
 }
 

@@ -16,7 +16,7 @@ import { assertValid } from '../../semantics/Reading.ts';
 import { createImplicitField, type Label, type Value } from '../../semantics/values.ts';
 import { isIdentifierLabel } from '../../vocabulary/nouns.ts';
 import { IS } from '../../vocabulary/phrases.ts';
-import { compareWith, IS_BLANK, IS_FILLED } from '../complements.ts';
+import { compareWith, IS_BLANK, IS_FILLED, isMultipleOf } from '../complements.ts';
 import {
   equalityAfterIs,
   equalityAfterOperator,
@@ -25,7 +25,7 @@ import {
 } from '../equalities.ts';
 import { cellField } from '../fields.ts';
 import { complement, value } from '../nonterminals.ts';
-import { number } from '../numbers.ts';
+import { integer, number } from '../numbers.ts';
 import { textLength } from './comparisons.ts';
 import { IS_PAST } from './dateComplements.ts';
 import { listDescription, listVerbPhrase } from './listPredicates.ts';
@@ -48,7 +48,7 @@ function isKeyIn(cell: Value): Predicate {
 const numericComplement = complement.filter(({ type }) => type === 'number');
 
 /** What can follow "is" or "is not". */
-const description = choice(
+export const attribute = choice(
   complement,
   equalityAfterIs,
   listDescription,
@@ -81,6 +81,7 @@ const verbPhrase = choice(
   listVerbPhrase,
   pattern`${orderVerb} ${value}`.map(([operator, limit]) => compareWith(operator, limit)),
   wrapped`${BECOMES} ${complement}`,
+  wrapped`(divides|divide) [exactly|evenly] by ${integer}`.map(isMultipleOf),
   wrapped`(equals|equal [to]|matches|match) [exactly] ${equalityAfterOperator}`,
   wrapped`(says|say|saying|reads|shows|show) ${equalityAfterSays}`,
   wrapped`(has|have) ${equalityAfterIs.filter(({ type }) => type === 'text')}`.withCost(2),
@@ -102,8 +103,8 @@ const operatorOperand = choice(
 
 /** A predicate with its verb or operator. */
 export const verbalPredicate = choice(
-  wrapped`${IS} [also|still|currently|already] ${description}`,
-  wrapped`(${IS} [also|still|currently|already] not|(has|have|must|should) not (be|been)) ${description} [yet]`.map(
+  wrapped`${IS} [also|still|currently|already] ${attribute}`,
+  wrapped`(${IS} [also|still|currently|already] not|(has|have|must|should) not (be|been)) ${attribute} [yet]`.map(
     negatePredicate,
   ),
   wrapped`[also|still] ${verbPhrase}`,
@@ -115,7 +116,7 @@ export const verbalPredicate = choice(
 const singlePredicate = choice(
   verbalPredicate,
   complement,
-  wrapped`not ${description}`.map(negatePredicate),
+  wrapped`not ${attribute}`.map(negatePredicate),
   wrapped`of ${choice(
     complement,
     equalityAfterIs.filter(({ type }) => type === 'number'),

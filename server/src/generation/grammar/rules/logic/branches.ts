@@ -18,7 +18,7 @@ import { createImplicitField, type Value } from '../../semantics/values.ts';
 import { IF } from '../../vocabulary/phrases.ts';
 import { applyToImplicit, predicate } from '../conditions/predicates.ts';
 import { bareEquality } from '../equalities.ts';
-import { field } from '../fields.ts';
+import { field, isCellField } from '../fields.ts';
 import { label } from '../labels.ts';
 import { complement, condition } from '../nonterminals.ts';
 import { rowNoun } from '../rowFilters.ts';
@@ -126,6 +126,14 @@ function isLiteral(result: Outcome): boolean {
   );
 }
 
+function isPercentageOf(result: Outcome): boolean {
+  return (
+    result.kind === 'value' &&
+    result.value.kind === 'calculation' &&
+    'percentageBase' in result.value
+  );
+}
+
 function toExplicitBranch([found, result]: [Condition, Outcome]): StatedBranch {
   return { condition: found, outcome: result, isExplicit: true };
 }
@@ -189,27 +197,19 @@ export const otherwise = choice(
   })),
 );
 
-function hasSubject({ condition: found }: StatedBranch): boolean {
-  return getTests(found).some(({ subject }) => subject.kind !== 'implicit');
-}
-
 /** Without "otherwise", few words mark a conditional, and a lookup or list could be misread as one. */
-export function canStandAlone(stated: StatedBranch[]): boolean {
-  const [first] = stated;
-  if (stated.length > 1)
-    return stated.every(
-      (found) => found.isExplicit || isLiteral(found.outcome) || found.outcome.kind === 'value',
+export function canStandAlone([first, ...others]: StatedBranch[]): boolean {
+  if (!first) return false;
+  if (others.length > 0) {
+    return [first, ...others].every(
+      ({ isExplicit, outcome: result }) =>
+        isExplicit || isLiteral(result) || isPercentageOf(result),
     );
+  }
 
-  const isCell =
-    first?.outcome.kind === 'value' &&
-    first.outcome.value.kind === 'field' &&
-    first.outcome.value.area?.firstRow === first.outcome.value.area?.lastRow &&
-    first.outcome.value.area?.firstRow;
-  return (
-    first !== undefined &&
-    first.isExplicit &&
-    hasSubject(first) &&
-    (isLiteral(first.outcome) || Boolean(isCell))
-  );
+  const { isExplicit, condition: found, outcome: result } = first;
+  const isCellResult =
+    result.kind === 'value' && result.value.kind === 'field' && isCellField(result.value);
+  const hasSubject = getTests(found).some(({ subject }) => subject.kind !== 'implicit');
+  return isExplicit && hasSubject && (isLiteral(result) || isCellResult);
 }

@@ -9,8 +9,7 @@ import { EMPTY_TEXT, type Step, type Value } from '../../semantics/values.ts';
 import { IF, SHOW } from '../../vocabulary/phrases.ts';
 import { createAggregate, HIGHEST, LOWEST } from '../aggregates.ts';
 import { IS_BLANK, IS_FILLED, isRepeatedIn } from '../complements.ts';
-import { applyToImplicit, predicate } from '../conditions/predicates.ts';
-import { equalityAfterIs } from '../equalities.ts';
+import { applyToImplicit, attribute, predicate } from '../conditions/predicates.ts';
 import { field, rangeField } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { type Category, complement, condition, value } from '../nonterminals.ts';
@@ -99,7 +98,7 @@ nestedConditional.define(
 const question = choice(
   wrapped`(check|test|see|tell|find out|know) [me] (if|whether) ${condition}`,
   wrapped`(whether|check [that]) ${condition}`,
-  pattern`(is|are|was) ${value} ${choice(predicate, equalityAfterIs)}`.map(([subject, found]) =>
+  pattern`(is|are|was) ${value} ${choice(predicate, attribute)}`.map(([subject, found]) =>
     found.apply(subject),
   ),
   wrapped`(does|do|did|has|have) ${condition}`.withCost(1),
@@ -178,7 +177,7 @@ const overrideCondition = choice(
 /** "B2/C2, but blank if C2 is 0". */
 const override = choice(
   pattern`(if|when|unless|except (if|when)) ${overrideCondition} [,] [then|in which case] ${fallbackResult} [instead]`,
-  pattern`[or] ${fallbackResult} [instead] (if|when|where|while) ${overrideCondition}`.map(
+  pattern`[or] ${fallbackResult} [instead] (if|when|while) ${overrideCondition}`.map(
     ([result, found]): [Condition, Value] => [found, result],
   ),
   pattern`only (if|when) ${condition} [,|.] [otherwise|else|if not] ${fallbackResult} [otherwise|if not]`.map(

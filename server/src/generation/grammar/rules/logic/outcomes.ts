@@ -15,7 +15,7 @@ import { judgementText, letterText, lowerCaseText } from '../texts.ts';
 const IT = '[it|them|that|cell|row|result]';
 
 const VERB = `${SHOW}|(mark|flag|label|tag|set|make|class) ${IT} [as|to]|call (it|them)|(it is|its|they are|that is|it should be|should be)
-  |[they|it|you|i|we] (get|gets|pay|pays|earn|earns)|use|charge|[answer|result] (is|should be)|i (want|need) [word|text]|do|calculate`;
+  |[they|it|you|i|we] (get|gets|pay|pays|earn|earns)|use|repeat|copy|keep|leave|charge|[answer|result] (is|should be)|i (want|need) [word|text]|do|calculate`;
 
 const blank =
   phrase(`(leave|keep|stay|stays|make) ${IT} (blank|empty)|[a|an] (blank|empty) [cell|string]|nothing [at all]

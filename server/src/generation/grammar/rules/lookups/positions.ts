@@ -81,7 +81,7 @@ const entryLine = line.filter(
 );
 
 const endEntry = choice(
-  wrapped`(last|final|bottom) [${FILLED}] ${ENTRY} ${entryLine}`
+  wrapped`(last|final|bottom|rightmost|right most) [${FILLED}] ${ENTRY} ${entryLine}`
     .map((range) => findEntry('last', IS_FILLED, range))
     .withCost(1),
   wrapped`first ${FILLED} ${ENTRY} ${line}`.map((range) => findEntry(1, IS_FILLED, range)),

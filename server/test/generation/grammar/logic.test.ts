@@ -1,0 +1,93 @@
+import { describe } from 'vitest';
+import { testFormulas, testRefusals } from './support.ts';
+
+describe('one condition', () => {
+  testFormulas([
+    ['if D2 is at least 50 then Pass, otherwise Fail', '=IF(D2>=50,"Pass","Fail")'],
+    [
+      'show “Reorder” when qty in F is at or below the level in G, else leave it blank',
+      '=IF(F2<=G2,"Reorder","")',
+    ],
+    ['G2 empty -> Open, not empty -> Closed', '=IF(G2="","Open","Closed")'],
+    ['if B2 is over 1000 give 5% of it otherwise 0', '=IF(B2>1000,B2*5%,0)'],
+    [
+      'is C2 over the average of C2:C12? Above if so, otherwise Below',
+      '=IF(C2>AVERAGE($C$2:$C$12),"Above","Below")',
+    ],
+    ['TRUE if E2 is between 65 and 88, otherwise FALSE', '=AND(E2>=65,E2<=88)'],
+    ['add 50 to the rent in C2 if H2 is Y, if not keep it the same', '=IF(H2="Y",C2+50,C2)'],
+    ['if A is North then B, otherwise 0', '=IF(A2="North",B2,0)'],
+    ['Pass unless C2 is under 50, then Fail', '=IF(C2<50,"Fail","Pass")'],
+  ]);
+});
+
+describe('tiers', () => {
+  testFormulas([
+    [
+      'grade C2: 90+ A, 80+ B, 70+ C, anything lower F',
+      '=IF(C2>=90,"A",IF(C2>=80,"B",IF(C2>=70,"C","F")))',
+    ],
+    [
+      'if B2 is over 50 say Pass, if over 80 say Merit, otherwise Fail',
+      '=IF(B2>80,"Merit",IF(B2>50,"Pass","Fail"))',
+    ],
+    ['B2: under 10 Low, 10 to 19 Mid, 20 or more High', '=IF(B2<10,"Low",IF(B2<20,"Mid","High"))'],
+    [
+      'Late if G2 is after D2, Waiting if G2 is empty, otherwise On time',
+      '=IF(G2="","Waiting",IF(G2>D2,"Late","On time"))',
+    ],
+    [
+      'turn H2 into a number: High = 3, Medium = 2, Low = 1',
+      '=IF(H2="High",3,IF(H2="Medium",2,IF(H2="Low",1,"")))',
+    ],
+    [
+      'bonus is 10% of D2 for a rating of 5 in F2, 5% for a 4, and 0 for the rest',
+      '=IF(F2=5,D2*10%,IF(F2=4,D2*5%,0))',
+    ],
+    [
+      'commission on B2: 3% under 1000, 5% at 1000 and up. the rate is on the whole amount',
+      '=IF(B2<1000,B2*3%,B2*5%)',
+    ],
+    [
+      'Above if D2 > E2, Below if less, otherwise Level',
+      '=IF(D2>E2,"Above",IF(D2<E2,"Below","Level"))',
+    ],
+    [
+      'if A2 is Yes then if B2 is over 5 say Big otherwise Small, otherwise None',
+      '=IF(A2="Yes",IF(B2>5,"Big","Small"),"None")',
+    ],
+  ]);
+});
+
+describe('marginal rates', () => {
+  testFormulas([
+    [
+      'tax on D2: nothing on the first 40,000, 20% on the next 40,000, 40% on the rest',
+      '=MAX(MIN(D2,80000)-40000,0)*20%+MAX(D2-80000,0)*40%',
+    ],
+    [
+      'hours in B2, rate in C2, time and a half for the hours over 40',
+      '=MIN(B2,40)*C2+MAX(B2-40,0)*C2*1.5',
+    ],
+  ]);
+});
+
+describe('exceptions and fallbacks', () => {
+  testFormulas([
+    ['D2 divided by C2 but show 0 if C2 is zero', '=IF(C2=0,0,D2/C2)'],
+    ['B2/C2, blank instead of an error', '=IFERROR(B2/C2,"")'],
+    ['show the owner from B2, or Unassigned if there isn’t one', '=IF(B2="","Unassigned",B2)'],
+    ['=C2/B2 shows an error when B2 is empty', '=IF(B2="","",C2/B2)'],
+  ]);
+});
+
+describe('conditionals with two meanings', () => {
+  testRefusals([
+    'if A2 then',
+    'B2: 0 to 10 Low, 10 to 20 High',
+    'commission on B2: 5% if over 1000, otherwise 2%',
+    'D2 plus 3% if C2 is Sales',
+    'B2 minus C2 divided by C2',
+    'sum B where A is North, or None if there is no match',
+  ]);
+});

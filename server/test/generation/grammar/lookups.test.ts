@@ -1,0 +1,111 @@
+import { describe } from 'vitest';
+import { testFormulas, testRefusals } from './support.ts';
+
+describe('exact', () => {
+  testFormulas([
+    ['look up E2 in A and return C', '=XLOOKUP(E2,A:A,C:C)'],
+    ['price of the Candle. names in A, prices in E', '=XLOOKUP("Candle",A:A,E:E)'],
+    ['employee number (col A) for Ann Lee (col B)', '=XLOOKUP("Ann Lee",B:B,A:A)'],
+    ['whose ID is 1021? IDs are column A, names column B', '=XLOOKUP(1021,A:A,B:B)'],
+    [
+      'search B for the code in I2 and return F, if its not there say “Not found”',
+      '=XLOOKUP(I2,B:B,F:F,"Not found")',
+    ],
+    [
+      'name from A where B is Dana and E is Done, rows 2-12',
+      '=XLOOKUP(1,(B2:B12="Dana")*(E2:E12="Done"),A2:A12)',
+    ],
+    [
+      'amount in C for the first memo in D that contains refund',
+      '=XLOOKUP("*refund*",D2:D1048576,C2:C1048576,,2)',
+    ],
+    ['last amount in E for Acme in B', '=XLOOKUP("Acme",B:B,E:E,,0,-1)'],
+    [
+      'invoice number from A2:A12 for the 2nd time Acme appears in B2:B12',
+      '=INDEX(FILTER(A2:A12,B2:B12="Acme"),2)',
+    ],
+    ['find Apr along B1:E1 and return the value from row 5', '=XLOOKUP("Apr",B1:E1,B5:E5)'],
+  ]);
+});
+
+describe('another sheet', () => {
+  testFormulas([
+    [
+      'email for the client in B2, from the Clients tab: col A name, col B email',
+      '=XLOOKUP(B2,Clients!A:A,Clients!B:B)',
+    ],
+    [
+      'qty in C2 times the price. my sku is B2, the Prices sheet has skus in A and prices in C',
+      '=C2*XLOOKUP(B2,Prices!A:A,Prices!C:C)',
+    ],
+    [
+      'If the price looked up for A2 in Prices column A, returning B, is over 100 then 10% of it, otherwise 0',
+      '=IF(XLOOKUP(A2,Prices!A:A,Prices!B:B)>100,XLOOKUP(A2,Prices!A:A,Prices!B:B)*10%,0)',
+    ],
+    [
+      'find I2 in column A and if its qty in F is more than 10 say Plenty otherwise Low',
+      '=IF(XLOOKUP(I2,A:A,F:F)>10,"Plenty","Low")',
+    ],
+  ]);
+});
+
+describe('the function asked for or ruled out', () => {
+  testFormulas([
+    ['vlookup E2 in A:D, column 3', '=VLOOKUP(E2,A:C,3,FALSE)'],
+    ['look up E2 in B and return A without XLOOKUP', '=INDEX(A:A,MATCH(E2,B:B,0))'],
+    ['using index match, look up E2 in A and return C', '=INDEX(C:C,MATCH(E2,A:A,0))'],
+    ['look up E2 in A and return C, I am on Excel 2016', '=INDEX(C:C,MATCH(E2,A:A,0))'],
+  ]);
+});
+
+describe('two-way', () => {
+  testFormulas([
+    [
+      'categories down A2:A7, months across B1:E1. get the number for the category in G1 and month in H1',
+      '=INDEX(B2:E7,MATCH(G1,A2:A7,0),MATCH(H1,B1:E1,0))',
+    ],
+    [
+      'value in B2:E7 at the row matching G1 in A2:A7 and the column matching H1 in B1:E1',
+      '=INDEX(B2:E7,MATCH(G1,A2:A7,0),MATCH(H1,B1:E1,0))',
+    ],
+  ]);
+});
+
+describe('tiers', () => {
+  testFormulas([
+    [
+      'which band is B2 in? lower limits D2:D5, band names E2:E5. filling down',
+      '=XLOOKUP(B2,$D$2:$D$5,$E$2:$E$5,,-1)',
+    ],
+    [
+      'closest value in D2:D5 without going over H2, return the matching F',
+      '=XLOOKUP(H2,$D$2:$D$5,$F$2:$F$5,,-1)',
+    ],
+    [
+      'smallest value in D2:D5 that is at least H2, return E',
+      '=XLOOKUP(H2,$D$2:$D$5,$E$2:$E$5,,1)',
+    ],
+  ]);
+});
+
+describe('extremes and positions', () => {
+  testFormulas([
+    ['who has the highest score in C? names in A', '=XLOOKUP(MAX(C:C),C:C,A:A)'],
+    [
+      'which product in A2:A12 has the price in E2:E12 closest to 19',
+      '=XLOOKUP(1,--(ABS(E2:E12-19)=MIN(IF(E2:E12<>"",ABS(E2:E12-19)))),A2:A12)',
+    ],
+    ['last value in column D', '=XLOOKUP(1,--(D2:D1048576<>""),D2:D1048576,,0,-1)'],
+    ['what row is Lamp on in A2:A12', '=MATCH("Lamp",A2:A12,0)+1'],
+    ['5th item in A2:A12', '=INDEX(A2:A12,5)'],
+  ]);
+});
+
+describe('lookups that cannot be done as asked', () => {
+  testRefusals([
+    'vlookup E2 in C and return A',
+    'vlookup E2 in A:C, column 5',
+    'look up B2 in D2:D5 and return the tier in E2:E5',
+    'look it up',
+  ]);
+});
