@@ -32,6 +32,7 @@ describe('numbers and text', () => {
       '="INV-"&TEXT(I2,"00000")',
     ],
     ['last 4 characters of A2 as a number', '=VALUE(RIGHT(A2,4))'],
+    ['convert A2 to a number, it is stored as text', '=VALUE(A2)'],
     ['C2 as text with a dollar sign and 2 decimals', '="$"&FIXED(C2,2)'],
     ['mask all but the last 4 digits of A2 with asterisks', '=REPT("*",LEN(A2)-4)&RIGHT(A2,4)'],
   ]);
@@ -51,6 +52,8 @@ describe('near misses', () => {
   testRefusals([
     'make the first letter of A2 uppercase',
     'remove VAT from A2',
+    'replace typos in A2 with corrections',
+    'cut B2 to 50',
     'change Yes to 1 in A2',
     'remove Bob from column A',
   ]);

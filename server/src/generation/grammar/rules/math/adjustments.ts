@@ -16,12 +16,12 @@ import { rate } from './rates.ts';
 
 // Prices and other amounts, raised or lowered by a percentage.
 
-const TAX = 'vat|gst|[sales] tax|hst';
+export const TAX = 'vat|gst|[sales] tax|hst';
 const SURCHARGE = `${TAX}|tip|gratuity|markup|mark up|service (charge|fee)|surcharge|fee|raise|[pay|price] (rise|increase)|pay raise|uplift|bonus|inflation|waste|wastage|contingency|buffer|overhead|shipping|interest|commission|extra`;
 const REDUCTION = 'discount|off|reduction|markdown|[pay|price] cut|decrease';
 const RAISE = 'increase|raise|bump [up]|put up|mark up|markup|uplift|inflate|boost|grow';
 const LOWER = 'decrease|reduce|lower|discount|cut|mark down|drop';
-const AMOUNT =
+export const AMOUNT =
   '[final|new|sale|discounted|net|gross|total] (price|total|amount|cost|salary|pay|value|bill)';
 
 function raiseBy(percent: Value): Step {
@@ -32,11 +32,6 @@ function lowerBy(percent: Value): Step {
   return createNumericStep((input) => computeNumber`${input}*(1-${percent})`);
 }
 
-/** The amount before `percent` was added to it. */
-function undoRaise(percent: Value): Step {
-  return createNumericStep((input) => computeNumber`${input}/(1+${percent})`);
-}
-
 function createNamedRate(names: string): typeof rate {
   return choice(
     wrapped`${rate} [for|in] (${names})`,
@@ -45,9 +40,9 @@ function createNamedRate(names: string): typeof rate {
   );
 }
 
-const tax = createNamedRate(TAX);
+export const tax = createNamedRate(TAX);
 const surcharge = createNamedRate(SURCHARGE);
-const reduction = createNamedRate(REDUCTION);
+export const reduction = createNamedRate(REDUCTION);
 const plainAmount = number.filter(({ isPercent }) => !isPercent);
 
 const changeBy = choice<{ byRate: (percent: Value) => Step; operator: '+' | '-' }>(
@@ -72,39 +67,6 @@ const adjustment = choice(
   wrapped`(decreased|reduced|lowered|discounted|marked down|down|(${LOWER}) [${IT}]) by ${rate}`.map(
     lowerBy,
   ),
-);
-
-const REMOVE = 'remove|strip [out|off]|back out|take out';
-const BEFORE = 'before|without|excluding|excl|ex|net of|pre [-]';
-
-/** "E2 includes 20% VAT", for the requests below that ask for one part of it. */
-const grossAmount = choice(
-  pattern`${field} [already] (includes|include|is (including|inclusive of|inc|incl)|has|contains|(which|that) [already] includes) ${tax} [in it|included|already]`,
-  pattern`${field} is [a] (${AMOUNT}) (including|with|inclusive of|inc|incl|that includes) ${tax} [included]`,
-).withFacts(([amount, percent]) => [
-  createArgument('gross', amount),
-  createArgument('taxRate', percent),
-]);
-
-const discountedAmount =
-  pattern`${field} (is [(${AMOUNT})] after|was after|already (has|includes)) ${choice(reduction, wrapped`${rate} [was|is] taken off`)}`.withFacts(
-    ([amount, percent]) => [
-      createArgument('discounted', amount),
-      createArgument('discountRate', percent),
-    ],
-  );
-
-const netAmount = deferValue('number', [], (scope) => {
-  const discounted = findRole('discounted', null, scope);
-  return discounted
-    ? computeNumber`${discounted}/(1-${getRole('discountRate', null, scope)})`
-    : computeNumber`${getRole('gross', null, scope)}/(1+${getRole('taxRate', null, scope)})`;
-});
-
-const includedTax = deferValue(
-  'number',
-  [],
-  (scope) => computeNumber`${getRole('gross', null, scope)}-${netAmount}`,
 );
 
 const WHEN = '[next (year|month)|this year]';
@@ -168,23 +130,9 @@ const commands: Category = {
     pattern`${rate.map(lowerBy)} (less than|below|lower than) ${source}`.map(applyStep),
     pattern`(${AMOUNT}) ${adjustment} (on|for|to|of|from) ${source}`.map(applyStep),
     pattern`(${AMOUNT}) (of|for) ${source} ${adjustment}`.map(([input, apply]) => apply(input)),
-    pattern`(${REMOVE}) ${tax.map(undoRaise)} (from|out of) ${source}`.map(applyStep),
-    pattern`(${AMOUNT}) (${BEFORE}) ${tax.map(undoRaise)} (from|for|of) ${source}`.map(applyStep),
   ],
-  decisions: [
-    changedAmount,
-    requireWord(
-      /^(includes?|including|inclusive|incl?|included|after|has|contains)$/,
-      choice(
-        phrase(`[${AMOUNT}|it] (${BEFORE}) (${TAX}|discount)|(it|price) (before|originally)|(net|original|pre-tax|ex-vat|pre-vat|pre-discount|full) (price|amount|figure)|net
-      |(${REMOVE}) (${TAX})|take (${TAX}) (off|out)`).map(() => netAmount),
-        phrase(
-          `how much [of (it|that)] is (${TAX})|how much (${TAX}) is (that|in it|in there|included)|[only] (${TAX}) [amount|part|portion|element] [only]`,
-        ).map(() => includedTax),
-      ),
-    ),
-  ],
-  remarks: [announcedChange, grossAmount, discountedAmount],
+  decisions: [changedAmount],
+  remarks: [announcedChange],
 };
 
 export const adjustments = mergeCategories(commands, defineStep(adjustment));

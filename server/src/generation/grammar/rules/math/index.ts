@@ -5,6 +5,7 @@ import { cashFlowFormulas } from './cashFlows.ts';
 import { conversions } from './conversions.ts';
 import { finance } from './finance.ts';
 import { functions } from './functions.ts';
+import { includedRates } from './includedRates.ts';
 import { namedFormulas } from './namedFormulas.ts';
 import { packs } from './packs.ts';
 import { ranks } from './ranks.ts';
@@ -20,6 +21,7 @@ export const math = withDirectSteps(
     conversions,
     finance,
     functions,
+    includedRates,
     namedFormulas,
     packs,
     ranks,

@@ -3,6 +3,7 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { getValueType } from '../../semantics/resolveField.ts';
+import type { Scope } from '../../semantics/scope.ts';
 import { computeNumber, computeText, deferValue } from '../../semantics/templates.ts';
 import { isField, type Step, type Value } from '../../semantics/values.ts';
 import { field } from '../fields.ts';
@@ -11,6 +12,7 @@ import { integer } from '../numbers.ts';
 import {
   CONVERT,
   defineForm,
+  defineOptions,
   defineStep,
   IT,
   mergeCategories,
@@ -81,25 +83,22 @@ function maskText(text: Value, visible: number, character: string): Value | null
   )(text);
 }
 
-const toNumber: Step = (input) => {
-  if (input.kind === 'calculation' && input.type !== 'text')
-    return ['number', 'unknown'].includes(input.type) ? input : null;
+/** A cell is converted only if it is known to hold digits as text. */
+function assertNumericText(input: Value, scope: Scope): void {
+  const isText = scope.reading.takeOption('storedAsText') || getValueType(input, scope) === 'text';
+  const hasOnlyDigits = scope.reading.getFacts('sample').every(({ text }) => /^[\d.]+$/.test(text));
+  assertValid(isText && hasOnlyDigits, 'not known to be digits');
+}
 
+function toNumber(input: Value): Value | null {
+  if (input.kind === 'calculation' && input.type !== 'text') {
+    return input.type === 'number' || input.type === 'unknown' ? input : null;
+  }
   return deferValue('number', [input], (scope) => {
-    const isText =
-      input.kind === 'calculation' ||
-      scope.reading.takeOption('storedAsText') ||
-      getValueType(input, scope) === 'text';
-    assertValid(
-      isText &&
-        scope.reading
-          .getFacts('sample')
-          .every(({ text }) => input.kind === 'calculation' || /^[\d.]+$/.test(text)),
-      'not known to be digits',
-    );
+    if (isField(input)) assertNumericText(input, scope);
     return computeNumber`VALUE(${input})`;
   });
-};
+}
 
 /** Digits that are cut out of a text stay text. */
 const keepText = phrase('[(keep|leave|keeping) [it|them]|it should stay] as text|text is fine').map(
@@ -117,6 +116,7 @@ export const numberFormats = mergeCategories(
   ),
   defineStep(wrapped`add ${ZEROS} ${targetWidth}`.map(toPadStep)),
   defineStep(paddedCode),
+  defineOptions({ storedAsText: '[it is|its|they are] (stored|saved|formatted) as text' }),
   {
     steps: [keepText],
     requests: [

@@ -3,7 +3,7 @@ import { phrase } from '../../parser/phrase.ts';
 import { acceptOptions, computeText } from '../../semantics/templates.ts';
 import type { Step } from '../../semantics/values.ts';
 import { defineCommand, defineNoun, defineOptions, mergeCategories } from '../operations.ts';
-import { REMOVE } from './edits.ts';
+import { REMOVE } from './removals.ts';
 import { createTextStep } from './textSteps.ts';
 
 // Parts of a text that only a regular expression can describe.
