@@ -2,7 +2,7 @@ import { createBinary, createNumber } from '../../syntax/builders.ts';
 import type { FormulaNode } from '../../syntax/nodes.ts';
 import { isComparison } from '../../syntax/precedence.ts';
 import { mapChildren } from '../../syntax/traverse.ts';
-import { isDate, joinChain, matchCall, readNumber } from '../engine/operands.ts';
+import { type Arguments, isDate, joinChain, matchCall, readNumber } from '../engine/operands.ts';
 import { compilePatterns } from '../engine/pattern.ts';
 import { compileCallRewrites, type Rewrite } from '../engine/rewrite.ts';
 import { buildTree } from '../engine/template.ts';
@@ -44,12 +44,27 @@ export function convertDateDifferences(node: FormulaNode, isNumberExpected = fal
 const rejectTimeOperand: Rewrite = (node, { root }) =>
   node !== root && matchCall(node, 'TIME') ? rejectNode(node) : null;
 
+/** TIME drops fractions and wraps around after a day, and DURATION does neither. */
+function buildDuration([hours, minutes, seconds]: Arguments): FormulaNode {
+  const [hourCount, minuteCount, secondCount] = [hours, minutes, seconds].map((part) =>
+    readNumber(part),
+  );
+  const totalSeconds = (hourCount ?? NaN) * 3600 + (minuteCount ?? NaN) * 60 + (secondCount ?? NaN);
+  const isWithinDay =
+    [hourCount, minuteCount, secondCount].every(Number.isInteger) && totalSeconds < 86_400;
+  if (isWithinDay) return buildTree`DURATION(0,0,${hours},${minutes},${seconds})`;
+  return buildTree`DURATION(0,0,0,0,MOD(TRUNC(${hours})*3600+TRUNC(${minutes})*60+TRUNC(${seconds}),86400))`;
+}
+
+const rewriteTimeOffset: Rewrite = (node) => {
+  if (node.type !== 'binary' || !['+', '-'].includes(node.operator)) return null;
+  const timeArguments = matchCall(node.right, 'TIME');
+  return timeArguments && createBinary(node.operator, node.left, buildDuration(timeArguments));
+};
+
 export const DURATION_REWRITES_FROM_CANONICAL: Rewrite[] = [
-  ...compilePatterns([
-    ['DAYS(end,start)', 'DUR2DAYS(end-start)'],
-    ['date+TIME(argumentList)', 'date+DURATION(0,0,argumentList)'],
-    ['date-TIME(argumentList)', 'date-DURATION(0,0,argumentList)'],
-  ]),
+  ...compilePatterns([['DAYS(end,start)', 'DUR2DAYS(end-start)']]),
+  rewriteTimeOffset,
   rejectTimeOperand,
 ];
 

@@ -41,12 +41,11 @@ function applySign(amount: Value, sign: Sign): Value {
   return amount.kind === 'number' ? scale(amount, -1) : computeNumber`-${amount}`;
 }
 
-function shiftTime(time: Value, { unit, amount }: Offset, sign: Sign, { reading }: Scope): Value {
+function shiftTime(time: Value, { unit, amount }: Offset, sign: Sign): Value {
   const unitsPerDay = UNITS_PER_DAY[unit === 'hour' ? 'hour' : 'minute'];
-  // TIME wraps around after a day and drops fractions. Numbers gets a DURATION, which does neither.
+  // TIME wraps around after a day and drops fractions.
   const fitsTime =
-    reading.dialect.target === 'numbers' ||
-    (amount.kind === 'number' && amount.value < unitsPerDay);
+    amount.kind === 'number' && Number.isInteger(amount.value) && amount.value < unitsPerDay;
   if (!fitsTime) return applyOperator('time', sign, time, computeNumber`${amount}/${unitsPerDay}`);
   return applyOperator(
     'time',
@@ -72,7 +71,7 @@ function shift(date: Value, offset: Offset, sign: Sign, scope: Scope): Value {
     case 'year':
       return computeDate`EDATE(${date},${applySign(scale(amount, 12), sign)})`;
     default:
-      return shiftTime(date, offset, sign, scope);
+      return shiftTime(date, offset, sign);
   }
 }
 
