@@ -27,6 +27,7 @@ describe('numbers', () => {
     ['count B over 2.5k', '=COUNTIF(B:B,">2500")'],
     ['count B under -5', '=COUNTIF(B:B,"<-5")'],
     ['count B over ten', '=COUNTIF(B:B,">10")'],
+    ['count B over 5kg', '=COUNTIF(B:B,">5")'],
   ]);
 });
 
@@ -54,5 +55,8 @@ describe('clauses that are not understood', () => {
     'protect column C with a password',
     'total cost, cost in B and quantity in C',
     'sum B. the tax rate is in H1',
+    'sum E where F is Paid. just Acme, not Acme Ltd',
+    'B times C in total',
+    'count B over 5m',
   ]);
 });

@@ -148,7 +148,7 @@ function aggregateList(name: NumericFunction, values: Value[]): Value {
 }
 
 const listed = choice(
-  pattern`${functionName} [of|out of|between] [columns|cells] ${valueList} [together|combined]`.map(
+  pattern`${functionName} [of|out of|between|across] [columns|cells] ${valueList} [together|combined]`.map(
     (parts) => aggregateList(...parts),
   ),
   wrapped`add [up|together] ${cellList} [together|up]`.map((values) =>

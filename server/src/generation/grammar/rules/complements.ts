@@ -52,7 +52,7 @@ export function compareWithZero(operator: ComparisonOperator): Predicate {
   return compareWith(operator, ZERO);
 }
 
-export function createTest(
+function createTest(
   type: ValueType,
   compile: FunctionTest['compile'],
   needsBlankGuard = false,

@@ -53,7 +53,10 @@ export function createCount(query: RowQuery, canBeSum = false): Value {
 /** "The apples in A" could name the column or the text to count in it. */
 export const countedField = rangeField.filter(
   ({ label }) =>
-    label === null || (label.words.some(isKnownNoun) && !/^\p{Lu}\p{Ll}/u.test(label.text)),
+    label === null ||
+    (label.words.some(isKnownNoun) &&
+      !label.words.includes('word') &&
+      !/^\p{Lu}\p{Ll}/u.test(label.text)),
 );
 
 const countFilter = choice(

@@ -35,7 +35,7 @@ import { judgementText, letterText, lowerCaseText, markedText } from './texts.ts
 type SubjectOrigin = 'stated' | 'context' | 'declaration';
 
 /** One thing that a subject can equal. */
-export interface Alternative {
+interface Alternative {
   operand: Value;
   /** Whether the words are this operand can depend on the subject. */
   isPlausible?: (subject: Field | null, origin: SubjectOrigin) => boolean;
@@ -161,7 +161,7 @@ function compareAlternative(subject: Value, { operand, isPlausible }: Alternativ
   return { kind: 'deferred', subject, resolve };
 }
 
-export function equalsAny(alternatives: Alternative[]): Predicate | null {
+function equalsAny(alternatives: Alternative[]): Predicate | null {
   const types = alternatives.map(({ operand }) => getLiteralType(operand));
   // "North or 100" and "North or B2" start a new condition after the "or".
   if (new Set(types).size > 1) return null;

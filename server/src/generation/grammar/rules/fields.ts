@@ -43,7 +43,7 @@ const cellArea = area.filter(isCell);
 const rangeArea = area.filter((found) => !isCell(found));
 
 /** A field whose location is stated. It attaches no mention. */
-export const locatedField = choice(
+const locatedField = choice(
   area.map(createAreaField),
   wrapped`${CONTENT} ${area}`.map(createAreaField),
   createLabelledField(

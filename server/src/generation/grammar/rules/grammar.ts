@@ -6,6 +6,7 @@ import { arrays } from './arrays/index.ts';
 import { declarations } from './clauses/declarations.ts';
 import { aside, clauses, description } from './clauses/description.ts';
 import { modifiers } from './clauses/modifiers.ts';
+import { toolChoices } from './clauses/toolChoices.ts';
 import { cellState } from './complements.ts';
 import { comparison } from './conditions/comparisons.ts';
 import { compoundCondition } from './conditions/conditions.ts';
@@ -15,6 +16,7 @@ import { dateCalculations } from './dateCalculations/index.ts';
 import { brackets } from './logic/brackets.ts';
 import { conditionals } from './logic/conditionals.ts';
 import { fallbacks } from './logic/fallbacks.ts';
+import { questions } from './logic/questions.ts';
 import { extremeLookups } from './lookups/extremeLookups.ts';
 import { gridLookups } from './lookups/gridLookups.ts';
 import { lookups } from './lookups/lookups.ts';
@@ -43,6 +45,7 @@ import { textOperations } from './textOperations/index.ts';
 const CATEGORIES: Category[] = [
   declarations,
   modifiers,
+  toolChoices,
   arithmetic,
   aggregates,
   sums,
@@ -50,6 +53,7 @@ const CATEGORIES: Category[] = [
   shares,
   statistics,
   conditionals,
+  questions,
   brackets,
   fallbacks,
   lookups,

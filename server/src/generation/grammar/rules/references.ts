@@ -1,7 +1,6 @@
 import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
 import { choice, lookahead, token, tokenRuns } from '../parser/combinators.ts';
-import type { Parser } from '../parser/Parser.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
+import { after, pattern, wrapped } from '../parser/pattern.ts';
 import {
   type Area,
   createColumnArea,
@@ -10,16 +9,13 @@ import {
   type RowSpan,
 } from '../semantics/areas.ts';
 import type { Token } from '../tokens/token.ts';
-import { isReservedWord } from '../vocabulary/reservedWords.ts';
 import { integer, ordinal } from './numbers.ts';
-import { quotedText } from './texts.ts';
+import { bareSheetName, sheetName } from './sheetNames.ts';
 
 const FIRST_CODE_COLUMN = 16;
 const FIRST_CODE_ROW = 100;
 const WORDS_AFTER_COLUMN =
   /^(is|are|has|holds|contains|equals|says|and|or|where|when|if|for|with|times|plus|minus|column|return|then|to|that|starts|ends|matches|but|not|does)$/;
-const SHEET_WORDS = ['sheet', 'table'];
-const MAX_SHEET_NAME_WORD_COUNT = 3;
 
 const letterAfterColumn = token(({ kind, text }) =>
   kind === 'word' && /^([A-Za-z]|[A-H][A-Z]|a[a-l])$/.test(text)
@@ -27,30 +23,25 @@ const letterAfterColumn = token(({ kind, text }) =>
     : null,
 );
 
-/** "A" and "I" are words too, and so is any lower-case letter where columns have capitals. */
-const bareLetter = tokenRuns(({ tokens }, index) => {
-  const [current, next] = tokens.slice(index, index + 2);
-  if (current?.kind !== 'word' || !/^[A-Za-m]$/.test(current.text)) return [];
+/** True if "a", "i" or "I" is the article or the pronoun. */
+function isWordNotLetter(tokens: Token[], index: number): boolean {
+  const [previous, current, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const precedesWord = next?.kind === 'word' && !WORDS_AFTER_COLUMN.test(next.key);
+  if (current?.text === 'I') return precedesWord && !/^(in|from|\(|of)$/.test(previous?.key ?? '');
 
   const usesCapitals = tokens.some(
     ({ text, startsSentence }) => /^([B-H]|[A-Z]\d.*)$/.test(text) && !startsSentence,
   );
-  const isLowerCase = current.text === current.key;
-  const canBeWord = current.key === 'i' || current.text === 'a';
-  const precedesWord = next?.kind === 'word' && !WORDS_AFTER_COLUMN.test(next.key);
-  const isPronoun =
-    canBeWord &&
-    precedesWord &&
-    (isLowerCase || !/^(in|from|\(|of)$/.test(tokens[index - 1]?.key ?? ''));
-  if (
-    isPronoun ||
-    (isLowerCase && usesCapitals && canBeWord) ||
-    (current.text === 'a' && next?.kind === 'number')
-  )
-    return [];
+  return precedesWord || usesCapitals || next?.kind === 'number';
+}
 
-  const cost = isLowerCase ? 1 + 2 * Number(canBeWord) : 0;
-  return [{ result: createColumnArea(toColumnIndex(current.text)), tokenCount: 1, cost }];
+const bareLetter = tokenRuns(({ tokens }, index) => {
+  const text = tokens[index]?.kind === 'word' ? tokens[index].text : '';
+  const canBeWord = /^[aiI]$/.test(text);
+  if (!/^[A-Za-m]$/.test(text) || (canBeWord && isWordNotLetter(tokens, index))) return [];
+
+  const cost = /[a-m]/.test(text) ? 1 + 2 * Number(canBeWord) : 0;
+  return [{ result: createColumnArea(toColumnIndex(text)), tokenCount: 1, cost }];
 });
 
 /** "Col2" of a query is column B only if its data starts in column A. */
@@ -91,21 +82,26 @@ const typedCell = typedReference.filter(isCell);
 
 export const cell = choice(
   wrapped`cell ${typedCell}`,
-  pattern`${lookahead((next) => !isCodeLikeCell(next))} ${typedCell}`.map(([, found]) => found),
-  pattern`${lookahead(isCodeLikeCell)} ${typedCell}`.map(([, found]) => found).withCost(8),
+  after(
+    lookahead((next) => !isCodeLikeCell(next)),
+    typedCell,
+  ),
+  after(lookahead(isCodeLikeCell), typedCell).withCost(8),
 );
 
 const TO = 'to|through|down to|across to|until';
 
+const FROM_ROW = '(from|starting [from|at|in|on]) row';
+
 export const rowSpan = choice<RowSpan>(
-  pattern`(rows|row|lines) ${integer} (${TO}|-|:) [row] ${integer}`.map(([firstRow, lastRow]) =>
+  choice(
+    pattern`(rows|row|lines) ${integer} (${TO}|-|:) [row] ${integer}`,
+    pattern`${FROM_ROW} ${integer} [,] ${TO} row ${integer}`,
+  ).map(([firstRow, lastRow]) =>
     firstRow > 0 && firstRow < lastRow ? { firstRow, lastRow } : null,
   ),
-  pattern`(from|starting [from|at|in|on]) row ${integer} [,] (${TO}) row ${integer}`.map(
-    ([firstRow, lastRow]) => (firstRow > 0 && firstRow < lastRow ? { firstRow, lastRow } : null),
-  ),
   choice(
-    wrapped`(from|starting [from|at|in|on]) row ${integer} [down|downwards|on|onwards]`,
+    wrapped`${FROM_ROW} ${integer} [down|downwards|on|onwards]`,
     wrapped`row ${integer} (down|downwards|onwards|and below|to (end|bottom))`,
   ).map((firstRow) => (firstRow > 0 ? { firstRow, lastRow: null } : null)),
 );
@@ -138,67 +134,6 @@ const localArea = choice(
   wrapped`row ${typedReference.filter(isSingleRow)}`,
   spelledRange,
 );
-
-/** Capitalized words, or one lower-case word, that can name a sheet. */
-const unquotedSheetName = tokenRuns(({ tokens, description }, index) => {
-  const words = tokens.slice(index, index + MAX_SHEET_NAME_WORD_COUNT);
-  return words.flatMap((last, offset) => {
-    const run = words.slice(0, offset + 1);
-    const isName = run.every(({ kind, key, isCapitalized, startsSentence }) => {
-      if (kind === 'code' || kind === 'number' || (kind === 'reference' && /^q[1-4]$/.test(key)))
-        return true;
-      if (kind !== 'word' || SHEET_WORDS.includes(key)) return false;
-      return isCapitalized && !startsSentence
-        ? key.length > 1
-        : !isReservedWord(key) && key.length > 1;
-    });
-    const isLowerCase = run.some(({ kind, isCapitalized }) => kind === 'word' && !isCapitalized);
-    const isInterrupted = run.slice(1).some(({ omittedWord }) => omittedWord !== null);
-    if (!isName || isInterrupted || /^(second|first|main|current|new|separate)$/.test(last.text))
-      return [];
-
-    const name = description.slice(words[0]?.start, last.end);
-    return [{ result: name, tokenCount: run.length, cost: isLowerCase ? 2 * run.length : 0 }];
-  });
-});
-
-const givenName = choice(
-  quotedText.map(({ value }) => value),
-  unquotedSheetName,
-);
-
-const numberedSheetName = tokenRuns(({ tokens, description }, index) => {
-  const [first, second] = tokens.slice(index, index + 2);
-  if (first && /^(sheet|table)\d+$/.test(first.key)) return [{ result: first.text, tokenCount: 1 }];
-
-  const isNumbered = first && SHEET_WORDS.includes(first.key) && second?.kind === 'number';
-  return isNumbered ? [{ result: description.slice(first.start, second.end), tokenCount: 2 }] : [];
-});
-
-function createSheetParser(noun: string): Parser<string> {
-  return choice(
-    wrapped`${givenName} ${noun}`,
-    wrapped`[a|another|a (second|separate|different)|second|other] ${noun} (called|named) ${givenName}`,
-    wrapped`(another|a (second|separate|different)|other) ${noun} \( ${givenName} \)`,
-    wrapped`${noun} ${givenName.filter((name) => !/^\d+$/.test(name))}`.withCost(2),
-  );
-}
-
-/** Only in Numbers is a table addressed like a sheet. */
-export const sheetName = choice(
-  createSheetParser('sheet'),
-  createSheetParser('table').filter(
-    (name, { dialect }) => dialect.target === 'numbers' && !/^\p{Ll}/u.test(name),
-  ),
-  numberedSheetName.filter((name, { dialect }) => {
-    const isTable = /^table/i.test(name);
-    // Excel and Sheets name their sheets "Sheet2", so "sheet 2" could be a name or a position.
-    return dialect.target === 'numbers' ? isTable : !isTable && !name.includes(' ');
-  }),
-);
-
-/** A sheet without the word "sheet", which only its position beside a column reveals. */
-export const bareSheetName = givenName.filter((name) => /^\p{Lu}/u.test(name));
 
 export const OWN_SHEET = '(this|current|same|main) (sheet|table)';
 

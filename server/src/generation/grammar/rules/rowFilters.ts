@@ -14,7 +14,8 @@ import { field } from './fields.ts';
 import { cellKey } from './keys.ts';
 import { label } from './labels.ts';
 import { complement, condition } from './nonterminals.ts';
-import { rowSpan, sheetName } from './references.ts';
+import { rowSpan } from './references.ts';
+import { sheetName } from './sheetNames.ts';
 
 const WHERE =
   'where|were|when|whenever|wherever|if|whose|(for|in) which|as long as|provided|that|which|who|[all] what';

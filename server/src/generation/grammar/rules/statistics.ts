@@ -31,7 +31,7 @@ const MAX_LISTED_RANK = 10;
 type Direction = 'LARGE' | 'SMALL';
 
 /** A function of the selected values and one constant, such as LARGE or PERCENTILE. */
-function createOrderStatistic(name: string, found: RowQuery, parameter: number): Value {
+export function createRanked(name: string, found: RowQuery, parameter: number): Value {
   return createScalar('number', (scope) => {
     const [measure] = found.values;
     assertValid(measure && dependsOnRows(measure, scope), 'a rank of one value');
@@ -40,10 +40,6 @@ function createOrderStatistic(name: string, found: RowQuery, parameter: number):
       createNumber(parameter),
     ]);
   });
-}
-
-export function createRanked(direction: Direction, found: RowQuery, rank: number): Value {
-  return createOrderStatistic(direction, found, rank);
 }
 
 /** One term for each rank, since an array literal is written differently in each locale. */
@@ -141,61 +137,89 @@ function inferMeasure(isPreferred: (name: Label) => boolean): Value {
 const MOST_OFTEN =
   '(appears|occurs|comes up|shows up) most [often|frequently]|is most (common|frequent|popular)';
 
+const rankedQuery = choice(
+  query,
+  optional(rowNoun)
+    .map(() => toQuery({ measure: IMPLICIT_MEASURE }))
+    .withCost(2),
+);
+
+const rankStatistic = choice(
+  pattern`${ordinal} ${direction} ${query}`.map(([rank, name, found]) =>
+    createRanked(name, found, rank),
+  ),
+  pattern`${functionName} [of] [only] ${rankCount} ${rankedQuery}`.map(aggregateRanks),
+  pattern`${ordinal} percentile ${query}`.map(([rank, found]) =>
+    rank < 100 ? createRanked('PERCENTILE', found, rank / 100) : null,
+  ),
+);
+
+const BOTH_ENDS = `(${HIGHEST}) [value] and (${LOWEST})|(${LOWEST}) [value] and (${HIGHEST})`;
+const HIGH_MINUS_LOW = `(${HIGHEST}) (minus|-) (${LOWEST})`;
+
+const spread = choice(
+  wrapped`((difference|gap|range|spread) between ${BOTH_ENDS}|${HIGH_MINUS_LOW}) ${query}`,
+  wrapped`(range|spread) ${query} [,|:|\(] ${HIGH_MINUS_LOW} [\)]`,
+).map(createSpread);
+
+const DROPPING =
+  '[,] [but|and|after] (drop|dropping|without|except|minus|excluding|ignoring|leaving out) [single]';
+
+const trimmedAggregate =
+  pattern`${functionName} [of] ${rangeField} ${DROPPING} ${droppedExtremes} [one|score|value|mark|grade]`.map(
+    dropExtremes,
+  );
+
+const GRAND_TOTAL =
+  '(of|for) (everything|all [stock|items|products|rows|orders|inventory]) (:|,|=|is|-)';
+const STOCK_VALUE =
+  'total (value of [all] (stock|inventory)|(stock|inventory) value)|value of all (stock|inventory)';
+
+const products = choice<Value>(
+  pattern`sumproduct [of] ${rangeField} (and|,|with|x|times) ${rangeField}`.map((factors) =>
+    applyOperator('number', '*', ...factors),
+  ),
+  pattern`[grand|overall] total ${optional(label)} ${GRAND_TOTAL} ${combinedColumns}`.map(
+    ([, found]) => found,
+  ),
+  phrase(STOCK_VALUE).map(() =>
+    applyOperator('number', '*', inferMeasure(isUnitLabel), inferMeasure(isMoneyLabel)),
+  ),
+);
+
+const sumOfProducts = pattern`${products} ${trailingFilter}`.map(([measure, condition]) =>
+  createAggregate('SUM', { values: [measure], condition }),
+);
+
+function createCorrelation(columns: Field[]): Value {
+  return createScalar('number', (scope) => {
+    const rangeScope = createRangeScope(scope, columns, 'belowHeader');
+    return createCall(
+      'CORREL',
+      columns.map((column) => compileValue(column, rangeScope)),
+    );
+  });
+}
+
+const correlation =
+  pattern`correlation [coefficient] (between|of) ${rangeField} (and|with) ${rangeField}`.map(
+    createCorrelation,
+  );
+
+const mostCommon = choice(
+  wrapped`most (common|frequent|popular|repeated|frequently occurring) [in|of] ${rangeField}`,
+  wrapped`(which|what) ${rangeField} ${MOST_OFTEN}`,
+  pattern`(which|what) ${optional(label)} ${MOST_OFTEN} in ${rangeField}`.map(([, range]) => range),
+).map(createMostCommon);
+
 export const statistics: Category = {
   operands: [
-    pattern`${ordinal} ${direction} ${query}`.map(([rank, found, rows]) =>
-      createRanked(found, rows, rank),
-    ),
-    pattern`${functionName} [of] [only] ${rankCount} ${choice(
-      query,
-      optional(rowNoun)
-        .map(() => toQuery({ measure: IMPLICIT_MEASURE }))
-        .withCost(2),
-    )}`.map(aggregateRanks),
-    choice(
-      wrapped`(difference|gap|range|spread) between ((${HIGHEST}) [value] and (${LOWEST})|(${LOWEST}) [value] and (${HIGHEST})) ${query}`,
-      wrapped`(${HIGHEST}) (minus|-) (${LOWEST}) ${query}`,
-      wrapped`(range|spread) ${query} [,|:|\(] (${HIGHEST}) (minus|-) (${LOWEST}) [\)]`,
-    ).map(createSpread),
-    pattern`${ordinal.filter((rank) => rank < 100)} percentile ${query}`.map(([rank, found]) =>
-      createOrderStatistic('PERCENTILE', found, rank / 100),
-    ),
-    pattern`${functionName} [of] ${rangeField} [,] [but|and|after] (drop|dropping|without|except|minus|excluding|ignoring|leaving out) [single] ${droppedExtremes} [one|score|value|mark|grade]`.map(
-      dropExtremes,
-    ),
-    pattern`sumproduct [of] ${rangeField} (and|,|with|x|times) ${rangeField} ${trailingFilter}`.map(
-      ([left, right, condition]) =>
-        createAggregate('SUM', { values: [applyOperator('number', '*', left, right)], condition }),
-    ),
+    rankStatistic,
+    spread,
+    trimmedAggregate,
+    sumOfProducts,
     weightedAverage,
-    pattern`((grand|overall) total|total) ${optional(label)} (of|for) (everything|all [stock|items|products|rows|orders|inventory]) (:|,|=|is|-) ${combinedColumns} ${trailingFilter}`.map(
-      ([, products, condition]) => createAggregate('SUM', { values: [products], condition }),
-    ),
-    pattern`(total (value of [all] (stock|inventory)|(stock|inventory) value)|value of all (stock|inventory)) ${trailingFilter}`.map(
-      ([condition]) =>
-        createAggregate('SUM', {
-          values: [
-            applyOperator('number', '*', inferMeasure(isUnitLabel), inferMeasure(isMoneyLabel)),
-          ],
-          condition,
-        }),
-    ),
-    pattern`correlation [coefficient] (between|of) ${rangeField} (and|with) ${rangeField}`.map(
-      (columns) =>
-        createScalar('number', (scope) => {
-          const rangeScope = createRangeScope(scope, columns, 'belowHeader');
-          return createCall(
-            'CORREL',
-            columns.map((column) => compileValue(column, rangeScope)),
-          );
-        }),
-    ),
-    choice(
-      wrapped`most (common|frequent|popular|repeated|frequently occurring) [in|of] ${rangeField}`,
-      wrapped`(which|what) ${rangeField} ${MOST_OFTEN}`,
-      pattern`(which|what) ${optional(label)} ${MOST_OFTEN} in ${rangeField}`.map(
-        ([, range]) => range,
-      ),
-    ).map(createMostCommon),
+    correlation,
+    mostCommon,
   ],
 };

@@ -58,53 +58,77 @@ function isBesideRowColumns(reference: ReferenceNode, reading: Reading): boolean
   return true;
 }
 
+/** In "D2 times H2 if D2 is over H1", the cells at the top of the last column are inputs. */
+function omitInputColumns(references: ReferenceNode[]): ReferenceNode[] {
+  const lastColumn = Math.max(...references.map(getColumn));
+  const others = references.filter((reference) => getColumn(reference) < lastColumn);
+  const hasInput = references.some(
+    (reference) => !reference.end && getColumn(reference) === lastColumn && getRow(reference) === 1,
+  );
+  return hasInput && others.some((reference) => getRow(reference) > 1)
+    ? omitInputColumns(others)
+    : references;
+}
+
+function findCurrentRow(references: ReferenceNode[], reading: Reading): number | undefined {
+  const columnRow = reading.rowColumns[0]?.firstRow;
+  if (columnRow) return columnRow;
+
+  // Beside a cell or another row, a one-row range is more likely part of a table.
+  const cellRows = references.filter(({ end }) => !end).map(getRow);
+  const rows = cellRows.some((row) => row > 1) ? cellRows : references.map(getRow);
+  if (rows.includes(FIRST_DATA_ROW)) return FIRST_DATA_ROW;
+
+  const isOwnRow = cellRows.length > 0 || new Set(rows).size === 1 || isFillDownStated(reading);
+  return isOwnRow ? rows.find((row) => row > 1) : undefined;
+}
+
+function isFillDownStated(reading: Reading): boolean {
+  return reading.getFacts('fillDown').length > 0;
+}
+
+function areNeighbours(first: ReferenceNode, second: ReferenceNode): boolean {
+  const areCells = !first.end && !second.end;
+  return (
+    areCells &&
+    getColumn(first) === getColumn(second) &&
+    Math.abs(getRow(first) - getRow(second)) === 1
+  );
+}
+
 /** The one-row references that must follow the formula when it is filled down. */
 function findMovingReferences(references: ReferenceNode[], reading: Reading): ReferenceNode[] {
-  const candidates = references.filter(
-    (reference) =>
-      spansOneRow(reference) &&
-      !hasAnchor(reference) &&
-      !reference.qualifier &&
-      !isDeclaredFixed(reference, reading),
-  );
-  // In "D2 times H2 if D2 is over H1", the cells at the top of the last column are inputs.
-  const lastColumn = Math.max(...candidates.map(getColumn));
-  const hasInputColumn =
-    candidates.some(
-      (reference) =>
-        getColumn(reference) === lastColumn && getRow(reference) === 1 && !reference.end,
-    ) && candidates.some((reference) => getColumn(reference) < lastColumn && getRow(reference) > 1);
-  if (hasInputColumn)
-    return findMovingReferences(
-      candidates.filter((reference) => getColumn(reference) < lastColumn),
-      reading,
-    );
+  const canMove = (reference: ReferenceNode): boolean =>
+    spansOneRow(reference) &&
+    !hasAnchor(reference) &&
+    !reference.qualifier &&
+    !isDeclaredFixed(reference, reading);
+  const candidates = omitInputColumns(references.filter(canMove));
 
-  // Beside a cell, a one-row range is more likely a row of a table than the formula's own row.
-  const cells = candidates.filter((reference) => !reference.end);
-  const rows = (cells.some((cell) => getRow(cell) > 1) ? cells : candidates).map(getRow);
-  const isOwnRow =
-    cells.length > 0 || new Set(rows).size === 1 || reading.getFacts('fillDown').length > 0;
-  const firstDataRow = rows.includes(FIRST_DATA_ROW)
-    ? FIRST_DATA_ROW
-    : rows.find((row) => row > 1 && isOwnRow);
-  const currentRow = reading.rowColumns[0]?.firstRow ?? firstDataRow;
-
+  const currentRow = findCurrentRow(candidates, reading);
   const inCurrentRow = candidates.filter(
     (reference) => getRow(reference) === currentRow && !isBesideRowColumns(reference, reading),
   );
-  // The cell above or below in the same column moves too, as in "B3 minus B2".
-  const isNeighbour = (reference: ReferenceNode): boolean =>
-    !reference.end &&
-    inCurrentRow.some(
-      (other) =>
-        !other.end &&
-        getColumn(other) === getColumn(reference) &&
-        Math.abs(getRow(other) - getRow(reference)) === 1,
-    );
-  return candidates.filter(
-    (reference) => inCurrentRow.includes(reference) || isNeighbour(reference),
+  // The cell above or below moves too, as in "B3 minus B2".
+  return candidates.filter((reference) =>
+    inCurrentRow.some((other) => other === reference || areNeighbours(other, reference)),
   );
+}
+
+/** A cell beside the columns that it is looked up in is an input; one among them is a row's own. */
+function readsOwnRow(moving: ReferenceNode[], references: ReferenceNode[]): boolean {
+  const searchedColumns = references
+    .filter((reference) => !spansOneRow(reference) && !reference.qualifier)
+    .map(getColumn);
+  const lastColumn = searchedColumns.length > 0 ? Math.max(...searchedColumns) : Infinity;
+  return moving.some(
+    (reference) => getRow(reference) === FIRST_DATA_ROW && getColumn(reference) <= lastColumn,
+  );
+}
+
+/** `$B$2:B2`. */
+function isGrowingRange({ start, end }: ReferenceNode): boolean {
+  return start.row?.isAbsolute === true && end?.row?.isAbsolute === false;
 }
 
 export interface PlacedFormula {
@@ -118,28 +142,17 @@ export function anchorReferences(tree: FormulaNode, reading: Reading): PlacedFor
 
   const references = findNodes(tree, 'reference');
   const moving = findMovingReferences(references, reading);
-  const isStated = reading.getFacts('fillDown').length > 0;
-  if (moving.length === 0) {
-    const isGrowingRange = references.some(
-      ({ start, end }) => start.row?.isAbsolute && end?.row?.isAbsolute === false,
-    );
-    assertValid(isGrowingRange || !isStated, 'filled down, but the same in every row');
-    if (!isGrowingRange) return { tree, placementKind: 'single' };
+  const isGrowing = references.some(isGrowingRange);
+  if (moving.length === 0 && !isGrowing) {
+    assertValid(!isFillDownStated(reading), 'filled down, but the same in every row');
+    return { tree, placementKind: 'single' };
   }
 
-  // A cell beside the columns that it is looked up in is an input; one among them is a row's own.
-  const ownColumns = references
-    .filter((reference) => !spansOneRow(reference) && !reference.qualifier)
-    .map(getColumn);
-  const hasOnlyInputs =
-    ownColumns.length > 0 &&
-    moving.every((reference) => getColumn(reference) > Math.max(...ownColumns));
   const isFillDown =
-    isStated ||
+    isFillDownStated(reading) ||
+    isGrowing ||
     reading.rowColumns.length > 0 ||
-    moving.length === 0 ||
-    (!hasOnlyInputs && moving.some((reference) => getRow(reference) === FIRST_DATA_ROW));
-
+    readsOwnRow(moving, references);
   const anchoredTree = mapTree(tree, (node) => {
     const isKept =
       node.type !== 'reference' || !node.start.row || hasAnchor(node) || moving.includes(node);

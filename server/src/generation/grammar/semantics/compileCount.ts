@@ -105,9 +105,10 @@ function compileCountOfMatches(rowSet: RowSet): FormulaNode {
 export function compileCount(query: RowQuery, scope: Scope): FormulaNode {
   const rowSet = selectRows(query, scope);
   const [counted] = query.values;
+  assertValid(!counted || dependsOnRows(counted, rowSet.columnScope), 'a count of one cell');
   if (rowSet.condition) return compileCountOfMatches(guardCount(rowSet, rowSet.condition, counted));
 
-  assertValid(counted && dependsOnRows(counted, rowSet.columnScope), 'nothing to count');
+  assertValid(counted, 'nothing to count');
   return createCall('COUNTA', [compileValue(counted, rowSet.createScope('belowHeader'))]);
 }
 

@@ -12,7 +12,7 @@ export type Fact =
   | { kind: 'declaration'; label: Label | null; area: Area }
   /** "commission = ...". */
   | { kind: 'title'; label: Label }
-  /** The exact spelling of a text that the request gives without quotes. */
+  /** A text that the formula must contain, in exactly this spelling. */
   | { kind: 'spelling'; text: string }
   /** "my data is A1:F20". */
   | { kind: 'table'; area: Area }

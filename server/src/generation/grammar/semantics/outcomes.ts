@@ -13,6 +13,7 @@ import {
   createAreaField,
   createTextLiteral,
   EMPTY_TEXT,
+  isField,
   type Step,
   type TextLiteral,
   type Value,
@@ -41,7 +42,7 @@ export function findSharedSubject(conditions: Condition[], scope: Scope): Value 
 }
 
 function getFields(value: Value): Value[] {
-  if (value.kind === 'field' || value.kind === 'implicit') return [value];
+  if (isField(value)) return [value];
   return value.kind === 'calculation' ? value.operands.flatMap(getFields) : [];
 }
 
@@ -144,12 +145,10 @@ export function resolveOutcomes(
           ? createTextLiteral(outcome.letter)
           : createAreaField(createColumnArea(toColumnIndex(outcome.letter)));
       case 'step': {
-        assertValid(
-          !conditions.every(isLiteralEquality) ||
-            findChangedValue(outcomes, subject, scope) !== subject,
-          'a step on text',
-        );
-        const result = outcome.apply(findChangedValue(outcomes, subject, scope));
+        const input = findChangedValue(outcomes, subject, scope);
+        assertValid(input !== subject || !conditions.every(isLiteralEquality), 'a step on text');
+
+        const result = outcome.apply(input);
         assertValid(result, 'a step that does not apply');
         return result;
       }

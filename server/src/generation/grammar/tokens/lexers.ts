@@ -18,6 +18,12 @@ const SHEET_PREFIX = String.raw`(?:(?:['‘’](?<quotedSheet>[^'‘’]+)['‘�
 const MAGNITUDES: Partial<Record<string, number>> = { k: 1e3, m: 1e6, mil: 1e6, bn: 1e9 };
 const TWO_DIGIT_YEAR_PIVOT = 50;
 
+const CURRENCY = '(?<currency>[$€£¥] ?)?';
+const DIGITS = String.raw`(?<digits>\d+(?:[.,]\d+)*|(?<![\p{L}\p{N}.])\.\d+)`;
+/** A unit that touches its number, as in "5kg", becomes a token of its own. */
+const BEFORE_UNIT = `(?=(?:kg|g|km|lbs?|hrs?|h|x)${WORD_END})`;
+const NUMBER_END = `(?:(?<percent> ?%)|(?<magnitude>k|mil|m|bn)?(?:[€£]|${WORD_END})|${BEFORE_UNIT})`;
+
 function createLexer(source: string, readContent: Lexer['readContent']): Lexer {
   return { pattern: new RegExp(source, 'iuy'), readContent };
 }
@@ -83,7 +89,9 @@ function parseDigits(digits: string, notation: Notation): number | null {
 function readNumber(groups: Groups, notation: Notation): TokenContent | null {
   const parsed = parseDigits(groups.digits ?? '', notation);
   if (parsed === null) return null;
-  if (Number.isNaN(parsed)) return { kind: 'ambiguous' };
+  // Without a currency, "5m" can also be metres or minutes.
+  const hasUnclearMagnitude = groups.magnitude?.toLowerCase() === 'm' && !groups.currency;
+  if (Number.isNaN(parsed) || hasUnclearMagnitude) return { kind: 'ambiguous' };
 
   const isPercent = groups.percent !== undefined;
   const scale = isPercent ? 0.01 : (MAGNITUDES[groups.magnitude?.toLowerCase() ?? ''] ?? 1);
@@ -132,10 +140,7 @@ export const LEXERS: Lexer[] = [
   })),
   // Leading zeros and digits beyond the fifteenth survive only in text.
   createLexer(String.raw`(?:0\d+|\d{16,})${WORD_END}`, () => ({ kind: 'code' })),
-  createLexer(
-    String.raw`(?:[$€£¥] ?)?(?<digits>\d+(?:[.,]\d+)*|(?<![\p{L}\p{N}.])\.\d+)(?:(?<percent> ?%)|(?<magnitude>k|mil|m|bn)?(?:[€£]|${WORD_END}|(?=(?:kg|g|km|lbs?|hrs?|h|x)${WORD_END})))`,
-    readNumber,
-  ),
+  createLexer(`${CURRENCY}${DIGITS}${NUMBER_END}`, readNumber),
   createLexer(String.raw`(?<digits>\d+)(?=,)`, readNumber),
   createLexer(
     String.raw`[\w.+-]*@[\w-]+(?:\.[\w-]+)*|[\w-]*\.(?:com|org|net|edu|gov|io|co\.uk|pdf|csv|xlsx|jpg|png)${WORD_END}|n/a${WORD_END}|#(?:n/a|div/0!?|value!?|ref!?)`,

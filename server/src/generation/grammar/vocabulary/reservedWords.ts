@@ -74,7 +74,7 @@ export function isQualifierWord(word: string): boolean {
   return QUALIFIER_WORDS.has(toSingular(word));
 }
 
-export function isFunctionWord(word: string): boolean {
+function isFunctionWord(word: string): boolean {
   return CONNECTIVES.has(word) || FUNCTION_WORDS.has(word);
 }
 

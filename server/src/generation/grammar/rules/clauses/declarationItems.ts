@@ -62,7 +62,7 @@ function toReversedDeclaration([found, label]: [Area, Label]): Declaration {
 }
 
 const declaration = choice(
-  pattern`${noun} [${PLACED}] (${LOCATED_IN}|on|across top [in]|down side [in]) ${location}`.map(
+  pattern`${noun} [${PLACED}] (${LOCATED_IN}|on|from|across top [in]|down side [in]) ${location}`.map(
     toDeclaration,
   ),
   pattern`${noun} (is|are|=|:|-) ${location}`.map(toDeclaration),

@@ -8,8 +8,9 @@ import { isKnownLabelWord } from '../../vocabulary/nouns.ts';
 import { freeLabel } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
 import { atClauseStart, atStepStart, insideClause } from '../punctuation.ts';
-import { area, cell, OWN_SHEET, sheetName } from '../references.ts';
+import { area, cell, OWN_SHEET } from '../references.ts';
 import { rowRange } from '../rowFilters.ts';
+import { sheetName } from '../sheetNames.ts';
 import { ASCENDING, declarationList } from './declarationItems.ts';
 import { I_HAVE, sheetLayout } from './sheetLayouts.ts';
 

@@ -1,6 +1,6 @@
 import { chain, choice, lookahead, optional } from '../../parser/combinators.ts';
 import type { Parser } from '../../parser/Parser.ts';
-import { pattern, wrapped } from '../../parser/pattern.ts';
+import { pattern, startingWith, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import type { Condition } from '../../semantics/conditions.ts';
 import type { Fact } from '../../semantics/facts.ts';
@@ -86,9 +86,7 @@ function toFilterClause(parser: Parser<Condition>): Parser<Clause> {
 
 /** "For North in A, sum B". */
 const leadingFilter = toFilterClause(
-  pattern`${lookahead((next) => /^(for|where|if|when|in|of|among|only|excluding)$/.test(next?.key ?? ''))} ${rowFilter}`.map(
-    ([, found]) => found,
-  ),
+  startingWith('for|where|if|when|in|of|among|only|excluding', rowFilter),
 ).withCost(6);
 
 /** "Sum B. Status in F has to be Paid". */

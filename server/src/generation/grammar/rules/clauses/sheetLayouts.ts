@@ -2,7 +2,7 @@ import { choice } from '../../parser/combinators.ts';
 import type { Parser } from '../../parser/Parser.ts';
 import { pattern } from '../../parser/pattern.ts';
 import { isCell } from '../../semantics/areas.ts';
-import { bareSheetName, sheetName } from '../references.ts';
+import { bareSheetName, sheetName } from '../sheetNames.ts';
 import { type Declaration, declarationList } from './declarationItems.ts';
 
 export const I_HAVE = '(i|we) have [got]|there (is|are)|i keep|i got';

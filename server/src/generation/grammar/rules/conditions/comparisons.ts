@@ -34,7 +34,7 @@ const EQUAL = '(equal [to]|equals)';
 export const INCLUSIVE = `inclusive|inclusively|incl|(including|counting) both [ends|dates|days]
   |both [ends|dates|days] (included|inclusive|count)|ends included|including those (days|dates)`;
 
-export const orderOperator = phraseTable({
+const orderOperator = phraseTable({
   '>': `>|[strictly] (over|above|${MORE} ${THAN})|exceeding|in excess of|beyond`,
   '>=': `>=|> =|at least|(no|not) ${LESS} ${THAN}|${MORE} [${THAN}] or ${EQUAL}
     |${EQUAL} or (${MORE} ${THAN}|above|over)|(at|on) or (above|over)|(above|over) or (${EQUAL}|at)

@@ -5,7 +5,8 @@ import type { Token } from '../../tokens/token.ts';
 import { CALENDAR_WORDS } from '../../vocabulary/cellTexts.ts';
 import { CONNECTIVES } from '../../vocabulary/reservedWords.ts';
 import { toWordSet } from '../../vocabulary/wordSet.ts';
-import { condition } from '../nonterminals.ts';
+import { complement, condition } from '../nonterminals.ts';
+import { applyToImplicit } from './predicates.ts';
 
 const MAX_WORD_COUNT = 5;
 
@@ -39,9 +40,17 @@ const term = tokenRuns(({ tokens }, index) => {
   }));
 });
 
+const definition = choice(
+  condition.filter(hasStatedSubjects),
+  complement
+    .filter(({ type }) => type === 'number')
+    .map(applyToImplicit)
+    .withCost(2),
+);
+
 /** "out of stock (F is 0)": the condition that the user gives for a term replaces the term. */
 export const glossedTest = choice(
   pattern`${term} [,|\(] (meaning|ie|i . e .|by which i mean) [that] ${condition.filter(hasStatedSubjects)} [\)]`,
   // After "not late", brackets can define either "late" or "not late".
-  pattern`${term.filter((isNegated) => !isNegated)} \( ${condition.filter(hasStatedSubjects)} \)`,
+  pattern`${term.filter((isNegated) => !isNegated)} \( ${definition} \)`,
 ).map(([, found]) => found);

@@ -50,7 +50,7 @@ function testAny([members, found]: [Value[], Predicate]): Condition {
 }
 
 const sameness = phraseTable({
-  '=': 'match|are [exactly] (same [date|day|value|number|amount]|equal|identical)',
+  '=': 'match|[are] [exactly] (same [date|day|value|number|amount]|equal|identical)',
   '<>': 'differ|do not match|are (different|not (same|equal))',
 });
 

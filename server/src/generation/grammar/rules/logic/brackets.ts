@@ -5,6 +5,7 @@ import { applyOperator, callFunction } from '../../semantics/compileValue.ts';
 import { createLabel } from '../../semantics/labels.ts';
 import {
   createImplicitField,
+  createNamedField,
   createNumberLiteral,
   type Field,
   type Value,
@@ -123,13 +124,12 @@ const overtimeFactor = choice(
 
 const overtimeStart = wrapped`[for|on] [any|anything|all] [hours] (over|above|after|beyond|past) ${limit}`;
 
-function createNamedField(name: string): Field {
-  return { kind: 'field', label: createLabel(name), area: null };
-}
-
 /** The fields come from declarations: "hours in B2, rate in C2". */
 function payOvertime([factor, start]: [number, number]): Value {
-  const [hours, hourlyRate] = [createNamedField('hours'), createNamedField('rate')];
+  const [hours, hourlyRate] = [
+    createNamedField(createLabel('hours')),
+    createNamedField(createLabel('rate')),
+  ];
   const regularPay = applyOperator('number', '*', getSlice(hours, 0, start), hourlyRate);
   const overtimeHours = applyOperator('number', '*', getSlice(hours, start, Infinity), hourlyRate);
   return applyOperator(

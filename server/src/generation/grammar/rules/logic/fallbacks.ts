@@ -2,13 +2,18 @@ import { createCall } from '../../../../formula/syntax/builders.ts';
 import { findNodes } from '../../../../formula/syntax/traverse.ts';
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
+import { phrase } from '../../parser/phrase.ts';
+import { createConditional } from '../../semantics/compileConditional.ts';
 import { calculate } from '../../semantics/compileValue.ts';
+import { type Condition, negate } from '../../semantics/conditions.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { EMPTY_TEXT, type Step, type Value } from '../../semantics/values.ts';
+import { IS_BLANK } from '../complements.ts';
+import { applyToImplicit } from '../conditions/predicates.ts';
 import { field } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { type Category, condition } from '../nonterminals.ts';
-import { createOverride } from './conditionals.ts';
+import { decide, toOutcome } from './conditionals.ts';
 import { fallbackResult } from './outcomes.ts';
 
 /** These give an error when nothing matches. SUMIFS and MAXIFS give 0, which no fallback catches. */
@@ -65,8 +70,37 @@ function catchNotFound(fallback: Value): Step {
   };
 }
 
+function createOverride([found, result]: [Condition, Value]): Step {
+  return (input) => {
+    // In "D2, but if it is empty then C2", "it" is the value so far.
+    return createConditional({
+      ...decide(found, toOutcome(result), toOutcome(input)),
+      subject: input,
+    });
+  };
+}
+
+const overrideCondition = choice(
+  condition,
+  phrase('there is (not one|none|nothing [there])|[it is|its] not filled in').map(() =>
+    applyToImplicit(IS_BLANK),
+  ),
+);
+
+/** "B2/C2, but blank if C2 is 0". */
+const override = choice(
+  pattern`(if|when|unless|except (if|when)) ${overrideCondition} [,] [then|in which case] ${fallbackResult} [instead]`,
+  pattern`[or] ${fallbackResult} [instead] (if|when|while) ${overrideCondition}`.map(
+    ([result, found]): [Condition, Value] => [found, result],
+  ),
+  pattern`only (if|when) ${condition} [,|.] [otherwise|else|if not] ${fallbackResult} [otherwise|if not]`.map(
+    ([found, result]): [Condition, Value] => [negate(found), result],
+  ),
+).map(createOverride);
+
 export const fallbacks: Category = {
   steps: [
+    override.withCost(6),
     wrapped`[or|with] ${fallbackResult} ${ON_ERROR}`.map(catchErrors),
     wrapped`${ON_ERROR} [,] [then] ${fallbackResult} [instead]`.map(catchErrors),
     wrapped`(no|without|avoid|avoiding|hide) ${ERROR} [,|-|:] ${fallbackResult} [instead]`.map(

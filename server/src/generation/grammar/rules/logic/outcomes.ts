@@ -30,7 +30,7 @@ const amountName = freeLabel.filter(({ words }) =>
 const fixedAmount = number.filter(({ isPercent }) => !isPercent);
 
 /** Unlike the other results, it needs no other branch to be understood. */
-export const plainResult = choice<Value>(
+const plainResult = choice<Value>(
   resultText,
   blank,
   booleanLiteral,

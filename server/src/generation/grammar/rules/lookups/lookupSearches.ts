@@ -51,7 +51,7 @@ const lookupVerb = phrase(
   `[exact|reverse|left] (${LOOK_UP})|look up (of|for|on)|exact match [of|for|on]`,
 );
 
-export const searchVerb = choice<unknown>(
+const searchVerb = choice<unknown>(
   lookupVerb,
   requireFunction('VLOOKUP'),
   requireFunction('XLOOKUP'),

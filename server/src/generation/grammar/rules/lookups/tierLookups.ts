@@ -75,7 +75,7 @@ const boundSearch = choice(
 ).map(([place, found]) => matchIn(found, place));
 
 const USE = '[use|using|with|take|pick|i (want|need)] [an|a]';
-const BOUND = '[one|value|match|threshold|tier|band|bracket|row|size]';
+const BOUND = '[one|value|match|threshold|tier|band|bracket|row|size|weight|amount|score|date]';
 
 const matchMode = phraseTable({
   nextSmaller: `${USE} ((approximate|approx) [match|look up]|next (lower|smaller|lowest) ${BOUND}
@@ -94,5 +94,7 @@ export const tierLookups: Category = {
       lookUp(result, search.condition),
     ),
   ],
-  remarks: [matchMode.withFacts(createOption)],
+  remarks: [
+    wrapped`${matchMode} [(if|when) [there is] (no|not an) exact match]`.withFacts(createOption),
+  ],
 };

@@ -4,7 +4,7 @@ import { compileValue } from '../../semantics/compileValue.ts';
 import { createScalar } from '../../semantics/values.ts';
 import type { Category } from '../nonterminals.ts';
 import { cellField, requireWord } from '../operations.ts';
-import { sheetName } from '../references.ts';
+import { sheetName } from '../sheetNames.ts';
 
 // Another sheet, or in Numbers another table, of the same document.
 

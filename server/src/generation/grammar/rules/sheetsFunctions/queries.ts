@@ -9,8 +9,8 @@ import { columns, filter, mentionsQuery, table } from '../arrays/selections.ts';
 import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
-import { sheetName } from '../references.ts';
 import { rowNoun } from '../rowFilters.ts';
+import { sheetName } from '../sheetNames.ts';
 
 // A list becomes a QUERY when the description asks for one. These rules add what only QUERY has.
 
