@@ -85,12 +85,13 @@ describe('counts', () => {
   ]);
 });
 
-describe('nouns that do not fit the aggregate', () => {
+describe('aggregates that cannot be read safely', () => {
   testRefusals([
     'cheapest product in A',
     'sum of the dates in A',
     'latest price in C',
     'count the hours in C',
+    'highest B minus lowest B where A is North',
     'count the apples in A',
     'sum the overdue amounts in C',
   ]);

@@ -25,6 +25,7 @@ describe('exact', () => {
       '=INDEX(FILTER(A2:A12,B2:B12="Acme"),2)',
     ],
     ['find Apr along B1:E1 and return the value from row 5', '=XLOOKUP("Apr",B1:E1,B5:E5)'],
+    ['for each ID in J get the salary from D, IDs are in A', '=XLOOKUP(J2,A:A,D:D)'],
   ]);
 });
 
@@ -107,5 +108,6 @@ describe('lookups that cannot be done as asked', () => {
     'vlookup E2 in A:C, column 5',
     'look up B2 in D2:D5 and return the tier in E2:E5',
     'look it up',
+    'fuel cost in F for Leeds or Hull in C',
   ]);
 });

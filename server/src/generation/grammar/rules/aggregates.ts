@@ -52,9 +52,12 @@ export function createAggregate(name: NumericFunction, found: RowQuery): Value {
   const [measure] = found.values;
   const measureType = measure?.kind === 'field' ? getFieldType(measure) : 'unknown';
   const keepsType = name !== 'SUM' && (measureType === 'date' || measureType === 'percent');
-  return createScalar(keepsType ? measureType : 'number', (scope) =>
-    compileAggregate(name, found, scope),
-  );
+  return {
+    ...createScalar(keepsType ? measureType : 'number', (scope) =>
+      compileAggregate(name, found, scope),
+    ),
+    aggregation: { name, values: found.values, isFiltered: found.condition !== undefined },
+  };
 }
 
 function toAggregate([name, found]: [NumericFunction, RowQuery]): Value {

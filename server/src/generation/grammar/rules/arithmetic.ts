@@ -1,3 +1,5 @@
+import { hasTrait } from '../semantics/traits.ts';
+import { isDeepStrictEqual } from 'node:util';
 import { createBinary, createCall } from '../../../formula/syntax/builders.ts';
 import type { ArithmeticOperator } from '../../../formula/syntax/nodes.ts';
 import { chain, choice } from '../parser/combinators.ts';
@@ -86,31 +88,41 @@ function toValue({ first, operations }: Expression): Value {
   return applyArithmetic(split.operator, left, right);
 }
 
-/** People read "B2 minus C2 divided by C2" from left to right, and a spreadsheet does not. */
-function isAmbiguous({ first, operations }: Expression): boolean {
-  // "80-89" is a range of values.
-  const [{ operator, right } = {}] = operations;
-  if (
-    operator === '-' &&
+/** "80-89" is a range of values. */
+function isInterval({ first, operations: [next] }: Expression): boolean {
+  return (
+    next?.operator === '-' &&
     first.kind === 'number' &&
-    right?.kind === 'number' &&
-    first.value < right.value
-  )
-    return true;
+    next.right.kind === 'number' &&
+    first.value < next.right.value
+  );
+}
 
-  const precedences = operations.map((next) => PRECEDENCES[next.operator]);
-  const isSumOfProducts =
-    precedences.length > 1 &&
-    precedences.every((precedence, index) => precedence === (index % 2 === 0 ? 2 : 1)) &&
-    precedences.length % 2 === 1;
+/** People read "B2 minus C2 divided by C2" from left to right, and a spreadsheet does not. */
+function hasUnclearGrouping({ operations }: Expression): boolean {
+  const precedences = operations.map(({ operator }) => PRECEDENCES[operator]);
+  const isSumOfProducts = /^2(12)+$/.test(precedences.join(''));
+  const followsWeakerOperator = (index: number): boolean =>
+    Math.min(...precedences.slice(0, index)) < (precedences[index] ?? 0);
   return (
     !isSumOfProducts &&
-    operations.some(
-      ({ isWord }, index) =>
-        isWord &&
-        precedences.slice(0, index).some((earlier) => earlier < (precedences[index] ?? 0)),
-    )
+    operations.some(({ isWord }, index) => isWord && followsWeakerOperator(index))
   );
+}
+
+/** In "highest B minus lowest B where A is North", the condition can apply to both aggregates. */
+function hasUnclearCondition({ first, operations }: Expression): boolean {
+  const [leading, trailing] = [first, operations.at(-1)?.right].map((found) =>
+    found?.kind === 'calculation' ? found.aggregation : undefined,
+  );
+  if (!leading || !trailing || leading.isFiltered || !trailing.isFiltered) return false;
+
+  // "The total of B minus the total of B where ..." would be pointless with both filtered.
+  return leading.name !== trailing.name || !isDeepStrictEqual(leading.values, trailing.values);
+}
+
+function isAmbiguous(found: Expression): boolean {
+  return isInterval(found) || hasUnclearGrouping(found) || hasUnclearCondition(found);
 }
 
 const symbolOperator = phraseTable({ '+': '+', '-': '-', '*': '*|x', '/': '/', '^': '^' });

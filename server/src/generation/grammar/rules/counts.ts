@@ -42,12 +42,14 @@ function asksForSum(query: RowQuery, scope: Scope): boolean {
 }
 
 export function createCount(query: RowQuery, canBeSum = false): Value {
-  return createScalar('number', (scope) => {
+  const count = createScalar('number', (scope) => {
     if (!asksForSum(query, scope)) return compileCount(query, scope);
 
     assertUnambiguous(canBeSum, 'a count of units, which can be their sum');
     return compileValue(createAggregate('SUM', query), scope);
   });
+  const isFiltered = query.condition !== undefined;
+  return { ...count, aggregation: { name: 'COUNT', values: query.values, isFiltered } };
 }
 
 /** "The apples in A" could name the column or the text to count in it. */

@@ -47,7 +47,7 @@ const locatedField = choice(
   area.map(createAreaField),
   wrapped`${CONTENT} ${area}`.map(createAreaField),
   createLabelledField(
-    wrapped`[all [of]|their|its] [two|three|four|five] ${label} [there]`,
+    wrapped`[all [of]|their|its|each] [two|three|four|five] ${label} [there]`,
     rangeArea,
   ),
   pattern`${label.filter(({ words }) => words.length > 1)} ${rangeArea}`.map(toField).withCost(2),

@@ -135,7 +135,7 @@ function inferMeasure(isPreferred: (name: Label) => boolean): Value {
 }
 
 const MOST_OFTEN =
-  '(appears|occurs|comes up|shows up) most [often|frequently]|is most (common|frequent|popular)';
+  '(appears|occurs|(comes|shows|turns) up) most [often|frequently]|is most (common|frequent|popular)';
 
 const rankedQuery = choice(
   query,

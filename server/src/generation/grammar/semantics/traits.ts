@@ -5,6 +5,8 @@ type Trait =
   /** By a noun, "the surname from A2". A further noun more likely restates it than refines it. */
   | 'named'
   | 'joined'
+  /** By a function name before its argument, which a following operator may or may not extend. */
+  | 'prefixed'
   /** By an offset after its date, "A2 plus 30 days". */
   | 'shifted'
   | 'rounded'

@@ -64,6 +64,8 @@ export interface Calculation {
   percentageBase?: Value;
   /** On a measurement that a condition implies, such as a length: what "it" still refers to. */
   measuredValue?: Value;
+  /** On an aggregate or count: what it reads, and whether a condition follows it. */
+  aggregation?: { name: string; values: Value[]; isFiltered: boolean };
   /** On a lookup or list that has an argument for the case that nothing is found. */
   withFallback?(fallback: Value): Value;
 }

@@ -143,7 +143,7 @@ export const LEXERS: Lexer[] = [
   createLexer(`${CURRENCY}${DIGITS}${NUMBER_END}`, readNumber),
   createLexer(String.raw`(?<digits>\d+)(?=,)`, readNumber),
   createLexer(
-    String.raw`[\w.+-]*@[\w-]+(?:\.[\w-]+)*|[\w-]*\.(?:com|org|net|edu|gov|io|co\.uk|pdf|csv|xlsx|jpg|png)${WORD_END}|n/a${WORD_END}|#(?:n/a|div/0!?|value!?|ref!?)`,
+    String.raw`[\w.+-]*@[\w-]+(?:\.[\w-]+)*|[\w-]*\.(?:com|org|net|edu|gov|io|co\.uk|pdf|csv|xlsx|jpg|png)${WORD_END}|(?<= )\.[a-z]{2,4}${WORD_END}|n/a${WORD_END}|#(?:n/a|div/0!?|value!?|ref!?)`,
     () => ({ kind: 'code' }),
   ),
   createLexer(

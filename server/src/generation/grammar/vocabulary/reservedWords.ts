@@ -18,7 +18,7 @@ const FUNCTION_WORDS = toWordSet(`
   that their theirs them there these they this those though through to too towards under until up
   upon us use used using very via vs versus want wants was we well were what whatever whether which
   whichever who whoever whole whom whose why will with within without would yes yet you your stuff
-  ones kinda sort etc again somehow somewhere together altogether overall
+  ones based according depending kinda sort etc again somehow somewhere together altogether overall
 `);
 
 /** Name an operation or select rows, so a rule must account for them. */

@@ -16,10 +16,11 @@ import { isLiteralEquality, resolveCondition } from '../../semantics/resolveCond
 import { resolveField } from '../../semantics/resolveField.ts';
 import type { Field, Label } from '../../semantics/values.ts';
 import { isNameLabel, isProseLabel } from '../../vocabulary/nouns.ts';
-import { IS_BLANK, IS_FILLED, isListedIn, listField } from '../complements.ts';
+import { compareWith, IS_BLANK, IS_FILLED, isListedIn, listField } from '../complements.ts';
 import { bareEquality, createList, markedEquality, textEquality } from '../equalities.ts';
 import { cellField, field, toField, withMention } from '../fields.ts';
 import { freeLabel, label } from '../labels.ts';
+import { number } from '../numbers.ts';
 import { area } from '../references.ts';
 import { testRange } from './groupTests.ts';
 import { content, verbalPredicate } from './predicates.ts';
@@ -121,6 +122,9 @@ const locatedContent = locate(
       .withCost(2),
     pattern`${label} [of] ${anyContent} ${location}`,
     pattern`${label} ${verbalPredicate} ${location}`,
+    pattern`${number} ${label.filter(({ isPlural }) => isPlural)} ${location}`
+      .map(([count, name, place]): Located => [name, compareWith('=', count), place])
+      .withCost(2),
     pattern`${textContent} ${columnNoun} ${optional(location)}`
       .map(([found, name, place]): Located => [name, found, place])
       .withCost(1),

@@ -1,7 +1,7 @@
 import { createCall } from '../../../../formula/syntax/builders.ts';
 import { findNodes } from '../../../../formula/syntax/traverse.ts';
 import { choice, optional } from '../../parser/combinators.ts';
-import { pattern, wrapped } from '../../parser/pattern.ts';
+import { after, pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { createConditional } from '../../semantics/compileConditional.ts';
 import { calculate } from '../../semantics/compileValue.ts';
@@ -13,6 +13,7 @@ import { applyToImplicit } from '../conditions/predicates.ts';
 import { field } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { type Category, condition } from '../nonterminals.ts';
+import { atClauseStart } from '../punctuation.ts';
 import { decide, toOutcome } from './conditionals.ts';
 import { fallbackResult } from './outcomes.ts';
 
@@ -116,7 +117,10 @@ export const fallbacks: Category = {
     pattern`${whenNotFound} [,|->|=|:] [then] ${fallbackResult} [instead|(instead of|rather than|not) ${ERROR}]`.map(
       ([, fallback]) => catchNotFound(fallback),
     ),
-    wrapped`(else|otherwise|or|default [to|is]|defaulting to) ${fallbackResult}`
+    choice(
+      wrapped`(else|otherwise|default [to|is]|defaulting to) ${fallbackResult}`,
+      after(atClauseStart, wrapped`or ${fallbackResult}`),
+    )
       .map(
         (fallback): Step =>
           (input) =>

@@ -10,11 +10,13 @@ import {
   compileValue,
 } from '../../semantics/compileValue.ts';
 import { compare, type Condition, join, joinOptional } from '../../semantics/conditions.ts';
+import { createLabel } from '../../semantics/labels.ts';
 import { toColumnScope } from '../../semantics/rangeScope.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { findField, getValueType } from '../../semantics/resolveField.ts';
 import {
   createImplicitField,
+  createNamedField,
   createScalar,
   type Field,
   type Value,
@@ -115,6 +117,10 @@ const impliedExtreme = choice<Extreme>(
     ([position, name]) => ({ name, measure: NUMBER, rank: position }),
   ),
   dateDirection.map((name) => ({ name, measure: DATE })),
+  phraseTable({ MAX: 'oldest', MIN: 'youngest' }).map((name) => ({
+    name,
+    measure: createNamedField(createLabel('age')),
+  })),
 );
 
 const anyExtreme = choice(
@@ -125,7 +131,8 @@ const anyExtreme = choice(
   ),
 );
 
-const HAS = `with|has|had|have|got|having|where|(that|who|which) (has|had|got|is)|is|was|took|scored|sold|made|earns|earned|gave|spent|costs|next to|[sits|is] (above|over)|for|of|on|from`;
+const HAS = `with|has|had|have|got|having|where|(that|who|which) (has|had|got|is)
+  |is|was|took|scored|sold|made|earns|earned|gave|spent|costs|next to|[sits|is] (above|over)|for|of|on|from`;
 
 const filter = optional(wrapped`[,] ${rowFilter}`);
 
@@ -155,51 +162,71 @@ function describeExtreme([found, noun, condition]: [Extreme, Field, Condition | 
   });
 }
 
-const namingField = choice(
-  singularField,
-  label.map((name): Field => ({ kind: 'field', label: name, area: null })),
-).filter(
+const namingField = choice(singularField, label.map(createNamedField)).filter(
   ({ label: name }) =>
     name !== null && !name.isPlural && (isEntityLabel(name) || isNameLabel(name)),
 );
 
-export const extremeLookups: Category = {
-  operands: [
-    pattern`[which|what] ${resultField} ${optional(wrapped`(of|for|from|in|on) ${rowNoun}`)} ${HAS} ${statedExtreme} ${filter}`.map(
-      ([result, , found, condition]) => lookUpExtreme(result, found, condition),
-    ),
-    pattern`(which|what) ${resultField} ${filter} ${HAS} ${anyExtreme} ${filter}`
-      .map(([result, before, found, after]) =>
-        before && after ? null : lookUpExtreme(result, found, before ?? after),
-      )
-      .withCost(1),
-    pattern`who ${filter} ${HAS} ${anyExtreme} ${optional(rowNoun)} ${filter}`.map(
-      ([before, found, , after]) =>
-        before && after ? null : lookUpExtreme(PERSON, found, before ?? after),
-    ),
-    pattern`${resultField} (of|for) ${rowNoun} (closest|nearest) to ${key} ${optional(unit)} in ${rangeField}`.map(
-      ([result, , { value }, , range]) => lookUpExtreme(result, toNearest([value, range])),
-    ),
-    pattern`${resultField} (of|for) ${impliedExtreme} ${choice<unknown>(label.filter((name) => isEntityLabel(name) || isMoneyLabel(name)).withCost(2), phrase('one'))} ${filter}`
-      .map(([result, found, , condition]) => lookUpExtreme(result, found, condition))
-      .withCost(2),
-    pattern`${impliedExtreme} ${optional(textEquality.map(applyToImplicit).withCost(2))} ${namingField} ${filter}`
-      .map(([found, kind, noun, condition]) =>
-        describeExtreme([found, noun, joinOptional([kind, condition])]),
-      )
-      .withCost(2),
-    pattern`${resultField} (of|for|on|from) ${textEquality} 's ${dateDirection} ${label} ${optional(wrapped`[going|based] (by|on) ${rangeField}`)}`.map(
-      ([result, owner, name, , dates]) =>
-        lookUpExtreme(result, { name, measure: dates ?? DATE }, applyToImplicit(owner)),
-    ),
-    pattern`${rangeField} [that|which] [is] (closest|nearest|most near) to ${key}`.map(
-      ([range, { value }]) => lookUpExtreme(range, toNearest([value, range])),
-    ),
-    pattern`(closest|nearest) [value|number] to ${key} in ${rangeField}`.map(([{ value }, range]) =>
-      lookUpExtreme(range, toNearest([value, range])),
-    ),
-    pattern`${dateDirection} ${singularField} ${rowFilter}`
-      .map(([name, result, condition]) => lookUpExtreme(result, { name, measure: DATE }, condition))
-      .withCost(4),
-  ],
-};
+const rowOwner = optional(wrapped`(of|for|from|in|on) ${rowNoun}`);
+
+/** The condition can stand before or after the extreme, but not on both sides. */
+function lookUpBetween(
+  result: Value,
+  before: Condition | undefined,
+  found: Extreme,
+  following: Condition | undefined,
+): Value | null {
+  return before && following ? null : lookUpExtreme(result, found, before ?? following);
+}
+
+const question = choice(
+  pattern`[which|what] ${resultField} ${rowOwner} ${HAS} ${statedExtreme} ${filter}`.map(
+    ([result, , found, condition]) => lookUpExtreme(result, found, condition),
+  ),
+  pattern`(which|what) ${resultField} ${filter} ${HAS} ${anyExtreme} ${filter}`
+    .map((parts) => lookUpBetween(...parts))
+    .withCost(1),
+  pattern`who ${filter} ${HAS} ${anyExtreme} ${optional(rowNoun)} ${filter}`.map(
+    ([before, found, , following]) => lookUpBetween(PERSON, before, found, following),
+  ),
+);
+
+const extremeNoun = choice<unknown>(
+  label.filter((name) => isEntityLabel(name) || isMoneyLabel(name)).withCost(2),
+  phrase('one'),
+);
+const kindOfRow = optional(textEquality.map(applyToImplicit).withCost(2));
+const dateColumn = optional(wrapped`[going|based] (by|on) ${rangeField}`);
+
+/** "the name of the cheapest product", "the amount of Birch's newest invoice". */
+const superlative = choice(
+  pattern`${resultField} (of|for) ${impliedExtreme} ${extremeNoun} ${filter}`
+    .map(([result, found, , condition]) => lookUpExtreme(result, found, condition))
+    .withCost(2),
+  pattern`${impliedExtreme} ${kindOfRow} ${namingField} ${filter}`
+    .map(([found, kind, noun, condition]) =>
+      describeExtreme([found, noun, joinOptional([kind, condition])]),
+    )
+    .withCost(2),
+  pattern`${resultField} (of|for|on|from) ${textEquality} 's ${dateDirection} ${label} ${dateColumn}`.map(
+    ([result, owner, name, , measure = DATE]) =>
+      lookUpExtreme(result, { name, measure }, applyToImplicit(owner)),
+  ),
+  pattern`${dateDirection} ${singularField} ${rowFilter}`
+    .map(([name, result, condition]) => lookUpExtreme(result, { name, measure: DATE }, condition))
+    .withCost(4),
+);
+
+const nearest = choice(
+  pattern`${resultField} (of|for) ${rowNoun} (closest|nearest) to ${key} ${optional(unit)} in ${rangeField}`.map(
+    ([result, , { value }, , range]) => lookUpExtreme(result, toNearest([value, range])),
+  ),
+  pattern`${rangeField} [that|which] [is] (closest|nearest|most near) to ${key}`.map(
+    ([range, { value }]) => lookUpExtreme(range, toNearest([value, range])),
+  ),
+  pattern`(closest|nearest) [value|number] to ${key} in ${rangeField}`.map(([{ value }, range]) =>
+    lookUpExtreme(range, toNearest([value, range])),
+  ),
+);
+
+export const extremeLookups: Category = { operands: [question, superlative, nearest] };

@@ -24,7 +24,7 @@ import { sheetPlace } from '../clauses/sheetLayouts.ts';
 import { explicitTest } from '../conditions/conditions.ts';
 import { dateVerb, isDateOf } from '../conditions/datedTests.ts';
 import { applyToImplicit } from '../conditions/predicates.ts';
-import { textEquality } from '../equalities.ts';
+import { markedEquality, textEquality } from '../equalities.ts';
 import { field, rangeField } from '../fields.ts';
 import { DECLARED_KEY, key } from '../keys.ts';
 import { label } from '../labels.ts';
@@ -114,6 +114,12 @@ const resultThenSearch = choice(
   ),
 );
 
+/** "for each ID in J, get the salary from D". */
+const searchThenResult =
+  pattern`for ${key.filter(({ source }) => Boolean(source?.area))} [,] ${after(lookupVerb, resultField)}`.map(
+    ([found, result]) => lookUp(result, matchKey(found)),
+  );
+
 const position = choice<number | 'last'>(
   ordinal,
   phrase('[very] last|final|bottom most').map(() => 'last'),
@@ -129,7 +135,7 @@ const nthMatch = choice(
   pattern`${position} ${textEquality} ${entityField}`
     .map(([occurrence, found, result]) => lookUp(result, applyToImplicit(found), { occurrence }))
     .withCost(2),
-  pattern`${resultField} (for|of|from|on|in) ${position} ${matchNoun} ${choice(rowFilter, explicitTest)}`.map(
+  pattern`${resultField} (for|of|from|on|in) ${position} ${matchNoun} ${choice(rowFilter, explicitTest, markedEquality.map(applyToImplicit).withCost(2))}`.map(
     ([result, occurrence, , found]) => lookUp(result, found, { occurrence }),
   ),
   pattern`${resultField} (for|of|from|on) ${position} ${field} ${rowFilter}`
@@ -189,7 +195,7 @@ function decideOnFoundRow([search, stated]: [RowSearch, Conditional]): Value {
 export const lookups: Category = {
   operands: [
     pattern`${rowSearch} ${returnClause}`.map(completeLookup),
-    choice(resultThenSearch, nthMatch, question).withCost(2),
+    choice(resultThenSearch, searchThenResult, nthMatch, question).withCost(2),
   ],
   decisions: [pattern`${rowSearch} [,|.] [and|then] ${conditional}`.map(decideOnFoundRow)],
   remarks: [
