@@ -1,4 +1,3 @@
-import { hasTrait } from '../semantics/traits.ts';
 import { isDeepStrictEqual } from 'node:util';
 import { createBinary, createCall } from '../../../formula/syntax/builders.ts';
 import type { ArithmeticOperator } from '../../../formula/syntax/nodes.ts';
@@ -7,6 +6,7 @@ import { after, pattern, startingWith, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
 import { allowArrays, applyOperator, calculate } from '../semantics/compileValue.ts';
 import { getValueType } from '../semantics/resolveField.ts';
+import { hasTrait } from '../semantics/traits.ts';
 import {
   type Calculation,
   createImplicitField,
@@ -121,8 +121,22 @@ function hasUnclearCondition({ first, operations }: Expression): boolean {
   return leading.name !== trailing.name || !isDeepStrictEqual(leading.values, trailing.values);
 }
 
+/** In "the square root of A2 plus B2" and "to the power of 1/3", the argument can continue. */
+function hasUnclearArgument({ first, operations }: Expression): boolean {
+  return operations.some(({ operator }, index) => {
+    const previous = operations[index - 1];
+    const continuesExponent = previous?.operator === '^' && previous.isWord && operator === '/';
+    return continuesExponent || hasTrait(previous?.right ?? first, 'prefixed');
+  });
+}
+
 function isAmbiguous(found: Expression): boolean {
-  return isInterval(found) || hasUnclearGrouping(found) || hasUnclearCondition(found);
+  return (
+    isInterval(found) ||
+    hasUnclearArgument(found) ||
+    hasUnclearGrouping(found) ||
+    hasUnclearCondition(found)
+  );
 }
 
 const symbolOperator = phraseTable({ '+': '+', '-': '-', '*': '*|x', '/': '/', '^': '^' });

@@ -2,8 +2,9 @@ import { choice } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
-import { isCell } from '../semantics/areas.ts';
+import { isCell, isSingleColumn } from '../semantics/areas.ts';
 import { createOption } from '../semantics/facts.ts';
+import { toList } from '../semantics/lists.ts';
 import { hasTrait, withTrait } from '../semantics/traits.ts';
 import {
   createImplicitField,
@@ -44,7 +45,14 @@ export const wholeSource = source.filter(
 );
 
 /** "The month of A2 plus 30 days" applies the noun first. */
-const nounSource = source.filter((found) => !hasTrait(found, 'shifted'));
+const nounSource = source.filter((found) => !hasTrait(found, 'shifted') && !namesSide(found));
+
+/** In "the second character from the right in A2", the noun is no label of the cell. */
+function namesSide(found: Value): boolean {
+  return (
+    found.kind === 'field' && /^(right|left|front|end|beginning)$/i.test(found.label?.text ?? '')
+  );
+}
 
 export const cellField = field.filter(({ area }) => area !== null && isCell(area));
 
@@ -58,12 +66,22 @@ export function applyStep([step, input]: readonly [Step, Value]): Value | null {
   return step(input);
 }
 
+/** A step after a list can mean one of its columns, or precede the removal of duplicates. */
+function isUnsuitableList(input: Value): boolean {
+  const list = 'list' in input ? toList(input) : null;
+  if (!list) return false;
+
+  const [column, ...others] = list.columns;
+  const isBlock = column?.kind === 'field' && column.area && !isSingleColumn(column.area);
+  return Boolean(!column || others.length > 0 || isBlock || list.summaries || list.isDistinct);
+}
+
 /** Applies `build` unless the input is known to be of another type than one of `types`. */
 export function restrictStep(types: ValueType[], build: (input: Value) => Value | null): Step {
   return (input) => {
     const type = input.kind === 'calculation' ? input.type : input.kind;
     const isAccepted = isField(input) || type === 'unknown' || types.includes(type as ValueType);
-    return isAccepted ? build(input) : null;
+    return isAccepted && !isUnsuitableList(input) ? build(input) : null;
   };
 }
 

@@ -15,7 +15,7 @@ import {
   type QueryPiece,
 } from './queryConditions.ts';
 import { findSpan, getRangeAreas, toColumnScope } from './rangeScope.ts';
-import { assertValid } from './Reading.ts';
+import { assertUnambiguous, assertValid } from './Reading.ts';
 import { resolveField } from './resolveField.ts';
 import { selectRows } from './rowSet.ts';
 import { type Scope, toRowScope } from './scope.ts';
@@ -85,6 +85,10 @@ function resolveOrder(sortKey: SortKey, list: List, context: QueryContext): Orde
   const { summaries = [] } = list;
   const [onlySummary] = summaries.length === 1 ? summaries : [];
   if (onlySummary && !sortKey.key && sortKey.direction && sortKey.direction.scale !== 'text') {
+    assertValid(
+      sortKey.direction.scale !== 'date' || ['min', 'max'].includes(onlySummary.name),
+      'an order of dates on a total or count',
+    );
     const suffix = sortKey.direction.isDescending ? ' desc' : '';
     return { text: getSummaryName(onlySummary, list, context) + suffix, column: null };
   }
@@ -158,6 +162,12 @@ export function compileQuery(list: List, outerScope: Scope): FormulaNode {
     list.limit ? ` limit ${list.limit}` : '',
   ]);
   const headerCount = (table.firstRow ?? 1) === 1 ? 1 : 0;
+  const showsHeader = headerCount === 1 || Boolean(list.summaries);
+  assertUnambiguous(
+    !scope.reading.takeOption('omitsHeader') || !showsHeader,
+    'a header that the table or the result may lack',
+  );
+
   const query = buildTree`QUERY(${toReferenceNode(table)},${text},${headerCount})`;
   return list.fallback
     ? buildTree`IFERROR(${query},${compileValue(list.fallback, toRowScope(scope))})`

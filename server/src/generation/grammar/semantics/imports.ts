@@ -36,6 +36,11 @@ export function importRanges(tree: FormulaNode, scope: Scope): FormulaNode {
     onNamedSheets.length > 0
       ? onNamedSheets
       : references.filter((node) => node.end ?? node === tree);
+  assertValid(
+    tree.type !== 'reference' || scope.reading.getFacts('table').length === 0,
+    'an import that omits the stated table',
+  );
+
   // SUMIF and its kin need ranges of their own file.
   const needsLocalRanges = findNodes(tree, 'call').some(({ name }) => hasCriteria(name));
   assertValid(

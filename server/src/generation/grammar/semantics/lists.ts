@@ -2,7 +2,7 @@ import { createCall, createNumber } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { buildTree } from '../../../formula/translation/engine/template.ts';
 import { type Area, isCell, isSingleColumn, isSingleRow, listColumnIndexes } from './areas.ts';
-import type { ResolvedField } from './bindings.ts';
+import { getFieldType, type ResolvedField } from './bindings.ts';
 import { isFilled } from './compileAggregate.ts';
 import { compileCondition } from './compileCondition.ts';
 import { compileValue } from './compileValue.ts';
@@ -129,6 +129,13 @@ function resolveSelection(list: List, scope: Scope): Selection {
   assertValid(
     sortKeys.length === 0 || isSingleColumn(area) || area.firstRow !== 1,
     'a header row that may be sorted',
+  );
+  // "The latest 5 entries in B" can be its last five rows.
+  const isRecentList = list.limit && list.sortKeys?.[0]?.direction?.scale === 'date';
+  const isOwnOrder = columns.length === 1 && sortKeys[0]?.key.area.firstColumn === area.firstColumn;
+  assertValid(
+    !isRecentList || !isOwnOrder || !isSingleColumn(area) || getFieldType(columns[0]) !== 'unknown',
+    'the latest values of a column of unknown type',
   );
   assertSingleColumnTests(rowSet.condition, rangeScope);
   assertValid(!showsOnlyCriterion(selection), 'a list of one repeated value');

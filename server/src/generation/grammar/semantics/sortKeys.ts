@@ -2,7 +2,7 @@ import { isCell, isSingleColumn } from './areas.ts';
 import { getFieldType, isCompatibleType, type ResolvedField } from './bindings.ts';
 import { type Condition, getTests } from './conditions.ts';
 import { toColumnScope } from './rangeScope.ts';
-import { assertValid } from './Reading.ts';
+import { assertUnambiguous, assertValid } from './Reading.ts';
 import { resolveField } from './resolveField.ts';
 import { type Scope, withSubject } from './scope.ts';
 import { createImplicitField, type Value } from './values.ts';
@@ -24,8 +24,9 @@ export interface ResolvedSortKey {
 
 /** For these, the better value can be the lower or the higher one. */
 export const UNORDERED_LABELS =
-  /\b(time|price|cost|date|golf|error|duration|lap|age|rank|position)\b/;
+  /\b(time|price|cost|date|golf|error|duration|lap|age|rank|position|stroke|complaint|defect|mistake|penalty|absence|pace|minute|second)\b/;
 
+const NAME_PART_LABELS = /\b(first|last) name|surname/i;
 const DURATION_LABELS = /\b(time|minute|second|duration|pace)$/;
 
 /** "Under 100, smallest first" sorts by the column that it compares. */
@@ -82,9 +83,11 @@ export function resolveSortKey(
     ? resolveField(stated, scope)
     : inferKey(scale, context.columns, context.condition, scope);
   const label = key.label?.words.join(' ') ?? '';
+  const isNamePart = stated?.kind === 'field' && NAME_PART_LABELS.test(stated.label?.text ?? '');
+  assertValid(!isNamePart || NAME_PART_LABELS.test(label), 'an order by a part of a name');
   assertValid(isSingleColumn(key.area) && !isCell(key.area), 'a sort key that is no column');
   assertValid(
-    scale !== 'number' || !/\b(priority|name|status|grade|size)$/.test(label),
+    scale !== 'number' || !/\b(priority|name|status|grade|size|rank)$/.test(label),
     'the highest of texts',
   );
   assertValid(
@@ -95,7 +98,7 @@ export function resolveSortKey(
     scale !== 'speed' || DURATION_LABELS.test(label),
     'the fastest by something other than time',
   );
-  assertValid(scale !== 'merit' || !UNORDERED_LABELS.test(label), 'no order of merit');
+  assertUnambiguous(scale !== 'merit' || !UNORDERED_LABELS.test(label), 'no order of merit');
 
   // The oldest has the earliest date, but the highest age.
   const isAge = scale === 'date' && /\bage$/.test(label);

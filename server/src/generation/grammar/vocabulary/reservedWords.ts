@@ -39,7 +39,7 @@ const CALCULATION_WORDS = toWordSet(`
   hlookup index pull fetch bring display write print calculate convert remove delete hide highlight
   make turn leave keep take apply check compare fix extract split replace insert move send called
   chart graph plot protect lock unlock predict guess shade underline merge freeze export notify
-  remind query
+  remind capitalize capitalise shorten clean tidy trim truncate abbreviate translate pad mask
   named third fourth fifth alternate consecutive adjacent appear appears exist exists listed found
 `);
 

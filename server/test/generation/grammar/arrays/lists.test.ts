@@ -90,3 +90,17 @@ describe('near misses', () => {
     'list the unique names in B2:B12 but just the nice customers',
   ]);
 });
+
+describe('lists with two meanings', () => {
+  testRefusals([
+    'unique values in A and B',
+    'unique A2:A12 in lowercase',
+    'list A2:C12 where C is over 100, rounded to 2 decimals',
+    'latest 5 entries in B',
+    'sort the names in A by last name',
+    'rank A by B',
+    'top 3 finishers in A2:A12 by time in B',
+    'top 3 scores in B2:B12 with the names in A',
+    'remove duplicates from A2:C20 based on A',
+  ]);
+});

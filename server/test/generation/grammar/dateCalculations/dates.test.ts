@@ -74,3 +74,14 @@ describe('near misses', () => {
     'if the month of A2 is Busy say yes, otherwise no',
   ]);
 });
+
+describe('inputs that are no dates, and the order of shifts', () => {
+  testFormulas([['6 months after A2 less one day', '=EDATE(A2,6)-1']]);
+
+  testRefusals([
+    'month name from the month number in A2',
+    'A2 looks like 20240315, get the year',
+    'weekday of A2 as a number',
+    'end of the month for A2 plus 1 month',
+  ]);
+});

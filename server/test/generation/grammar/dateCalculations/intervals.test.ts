@@ -59,3 +59,17 @@ describe('near misses', () => {
     'age of the invoice in A2',
   ]);
 });
+
+describe('unclear ends and units', () => {
+  testFormulas([
+    ['hours from A2 to B2 minus the break minutes in C2', '=(B2-A2)*24-C2/60'],
+    ['days between the deadline in A2 and the start in B2', '=ABS(B2-A2)'],
+  ]);
+
+  testRefusals([
+    'hours since A2',
+    'days until the birthday in A2',
+    'hours worked from A2 to B2 minus the break in C2',
+    'hours taken, departure in A2 and arrival in B2',
+  ]);
+});

@@ -49,3 +49,23 @@ describe('ranks and running totals', () => {
 describe('near misses', () => {
   testRefusals(['round A2 to 5', 'rank each price in B2:B9', 'convert A2 from pounds to dollars']);
 });
+
+describe('unclear arguments, units and orders', () => {
+  testFormulas([
+    ['absolute value of A2 minus B2', '=ABS(A2-B2)'],
+    ['rank B2:B20 ascending', '=RANK(B2,$B$2:$B$20,1)'],
+  ]);
+
+  testRefusals([
+    'square root of A2 plus B2',
+    'running total of B minus C',
+    'A2 to the power of 1/3',
+    'round A2 up to the nearest .99',
+    'round the time in A2 to the nearest 15',
+    'round the minutes in A2 up to the next whole hour',
+    'hours in A2 times rate in B2 capped at 40 hours',
+    'convert the price in A2 from kg to pounds',
+    'rank the times in C2:C12, best is 1',
+    'running total of B for each date in A',
+  ]);
+});

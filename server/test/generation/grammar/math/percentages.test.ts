@@ -44,3 +44,19 @@ describe('near misses', () => {
     'monthly payment on 20000 at 5% over 5 years with 2000 down',
   ]);
 });
+
+describe('the direction of a change', () => {
+  testFormulas([
+    ['percent change of the old price in A2 vs the new price in B2', '=(B2-A2)/A2'],
+    ['percent change between the current price in A2 and the new price in B2', '=(B2-A2)/A2'],
+  ]);
+
+  testRefusals([
+    'percent change between B2 and A2',
+    'CAGR from A2 to B2 over the months in C2',
+    'A2 after 10% waste',
+    'remove 20% tax from the salary in A2',
+    'A2 includes 20% VAT, what is the full price',
+    'mark up A2 by 1.5',
+  ]);
+});

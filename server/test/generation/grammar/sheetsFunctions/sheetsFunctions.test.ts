@@ -91,3 +91,24 @@ describe('other tables', () => {
     { target: 'numbers' },
   );
 });
+
+describe('sorted summaries and omitted clauses', () => {
+  testFormulas(
+    [
+      [
+        'Total of C for each value in A, largest first',
+        '=QUERY(A:C,"select A, sum(C) where A is not null group by A order by sum(C) desc",1)',
+      ],
+    ],
+    { target: 'sheets' },
+  );
+
+  testRefusals(
+    [
+      'query total C by A, newest first',
+      'query A1:E20 where C is over 5, without the header row',
+      'look up A2 in Prices!A:B in the file linked in F1',
+    ],
+    { target: 'sheets' },
+  );
+});

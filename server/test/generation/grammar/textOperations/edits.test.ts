@@ -58,3 +58,18 @@ describe('near misses', () => {
     'remove Bob from column A',
   ]);
 });
+
+describe('texts that are described instead of typed', () => {
+  testFormulas([['remove Mr and Mrs from A2', '=SUBSTITUTE(SUBSTITUTE(A2,"Mrs",""),"Mr","")']]);
+
+  testRefusals([
+    'remove the URL from A2',
+    'replace 0 with a dash in A2',
+    'replace - with 0 in A2',
+    'replace Ltd with Limited in A2, not case sensitive',
+    'remove the text after the word Ltd in A2',
+    'put Dear before A2',
+    'add a comma after the city in A2',
+    'trim and capitalize A2',
+  ]);
+});

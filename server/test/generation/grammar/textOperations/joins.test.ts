@@ -42,3 +42,16 @@ describe('near misses', () => {
     'join the name in A2 and the date in B2 with a space',
   ]);
 });
+
+describe('words that belong to one piece', () => {
+  testFormulas([
+    ['A2, a dash, B2 padded to 4 digits', '=A2&"-"&TEXT(B2,"0000")'],
+    ['join A2 to D2 with commas', '=TEXTJOIN(",",TRUE,A2:D2)'],
+  ]);
+
+  testRefusals([
+    'join the first 2 letters of A2 and B2 with a dash',
+    'join A2 and the price in B2 with a dollar sign',
+    'join last name A2 and first name B2 into a full name',
+  ]);
+});

@@ -64,3 +64,16 @@ describe('a noun that restates a part is not applied again', () => {
     'count characters in column A',
   ]);
 });
+
+describe('parts that a noun or a sample contradicts', () => {
+  testFormulas([['length in A2 times width in B2', '=A2*B2']]);
+
+  testRefusals([
+    'second character from the right in A2',
+    'first 4 characters of the date in A2',
+    'domain from the web address in A2',
+    'A2 looks like AB1234, first 2 digits',
+    'A2 looks like INV-2024-001. I want the year after the first dash',
+    'A2 looks like Maria Lopez Jr, get the last name',
+  ]);
+});

@@ -18,8 +18,11 @@ export function createListValue(list: List): ListValue {
     if (!list.sortKeys) reading.takeOption('originalOrder');
     if (!list.isDistinct) reading.takeOption('keepsDuplicates');
 
+    const isSortedSummary = Boolean(list.summaries && list.sortKeys);
     const needsQuery =
-      reading.isFunctionRequired('QUERY') || (isImported(reading) && !list.isDistinct);
+      reading.isFunctionRequired('QUERY') ||
+      isSortedSummary ||
+      (isImported(reading) && !list.isDistinct);
     const tree = needsQuery ? compileQuery(list, scope) : compileList(list, scope, 'spilled');
     assertValid(reading.rowColumns.length === 0, 'a list that reads the current row');
 

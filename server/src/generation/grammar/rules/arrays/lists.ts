@@ -1,4 +1,5 @@
 import { choice, optional } from '../../parser/combinators.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { createOption } from '../../semantics/facts.ts';
@@ -16,6 +17,7 @@ import {
   columns,
   FETCH,
   filter,
+  isAmountOfUnits,
   isBoundedRange,
   isPlural,
   LIST,
@@ -29,7 +31,7 @@ import { limit, topList } from './topLists.ts';
 const DISTINCT = 'unique|distinct|different|deduplicated|deduped';
 const DUPLICATES = 'duplicates|dupes|repeats|duplicate (values|rows|entries|names)|doubles';
 const SORT = 'sort|order|arrange|reorder';
-const SORTED = 'sorted|ordered|arranged|ranked|listed';
+const SORTED = 'sorted|ordered|arranged|listed';
 
 const shown = choice(columns, people);
 const implicitColumn = phrase('it|them|ones').map((): Value[] => [createImplicitField('unknown')]);
@@ -42,7 +44,9 @@ const filteredList = choice<List>(
   pattern`(${LIST}) [me] [all [of]|every|each] ${shown} ${optional(filter)}`.map(toFilteredList),
   pattern`[${FETCH}] (all [of]|every) ${shown} ${filter}`.map(toFilteredList).withCost(-1),
   pattern`(${FETCH}) [me] ${severalValues} ${optional(filter)}`.map(toFilteredList),
-  pattern`${severalValues} ${optional(filter)}`.map(toFilteredList).withCost(2),
+  pattern`${severalValues.filter((found) => !isAmountOfUnits(found))} ${optional(filter)}`
+    .map(toFilteredList)
+    .withCost(2),
   pattern`${columns.filter(isBoundedRange)} ${filter}`.map(toFilteredList).withCost(3),
   pattern`[${FETCH}] ${people} ${filter}`.map(toFilteredList).withCost(1),
   pattern`[${LIST}|${FETCH}] [all] ${rowNoun} ${filter} (from|in|out of) ${table}`.map(([, rows]) =>
@@ -54,16 +58,28 @@ const filteredList = choice<List>(
   ),
 );
 
+/** "The unique values in A and B" can be one list of both columns instead of their pairs. */
+function mayBeUnion(found: Value[], { description }: ParseInput): boolean {
+  const hasUnnamedColumn = found.some((column) => column.kind === 'field' && !column.label);
+  return (
+    found.length > 1 && hasUnnamedColumn && !/\b(combo|combination|pair|row)s?\b/i.test(description)
+  );
+}
+
 const distinctList = choice(
   pattern`[${LIST}|${FETCH}] [all|every|each] (${DISTINCT}) [list|values|entries|items|combos|combinations|pairs] [of|from|in] ${choice(columns, implicitColumn)} ${optional(filter)}`,
   pattern`[${LIST}] (each|every) ${columns} [only] once ${optional(filter)}`,
   pattern`((remove|drop|delete|strip|get rid of|take out) (${DUPLICATES}) (from|in|out of)|dedupe|deduplicate|de-dupe) ${columns} ${optional(filter)}`,
-).map((found): List => ({ ...toFilteredList(found), isDistinct: true }));
+)
+  .filter(([found], input) => !mayBeUnion(found, input))
+  .map((found): List => ({ ...toFilteredList(found), isDistinct: true }));
 
 const sortedList = choice<List>(
-  pattern`(${SORT}|put|rank) ${choice(columns, implicitColumn)} ${optional(filter)} [,] ${ordering}`.map(
-    ([found, rows, keys]) => sortBy(keys)(toFilteredList([found, rows])),
-  ),
+  choice(
+    pattern`(${SORT}|put) ${choice(columns, implicitColumn)} ${optional(filter)} [,] ${ordering}`,
+    // "Rank B ascending" asks for rank numbers, and "rank A by B" states no direction.
+    pattern`rank ${columns} ${optional(filter)} [,] ${ordering.filter(([first]) => Boolean(first?.key && first.direction))}`,
+  ).map(([found, rows, keys]) => sortBy(keys)(toFilteredList([found, rows]))),
   pattern`(sort|alphabetize|alphabetise|sorted [list of]|alphabetical list of) ${choice(columns, implicitColumn)} ${optional(filter)}`
     .map((found): List => ({
       ...toFilteredList(found),
@@ -86,6 +102,7 @@ const refinement = choice<Refinement>(
       found.columns.length === 1 ? { ...found, isHorizontal: true } : null,
   ),
   wrapped`(${SORT}|${SORTED}|sorting|put) [it|them|list|result|results] ${ordering}`.map(sortBy),
+  wrapped`ranked ${ordering.filter(([first]) => Boolean(first?.direction))}`.map(sortBy),
   // Without a verb or a direction, "by B" can also filter or group.
   ordering
     .filter(
@@ -108,7 +125,7 @@ const refinement = choice<Refinement>(
 
 /** Names the columns of a list whose request had none: "the 3 cheapest. I want the whole row". */
 const columnChoice =
-  wrapped`[[i] [only] (want|need)|show [me]|return|give me|with|${LIST}|${FETCH}] ${columns} [back]`.map(
+  wrapped`[[i] [only] (want|need)|show [me]|return|give me|${LIST}|${FETCH}] ${columns} [back]`.map(
     (chosen): Refinement =>
       (found) =>
         found.columns.length === 0 && !found.summaries ? { ...found, columns: chosen } : null,

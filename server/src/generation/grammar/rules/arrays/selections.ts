@@ -11,8 +11,9 @@ import {
   type Field,
   type Value,
 } from '../../semantics/values.ts';
+import { isUnitLabel } from '../../vocabulary/nouns.ts';
 import { createList } from '../equalities.ts';
-import { rangeField } from '../fields.ts';
+import { isCellField, rangeField } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { condition, rowFilter } from '../nonterminals.ts';
 import { area } from '../references.ts';
@@ -46,7 +47,12 @@ const commaList = list(rangeField, wrapped`, ${rangeField}`).filter(
     found.every(({ area: location }) => !location || isSingleColumn(location)),
 );
 
-const fields = wrapped`[only] [columns] ${choice(createList(rangeField, 'and|&'), commaList)} [columns] [only]`;
+/** In a query, "total C by A" is a summary instead of a column of totals. */
+const shownField = rangeField.filter(
+  ({ label }, { description }) =>
+    label?.text.toLowerCase() !== 'total' || !/\btotal \S+ (by|per)\b/i.test(description),
+);
+const fields = wrapped`[only] [columns] ${choice(createList(shownField, 'and|&'), commaList)} [columns] [only]`;
 
 /** "Names and emails in A2:B9" describes the columns of one block. */
 const describedBlock =
@@ -74,8 +80,19 @@ export const people = choice<Value[]>(
     .withCost(2),
 );
 
+/** After a list, "by B" names a sort key instead of a deadline. */
+function isSortKey(test: Condition): boolean {
+  return (
+    test.kind === 'comparison' &&
+    test.operator === '<=' &&
+    test.subject.kind === 'implicit' &&
+    test.operand.kind === 'field' &&
+    !isCellField(test.operand)
+  );
+}
+
 const rowCondition = choice<Condition>(
-  rowFilter,
+  rowFilter.filter((found) => !isSortKey(found)),
   pattern`(of|for) [only] [all|every|any] ${rowNoun} ${rowFilter}`.map(([, found]) => found),
   wrapped`[,] [but] [only] (keeping|keep|showing|show|to|down to|for) [only] ${pattern`${rowNoun} ${rowFilter}`.map(([, found]) => found)}`,
   wrapped`[,] [but] only ${condition}`.withCost(1),
@@ -89,6 +106,12 @@ export const filter = choice(
 /** "A2:A12" without a noun. A lookup names its result, or gives a whole column. */
 export function isBoundedRange([column]: Value[]): boolean {
   return column?.kind === 'field' && column.label === null && Boolean(column.area?.lastRow);
+}
+
+/** Without a verb, "the units in E that are late" can ask for their sum. */
+export function isAmountOfUnits([column, ...otherColumns]: Value[]): boolean {
+  const label = column?.kind === 'field' ? column.label : null;
+  return otherColumns.length === 0 && label !== null && isUnitLabel(label);
 }
 
 export function isPlural(found: Value[]): boolean {

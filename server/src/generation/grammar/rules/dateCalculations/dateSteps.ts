@@ -2,6 +2,7 @@ import { choice } from '../../parser/combinators.ts';
 import { wrapped } from '../../parser/pattern.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { getValueType } from '../../semantics/resolveField.ts';
+import { getLabelText } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { deferValue } from '../../semantics/templates.ts';
 import type { Step, Value, ValueType } from '../../semantics/values.ts';
@@ -10,14 +11,26 @@ import { restrictStep, source } from '../operations.ts';
 export const WORKDAYS =
   '[net] (working|business|work|week|school) (day|days)|workday|workdays|weekday|weekdays';
 
+/** "The month number in A2" and "the ID in A2" hold no date serial. */
+const NON_DATE_LABELS = /\b(name|number|id|code|sku|reference|text|string)$/;
+
+/** "20240315", "1430", "2024-Q1", "INV-2024". */
+const NON_DATE_SAMPLE = /^\d+(\.\d+)?$|Q\d|^[A-Z]{2,}-?\d/;
+
 type MomentType = 'date' | 'time';
 
 /** Gives a field the role of a date or time, and rejects one whose noun names an amount. */
 export function toMoment(input: Value, scope: Scope, type: MomentType = 'date'): Value {
   const moment = input.kind === 'field' ? { ...input, type } : input;
   assertValid(
-    ['date', 'time', 'unknown'].includes(getValueType(moment, scope)),
+    ['date', 'time', 'unknown'].includes(getValueType(moment, scope)) &&
+      !NON_DATE_LABELS.test(getLabelText(moment, scope)),
     'neither a date nor a time',
+  );
+  assertValid(
+    input.kind === 'calculation' ||
+      !scope.reading.getFacts('sample').some(({ text }) => NON_DATE_SAMPLE.test(text)),
+    'a sample that is neither a date nor a time',
   );
   return moment;
 }

@@ -4,12 +4,18 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { compileRange } from '../../semantics/compileValue.ts';
 import { createArgument, getRole } from '../../semantics/roles.ts';
-import { createNumberLiteral, createScalar, type Value } from '../../semantics/values.ts';
+import {
+  createAreaField,
+  createNumberLiteral,
+  createScalar,
+  type Value,
+} from '../../semantics/values.ts';
 import { TODAY } from '../dates.ts';
 import { field, rangeField } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { number } from '../numbers.ts';
 import { defineOptions, forbidWord, mergeCategories, requireWord } from '../operations.ts';
+import { cell } from '../references.ts';
 import { moment, WORKDAYS } from './dateSteps.ts';
 import {
   createInterval,
@@ -128,10 +134,15 @@ const breakMinutes = wrapped`(minus|less|subtract|take off|deduct|after) [a|an] 
   createArgument('breakMinutes', minutes),
 );
 
+const breakCell =
+  wrapped`(minus|less|subtract|take off|deduct) [unpaid] ((break|lunch) (minutes|mins)|(minutes|mins) of (break|lunch)) in ${cell}`.withFacts(
+    (area) => createArgument('breakMinutes', createAreaField(area)),
+  );
+
 const BOTH_DAYS = '(start|first) [day|date] and (end|last) [day|days|date|dates]';
 
 export const intervals = mergeCategories(
-  { operands: [statedInterval], decisions: [declaredInterval], remarks: [breakMinutes] },
+  { operands: [statedInterval], decisions: [declaredInterval], remarks: [breakMinutes, breakCell] },
   defineOptions({
     countsBothDays: `(counting|count|including|include) (both [days|dates|ends|of them|[of] ${BOTH_DAYS}]|${BOTH_DAYS})
       |both (days|dates|ends) (count|included|counted)|[so] same day (=|is|counts as) 1`,

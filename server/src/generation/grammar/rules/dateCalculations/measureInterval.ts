@@ -14,6 +14,8 @@ export const START_LABELS =
 export const END_LABELS =
   /\b(end|ended|finish|finished|out|delivery|delivered|ship|shipped|closed|resolved|departure|check-out|clock-out|paid|leaving|completed|return)\b/;
 
+const RECURRING_LABELS = /\b(birthday|anniversary)\b/;
+
 type TimeUnit = 'hour' | 'minute' | 'second';
 
 export type IntervalUnit = TimeUnit | 'day' | 'workday' | 'week' | 'fullWeek' | 'month' | 'year';
@@ -40,13 +42,16 @@ function orderInterval(interval: Interval, scope: Scope): Interval {
   if (interval.isOrdered) return interval;
 
   const [firstLabel, secondLabel] = [getLabelText(start, scope), getLabelText(end, scope)];
-  if (END_LABELS.test(firstLabel) && START_LABELS.test(secondLabel))
+  const isLeftToRight = getColumnIndex(start, scope) <= getColumnIndex(end, scope);
+  const suggestsReversal = !START_LABELS.test(firstLabel) && START_LABELS.test(secondLabel);
+  // "The ship date in C and the arrival in D": nouns alone do not outweigh the columns.
+  if (suggestsReversal && END_LABELS.test(firstLabel) && !isLeftToRight)
     return createInterval(end, start);
 
   const isOrdered =
     isStated ||
     START_LABELS.test(firstLabel) ||
-    getColumnIndex(start, scope) <= getColumnIndex(end, scope);
+    (isLeftToRight && !suggestsReversal && !/^end\b/.test(firstLabel));
   return { ...interval, isOrdered };
 }
 
@@ -76,6 +81,14 @@ function countWorkdays({ start, end }: Interval, scope: Scope): Value {
 }
 
 function countTime(unit: TimeUnit, { start, end }: Interval, scope: Scope): Value {
+  assertValid(start !== TODAY && end !== TODAY, 'TODAY has no time of day');
+
+  // A break can be in minutes, in hours or a time, so only the breakMinutes role may read it.
+  const mentionsBreak = scope.reading
+    .getFacts('mention')
+    .some(({ label }) => /\b(break|lunch)( minute| time)?$/.test(label?.words.join(' ') ?? ''));
+  assertValid(!mentionsBreak, 'a break in an unknown unit');
+
   const unitsPerDay = UNITS_PER_DAY[unit];
   const elapsed = computeNumber`(${end}-${start})*${unitsPerDay}`;
   const isOvernight = scope.reading.takeOption('overnight');
@@ -101,6 +114,17 @@ function countCompletePeriods(
 
 function measure(unit: IntervalUnit, stated: Interval, scope: Scope): Value {
   const { start, end, isOrdered } = orderInterval(stated, scope);
+  // A guest arrives before departing, and a flight departs before arriving.
+  const isJourney =
+    /\barrival\b/.test(getLabelText(start, scope)) &&
+    getColumnIndex(start, scope) > getColumnIndex(end, scope);
+  assertValid(!isJourney, 'an arrival that may be the end of the interval');
+
+  const isRecurring =
+    RECURRING_LABELS.test(getLabelText(end, scope)) ||
+    /^last (birthday|anniversary)/.test(getLabelText(start, scope));
+  assertValid(!isRecurring, 'an interval to a date that recurs each year');
+
   const type = unit === 'hour' || unit === 'minute' || unit === 'second' ? 'time' : 'date';
   const interval = {
     start: toMoment(start, scope, type),

@@ -2,10 +2,10 @@ import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { applyOperator } from '../../semantics/compileValue.ts';
-import { assertValid } from '../../semantics/Reading.ts';
+import { assertUnambiguous, assertValid } from '../../semantics/Reading.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeDate, computeNumber, computeTime } from '../../semantics/templates.ts';
-import { withTrait } from '../../semantics/traits.ts';
+import { hasTrait, withTrait } from '../../semantics/traits.ts';
 import {
   createAreaField,
   createImplicitField,
@@ -75,6 +75,11 @@ function shift(date: Value, offset: Offset, sign: Sign, scope: Scope): Value {
   }
 }
 
+/** EDATE keeps the day, so a month after "the end of the month of A2" is no month end. */
+function isMonthShiftOfBoundary(date: Value, { unit }: Offset): boolean {
+  return unit === 'month' && hasTrait(date, 'named');
+}
+
 /** A result that is called "month end" is more than a shifted date. */
 function namesPeriod(words: string[]): boolean {
   return words.some((word) => /^(week|month|quarter|year|month-end)$/.test(word));
@@ -87,6 +92,11 @@ function toStep([found, sign]: readonly [Offset, Sign]): Step {
       !scope.reading.getFacts('title').some(({ label }) => namesPeriod(label.words)),
       'a title that names a period',
     );
+    assertUnambiguous(
+      !isMonthShiftOfBoundary(date, found),
+      'months added to the boundary of a period',
+    );
+
     // "B2 plus 8 hours" may add to a number of hours.
     const isKnownTime = date.kind !== 'field' || date.label !== null;
     assertValid(
@@ -197,7 +207,7 @@ export const shifts = mergeCategories(
       pattern`${DATE} ${choice(
         pattern`${offset} ${relation}`,
         wrapped`after ${offset} from`.map((found): [Offset, Sign] => [found, '+']),
-      ).map(toStep)} ${moment}`.map(applyStep),
+      ).map(toStep)} ${moment.filter((date) => !hasTrait(date, 'shifted'))}`.map(applyStep),
       pattern`${field} ${pattern`${operator} ${offset}`.map(([sign, found]) => toStep([found, sign]))}`
         .map(([date, apply]) => withTrait(apply(date), 'shifted'))
         .withCost(-1),

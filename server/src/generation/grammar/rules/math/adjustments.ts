@@ -10,7 +10,15 @@ import { field } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
 import { number } from '../numbers.ts';
-import { applyStep, defineStep, IT, mergeCategories, requireWord, source } from '../operations.ts';
+import {
+  applyStep,
+  defineStep,
+  forbidWord,
+  IT,
+  mergeCategories,
+  requireWord,
+  source,
+} from '../operations.ts';
 import { createNumericStep } from './numericSteps.ts';
 import { rate } from './rates.ts';
 
@@ -43,7 +51,11 @@ function createNamedRate(names: string): typeof rate {
 export const tax = createNamedRate(TAX);
 const surcharge = createNamedRate(SURCHARGE);
 export const reduction = createNamedRate(REDUCTION);
-const plainAmount = number.filter(({ isPercent }) => !isPercent);
+/** "Mark up by 1.5" can be a factor, and "discount by 15" a percentage. */
+const plainAmount = number.filter(
+  ({ isPercent }, { description }) =>
+    !isPercent && !/\b(mark ?up|discount|inflate|uplift) \w+ by \d/i.test(description),
+);
 
 const changeBy = choice<{ byRate: (percent: Value) => Step; operator: '+' | '-' }>(
   phrase(RAISE).map(() => ({ byRate: raiseBy, operator: '+' })),
@@ -52,7 +64,11 @@ const changeBy = choice<{ byRate: (percent: Value) => Step; operator: '+' | '-' 
 
 /** What follows an amount: "with 20% off", "plus 8% tax". */
 const adjustment = choice(
-  wrapped`(plus|with|including|incl|inc|after|add [on]|adding|after adding|+) ${surcharge} [added [on]|on top|included|to (${IT})]`.map(
+  // "After 10% waste" and "after 3% inflation" can also be less.
+  wrapped`after ${forbidWord(/^(waste|wastage|inflation|shipping|overhead)$/, surcharge)} [added [on]]`.map(
+    raiseBy,
+  ),
+  wrapped`(plus|with|including|incl|inc|add [on]|adding|after adding|+) ${surcharge} [added [on]|on top|included|to (${IT})]`.map(
     raiseBy,
   ),
   wrapped`(with|add|plus) ${rate} (added [on]|on top|extra)`.map(raiseBy),

@@ -5,14 +5,16 @@ import { computeNumber } from '../../semantics/templates.ts';
 import type { Step, Value } from '../../semantics/values.ts';
 import { type Category, operand, value } from '../nonterminals.ts';
 import { number, UNIT } from '../numbers.ts';
-import { cellField, IT } from '../operations.ts';
+import { cellField, forbidWord, IT } from '../operations.ts';
 import { createNumericStep } from './numericSteps.ts';
 
 const NEVER = `[it|result|answer|total] (never|can not|can never|(must|should) (not|never)|(do not|never) let it|not to|without) [be|go|goes|going|drop|drops|dropping|fall|falls|pay|charge|show]`;
 
 const limit = choice<Value>(
   operand.filter((found) => found.kind === 'calculation' && found.percentageBase !== undefined),
-  wrapped`${number} [${UNIT}|hours|days]`,
+  wrapped`${number} [${UNIT}]`,
+  // In "hours times rate, max 40 hours", the bound is on a factor.
+  forbidWord(/^(times|x|\*|multiply|multiplied)$/, wrapped`${number} (hours|days)`),
   cellField,
 );
 

@@ -7,7 +7,7 @@ import { createAreaField, type Value } from '../../semantics/values.ts';
 import { rangeField } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
 import { number, percentage } from '../numbers.ts';
-import { cellField, requireWord } from '../operations.ts';
+import { cellField, forbidWord, requireWord } from '../operations.ts';
 import { cell } from '../references.ts';
 import { toWholeRange } from './columns.ts';
 import { WITH_INPUTS } from './namedFormulas.ts';
@@ -61,6 +61,13 @@ const assetTerm = requireWord(
 ).withFacts(([role, input]) => createArgument(role, input));
 
 export const cashFlowFormulas: Category = {
-  decisions: [netPresentValue, internalRate, presentValue, effectiveRate, depreciation],
+  // NPV would discount an initial investment by one period.
+  decisions: [
+    forbidWord(/^(initial|upfront|outlay)$/, netPresentValue),
+    internalRate,
+    presentValue,
+    effectiveRate,
+    depreciation,
+  ],
   remarks: [assetTerm],
 };

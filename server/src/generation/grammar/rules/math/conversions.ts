@@ -93,12 +93,21 @@ function getFactorRole(from: Unit, to: Unit): string {
   return `factor from ${from.names} to ${to.names}`;
 }
 
+/** A price per kg scales inversely, and an area by the square. */
+const DERIVED_LABELS = /\b(per|price|cost|rate|pace|area|fluid)\b/;
+
 /** A factor that the description states replaces the exact one. */
 function convert(input: Value, from: Unit, to: Unit): Value | null {
   if (from.dimension !== to.dimension || from === to) return null;
 
   const amount = asNumber(input);
   return deferValue('number', [amount], (scope) => {
+    const isDerivedUnit = DERIVED_LABELS.test(getLabelText(amount, scope));
+    assertValid(
+      !isDerivedUnit || ['money', 'period'].includes(from.dimension),
+      'a quantity that does not scale with its unit',
+    );
+
     const factor = findRole(getFactorRole(from, to), null, scope);
     if (factor) return computeNumber`${amount}*${factor}`;
 

@@ -2,7 +2,7 @@ import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phraseTable } from '../../parser/phrase.ts';
 import { assertValid } from '../../semantics/Reading.ts';
-import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
+import { createArgument, findRole, getLabelText, getRole } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeNumber, deferValue } from '../../semantics/templates.ts';
 import { createAreaField, type Value } from '../../semantics/values.ts';
@@ -45,6 +45,10 @@ function getPrincipal(scope: Scope): Value {
 function computePayment(scope: Scope): Value {
   const [monthlyRate, monthCount] = getMonthlyTerms(scope);
   scope.reading.takeOption('paidMonthly');
+  assertValid(
+    !getLabelText(getPrincipal(scope), scope).endsWith('deposit'),
+    'a deposit as the amount of a loan',
+  );
   return computeNumber`PMT(${monthlyRate},${monthCount},-${getPrincipal(scope)})`;
 }
 

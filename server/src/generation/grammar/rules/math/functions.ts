@@ -3,15 +3,16 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { acceptOptions, computeNumber, deferValue } from '../../semantics/templates.ts';
+import { withTrait } from '../../semantics/traits.ts';
 import type { Step, Value } from '../../semantics/values.ts';
 import { applyArithmetic } from '../arithmetic.ts';
 import { field } from '../fields.ts';
 import { operand, value } from '../nonterminals.ts';
 import { integer, number, ordinal } from '../numbers.ts';
 import {
+  applyStep,
   cellField,
   defineCommand,
-  defineNoun,
   defineOptions,
   defineStep,
   IT,
@@ -60,9 +61,11 @@ const quotient =
     ([by, dividend]) => computeNumber`INT(${dividend}/${by})`,
   );
 
-const difference = pattern`absolute (difference|gap) (between|of) ${operand} and ${operand}`.map(
-  ([first, second]) =>
-    acceptOptions(computeNumber`ABS(${applyArithmetic('-', first, second)})`, 'positive'),
+const difference = choice(
+  pattern`absolute (difference|gap) (between|of) ${operand} and ${operand}`,
+  pattern`(absolute value|abs) of ${field} (minus|-) ${field}`.withCost(-1),
+).map(([first, second]) =>
+  acceptOptions(computeNumber`ABS(${applyArithmetic('-', first, second)})`, 'positive'),
 );
 
 /** "The difference between A2 and B2" leaves the sign open, so it needs the wish for none. */
@@ -94,6 +97,9 @@ const bound = choice<Value | number>(integer, cellField);
 export const functions = mergeCategories(
   {
     operands: [
+      pattern`${functionName} of ${source}`
+        .map(applyStep)
+        .map((found) => withTrait(found, 'prefixed')),
       remainder,
       difference,
       unsignedDifference,
@@ -128,7 +134,7 @@ export const functions = mergeCategories(
       wrapped`negate ${source}`.map(toNegated),
     ],
   },
-  defineNoun(functionName, 'of'),
+  defineStep(wrapped`[its|take] ${functionName} [of (${IT})]`.withCost(1)),
   defineCommand(
     phrase('(flip|reverse|switch|swap|invert|change) sign').map(() => toNegated),
     'of|on|in',

@@ -5,7 +5,7 @@ import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
 import { computeNumber, deferValue } from '../../semantics/templates.ts';
 import { field } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
-import { requireWord, source } from '../operations.ts';
+import { forbidWord, requireWord, source } from '../operations.ts';
 import { AMOUNT, reduction, TAX, tax } from './adjustments.ts';
 import { asNumber } from './numericSteps.ts';
 import { rate } from './rates.ts';
@@ -33,23 +33,34 @@ const discountedAmount =
     ],
   );
 
-const originalAmount = deferValue('number', [], (scope) => {
-  const discounted = findRole('discounted', null, scope);
-  return discounted
-    ? computeNumber`${discounted}/(1-${getRole('discountRate', null, scope)})`
-    : computeNumber`${getRole('gross', null, scope)}/(1+${getRole('taxRate', null, scope)})`;
-});
+const netAmount = deferValue(
+  'number',
+  [],
+  (scope) => computeNumber`${getRole('gross', null, scope)}/(1+${getRole('taxRate', null, scope)})`,
+);
+const fullAmount = deferValue(
+  'number',
+  [],
+  (scope) =>
+    computeNumber`${getRole('discounted', null, scope)}/(1-${getRole('discountRate', null, scope)})`,
+);
+const originalAmount = deferValue('number', [], (scope) =>
+  findRole('discounted', null, scope) ? fullAmount : netAmount,
+);
 
 const includedTax = deferValue(
   'number',
   [],
-  (scope) => computeNumber`${getRole('gross', null, scope)}-${originalAmount}`,
+  (scope) => computeNumber`${getRole('gross', null, scope)}-${netAmount}`,
 );
 
 const question = choice(
-  phrase(`[${AMOUNT}|it] (${BEFORE}) (${TAX}|discount)|(it|price) (before|originally)|net
-    |(net|original|pre-tax|ex-vat|pre-vat|pre-discount|full) (price|amount|figure)
-    |(${REMOVE}) (${TAX})|take (${TAX}) (off|out)`).map(() => originalAmount),
+  phrase(`[${AMOUNT}|it] (${BEFORE}) (${TAX})|net|(net|pre-tax|ex-vat|pre-vat) (price|amount|figure)
+    |(${REMOVE}) (${TAX})|take (${TAX}) (off|out)`).map(() => netAmount),
+  phrase(`[${AMOUNT}|it] (${BEFORE}) discount|(pre-discount|full) (price|amount|figure)`).map(
+    () => fullAmount,
+  ),
+  phrase('(it|price) (before|originally)|original (price|amount|figure)').map(() => originalAmount),
   phrase(`how much [of (it|that)] is (${TAX})|how much (${TAX}) is (that|in it|in there|included)
     |[only] (${TAX}) [amount|part|portion|element] [only]`).map(() => includedTax),
 );
@@ -60,7 +71,8 @@ const amountWithoutTax = choice(
 ).map(([percent, amount]) => computeNumber`${asNumber(amount)}/(1+${percent})`);
 
 export const includedRates: Category = {
-  requests: [amountWithoutTax],
+  // Income tax is a share of the gross amount, so it is not divided out.
+  requests: [forbidWord(/^(salary|pay|paycheck|wages?|income|earnings|bonus)$/, amountWithoutTax)],
   decisions: [
     requireWord(/^(includes?|including|inclusive|incl?|included|after|has|contains)$/, question),
   ],

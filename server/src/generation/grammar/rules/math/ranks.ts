@@ -30,10 +30,11 @@ function computeRank({ ranked, range: stated, group }: Ranking, scope: Scope): V
   const isAscending = reading.takeOption('lowestFirst');
   const isDescending = reading.takeOption('highestFirst');
   assertValid(!(isAscending && isDescending), 'two orders of rank');
-  assertValid(
-    isAscending || isDescending || !UNORDERED_LABELS.test(getLabelText(ranked, scope)),
-    'no order of rank',
-  );
+  // "Best is 1" does not tell whether the best time is the highest or the lowest.
+  reading.takeOption('bestFirst');
+  const labelText = getLabelText(ranked, scope);
+  assertValid(isAscending || isDescending || !UNORDERED_LABELS.test(labelText), 'no order of rank');
+  assertValid(!labelText.endsWith('name'), 'a rank of names');
 
   const current = asNumber(resolveField(ranked, scope));
   const column = stated ?? toColumn(current, scope);
@@ -105,7 +106,7 @@ function listOrderPhrases(extreme: string, opposite: string): string {
     |${FIRST} (is|=|for|being|goes to) (${extreme}) ${MEASURE}|[from] (${extreme}) to (${opposite}))`;
 }
 
-const HIGH = `${HIGHEST}|high|most|higher|bigger|longest`;
+const HIGH = `${HIGHEST.replaceAll(/\|(best|top)\b/g, '')}|high|most|higher|bigger|longest`;
 const LOW = `${LOWEST.replace('|worst', '')}|low|least|lower|fastest|quickest|shortest|fewest|earliest`;
 const TIES = 'ties|tied (scores|values|ones|people)|equal (scores|values)|a tie';
 
@@ -135,6 +136,7 @@ export const ranks = mergeCategories(
   },
   defineOptions({
     highestFirst: `${listOrderPhrases(HIGH, LOW)}|[in] descending [order]`,
+    bestFirst: listOrderPhrases('best|top', 'worst|bottom'),
     lowestFirst: `${listOrderPhrases(LOW, `${HIGH}|slowest`)}|[in] ascending [order]|lower is better`,
     sharedRanks: `(${TIES}) [can|should] (share|get|have) [a|same|better|higher] (rank|place|position|number) [and (next [one|rank|number|place] is skipped|skip next [one|rank])]
       |(${TIES}) (share|are (fine|ok)|allowed)`,

@@ -1,7 +1,9 @@
 import { choice, list } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { getFieldType } from '../../semantics/bindings.ts';
 import { assertValid } from '../../semantics/Reading.ts';
+import { resolveField } from '../../semantics/resolveField.ts';
 import { createArgument, getLabelText, getRole } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import {
@@ -15,6 +17,7 @@ import {
   type Calculation,
   createImplicitField,
   type Field,
+  isField,
   type NumberLiteral,
   type Step,
   type Value,
@@ -23,8 +26,8 @@ import { createAggregate } from '../aggregates.ts';
 import { field, rangeField } from '../fields.ts';
 import { label } from '../labels.ts';
 import { type Category, operand, value } from '../nonterminals.ts';
-import { integer, percentage } from '../numbers.ts';
-import { cellField, CONVERT } from '../operations.ts';
+import { number, percentage } from '../numbers.ts';
+import { cellField, CONVERT, forbidWord } from '../operations.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { toColumn, toWholeRange } from './columns.ts';
 import { WITH_INPUTS } from './namedFormulas.ts';
@@ -46,11 +49,29 @@ function computeChange(kind: Change, oldValue: Value, newValue: Value): Calculat
     : acceptOptions(computePercent`(${newValue}-${oldValue})/${oldValue}`, 'signed');
 }
 
+/** Higher for a later value: last year, no hint, this year, next year. */
+function getRecency(input: Value, scope: Scope): number {
+  const text = getLabelText(input, scope);
+  if (/\b(new|next)\b/.test(text)) return 2;
+  return Number(NEW_LABELS.test(text)) - Number(OLD_LABELS.test(text));
+}
+
 /** "Between this year and last year" names the new value first. */
 function orderByAge(first: Value, second: Value, scope: Scope): [Value, Value] {
-  const isReversed =
-    NEW_LABELS.test(getLabelText(first, scope)) || OLD_LABELS.test(getLabelText(second, scope));
-  return isReversed ? [second, first] : [first, second];
+  return getRecency(first, scope) > getRecency(second, scope) ? [second, first] : [first, second];
+}
+
+/** Without nouns, "between C2 and B2" can name the new value first too. */
+function orderBetween(first: Value, second: Value, scope: Scope): [Value, Value] {
+  const isRightToLeft =
+    isField(first) &&
+    isField(second) &&
+    resolveField(first, scope).area.firstColumn > resolveField(second, scope).area.firstColumn;
+  assertValid(
+    !isRightToLeft || getRecency(first, scope) !== getRecency(second, scope),
+    'a change whose old value is unknown',
+  );
+  return orderByAge(first, second, scope);
 }
 
 const change = phraseTable<Change>({
@@ -70,11 +91,14 @@ const percentChange = choice<Value>(
   ),
   pattern`${change} between ${operand} and ${operand}`.map(([kind, first, second]) =>
     deferValue('percent', [first, second], (scope) =>
-      computeChange(kind, ...orderByAge(first, second, scope)),
+      computeChange(kind, ...orderBetween(first, second, scope)),
     ),
   ),
   pattern`${change} (of|in|for) ${operand} (vs|versus|over|against|compared (to|with)|from) ${operand}`.map(
-    ([kind, newValue, oldValue]) => computeChange(kind, oldValue, newValue),
+    ([kind, newValue, oldValue]) =>
+      deferValue('percent', [oldValue, newValue], (scope) =>
+        computeChange(kind, ...orderByAge(oldValue, newValue, scope)),
+      ),
   ),
 );
 
@@ -92,9 +116,18 @@ const oldAndNew = choice(
   createArgument('new', newValue),
 ]);
 
+const yearCount = choice<Value>(
+  number.filter(isNoYear),
+  forbidWord(/^(days|weeks|months|quarters)$/, field),
+);
+
 const growthRate =
-  pattern`(cagr|compound annual growth [rate]|average (annual|yearly) growth rate) (from|between) ${operand} (to|and) ${operand} [,] (over|across|in) ${choice<Value | number>(integer, field)} [years|periods]`.map(
-    ([first, last, yearCount]) => computePercent`(${last}/${first})^(1/${yearCount})-1`,
+  pattern`(cagr|compound annual growth [rate]|average (annual|yearly) growth rate) (from|between) ${operand} (to|and) ${operand} [,] (over|across|in) ${yearCount} [years|periods]`.map(
+    ([first, second, periodCount]) =>
+      deferValue('percent', [first, second], (scope) => {
+        const [oldValue, newValue] = orderByAge(first, second, scope);
+        return computePercent`(${newValue}/${oldValue})^(1/${periodCount})-1`;
+      }),
   );
 
 /** Each row's value divided by the total of its column. */
@@ -143,6 +176,7 @@ const ratio = choice<readonly [Value, Value]>(
 ).map(([part, whole]) =>
   deferValue('percent', [part, whole], (scope) => {
     const partLabel = getLabelText(part, scope);
+    assertValid(!isField(part) || getFieldType(part) !== 'text', 'a share of a text');
     assertValid(partLabel === '' || partLabel !== getLabelText(whole, scope), 'a share of itself');
     return computePercent`${part}/${whole}`;
   }),
@@ -202,7 +236,9 @@ export const ratios: Category = {
       `[(show|give|return) [it|result|answer]|expressed|shown|result] (as [a]|in) (${PERCENT})|${FORMAT_LATER}`,
     ).map(() => retype('percent')),
     phraseTable({ 1000: 'in thousands', 1_000_000: 'in millions' }).map((size) =>
-      createNumericStep((input) => computeNumber`${input}/${Number(size)}`),
+      createNumericStep((input) =>
+        hasTrait(input, 'rounded') ? null : computeNumber`${input}/${Number(size)}`,
+      ),
     ),
     phrase(`(as a (number|score|figure)|on a scale) (out of|from 0 to|of 0 to) 100`).map(() =>
       createNumericStep((input) =>

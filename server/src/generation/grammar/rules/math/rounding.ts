@@ -2,7 +2,9 @@ import { choice, optional, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
-import { acceptOptions, computeNumber } from '../../semantics/templates.ts';
+import { assertValid } from '../../semantics/Reading.ts';
+import { getLabelText } from '../../semantics/roles.ts';
+import { acceptOptions, computeNumber, deferValue } from '../../semantics/templates.ts';
 import { hasTrait, withTrait } from '../../semantics/traits.ts';
 import {
   type Calculation,
@@ -46,7 +48,8 @@ const NAMED_MULTIPLES = {
 };
 
 function toPrecision(multiple: number): Precision | null {
-  if (multiple <= 0) return null;
+  // "To the nearest .99" asks for a price ending, not for a multiple.
+  if (multiple <= 0 || /(9|\.95)$/.test(String(multiple))) return null;
   const exponent = Math.log10(multiple);
   return Number.isInteger(exponent)
     ? { decimalCount: createNumberLiteral(-exponent || 0) }
@@ -58,8 +61,15 @@ const minorUnits = choice(
   token(({ kind, key }) => (kind === 'code' && /^\d+[pc]$/.test(key) ? parseInt(key) : null)),
 );
 
+/** "Round the minutes to a whole hour" would also need a conversion. */
+const namedMultiple = phraseTable(NAMED_MULTIPLES).map((size, { description }) =>
+  /\b(minutes|seconds|grams)\b.*\b(whole|full) (hour|kg)/i.test(description)
+    ? null
+    : toPrecision(Number(size)),
+);
+
 const multiple = choice<Precision>(
-  phraseTable(NAMED_MULTIPLES).map((size) => toPrecision(Number(size))),
+  namedMultiple,
   wrapped`[multiple of] ${number.filter(({ isPercent }) => !isPercent)}`.map((size) =>
     toPrecision(size.value),
   ),
@@ -86,7 +96,7 @@ const digits = choice<Precision>(
 const precision = choice(
   wrapped`(to|at|with) ${digits}`,
   wrapped`to (nearest|closest) ${multiple}`,
-  wrapped`to [a|an] ${phraseTable(NAMED_MULTIPLES).map((size) => toPrecision(Number(size)))}`,
+  wrapped`to [a|an] ${namedMultiple}`,
   wrapped`to [a] ${pattern`multiple of ${multiple}`.map(([found]) => found)}`,
 );
 
@@ -106,6 +116,9 @@ function round(input: Value, direction: Direction, target: Precision): Calculati
   return computeNumber`ROUND(${input}/${target.multiple},0)*${target.multiple}`;
 }
 
+/** These store a fraction or a date serial, so rounding them ignores the displayed unit. */
+const SCALED_LABELS = /\b(time|timestamp|date|duration|percent|percentage)$/;
+
 const WHOLE_NUMBER: Precision = { decimalCount: createNumberLiteral(0) };
 
 function toStep(direction: Direction, target: Precision = WHOLE_NUMBER): Step {
@@ -117,10 +130,14 @@ function toStep(direction: Direction, target: Precision = WHOLE_NUMBER): Step {
     // "One decimal" of a percentage could refer to the fraction or to the displayed figure.
     if (input.kind === 'calculation' && input.type === 'percent') return null;
 
-    return withTrait(
-      acceptOptions(round(input, direction, target), `rounds ${direction}`),
-      'rounded',
-    );
+    const rounded = deferValue('number', [input], (scope) => {
+      assertValid(
+        !SCALED_LABELS.test(getLabelText(input, scope)),
+        'a field that displays another number than it stores',
+      );
+      return acceptOptions(round(input, direction, target), `rounds ${direction}`);
+    });
+    return withTrait(rounded, 'rounded');
   });
 }
 

@@ -5,9 +5,10 @@ import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { isCell } from '../../semantics/areas.ts';
 import { callFunction, compileValue } from '../../semantics/compileValue.ts';
 import { assertValid } from '../../semantics/Reading.ts';
-import { createArgument, findRole } from '../../semantics/roles.ts';
+import { createArgument, findRole, getLabelText } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeNumber, computePercent, deferValue } from '../../semantics/templates.ts';
+import { withTrait } from '../../semantics/traits.ts';
 import {
   type Calculation,
   createImplicitField,
@@ -89,12 +90,21 @@ const runningAggregate = choice<readonly [string, Value]>(
     .map((name) => [name, createImplicitField('number')] as const)
     .withCost(2),
   wrapped`cumulative ${field}`.map((input) => ['SUM', input] as const),
-).map(([name, input]) => callFunction('number', name, [createGrowingRange(input)]));
+).map(([name, input]) =>
+  withTrait(callFunction('number', name, [createGrowingRange(input)]), 'prefixed'),
+);
 
 const runningTotalByGroup =
   pattern`(${RUNNING}) (total|sum) [of|for] ${field} (per|by|for each|within each|[separately] for each) ${field}`.map(
     ([amounts, group]) =>
-      computeNumber`SUMIF(${createGrowingRange(group)},${group},${createGrowingRange(amounts)})`,
+      deferValue('number', [amounts, group], (scope) => {
+        // "A running total by date" continues from one date to the next.
+        assertValid(
+          !/\b(date|day|week|month|year)$/.test(getLabelText(group, scope)),
+          'a running total grouped by a period',
+        );
+        return computeNumber`SUMIF(${createGrowingRange(group)},${group},${createGrowingRange(amounts)})`;
+      }),
   );
 
 const cumulativeShare =

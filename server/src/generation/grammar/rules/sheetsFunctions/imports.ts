@@ -4,7 +4,7 @@ import { phrase } from '../../parser/phrase.ts';
 import { isCell, toReferenceNode } from '../../semantics/areas.ts';
 import { isImported, LINK_ROLE } from '../../semantics/imports.ts';
 import type { ListValue } from '../../semantics/lists.ts';
-import { assertValid } from '../../semantics/Reading.ts';
+import { assertUnambiguous, assertValid } from '../../semantics/Reading.ts';
 import { createArgument } from '../../semantics/roles.ts';
 import { createAreaField, createTextLiteral, type Value } from '../../semantics/values.ts';
 import { createListValue } from '../arrays/listValues.ts';
@@ -59,6 +59,11 @@ const importedRange = requireWord(
       const { reading } = scope;
       assertValid(isImported(reading), 'an import without a link');
       if (reading.getFacts('filter').length > 0) return value.compile(scope);
+
+      assertUnambiguous(
+        !reading.takeOption('omitsHeader') || (location.firstRow ?? 1) > 1,
+        'an imported range that includes the omitted header',
+      );
 
       const [sheet] = location.sheetName === null ? reading.takeFacts('sheet') : [];
       reading.isSpill = !isCell(location);

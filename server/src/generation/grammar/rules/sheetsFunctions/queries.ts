@@ -1,7 +1,8 @@
 import { choice, optional } from '../../parser/combinators.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
-import type { Fact } from '../../semantics/facts.ts';
+import { createOption, type Fact } from '../../semantics/facts.ts';
 import type { List, Summary } from '../../semantics/lists.ts';
 import { createImplicitField, type Step, type Value } from '../../semantics/values.ts';
 import { addCondition, createListValue, toListStep } from '../arrays/listValues.ts';
@@ -9,6 +10,7 @@ import { columns, filter, mentionsQuery, table } from '../arrays/selections.ts';
 import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
+import { requireWord } from '../operations.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { sheetName } from '../sheetNames.ts';
 
@@ -82,9 +84,18 @@ function summarizeTable(summary: List): Step {
   );
 }
 
+/** A summary that is filled down cannot be sorted, so an order implies QUERY. */
+function mentionsOrder({ dialect, description }: ParseInput): boolean {
+  return (
+    dialect.target === 'sheets' && /\b(first|sorted|descending|ascending)\b/i.test(description)
+  );
+}
+
 export const queries: Category = {
   decisions: [
-    summaryList.map(createListValue).filter((_, input) => mentionsQuery(input)),
+    summaryList
+      .map(createListValue)
+      .filter((_, input) => mentionsQuery(input) || mentionsOrder(input)),
     pattern`${queriedTable} ${optional(filter)}`
       .map(([, condition]) => createListValue({ columns: [], condition }))
       .withCost(1),
@@ -106,6 +117,12 @@ export const queries: Category = {
     ),
   ],
   remarks: [
+    requireWord(
+      /^(query|import|importrange|link|url|https:.*)$/,
+      phrase('(without|no|excluding) header [row]'),
+    )
+      .withFacts(() => createOption('omitsHeader'))
+      .withCost(-1),
     wrapped`${queriedTable} [to|that|which|for]`,
     phrase(`${QUERY} [to|that|for|which|over an|on an|giving|showing]`).withFacts(
       () => REQUIRES_QUERY,

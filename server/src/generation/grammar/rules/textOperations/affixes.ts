@@ -17,7 +17,7 @@ import {
 import { digitsText, lowerCaseText } from '../texts.ts';
 import { concatenate } from './concatenation.ts';
 import { brackets } from './delimitedParts.ts';
-import { delimiter, fragment } from './rawTexts.ts';
+import { delimiter, explicitText, fragment } from './rawTexts.ts';
 
 // Text added before, after or around a value, and repeated text.
 
@@ -25,18 +25,29 @@ const ADD = 'add|put|stick|tack|insert';
 const AT_START = '(in|at|to|on|onto) [very] (front|start|beginning)|before';
 const AT_END = '(at|to|on|onto) [very] end|after';
 
+/** "A comma after the city in A2" can stand inside the cell. */
+function isInsertion(affix: Value, text: Value): boolean {
+  return (
+    affix.kind === 'text' &&
+    /^[ ,.-]+$/.test(affix.value) &&
+    (text.kind === 'implicit' || (text.kind === 'field' && text.label !== null))
+  );
+}
+
 function prepend(prefix: Value): Step {
-  return (text) => concatenate([prefix, text]);
+  return (text) => (isInsertion(prefix, text) ? null : concatenate([prefix, text]));
 }
 
 function append(suffix: Value): Step {
-  return (text) => concatenate([text, suffix]);
+  return (text) => (isInsertion(suffix, text) ? null : concatenate([text, suffix]));
 }
 
 const literal = choice<Value>(
   wrapped`[a] ${digitsText}`.withCost(2),
   delimiter,
-  fragment,
+  explicitText,
+  // A bare word such as Dear may or may not need a space.
+  fragment.filter(({ value }) => !/^\p{Lu}\p{Ll}+$/u.test(value)),
   wrapped`${fragment} (and|plus|then) a space`.map(({ value }) => createTextLiteral(`${value} `)),
   wrapped`a space (and|plus|then) ${fragment}`.map(({ value }) => createTextLiteral(` ${value}`)),
 );

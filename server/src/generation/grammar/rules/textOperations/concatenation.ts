@@ -65,7 +65,11 @@ function findSeparator(pieces: Value[], isPlain: boolean, scope: Scope): Value |
   const separator = findRole('separator', null, scope);
   if (separator || scope.reading.takeOption('noSeparator')) return separator;
   if (pieces.some(({ kind }) => kind === 'text')) return null;
-  if (pieces.some((piece) => isName(piece, scope))) return createTextLiteral(' ');
+  if (pieces.some((piece) => isName(piece, scope))) {
+    const startsWithSurname = pieces[0] && LAST_NAME_LABELS.test(getLabelText(pieces[0], scope));
+    assertValid(!startsWithSurname, 'a surname that may need a comma or another position');
+    return createTextLiteral(' ');
+  }
 
   assertValid(isPlain, 'a join that may or may not need a separator');
   return null;

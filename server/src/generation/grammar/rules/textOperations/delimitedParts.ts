@@ -16,9 +16,9 @@ import { createTextStep } from './textSteps.ts';
 
 // The text before, after or between delimiters.
 
-type Side = 'before' | 'after';
+export type Side = 'before' | 'after';
 
-interface Occurrence {
+export interface Occurrence {
   marker: Value;
   /** One-based; -1 is the last. */
   instance: number;
@@ -91,7 +91,7 @@ function toEnclosedStep([opening, closing]: readonly [Occurrence, Occurrence]): 
   return createTextStep((text) => {
     const isSameMarker = JSON.stringify(opening.marker) === JSON.stringify(closing.marker);
     assertValid(
-      isSameMarker || Math.abs(closing.instance) === 1,
+      isSameMarker ? opening.instance > 0 : Math.abs(closing.instance) === 1,
       'an occurrence that may count from either position',
     );
 

@@ -4,6 +4,7 @@ import { phrase } from '../../parser/phrase.ts';
 import { toList } from '../../semantics/lists.ts';
 import { createArgument, getRole } from '../../semantics/roles.ts';
 import { computeText, deferValue } from '../../semantics/templates.ts';
+import { hasTrait } from '../../semantics/traits.ts';
 import { createTextLiteral, type Step, type Value } from '../../semantics/values.ts';
 import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
@@ -32,7 +33,9 @@ const separatedBy = choice<Value>(
 
 const separatorRemark = withSeparator(
   choice<Value>(
-    wrapped`(with|using|put|and) [only] ${delimiter} [${BETWEEN}]`,
+    wrapped`(with|using|put|and) [only] ${delimiter} (${BETWEEN})`,
+    // These symbols more likely format a piece than separate two.
+    wrapped`(with|using|put|and) [only] ${delimiter.filter((found) => found.kind !== 'text' || !/^[$£€%"']$/.test(found.value))}`,
     wrapped`${delimiter} (${BETWEEN})`,
     wrapped`(separated|split|divided|delimited) (by|with) ${delimiter}`,
     wrapped`[as a] ${separatedBy} [list]`,
@@ -51,9 +54,16 @@ function endsInSymbol(found: Value[]): boolean {
   return last?.kind === 'text' && /^[\s\p{P}|]+$/u.test(last.value);
 }
 
+/** "The first 2 letters of A2 and B2" can take them from both cells. */
+function sharesNoun([first, second]: Value[]): boolean {
+  return (
+    first !== undefined && hasTrait(first, 'named') && second?.kind === 'field' && !second.label
+  );
+}
+
 const pieces = choice<Value[]>(
-  createList(choice(joinedValue, literalPiece), 'and|&'),
-  pattern`${joinedValue} (with|to) ${joinedValue}`,
+  createList(choice(joinedValue, literalPiece), 'and|&').filter((found) => !sharesNoun(found)),
+  pattern`${joinedValue} with ${joinedValue}`,
   list(joinedValue, wrapped`, ${joinedValue}`).withCost(1),
 ).filter((found) => found.length > 1 && !endsInSymbol(found));
 

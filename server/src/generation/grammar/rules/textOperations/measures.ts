@@ -12,6 +12,7 @@ import {
   cellField,
   defineNoun,
   defineOptions,
+  forbidWord,
   mergeCategories,
   restrictStep,
   source,
@@ -96,7 +97,7 @@ const separatedBy = choice<Value>(
 
 const measure = choice<Step>(
   phrase(
-    `(character|char|letter) count|[text|character] length|len|(${HOW_MANY}) (characters|chars|letters) ${ARE_THERE}`,
+    `(character|char|letter) count|(text|character) length|len|(${HOW_MANY}) (characters|chars|letters) ${ARE_THERE}`,
   ).map(() => length),
   phrase(`word count|(${HOW_MANY}) words ${ARE_THERE}`).map(() => wordCount),
   wrapped`(${HOW_MANY}) ${delimiter} ${ARE_THERE}`.map(toOccurrenceCount),
@@ -111,6 +112,13 @@ const measure = choice<Step>(
 
 export const measures = mergeCategories(
   defineNoun(measure.withCost(-2), 'of|in|for|inside|within'),
+  // "The length in A2", and a length beside a width, is a dimension that the cell holds.
+  defineNoun(
+    forbidWord(/^(width|height|depth|breadth)$/, phrase('length'))
+      .map(() => length)
+      .withCost(-2),
+    'of',
+  ),
   {
     decisions: [
       pattern`(${HOW_MANY}) ${freeLabel} ${ARE_THERE} in ${cellField} [,|.] [if] [they are] ${separatedBy}`.map(

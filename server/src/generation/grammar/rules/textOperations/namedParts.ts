@@ -32,12 +32,15 @@ import { createTextStep } from './textSteps.ts';
 const FIRST_NAME = '(first|given) (name|names)|firstname|forename';
 const LAST_NAME = '(last|family) (name|names)|lastname|surname|surnames';
 
+/** A title, a suffix, a surname of several words, or a separator other than a space. */
+const IRREGULAR_NAME = /^(last|surname|mrs?|ms|dr)\b|\b(jr|sr|iii?|de|van|von)\b|[@_-]/i;
+
 /** True if the description shows that a name is written as "Lopez, Maria". */
 function isSurnameFirst({ reading }: Scope): boolean {
   const samples = reading.getFacts('sample').map(({ text }) => text);
   const hasComma = samples.some((text) => text.includes(','));
   assertValid(
-    hasComma || !samples.some((text) => /^(last|surname|mrs?|ms|dr)\b|[@_-]/i.test(text)),
+    hasComma || !samples.some((text) => IRREGULAR_NAME.test(text)),
     'a name in another form',
   );
   return hasComma;
@@ -63,9 +66,13 @@ const namePart = choice<Step>(
 function createEmailStep(side: 'beforeAtSign' | 'afterAtSign', needsLabel: boolean): Step {
   return createTextStep((email, scope) => {
     const isEmail =
-      /\b(e-?mail|address)\b/.test(getLabelText(email, scope)) ||
+      /\be-?mail\b|^address$/.test(getLabelText(email, scope)) ||
       scope.reading.getFacts('sample').some(({ text }) => text.includes('@'));
     assertValid(isEmail || !needsLabel, 'not known to be an email address');
+    assertValid(
+      !scope.reading.getFacts('sample').some(({ text }) => text.includes(' ')),
+      'an email address within other text',
+    );
     scope.reading.takeOption(side);
     return side === 'beforeAtSign'
       ? computeText`TEXTBEFORE(${email},"@")`

@@ -1,10 +1,12 @@
 import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
+import { compileValue } from '../../semantics/compileValue.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { getValueType } from '../../semantics/resolveField.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { computeNumber, computeText, deferValue } from '../../semantics/templates.ts';
+import { hasTrait } from '../../semantics/traits.ts';
 import { isField, type Step, type Value } from '../../semantics/values.ts';
 import { field } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
@@ -47,8 +49,14 @@ const padding = choice(
 );
 
 function toPadStep(digitCount: number): Step {
-  return restrictStep(['number', 'text'], (input) => padDigits(input, digitCount));
+  // After a join, the width belongs to its last piece.
+  return restrictStep(['number', 'text'], (input) =>
+    hasTrait(input, 'joined') ? null : padDigits(input, digitCount),
+  );
 }
+
+export const padStep =
+  wrapped`(pad|padded|zero-pad|zero-padded|zero padded) [${IT}] ${padding}`.map(toPadStep);
 
 function toPaddedCode(sample: string, expectedNumber?: number): Step | null {
   const [, prefix, padded = ''] = /^(\D*)(0\d+)$/.exec(sample) ?? [];
@@ -92,10 +100,26 @@ function assertNumericText(input: Value, scope: Scope): void {
 
 function toNumber(input: Value): Value | null {
   if (input.kind === 'calculation' && input.type !== 'text') {
-    return input.type === 'number' || input.type === 'unknown' ? input : null;
+    if (input.type !== 'number' && input.type !== 'unknown') return null;
+
+    return {
+      ...input,
+      compile(scope) {
+        const tree = input.compile(scope);
+        const mayBeDuration =
+          scope.reading.dialect.target === 'numbers' &&
+          tree.type === 'binary' &&
+          tree.operator === '-';
+        assertValid(!mayBeDuration, 'in Numbers, a difference that may be a duration');
+        return tree;
+      },
+    };
   }
   return deferValue('number', [input], (scope) => {
     if (isField(input)) assertNumericText(input, scope);
+    const text = compileValue(input, scope);
+    const isDateName = text.type === 'call' && ['TEXT', 'CHOOSE'].includes(text.name);
+    assertValid(!isDateName, 'a formatted text converted back to a number');
     return computeNumber`VALUE(${input})`;
   });
 }
@@ -111,9 +135,7 @@ const NUMBER =
 export const numberFormats = mergeCategories(
   defineForm(phrase(NUMBER).map(() => toNumber)),
   defineForm(wrapped`${width} with ${ZEROS}`.map(toPadStep)),
-  defineStep(
-    wrapped`(pad|padded|zero-pad|zero-padded|zero padded) [${IT}] ${padding}`.map(toPadStep),
-  ),
+  defineStep(padStep),
   defineStep(wrapped`add ${ZEROS} ${targetWidth}`.map(toPadStep)),
   defineStep(paddedCode),
   defineOptions({ storedAsText: '[it is|its|they are] (stored|saved|formatted) as text' }),

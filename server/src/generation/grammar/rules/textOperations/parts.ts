@@ -1,6 +1,8 @@
 import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { assertUnambiguous } from '../../semantics/Reading.ts';
+import { getValueType } from '../../semantics/resolveField.ts';
 import { computeText } from '../../semantics/templates.ts';
 import { createTextLiteral, type Step, type Value } from '../../semantics/values.ts';
 import { freeLabel } from '../labels.ts';
@@ -20,7 +22,9 @@ import {
   extractItem,
   extractSide,
   instance,
+  type Occurrence,
   occurrence,
+  type Side,
   side,
   textOnSide,
   toSideStep,
@@ -46,10 +50,37 @@ export const characterCount = choice(
   phrase('character|char|letter|digit').map(() => 1),
 );
 
-function extractEnd([name, length]: readonly ['LEFT' | 'RIGHT', Value | number]): Step {
-  return createTextStep((text) =>
-    name === 'LEFT' ? computeText`LEFT(${text},${length})` : computeText`RIGHT(${text},${length})`,
-  );
+/** What the counted characters must be for "the first 3 digits" to be the first 3 characters. */
+function findCharacterClass(description: string): RegExp | undefined {
+  if (/\b(first|last) (\w+ )?digits?\b/i.test(description)) return /^\d+$/;
+  return /\b(first|last) (\w+ )?letters?\b/i.test(description) ? /^\p{L}+$/u : undefined;
+}
+
+function extractEnd(
+  [name, length]: readonly ['LEFT' | 'RIGHT', Value | number],
+  characterClass = /^/,
+): Step {
+  return createTextStep((text, scope) => {
+    const samples = scope.reading.getFacts('sample');
+    assertUnambiguous(
+      samples.length > 0 || getValueType(text, scope) !== 'date',
+      'characters of a date serial',
+    );
+
+    const sampleEnds =
+      typeof length === 'number'
+        ? samples.map((sample) =>
+            name === 'LEFT' ? sample.text.slice(0, length) : sample.text.slice(-length),
+          )
+        : [];
+    assertUnambiguous(
+      sampleEnds.every((part) => characterClass.test(part)),
+      'a sample that has other characters at that end',
+    );
+    return name === 'LEFT'
+      ? computeText`LEFT(${text},${length})`
+      : computeText`RIGHT(${text},${length})`;
+  });
 }
 
 function extractSpan(first: number, length: Value | number): Step {
@@ -70,7 +101,9 @@ const positionSpan = choice(
 ).filter(([first, last]) => first > 0 && last > first);
 
 const positionalPart = choice<Step>(
-  pattern`${end} ${characterCount}`.map(extractEnd),
+  pattern`${end} ${characterCount}`.map(([name, length], { description }) =>
+    extractEnd([name, length], findCharacterClass(description)),
+  ),
   wrapped`${ordinal.filter((found) => found > 1)} (character|char|letter|digit)`.map((first) =>
     extractSpan(first, 1),
   ),
@@ -87,18 +120,33 @@ const positionalPart = choice<Step>(
 const partName = freeLabel.filter(({ text }, { description }) => {
   // "The number after the dash" is text or a number, so another clause has to tell.
   if (/\bnumber$/i.test(text)) return /\bas (a |an )?(\w+ )?(number|text)\b/i.test(description);
-  return !/\b(word|letter|first|last|second)s?\b(?! name)/i.test(text);
+  return !/\b(word|letter|first|last|second|day|month)s?\b(?! name)/i.test(text);
 });
 
 const symbolOccurrence = occurrence.filter(
   ({ marker }) => marker.kind === 'text' && !/\w/.test(marker.value),
 );
 
+/** "The year after the first dash" of "INV-2024-001" is one item instead of all the rest. */
+function extractNamedItem(found: Side, boundary: Occurrence): Step {
+  return createTextStep((text, { reading }) => {
+    const marker = boundary.marker.kind === 'text' ? boundary.marker.value : '';
+    const isOuterItem = reading.getFacts('sample').every((sample) => {
+      const markerCount = sample.text.split(marker).length - 1;
+      const position = boundary.instance === -1 ? markerCount : boundary.instance;
+      return marker === ' ' || position === (found === 'after' ? markerCount : 1);
+    });
+    const part = toSideStep([found, boundary])(text);
+    assertUnambiguous(part && isOuterItem, 'a named item with further items beside it');
+    return part;
+  });
+}
+
 const delimitedPart = choice<Step>(
   wrapped`(${PART}) ${textOnSide}`,
   wrapped`(${PART}|code|value) [that is] ${enclosedText}`,
   pattern`${partName} ${side} ${symbolOccurrence}`
-    .map(([, found, boundary]) => toSideStep([found, boundary]))
+    .map(([, found, boundary]) => extractNamedItem(found, boundary))
     .withCost(1),
   pattern`${characterCount} [right|straight] after ${occurrence}`.map(([length, boundary]) =>
     createTextStep((text) => computeText`LEFT(${extractSide(text, 'after', boundary)},${length})`),

@@ -174,8 +174,16 @@ export const explicitText = choice<TextLiteral>(
   namedWord.withCost(1),
 );
 
-/** A text to add, find or remove. "Remove VAT from A2" is about an amount instead. */
+/** "Remove VAT" is about an amount, and "remove the URL" about a kind of text. */
+function isDescription({ value }: TextLiteral): boolean {
+  const name = createLabel(value);
+  return (
+    isMoneyLabel(name) || /\b(id|sku|code|url|html|name|number|initial)$/.test(name.words.join(' '))
+  );
+}
+
+/** A text to add, find or remove. */
 export const fragment = choice(
   explicitText,
-  nonEmptyText.filter(({ value }) => !isMoneyLabel(createLabel(value))).withCost(1),
+  nonEmptyText.filter((found) => !isDescription(found)).withCost(1),
 );

@@ -93,9 +93,11 @@ const removable = choice<Step>(
   pattern`${phraseTable({ LEFT: 'leading', RIGHT: 'trailing' })} ${affix}`.map(([name, text]) =>
     removeAffix([text, name]),
   ),
-  pattern`(${PART}) ${side} ${occurrence} [[,] (and|including|plus) (it|that|itself)]`.map(
-    ([found, boundary]) => toSideStep([found === 'after' ? 'before' : 'after', boundary]),
-  ),
+  choice(
+    // A delimiter is removed with the text beside it, but a word may be meant to stay.
+    pattern`(${PART}) ${side} ${occurrence.filter(({ marker }) => marker.kind !== 'text' || !/\p{L}/u.test(marker.value))}`,
+    pattern`(${PART}) ${side} ${occurrence} [,] (and|including|plus) (it|that|itself)`,
+  ).map(([found, boundary]) => toSideStep([found === 'after' ? 'before' : 'after', boundary])),
   ...Object.entries(REMAINDERS).map(([words, build]) =>
     phrase(words).map(() => createTextStep(build)),
   ),

@@ -1,4 +1,5 @@
 import { choice } from '../../parser/combinators.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { createLabel } from '../../semantics/labels.ts';
@@ -33,14 +34,30 @@ function substitute(target: Value, replacement: Value, instance?: number): Step 
   });
 }
 
-/** Returns null for "change Yes to 1", which asks for a number that SUBSTITUTE does not return. */
-export function replaceAll([found, text]: readonly [Value[], Value]): Step | null {
-  const replacesWord = found.some((item) => item.kind === 'text' && /\p{L}/u.test(item.value));
-  if (replacesWord && text.kind === 'text' && /^\d+$/.test(text.value)) return null;
-  return combineSteps(found.map((item) => substitute(item, text)));
+function getLength(item: Value): number {
+  return item.kind === 'text' ? item.value.length : 1;
 }
 
-const target = choice<Value>(delimiter, fragment, wrapped`word ${lowerCaseText}`);
+/** Returns null for "change Yes to 1", which asks for a number that SUBSTITUTE does not return. */
+export function replaceAll([found, text]: readonly [Value[], Value]): Step | null {
+  const replacesWord = found.some((item) => item.kind === 'text' && /\p{L}|^-$/u.test(item.value));
+  if (replacesWord && text.kind === 'text' && /^\d+$/.test(text.value)) return null;
+  // "Mrs" has to be replaced before "Mr".
+  const longestFirst = found.toSorted((first, second) => getLength(second) - getLength(first));
+  return combineSteps(longestFirst.map((item) => substitute(item, text)));
+}
+
+/** SUBSTITUTE always compares letter case. */
+function allowsCaseMatching(_: Value, { description }: ParseInput): boolean {
+  return !/not case.sensitive|insensitive|(ignor\w+|any|regardless of|or lower) case|(case|caps|capitals) do/i.test(
+    description,
+  );
+}
+
+const target = choice<Value>(
+  delimiter,
+  choice(fragment, wrapped`word ${lowerCaseText}`).filter(allowsCaseMatching),
+);
 
 /** "The dashes, spaces and brackets". */
 export const targets = createList(
@@ -60,9 +77,11 @@ const plainWord = lowerCaseText.filter(({ value }) => {
 });
 
 const plainLiteral = choice<Value>(plainWord, digitsText);
-const replaced = choice(
+/** "Replace 0 with a dash" means a cell that is 0, not the digit within 100. */
+const replacedDigits = digitsText.filter(({ value }) => value.length > 2);
+const replaced = choice<Value[]>(
   targets,
-  plainLiteral.map((found) => [found]),
+  choice(plainWord.filter(allowsCaseMatching), replacedDigits).map((found) => [found]),
 );
 const replacement = choice<Value>(
   delimiter,

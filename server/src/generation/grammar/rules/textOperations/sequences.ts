@@ -8,6 +8,7 @@ import { integer } from '../numbers.ts';
 import { cellField, forbidWord } from '../operations.ts';
 import { concatenate } from './concatenation.ts';
 import { letterCase } from './letterCase.ts';
+import { padStep } from './numberFormats.ts';
 import { textPart } from './parts.ts';
 import { delimiter, explicitText, symbol } from './rawTexts.ts';
 
@@ -36,8 +37,8 @@ export const literalPiece = choice<Value>(delimiter, repeatedSymbol, explicitTex
 
 const piece = choice<Piece>(
   choice(joinedValue, literalPiece).map((value) => ({ value })),
-  pattern`${joinedValue} [as|in] ${dateForm}`
-    .map(([date, apply]) => apply(date))
+  pattern`${joinedValue} ${choice(wrapped`[as|in] ${dateForm}`, padStep)}`
+    .map(([input, apply]) => apply(input))
     .map((value) => ({ value })),
   pattern`${joinedValue} ${choice(letterCase, wrapped`\( ${letterCase} \)`)}`
     .map(([text, apply]) => apply(text))
