@@ -82,11 +82,20 @@ describe('counts', () => {
     ['how many different clients are in B2:B12', '=ROWS(UNIQUE(FILTER(B2:B12,B2:B12<>"")))'],
     ['what percentage of E2:E12 are Done', '=COUNTIF(E2:E12,"Done")/COUNTA(E2:E12)'],
     ['how many miles are in D where B is Jo', '=SUMIF(B:B,"Jo",D:D)'],
+    ['sum C for everything that wasnt paid by Bank (E)', '=SUMIF(E:E,"<>Bank",C:C)'],
+    [
+      'Dates are in B and quantities in E. How many units did I sell in May 2025?',
+      '=SUMIFS(E:E,B:B,">="&DATE(2025,5,1),B:B,"<"&DATE(2025,6,1))',
+    ],
   ]);
 });
 
 describe('aggregates that cannot be read safely', () => {
   testRefusals([
+    'total B and total C where A is North',
+    'highest A by rank in B',
+    'count the rows in A2:C10',
+    'units in E2:E10 that havent shipped yet, meaning H is blank',
     'cheapest product in A',
     'sum of the dates in A',
     'latest price in C',

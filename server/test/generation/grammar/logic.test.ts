@@ -56,6 +56,10 @@ describe('tiers', () => {
       'if A2 is Yes then if B2 is over 5 say Big otherwise Small, otherwise None',
       '=IF(A2="Yes",IF(B2>5,"Big","Small"),"None")',
     ],
+    [
+      'under 10 Low, over 100 High, otherwise Medium for B2',
+      '=IF(B2<10,"Low",IF(B2>100,"High","Medium"))',
+    ],
   ]);
 });
 
@@ -83,6 +87,8 @@ describe('exceptions and fallbacks', () => {
 
 describe('conditionals with two meanings', () => {
   testRefusals([
+    'days since A2, blank if empty',
+    'B2 times C2, blank if empty',
     'if A2 then',
     'B2: 0 to 10 Low, 10 to 20 High',
     'commission on B2: 5% if over 1000, otherwise 2%',

@@ -26,6 +26,11 @@ describe('exact', () => {
     ],
     ['find Apr along B1:E1 and return the value from row 5', '=XLOOKUP("Apr",B1:E1,B5:E5)'],
     ['for each ID in J get the salary from D, IDs are in A', '=XLOOKUP(J2,A:A,D:D)'],
+    [
+      'look up E2 and F2 in A and B and return C',
+      '=XLOOKUP(1,($A$2:$A$1048576=E2)*($B$2:$B$1048576=F2),$C$2:$C$1048576)',
+    ],
+    ['look up E2 in A return the row number', '=MATCH(E2,A:A,0)'],
   ]);
 });
 
@@ -104,6 +109,7 @@ describe('extremes and positions', () => {
 
 describe('lookups that cannot be done as asked', () => {
   testRefusals([
+    'Channel in F for the peak revenue month, revenue in D',
     'vlookup E2 in C and return A',
     'vlookup E2 in A:C, column 5',
     'look up B2 in D2:D5 and return the tier in E2:E5',

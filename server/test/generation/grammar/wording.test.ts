@@ -41,6 +41,34 @@ describe('anchors', () => {
   ]);
 });
 
+describe('background', () => {
+  testFormulas([
+    ['I help at the school fair. sum B', '=SUM(B:B)'],
+    [
+      'End of season awards. "Trophy" if D2 is 9 or more, leave it blank if not',
+      '=IF(D2>=9,"Trophy","")',
+    ],
+    ['what is left to post at home? count the rows where G is UK', '=COUNTIF(G:G,"UK")'],
+    ['sum B so I can plan the rota', '=SUM(B:B)'],
+    ['for the annual report I need the total of C', '=SUM(C:C)'],
+  ]);
+});
+
+describe('background that can affect the formula', () => {
+  testRefusals([
+    'Email my boss. sum B',
+    'Food expenses. sum B',
+    'Weights are in grams. sum B',
+    'I only want food. sum B',
+    'Some rows are subtotals. sum B',
+    'We are closed on Sundays. average of B',
+    'how much on food? sum B',
+    'sum B for the marketing team',
+    'sum B so I know what I spend on food',
+    'I am looking at groceries. sum B',
+  ]);
+});
+
 describe('clauses that are not understood', () => {
   testRefusals([
     'make it pretty',

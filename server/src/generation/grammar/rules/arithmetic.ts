@@ -1,3 +1,5 @@
+import { assertUnambiguous } from '../semantics/Reading.ts';
+import { deferValue } from '../semantics/templates.ts';
 import { isDeepStrictEqual } from 'node:util';
 import { createBinary, createCall } from '../../../formula/syntax/builders.ts';
 import type { ArithmeticOperator } from '../../../formula/syntax/nodes.ts';
@@ -69,6 +71,16 @@ export function applyArithmetic(
   if (operator !== '+' && operator !== '-') return applyOperator('number', operator, left, right);
   if (right.kind === 'number' && right.isPercent && left.kind !== 'number')
     return changeByPercentage(operator, left, right);
+
+  if (right.kind === 'field' && /^percent(age)?$/.test(right.label?.words.at(-1) ?? '')) {
+    return deferValue('number', [left, right], (scope) => {
+      assertUnambiguous(
+        getValueType(left, scope) === 'percent',
+        'a percentage field added to an amount',
+      );
+      return applyOperator('number', operator, left, right);
+    });
+  }
 
   const isShiftedDate =
     left.kind === 'calculation' && left.type === 'date' && right.kind === 'number';

@@ -1,7 +1,9 @@
 import { createCall } from '../../../formula/syntax/builders.ts';
 import { choice, optional } from '../parser/combinators.ts';
+import type { ParseInput } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
+import { isSingleColumn } from '../semantics/areas.ts';
 import { compileCount, compileDistinctCount } from '../semantics/compileCount.ts';
 import { calculate, compileRange, compileValue } from '../semantics/compileValue.ts';
 import { type Condition, getTests, joinOptional, type Predicate } from '../semantics/conditions.ts';
@@ -98,6 +100,16 @@ const leadingCondition = choice(
 );
 const optionalFilter = optional(countFilter);
 
+/** The filled cells of several columns are not the number of their rows. */
+function countsRowsOfBlock(
+  { values, condition: found }: RowQuery,
+  { tokens }: ParseInput,
+): boolean {
+  const [counted] = values;
+  const isBlock = counted?.kind === 'field' && counted.area && !isSingleColumn(counted.area);
+  return Boolean(isBlock) && !found && tokens.some(({ key }) => /^(rows|lines|records)$/.test(key));
+}
+
 export const countQuery = choice<RowQuery>(
   pattern`[in] ${countedField} ${ARE_THERE} ${choice(trailingFilter, countFilter)} ${ARE_THERE}`.map(
     ([counted, filter]) => ({ values: [counted], condition: filter }),
@@ -120,7 +132,7 @@ export const countQuery = choice<RowQuery>(
   pattern`${kindOfCell} ['s] ${optional(cellNoun)} ${IN} ${rangeField} ${ARE_THERE} ${trailingFilter}`.map(
     ([found, , counted, filter]) => countIn([found, counted, filter]),
   ),
-);
+).filter((query, input) => !countsRowsOfBlock(query, input));
 
 const APPEAR =
   'appear|appears|occur|occurs|(show|shows|come|comes|turn|turns) up|is [listed|used|found]|listed';

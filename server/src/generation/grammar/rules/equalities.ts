@@ -94,7 +94,16 @@ const certainAlternative = choice<Value>(
   wrapped`${number} ${unit}`,
 ).map((operand): Alternative => ({ operand }));
 
-const lowerCaseAlternative = lowerCaseText.map((operand): Alternative => ({
+const beforeAgent = lookahead((next) => next?.key === 'by');
+const beforeOtherWord = lookahead((next) => next?.key !== 'by');
+
+/** In "not paid by Bank", "paid" is a verb. */
+const lowerCaseContent = choice(
+  wrapped`${lowerCaseText} ${beforeOtherWord}`,
+  wrapped`${lowerCaseText.filter(({ value: text }) => !/(ed|paid|sold|done|sent)$/.test(text))} ${beforeAgent}`,
+);
+
+const lowerCaseAlternative = lowerCaseContent.map((operand): Alternative => ({
   operand,
   isPlausible: (subject, origin) =>
     holdsText(subject) && (origin === 'stated' || !/(ing|ed)$/.test(operand.value)),

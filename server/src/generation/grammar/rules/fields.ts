@@ -15,7 +15,7 @@ const TYPE =
   'type|typed|put|enter|entered|write|wrote|pick|picked|choose|chose|select|selected|scan';
 
 /** What links a noun to its location. */
-export const LOCATED_IN = `[anywhere] in|at|under|down|across|along|(which|that) (is|are) in
+export const LOCATED_IN = `[anywhere] in|at|under|down|across|along|(which|that) (is|are) [over] in
   |(listed|stored|shown|given|named|written|entered|typed|selected|picked|chosen|held) (in|into)
   |[that|which] i [have] (${TYPE}) (in|into)`;
 
@@ -27,14 +27,19 @@ export function toField([fieldLabel, fieldArea]: [Label, Area]): Field {
   return { kind: 'field', label: fieldLabel, area: fieldArea };
 }
 
+/** Directly before a reference, an unknown word or "total" is as likely a verb: "protect column C". */
+function canPrecedeReference({ words, text }: Label): boolean {
+  return (
+    text.toLowerCase() !== 'total' &&
+    words.every((word) => isKnownLabelWord(word) || isQualifierWord(word))
+  );
+}
+
 function createLabelledField(noun: Parser<Label>, location: Parser<Area>): Parser<Field> {
   return choice(
     pattern`${noun} [column|cell|no|#] ${LOCATED_IN} ${location}`.map(toField),
     pattern`${noun} [column|cell] \( [in|it is in|its in|they are in] ${location} \)`.map(toField),
-    // Directly before a reference, an unknown word is as likely a verb: "protect column C".
-    pattern`${noun.filter(({ words }) => words.every((word) => isKnownLabelWord(word) || isQualifierWord(word)))} ${location}`
-      .map(toField)
-      .withCost(1),
+    pattern`${noun.filter(canPrecedeReference)} ${location}`.map(toField).withCost(1),
     pattern`${location} \( ${noun} [column] \)`.map(([found, name]) => toField([name, found])),
   );
 }

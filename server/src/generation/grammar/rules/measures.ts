@@ -47,7 +47,7 @@ const leadingCondition = choice(textEquality, period.map(isWithin)).map(applyToI
 
 export const selection = choice<Selection>(
   wrapped`[only] ${rangeField}`.map((measure) => ({ measure })),
-  wrapped`${rangeField.filter(({ label }) => label !== null)} [that] [(i|we|they) [have]] (${ACTION})`
+  wrapped`${rangeField.filter(({ label }) => label !== null)} [that] [(i|we|they|anyone|anybody) [have|has]] [ever] (${ACTION})`
     .map((measure) => ({ measure }))
     .withCost(2),
   wrapped`absolute (value|values) (of|in) ${rangeField}`.map((range) => ({

@@ -1,11 +1,12 @@
-import { chain, choice } from '../parser/combinators.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
+import { chain, choice, lookahead } from '../parser/combinators.ts';
+import { after, pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { inCurrentRow } from '../semantics/compileValue.ts';
 import { compare, type Condition, join, negate } from '../semantics/conditions.ts';
 import { MATCHES_DECLARED_CELL, matchKey } from '../semantics/keyColumns.ts';
-import { isEntityLabel } from '../vocabulary/nouns.ts';
+import { isEntityLabel, isKnownNoun } from '../vocabulary/nouns.ts';
 import { ACTION, EXCLUDING, ROWS } from '../vocabulary/phrases.ts';
+import { toSingular } from '../vocabulary/wordSet.ts';
 import { compareWithZero, IS_BLANK } from './complements.ts';
 import { explicitTest } from './conditions/conditions.ts';
 import { applyToImplicit, verbalPredicate, withMorePredicates } from './conditions/predicates.ts';
@@ -19,6 +20,8 @@ import { sheetName } from './sheetNames.ts';
 
 const WHERE =
   'where|were|when|whenever|wherever|if|whose|(for|in) which|as long as|provided|that|which|who|[all] what';
+
+const PASSIVE = '(paid|made|sold|done|handled) (by|with|in|to)';
 
 /** A noun for the rows themselves, which needs no column: "the orders that ...". */
 export const rowNoun = choice<unknown>(
@@ -41,10 +44,19 @@ const bareSelection = choice(
   verbalPredicate.map(applyToImplicit).withCost(2),
 );
 
+/** "By rank in B" groups or sorts by a column, while "by Ann in B" selects rows. */
+const beforeContent = lookahead(
+  (next) => !next || next.isCapitalized || !isKnownNoun(toSingular(next.key)),
+);
+
 const selection = choice(
   wrapped`${WHERE} ${condition}`,
   wrapped`(with|having) ${condition}`.withCost(1),
-  wrapped`(for|from|by|in|on|of|at|to|among|(attributable|related|charged|paid|sold|going|went|sent) to|(made|done|handled|sold|placed|owned|played) by|[that] [i|we] paid (in|by|with)) ${explicitTest}`.withCost(
+  after(
+    phrase('by'),
+    after(beforeContent, choice(explicitTest, textEquality.map(applyToImplicit).withCost(1))),
+  ).withCost(1),
+  wrapped`(for|from|in|on|of|at|to|among|(attributable|related|charged|paid|sold|going|went|sent) to|(made|done|handled|sold|placed|owned|played) by|[that] [i|we] paid (in|by|with)) ${explicitTest}`.withCost(
     1,
   ),
   explicitTest.withCost(3),
@@ -52,7 +64,7 @@ const selection = choice(
     3,
   ),
   bareSelection,
-  wrapped`(for|from|by|in|on|at|to|(paid|made|sold|done|handled) (by|with|in|to)|(paid|went|going) to|marked [as]|labelled|labeled|tagged|(belonging|assigned) to) ${textEquality}`
+  wrapped`(for|from|in|on|at|to|${PASSIVE}|(paid|went|going) to|marked [as]|labelled|labeled|tagged|(belonging|assigned) to) ${textEquality}`
     .map(applyToImplicit)
     .withCost(2),
   pattern`(for|from|of|on) ${choice(textEquality, complement)} ['s] ${rowNoun}`
@@ -65,6 +77,10 @@ const selection = choice(
   phrase(
     'for (it|that|that one|them|(one|whichever|whatever) [that] (is|i) (picked|selected|chosen|typed|pick|select|choose|type))',
   ).map(() => MATCHES_DECLARED_CELL),
+  phrase(`[that] (they|he|she) [have|has] (${ACTION})`)
+    .map(() => MATCHES_DECLARED_CELL)
+    .withCost(3),
+  wrapped`(that|which) (is|are|was|were) not (${PASSIVE}) ${explicitTest}`.map(negate),
   pattern`for ${cellKey} and ${cellKey}`.map((keys) => join('and', keys.map(matchKey))).withCost(2),
   wrapped`[for|with|in|within|of] ${sameAsCurrentRow} [has|had]`,
 );
@@ -98,7 +114,7 @@ const filterItem = choice(
   pattern`(for|in|on|from|of|across|among) [only|all] ${rowNoun} ${selection}`.map(
     ([, found]) => found,
   ),
-  pattern`(only|[only] (counting|including|count|include|use|using) [only]) ${rowNoun} ${selection}`.map(
+  pattern`(only|[only] (counting|including|count|include|use|using|looking [only] at) [only]) ${rowNoun} ${selection}`.map(
     ([, found]) => found,
   ),
   wrapped`(${EXCLUDING}|but not|unless) ${excluded}`.map(negate),

@@ -2,13 +2,20 @@ import { choice, optional } from '../parser/combinators.ts';
 import { pattern, startingWith, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import type { Value } from '../semantics/values.ts';
-import { isAdditiveLabel } from '../vocabulary/nouns.ts';
+import { isAdditiveLabel, isUnitLabel } from '../vocabulary/nouns.ts';
 import { ACTION } from '../vocabulary/phrases.ts';
 import { createAggregate, restrict } from './aggregates.ts';
 import { explicitTest } from './conditions/conditions.ts';
 import { applyToImplicit } from './conditions/predicates.ts';
 import { textEquality } from './equalities.ts';
-import { IMPLICIT_MEASURE, query, selection, toQuery, trailingFilter } from './measures.ts';
+import {
+  combinedColumns,
+  IMPLICIT_MEASURE,
+  query,
+  selection,
+  toQuery,
+  trailingFilter,
+} from './measures.ts';
 import { type Category, condition, rowFilter } from './nonterminals.ts';
 
 // The ways to ask for a sum without starting with "sum" or "total".
@@ -18,6 +25,9 @@ const addition = choice(
   wrapped`add ${query.filter((found) => found.condition !== undefined)}`,
   pattern`(sumif|sumifs) [:] ${condition} [,] [then] (sum|add up|total) ${selection}`.map(
     ([filter, found]) => toQuery(found, filter),
+  ),
+  wrapped`${combinedColumns} [,] [all] (added (up|together)|summed|totalled)`.map((measure) =>
+    toQuery({ measure }),
   ),
   pattern`${selection} ${rowFilter} [,] (added (up|together)|summed|totalled|in total|total|sum)`
     .map((parts) => toQuery(...parts))
@@ -55,9 +65,15 @@ const CAME_IN = `is [there]|was|went|came in|has come in|(was|has been|is) (${AC
 
 /** "how much did Ann spend in March". */
 const howMuch = choice(
-  pattern`how (much|far) ${optional(selection)} (did|do|does|have|has|was|is) ${actor} ${ACTION} [in total|altogether|so far] ${trailingFilter}`.map(
+  pattern`how (much|far) ${optional(selection)} (did|do|does|have|has|was|is) ${actor} ${ACTION} [in total|altogether|so far|between them] ${trailingFilter}`.map(
     ([found = { measure: IMPLICIT_MEASURE }, restriction, filter]) =>
       restrict(toQuery(found, filter), restriction),
+  ),
+  pattern`how many ${additiveSelection} (did|do|does|have|has) ${actor} ${ACTION} [in total|altogether|so far|between them] ${trailingFilter}`.map(
+    ([found, restriction, filter]) =>
+      found.measure.kind === 'field' && found.measure.label && isUnitLabel(found.measure.label)
+        ? restrict(toQuery(found, filter), restriction)
+        : null,
   ),
   wrapped`how much [money] ${CAME_IN} ${choice(rowFilter, namedActor)}`
     .map((filter) => toQuery({ measure: IMPLICIT_MEASURE }, filter))

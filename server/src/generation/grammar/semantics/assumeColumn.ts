@@ -20,7 +20,13 @@ function canAssumeColumns({ reading, rows }: Scope): boolean {
 }
 
 function isColumnName(label: Label): boolean {
-  return !isGenericLabel(label) && !isCalendarLabel(label) && label.words.every(isKnownLabelWord);
+  const isPartOfText = label.words.some((word) => word === 'letter' || word === 'word');
+  return (
+    !isPartOfText &&
+    !isGenericLabel(label) &&
+    !isCalendarLabel(label) &&
+    label.words.every(isKnownLabelWord)
+  );
 }
 
 function findFreeColumn(reading: Reading): number {

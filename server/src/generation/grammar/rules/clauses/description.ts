@@ -10,10 +10,11 @@ import { toSingular } from '../../vocabulary/wordSet.ts';
 import { freeLabel } from '../labels.ts';
 import { condition, remark, request, rowFilter, step } from '../nonterminals.ts';
 import { rowNoun } from '../rowFilters.ts';
+import { leadingBackground, purpose } from './background.ts';
 import { heading } from './headings.ts';
 
 const GREETING =
-  'hi [there]|hey [there]|hello|thanks [a lot|so much|in advance]|thank you|thx|ty|cheers|ok|okay|so|help|quick (one|question)|sorry|if possible';
+  'hi [there]|hey [there]|hello|thanks [a lot|so much|in advance]|thank you|thx|ty|cheers|ok|okay|so|help|quick (one|question)|sorry|if possible|for (me|us)';
 
 const ASK = `(can|could|would|will) you [help me [to]]|help me [to]|how (do|can|would|should) (i|you|we)|how to|is there a way to
   |[i|we] [only] (need|want|(would|should) like) [it] [to]|[i am] (trying|looking) (to|for)|(can|could) i (get|have)`;
@@ -76,7 +77,14 @@ const closingTitle = wrapped`${OPENING} [new|final|total] ${freeLabel} [for each
   )
   .withFacts((name) => ({ kind: 'title', label: name }));
 
-const remarkClause = choice(remark, phrase(GREETING)).map((): Clause => ({ kind: 'remark' }));
+/** Skipping words costs more than any rule that gives them a role. */
+const BACKGROUND_COST = 9;
+
+const remarkClause = choice<unknown>(
+  remark,
+  phrase(GREETING),
+  purpose.withCost(BACKGROUND_COST),
+).map((): Clause => ({ kind: 'remark' }));
 
 function toFilterClause(parser: Parser<Condition>): Parser<Clause> {
   return parser
@@ -131,9 +139,10 @@ function addClause({ value }: Progress, next: Clause): Progress | null {
   return result ? { value: result } : null;
 }
 
-const preamble = wrapped`${choice<unknown>(titleClause, introduction)} (,|.)`.map((): Clause => ({
-  kind: 'remark',
-}));
+const preamble = choice<unknown>(
+  wrapped`${choice<unknown>(titleClause, introduction)} (,|.)`,
+  leadingBackground.withCost(BACKGROUND_COST),
+).map((): Clause => ({ kind: 'remark' }));
 
 export const clauses = chain(
   choice(clause, leadingFilter, preamble).map((first) => addClause({}, first)),

@@ -20,7 +20,8 @@ const HAVE = `has|have|had|having|with|has got|have got|got|get|gets|scored|scor
   |costing|priced|rated|aged|worth|weigh|weighing`;
 
 const LINK = `[they|i|it|still] (${HAVE})|there (is|are)|is|are|it is|says|say|marked
-  |(belong|belongs|assigned) to|(play|plays|work|works) (for|in)|(live|lives) in`;
+  |(belong|belongs|assigned) to|(play|plays|work|works) (for|in)|(live|lives) in
+  |(is|are|was|were) (handled|sold|placed|made|owned) by`;
 
 const NEGATED_LINK = '(does|do|did) not (have|say)|(has|have) not got|(is|are) not [marked]|not';
 

@@ -51,6 +51,7 @@ const definition = choice(
 /** "out of stock (F is 0)": the condition that the user gives for a term replaces the term. */
 export const glossedTest = choice(
   pattern`${term} [,|\(] (meaning|ie|i . e .|by which i mean) [that] ${condition.filter(hasStatedSubjects)} [\)]`,
+  pattern`${term} , (so|that is|that means|which means) ${condition.filter(hasStatedSubjects)}`,
   // After "not late", brackets can define either "late" or "not late".
   pattern`${term.filter((isNegated) => !isNegated)} \( ${definition} \)`,
 ).map(([, found]) => found);

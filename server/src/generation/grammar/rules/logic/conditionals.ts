@@ -2,14 +2,14 @@ import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phraseTable } from '../../parser/phrase.ts';
 import { type Conditional, createConditional } from '../../semantics/compileConditional.ts';
-import { compare, type Condition } from '../../semantics/conditions.ts';
+import { compare, type Condition, hasStatedSubjects } from '../../semantics/conditions.ts';
 import { createOption } from '../../semantics/facts.ts';
 import type { Outcome } from '../../semantics/outcomes.ts';
 import { EMPTY_TEXT, type Value } from '../../semantics/values.ts';
 import { IF, SHOW } from '../../vocabulary/phrases.ts';
 import { createAggregate, HIGHEST, LOWEST } from '../aggregates.ts';
 import { IS_FILLED, isRepeatedIn } from '../complements.ts';
-import { field, rangeField } from '../fields.ts';
+import { cellField, field, rangeField } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { type Category, condition, value } from '../nonterminals.ts';
 import { resultText } from '../resultTexts.ts';
@@ -26,7 +26,8 @@ export function decide(found: Condition, yes: Outcome, no: Outcome): Conditional
 
 const title = freeLabel.withFacts((label) => ({ kind: 'title', label }));
 
-const BASED_ON = 'for|from|of|on|by|to|based on|depending on|depends on|according to|going by';
+const BASED_ON =
+  'for|from|of|on|by|to|based on|depending on|depends on|according to|going by|goes by|is based on|is set by';
 const CLASSIFY =
   'grade|label|classify|categorise|categorize|rate|band|bucket|group|flag|mark|tag|score|map|check|look at';
 
@@ -35,7 +36,7 @@ const subjectHeader = choice(
   pattern`(turn|convert|map|change|translate) ${field} (into|to) [a|an] ${optional(freeLabel)} [:|,|.|-|where|so]`.map(
     ([found]) => found,
   ),
-  wrapped`(${CLASSIFY}|based on|depending on|for|from|using) [each] ${value} [as|into|:|,|.|-]`,
+  wrapped`(${CLASSIFY}|based on|depending on|for|from|using) [each] ${value} [for me] [as|into|:|,|.|-]`,
   wrapped`${value} (:|,|-|.)`.withCost(1),
   wrapped`(turn|convert|map|change) ${field} (so [that]|where|:)`,
   pattern`[give|assign] [a|an] ${title} (${BASED_ON}) ${value} (:|,|.|-|is)`.map(
@@ -60,10 +61,24 @@ const extremeCell = pattern`${phraseTable({ MAX: HIGHEST, MIN: LOWEST })} [in] $
     compare(range, '=', createAggregate(name, { values: [range], condition: undefined })),
 );
 
+/** In "the year of A2, blank if A2 is empty", the calculation is the result of the other rows. */
+function dropsSubject(subject: Value, found: Conditional): boolean {
+  return (
+    subject.kind === 'calculation' &&
+    !found.otherwise &&
+    found.branches.every((branch) => hasStatedSubjects(branch.condition))
+  );
+}
+
 export const conditional = choice<Conditional>(
   branchList,
-  pattern`${subjectHeader} ${branchList}`.map(([subject, found]) => ({ ...found, subject })),
+  pattern`${subjectHeader} ${branchList}`.map(([subject, found]) =>
+    dropsSubject(subject, found) ? null : { ...found, subject },
+  ),
   pattern`${branchList} [,|.] (based on|going by|using|depending on) ${field}`.map(
+    ([found, subject]) => ({ ...found, subject }),
+  ),
+  pattern`${branchList} [,] for ${cellField.filter(({ label }) => label === null)}`.map(
     ([found, subject]) => ({ ...found, subject }),
   ),
   pattern`${outcome} (next to|beside|for|on|by) ${extremeCell} ${otherwise}`.map(

@@ -5,7 +5,7 @@ import { after, pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { createConditional } from '../../semantics/compileConditional.ts';
 import { calculate } from '../../semantics/compileValue.ts';
-import { type Condition, negate } from '../../semantics/conditions.ts';
+import { type Condition, getTests, negate } from '../../semantics/conditions.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { EMPTY_TEXT, type Step, type Value } from '../../semantics/values.ts';
 import { IS_BLANK } from '../complements.ts';
@@ -71,8 +71,20 @@ function catchNotFound(fallback: Value): Step {
   };
 }
 
+function isComputedNumber(input: Value): boolean {
+  const isLookup = input.kind === 'calculation' && input.withFallback !== undefined;
+  return input.kind === 'calculation' && !isLookup && !['text', 'unknown'].includes(input.type);
+}
+
 function createOverride([found, result]: [Condition, Value]): Step {
+  const testsInputForBlank = getTests(found).some(
+    (test) => test.kind === 'blank' && test.subject.kind === 'implicit',
+  );
+
   return (input) => {
+    // A computed number is never blank, so "if empty" refers to one of its inputs.
+    if (testsInputForBlank && isComputedNumber(input)) return null;
+
     // In "D2, but if it is empty then C2", "it" is the value so far.
     return createConditional({
       ...decide(found, toOutcome(result), toOutcome(input)),

@@ -3,7 +3,7 @@ import type { Parser } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import { type Area, isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
-import { compare, type Condition } from '../../semantics/conditions.ts';
+import { compare, type Condition, join } from '../../semantics/conditions.ts';
 import { createOption } from '../../semantics/facts.ts';
 import { type Key, matchKey } from '../../semantics/keyColumns.ts';
 import { createAreaField, type Field } from '../../semantics/values.ts';
@@ -87,6 +87,14 @@ const horizontalSearch =
 export const rowSearch = choice<RowSearch>(
   pattern`${searchVerb} ${key} [[,] [and] (find|look|match) it] ${SEARCH_IN} ${searchedField}`.map(
     ([, found, place]) => matchIn(found, place),
+  ),
+  pattern`${lookupVerb} ${key} and ${key} in ${rangeField} and ${rangeField} [respectively]`.map(
+    ([, firstKey, secondKey, firstColumn, secondColumn]) => ({
+      condition: join('and', [
+        compare(firstColumn, '=', firstKey.value),
+        compare(secondColumn, '=', secondKey.value),
+      ]),
+    }),
   ),
   pattern`look ${key} up (in|on|against) ${searchedField}`.map(([found, place]) =>
     matchIn(found, place),

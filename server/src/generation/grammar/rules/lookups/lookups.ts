@@ -149,7 +149,7 @@ const personCondition = choice(
   wrapped`(who|whose) ${condition}`,
   wrapped`who (drove|worked|works|sold|ordered|booked|lives|went|sits|was|is) ${rowFilter}`,
   wrapped`who does ${keyedSearch} belong to`,
-  wrapped`who (is|has|owns|lives in|sits at|teaches|manages|drives|handles|bought|ordered) ${keyedSearch}`.withCost(
+  wrapped`who (is|has|owns|lives in|sits at|teaches|manages|drives|handles|bought|ordered|placed|made|booked|took|sent|wrote|runs) ${keyedSearch}`.withCost(
     1,
   ),
 );
@@ -171,6 +171,9 @@ const question = choice(
   pattern`(which|what) ${singularField} ${condition}`.map((parts) => lookUp(...parts)),
   pattern`(which|what|how much) ${singularField} (is|does|did|was) ${keyedSearch} [${RELATION}]`.map(
     ([result, found]) => lookUp(result, found, { needsUniqueMatch: !isUnlikelyTotal(result) }),
+  ),
+  pattern`(which|what) ${singularField} (they|he|she|it) [is|are] (${RELATION})`.map(([result]) =>
+    lookUp(result, matchKey(DECLARED_KEY)),
   ),
   personCondition.map((found) => lookUp(PERSON, found)),
   pattern`when (is|was|does|did) ${keyedSearch} ${optional(dateVerb)}`.map(([found, verb]) =>

@@ -40,6 +40,7 @@ function findPosition([{ value }, range]: [Key, Field], origin: 'sheet' | 'range
 const keyInLine = pattern`${key} [is|appears|sits|first appears] [on|at|in] (in|within|on|of) ${line} [on|in]`;
 
 const rowOfKey = choice(
+  pattern`(look up|find|match|search for) ${key} in ${line} [,] [and] (return|give [me]|tell me|show [me]) [its] row number`,
   wrapped`(row [number] (of|for|where)|(what|which) row [number] [is|does|has]) ${keyInLine}`,
   pattern`[in|on] (what|which) row [number] (in|of) ${line} (has|contains|is) ${key} [in|on]`.map(
     ([range, found]): [Key, Field] => [found, range],
