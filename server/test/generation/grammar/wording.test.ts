@@ -86,5 +86,6 @@ describe('clauses that are not understood', () => {
     'sum E where F is Paid. just Acme, not Acme Ltd',
     'B times C in total',
     'count B over 5m',
+    'sum B where A is over 1.500',
   ]);
 });

@@ -80,6 +80,8 @@ function readTime(groups: Groups): TokenContent | null {
 function parseDigits(digits: string, notation: Notation): number | null {
   const usesDecimalComma = notation.decimalMark === 'comma';
   if (usesDecimalComma && /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits)) return NaN;
+  // A fraction is rarely typed with a trailing zero, so "1.500" can be 1500 in any notation.
+  if (/^[1-9]\d{0,2}\.\d\d0$/.test(digits)) return NaN;
   if (/^(\d*\.)?\d+$/.test(digits)) return Number(digits);
   if (/^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(digits)) return Number(digits.replaceAll(',', ''));
   if (/^\d+,\d+$/.test(digits)) return usesDecimalComma ? Number(digits.replace(',', '.')) : NaN;

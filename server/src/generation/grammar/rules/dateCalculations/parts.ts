@@ -171,7 +171,9 @@ const timestampPart = choice<Step>(
   phrase('time (part|portion|only|of day|without date)').map(() => keepTime),
 );
 
-const sampleName = token(({ key }) => getNameLength(key, [...MONTH_NAMES, ...WEEKDAY_NAMES]));
+const sampleName = token(({ key, text }) =>
+  text === text.toUpperCase() ? null : getNameLength(key, [...MONTH_NAMES, ...WEEKDAY_NAMES]),
+);
 
 /** "Like Mon, Tue". */
 const sampleNames =
@@ -209,7 +211,17 @@ const implicitQuestion =
 export const dateParts = mergeCategories(
   defineNoun(part, 'of|from|for|out of'),
   defineNoun(timestampPart),
-  defineForm(wrapped`[its] ${part}`.withCost(2)),
+  // In "the peak revenue month", the month is a row and not a part of a date.
+  defineForm(
+    wrapped`[its] ${part}`
+      .withCost(2)
+      .filter(
+        (_, { description }) =>
+          !/\b(peak|best|worst|top|highest|lowest) (\w+ )?(month|year|quarter)\b/i.test(
+            description,
+          ),
+      ),
+  ),
   defineCommand(
     phrase('(remove|strip [off|out]|drop|get rid of|lose|without) time [part|portion]').map(
       () => removeTime,

@@ -176,7 +176,7 @@ const ratio = choice<readonly [Value, Value]>(
 ).map(([part, whole]) =>
   deferValue('percent', [part, whole], (scope) => {
     const partLabel = getLabelText(part, scope);
-    assertValid(!isField(part) || getFieldType(part) !== 'text', 'a share of a text');
+    assertValid(part.kind !== 'field' || getFieldType(part) !== 'text', 'a share of a text');
     assertValid(partLabel === '' || partLabel !== getLabelText(whole, scope), 'a share of itself');
     return computePercent`${part}/${whole}`;
   }),
