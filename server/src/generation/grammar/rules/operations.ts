@@ -1,4 +1,4 @@
-import { choice } from '../parser/combinators.ts';
+import { choice, lookahead } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
@@ -95,9 +95,19 @@ export function mergeCategories(...categories: Category[]): Category {
   };
 }
 
+/** The subject of a later condition is not the field that the request leaves out. */
+function withoutSubject(request: Value): Value {
+  if (request.kind !== 'calculation') return request;
+  return { ...request, compile: (scope) => request.compile({ ...scope, subject: null }) };
+}
+
 /** "Trim it": a step after a request, or the request if another clause declares the field. */
 export function defineStep(step: Parser<Step>): Category {
-  return { steps: [step], decisions: [step.map((apply) => apply(IMPLICIT)).withCost(2)] };
+  // In "take 10% off E2 when ...", E2 is the object instead of the start of another clause.
+  const request = pattern`${step} ${lookahead((next) => next?.kind !== 'reference')}`.map(
+    ([apply]) => apply(IMPLICIT),
+  );
+  return { steps: [step], decisions: [request.map(withoutSubject).withCost(2)] };
 }
 
 export function asNamedResult(result: Value | null): Value | null {

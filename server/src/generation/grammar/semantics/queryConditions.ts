@@ -61,6 +61,7 @@ function compileOperand(test: Comparison | TextMatch, context: QueryContext): Qu
 
   const node = compileValue(operand, toRowScope(scope));
   const types = [getValueType(subject, scope), getValueType(operand, toRowScope(scope))];
+  assertValid(!types.includes('time'), 'a time of day in a query');
   if (types.includes('date')) return ["date '", buildTree`TEXT(${node},"yyyy-mm-dd")`, "'"];
 
   const isOrdering = test.kind === 'comparison' && test.operator !== '=' && test.operator !== '<>';

@@ -24,7 +24,7 @@ export interface ResolvedSortKey {
 
 /** For these, the better value can be the lower or the higher one. */
 export const UNORDERED_LABELS =
-  /\b(time|price|cost|date|golf|error|duration|lap|age|rank|position|stroke|complaint|defect|mistake|penalty|absence|pace|minute|second)\b/;
+  /\b(time|price|cost|date|golf|error|duration|lap|age|rank|position|delay|wait|stroke|complaint|defect|mistake|penalty|absence|pace|minute|second)\b/;
 
 const NAME_PART_LABELS = /\b(first|last) name|surname/i;
 const DURATION_LABELS = /\b(time|minute|second|duration|pace)$/;
@@ -87,7 +87,8 @@ export function resolveSortKey(
   assertValid(!isNamePart || NAME_PART_LABELS.test(label), 'an order by a part of a name');
   assertValid(isSingleColumn(key.area) && !isCell(key.area), 'a sort key that is no column');
   assertValid(
-    scale !== 'number' || !/\b(priority|name|status|grade|size|rank)$/.test(label),
+    (scale !== 'number' && scale !== 'merit') ||
+      !/\b(priority|name|status|grade|size|rank)$/.test(label),
     'the highest of texts',
   );
   assertValid(

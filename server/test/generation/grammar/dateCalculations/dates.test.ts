@@ -82,6 +82,12 @@ describe('inputs that are no dates, and the order of shifts', () => {
     'month name from the month number in A2',
     'A2 looks like 20240315, get the year',
     'weekday of A2 as a number',
+    'turn the date in A2 into a code like 0324',
+    'day of week for A2 like MON',
     'end of the month for A2 plus 1 month',
   ]);
+});
+
+describe('a date part with an exception', () => {
+  testFormulas([['year of A2, blank if A2 is empty', '=IF(A2="","",YEAR(A2))']]);
 });

@@ -68,6 +68,7 @@ describe('unclear ends and units', () => {
 
   testRefusals([
     'hours since A2',
+    'days between C2 and D2, use today if D2 is empty',
     'days until the birthday in A2',
     'hours worked from A2 to B2 minus the break in C2',
     'hours taken, departure in A2 and arrival in B2',

@@ -106,6 +106,8 @@ describe('sorted summaries and omitted clauses', () => {
   testRefusals(
     [
       'query total C by A, newest first',
+      'query A1:F12, number of units per C',
+      'query A1:F12 where the time in D is after 9am',
       'query A1:E20 where C is over 5, without the header row',
       'look up A2 in Prices!A:B in the file linked in F1',
     ],

@@ -5,6 +5,7 @@ import { phrase } from '../../parser/phrase.ts';
 import { createOption } from '../../semantics/facts.ts';
 import type { List } from '../../semantics/lists.ts';
 import { createImplicitField, type Value } from '../../semantics/values.ts';
+import { getLabelType } from '../../vocabulary/nouns.ts';
 import { EXCLUDING } from '../../vocabulary/phrases.ts';
 import { rangeField } from '../fields.ts';
 import { condition } from '../nonterminals.ts';
@@ -123,12 +124,26 @@ const refinement = choice<Refinement>(
   ),
 );
 
+/** In "the top 3 in A, scores in B", the scores are the key instead of what is shown. */
+function namesSortKey([column, ...others]: Value[], { sortKeys }: List): boolean {
+  const key = sortKeys?.[0]?.key;
+  const name = column?.kind === 'field' && others.length === 0 ? column.label : null;
+  return (
+    key?.kind === 'field' &&
+    !key.label &&
+    name !== null &&
+    ['number', 'date'].includes(getLabelType(name))
+  );
+}
+
 /** Names the columns of a list whose request had none: "the 3 cheapest. I want the whole row". */
 const columnChoice =
   wrapped`[[i] [only] (want|need)|show [me]|return|give me|${LIST}|${FETCH}] ${columns} [back]`.map(
     (chosen): Refinement =>
       (found) =>
-        found.columns.length === 0 && !found.summaries ? { ...found, columns: chosen } : null,
+        found.columns.length === 0 && !found.summaries && !namesSortKey(chosen, found)
+          ? { ...found, columns: chosen }
+          : null,
   );
 
 const BLANKS = 'blanks|empties|gaps|(blank|empty) (cells|ones|rows|values)';

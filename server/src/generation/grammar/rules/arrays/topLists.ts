@@ -51,7 +51,8 @@ const RANKED = '[paid|scoring|selling|rated|priced|earning|spending|performing|r
 const rankedBy = wrapped`[,] (by|based on|ranked by|according to|going by) ${rangeField}`;
 const rankedNoun = choice<unknown>(
   rowNoun,
-  label.filter(({ isPlural }) => isPlural).withCost(1),
+  // The biggest losses have the lowest profit.
+  label.filter(({ isPlural, text }) => isPlural && !/loss|loser|drop/i.test(text)).withCost(1),
   phrase('earners|scorers|sellers|spenders|performers'),
 );
 const rowCondition = optional(filter);

@@ -12,7 +12,7 @@ export const WORKDAYS =
   '[net] (working|business|work|week|school) (day|days)|workday|workdays|weekday|weekdays';
 
 /** "The month number in A2" and "the ID in A2" hold no date serial. */
-const NON_DATE_LABELS = /\b(name|number|id|code|sku|reference|text|string)$/;
+const NON_DATE_LABELS = /\b(name|number|id|code|sku|ref|reference|text|string)$/;
 
 /** "20240315", "1430", "2024-Q1", "INV-2024". */
 const NON_DATE_SAMPLE = /^\d+(\.\d+)?$|Q\d|^[A-Z]{2,}-?\d/;

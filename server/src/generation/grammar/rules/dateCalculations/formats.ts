@@ -96,7 +96,10 @@ function readFormat(text: string): string | null {
   const codes = splitFormat(format);
   const isFormat =
     codes.length > 1 && codes.every((code) => code in CODE_FORMULAS || /^[ ,./-]+$/.test(code));
-  return isFormat ? format : inferFormat(format);
+  if (isFormat) return format;
+
+  // No format code gives "MAR".
+  return /[A-Z]{3}/.test(text) ? null : inferFormat(format);
 }
 
 const format = rawText.map(readFormat);

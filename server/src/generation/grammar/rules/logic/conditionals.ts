@@ -31,6 +31,10 @@ const BASED_ON =
 const CLASSIFY =
   'grade|label|classify|categorise|categorize|rate|band|bucket|group|flag|mark|tag|score|map|check|look at';
 
+function isVariable({ kind }: Value): boolean {
+  return kind === 'field' || kind === 'calculation';
+}
+
 /** Names the subject of all the branches that follow. */
 const subjectHeader = choice(
   pattern`(turn|convert|map|change|translate) ${field} (into|to) [a|an] ${optional(freeLabel)} [:|,|.|-|where|so]`.map(
@@ -39,10 +43,11 @@ const subjectHeader = choice(
   wrapped`(${CLASSIFY}|based on|depending on|for|from|using) [each] ${value} [for me] [as|into|:|,|.|-]`,
   wrapped`${value} (:|,|-|.)`.withCost(1),
   wrapped`(turn|convert|map|change) ${field} (so [that]|where|:)`,
-  pattern`[give|assign] [a|an] ${title} (${BASED_ON}) ${value} (:|,|.|-|is)`.map(
-    ([, found]) => found,
-  ),
-).filter(({ kind }) => kind === 'field' || kind === 'calculation');
+).filter(isVariable);
+
+const titledSubject = pattern`[give|assign] [a|an] ${title} (${BASED_ON}) ${value} (:|,|.|-|is)`
+  .map(([, found]) => found)
+  .filter(isVariable);
 
 const branchList = choice<Conditional>(
   pattern`${branches} ${otherwise}`.map(([found, result]) => ({
@@ -62,18 +67,17 @@ const extremeCell = pattern`${phraseTable({ MAX: HIGHEST, MIN: LOWEST })} [in] $
 );
 
 /** In "the year of A2, blank if A2 is empty", the calculation is the result of the other rows. */
-function dropsSubject(subject: Value, found: Conditional): boolean {
-  return (
-    subject.kind === 'calculation' &&
-    !found.otherwise &&
-    found.branches.every((branch) => hasStatedSubjects(branch.condition))
-  );
+function dropsSubject(found: Conditional): boolean {
+  return !found.otherwise && found.branches.every((branch) => hasStatedSubjects(branch.condition));
 }
 
 export const conditional = choice<Conditional>(
   branchList,
   pattern`${subjectHeader} ${branchList}`.map(([subject, found]) =>
-    dropsSubject(subject, found) ? null : { ...found, subject },
+    subject.kind === 'calculation' && dropsSubject(found) ? null : { ...found, subject },
+  ),
+  pattern`${titledSubject} ${branchList}`.map(([subject, found]) =>
+    dropsSubject(found) ? null : { ...found, subject },
   ),
   pattern`${branchList} [,|.] (based on|going by|using|depending on) ${field}`.map(
     ([found, subject]) => ({ ...found, subject }),

@@ -7,6 +7,7 @@ import { createConditional } from '../../semantics/compileConditional.ts';
 import { calculate } from '../../semantics/compileValue.ts';
 import { type Condition, getTests, negate } from '../../semantics/conditions.ts';
 import { assertValid } from '../../semantics/Reading.ts';
+import { hasTrait } from '../../semantics/traits.ts';
 import { EMPTY_TEXT, type Step, type Value } from '../../semantics/values.ts';
 import { IS_BLANK } from '../complements.ts';
 import { applyToImplicit } from '../conditions/predicates.ts';
@@ -83,7 +84,16 @@ function createOverride([found, result]: [Condition, Value]): Step {
 
   return (input) => {
     // A computed number is never blank, so "if empty" refers to one of its inputs.
-    if (testsInputForBlank && isComputedNumber(input)) return null;
+    if (testsInputForBlank && (isComputedNumber(input) || hasTrait(input, 'named'))) return null;
+
+    // In "the days from C2 to D2, use today if D2 is empty", the date replaces an input.
+    if (
+      result.kind === 'calculation' &&
+      result.type === 'date' &&
+      input.kind === 'calculation' &&
+      input.type === 'number'
+    )
+      return null;
 
     // In "D2, but if it is empty then C2", "it" is the value so far.
     return createConditional({

@@ -6,7 +6,7 @@ import { createArgument, findRole, getRole } from '../../semantics/roles.ts';
 import { acceptOptions, computeNumber, deferValue } from '../../semantics/templates.ts';
 import type { Step, Value } from '../../semantics/values.ts';
 import { applyArithmetic, takePercentage } from '../arithmetic.ts';
-import { field } from '../fields.ts';
+import { field, isCellField } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import type { Category } from '../nonterminals.ts';
 import { number } from '../numbers.ts';
@@ -17,9 +17,10 @@ import {
   IT,
   mergeCategories,
   requireWord,
+  restrictStep,
   source,
 } from '../operations.ts';
-import { createNumericStep } from './numericSteps.ts';
+import { asNumber } from './numericSteps.ts';
 import { rate } from './rates.ts';
 
 // Prices and other amounts, raised or lowered by a percentage.
@@ -33,11 +34,11 @@ export const AMOUNT =
   '[final|new|sale|discounted|net|gross|total] (price|total|amount|cost|salary|pay|value|bill)';
 
 function raiseBy(percent: Value): Step {
-  return createNumericStep((input) => computeNumber`${input}*(1+${percent})`);
+  return restrictStep(['number'], (input) => computeNumber`${asNumber(input)}*(1+${percent})`);
 }
 
 function lowerBy(percent: Value): Step {
-  return createNumericStep((input) => computeNumber`${input}*(1-${percent})`);
+  return restrictStep(['number'], (input) => computeNumber`${asNumber(input)}*(1-${percent})`);
 }
 
 function createNamedRate(names: string): typeof rate {
@@ -145,7 +146,10 @@ const commands: Category = {
     pattern`${rate.map(raiseBy)} (more than|above|higher than|on top of) ${source}`.map(applyStep),
     pattern`${rate.map(lowerBy)} (less than|below|lower than) ${source}`.map(applyStep),
     pattern`(${AMOUNT}) ${adjustment} (on|for|to|of|from) ${source}`.map(applyStep),
-    pattern`(${AMOUNT}) (of|for) ${source} ${adjustment}`.map(([input, apply]) => apply(input)),
+    // "The total of C" is a sum.
+    pattern`(${AMOUNT}) (of|for) ${source.filter((found, { description }) => (found.kind === 'field' && isCellField(found)) || !/\btotal (of|for)\b/i.test(description))} ${adjustment}`.map(
+      ([input, apply]) => apply(input),
+    ),
   ],
   decisions: [changedAmount],
   remarks: [announcedChange],

@@ -1,4 +1,5 @@
 import { choice } from '../../parser/combinators.ts';
+import type { ParseInput } from '../../parser/Parser.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phraseTable } from '../../parser/phrase.ts';
 import { assertValid } from '../../semantics/Reading.ts';
@@ -108,8 +109,16 @@ const formulaName = phraseTable<keyof typeof FORMULAS>({
   futureValue: `future value|(final|end|ending) (balance|value|amount)|(how much|what) (will|would) (i have|it be worth|it grow to)`,
 });
 
+/** Payments and their total interest assume a loan, and a future value assumes none. */
+function fitsSubject(name: keyof typeof FORMULAS, { description }: ParseInput): boolean {
+  const isLoan = /\b(loan|mortgage|borrow|repay|payment)/i.test(description);
+  if (name === 'futureValue') return !/\b(loan|mortgage|borrow)/i.test(description);
+  if (name === 'payment') return !/\b(invest|saving)/i.test(description);
+  return name === 'simpleInterest' || isLoan;
+}
+
 const namedFormula =
-  wrapped`${formulaName} [(on|for|of) [a|an] (${LOAN}|${SAVINGS})|${LOAN}] [with|if|from|using|given|where]`.map(
+  wrapped`${formulaName.filter(fitsSubject)} [(on|for|of) [a|an] (${LOAN}|${SAVINGS})|${LOAN}] [with|if|from|using|given|where]`.map(
     (name) =>
       deferValue('number', [], (scope) => {
         scope.reading.takeOption('positive');

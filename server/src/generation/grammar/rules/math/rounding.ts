@@ -154,7 +154,8 @@ const manner = choice(
   wrapped`down to (previous|last|next lowest) ${multiple}`.map((target) => toStep('down', target)),
 );
 
-const FRACTION = `(${DECIMALS}|decimal part|cents|pence|fraction)`;
+const FRACTION =
+  '(decimal|decimals|decimal (places|part)|digits after [decimal] point|cents|pence|fraction)';
 
 export const rounding = mergeCategories(
   {

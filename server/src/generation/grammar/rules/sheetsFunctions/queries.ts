@@ -10,7 +10,7 @@ import { columns, filter, mentionsQuery, table } from '../arrays/selections.ts';
 import { createList } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
 import type { Category } from '../nonterminals.ts';
-import { requireWord } from '../operations.ts';
+import { forbidWord, requireWord } from '../operations.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { sheetName } from '../sheetNames.ts';
 
@@ -26,12 +26,15 @@ const summaryName = phraseTable<Summary['name']>({
   count: 'count',
 });
 
+/** The number of units is their sum. */
+const countedNoun = forbidWord(/^(units|pieces|hours|points)$/, rowNoun);
+
 const summary = choice<Summary>(
   pattern`[its|their|a] ${summaryName} [up] [of] ${rangeField}`.map(([name, measure]) => ({
     name,
     measure,
   })),
-  pattern`[a] (count [of|how many]|how many|number of) ${optional(choice<unknown>(rowNoun, phrase('times')))} [there are|are there]`.map(
+  pattern`[a] (count [of|how many]|how many|number of) ${optional(choice<unknown>(countedNoun, phrase('times')))} [there are|are there]`.map(
     () => ({ name: 'count', measure: null }),
   ),
   wrapped`[its|their] ${summaryName.filter((name) => name !== 'count')}`

@@ -24,7 +24,9 @@ function deferJoin(pieces: Value[], build: (scope: Scope) => Value): Calculation
 
 function assertJoinable(piece: Value, scope: Scope): void {
   // It would show as its serial number or fraction.
-  const needsFormat = ['date', 'time', 'percent'].includes(getValueType(piece, scope));
+  const needsFormat =
+    ['date', 'time', 'percent'].includes(getValueType(piece, scope)) ||
+    /\btime$/.test(getLabelText(piece, scope));
   assertValid(!needsFormat, 'a date or percentage joined without a format');
 
   const { reading } = scope;

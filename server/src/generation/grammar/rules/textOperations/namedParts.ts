@@ -48,7 +48,7 @@ function isSurnameFirst({ reading }: Scope): boolean {
 
 function getNamePart(name: Value, part: 'first' | 'last', scope: Scope): Value {
   assertValid(
-    /^$|\bname$/.test(getLabelText(name, scope)),
+    /^$|(?<!\b(first|last) )\bname$/.test(getLabelText(name, scope)),
     'a part of something other than a name',
   );
   if (!isSurnameFirst(scope))

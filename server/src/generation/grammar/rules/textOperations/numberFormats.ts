@@ -63,7 +63,10 @@ function toPaddedCode(sample: string, expectedNumber?: number): Step | null {
   if (prefix === undefined || Number(padded) !== (expectedNumber ?? Number(padded))) return null;
 
   return (input) => {
-    if (!isField(input)) return null;
+    // The digits of a date or time are not those of its serial number.
+    const isMoment =
+      input.kind === 'field' && /\b(date|time|timestamp|month)\b/i.test(input.label?.text ?? '');
+    if (!isField(input) || isMoment) return null;
     const text = computeText`TEXT(${input},${'0'.repeat(padded.length)})`;
     return prefix === '' ? text : computeText`${prefix}&${text}`;
   };

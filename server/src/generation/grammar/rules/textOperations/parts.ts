@@ -2,7 +2,6 @@ import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { assertUnambiguous } from '../../semantics/Reading.ts';
-import { getValueType } from '../../semantics/resolveField.ts';
 import { computeText } from '../../semantics/templates.ts';
 import { createTextLiteral, type Step, type Value } from '../../semantics/values.ts';
 import { freeLabel } from '../labels.ts';
@@ -62,10 +61,6 @@ function extractEnd(
 ): Step {
   return createTextStep((text, scope) => {
     const samples = scope.reading.getFacts('sample');
-    assertUnambiguous(
-      samples.length > 0 || getValueType(text, scope) !== 'date',
-      'characters of a date serial',
-    );
 
     const sampleEnds =
       typeof length === 'number'
@@ -170,15 +165,16 @@ const words = choice<Step>(
 
 export const textPart = choice(positionalPart, delimitedPart, words);
 
+/** "The last 4 of A2" counts characters, and "the first 1000 of A2" is an amount. */
+const MAX_BARE_LENGTH = 16;
 const ITEM = 'part|piece|item|section|segment|chunk|value|element|field|bit';
 const SEPARATED = '[when|if] (split|separated|divided|delimited) (by|on|at|with)|between';
 
 /** These name their text in the middle: "the part of A2 after the dash". */
 const splitPart = choice<readonly [Step, Value]>(
-  pattern`${end} ${integer} (of|from) ${cellField}`.map(([name, length, text]) => [
-    extractEnd([name, length]),
-    text,
-  ]),
+  pattern`${end} ${integer.filter((length) => length <= MAX_BARE_LENGTH)} (of|from) ${cellField}`.map(
+    ([name, length, text]) => [extractEnd([name, length]), text],
+  ),
   pattern`(${PART}) (of|in|from) ${source} [that is] ${choice(textOnSide, enclosedText)}`.map(
     ([text, apply]) => [apply, text],
   ),

@@ -9,6 +9,7 @@ import { createImplicitField, createTextLiteral, type Value } from '../../semant
 import type { Category } from '../nonterminals.ts';
 import { source } from '../operations.ts';
 import { delimiter } from './rawTexts.ts';
+import { assertNoSerial } from './textSteps.ts';
 
 const SPLIT = '(split|separate|break|spread) [up|out|apart]';
 
@@ -24,6 +25,8 @@ function splitText(text: Value, marker: Value, way: 'across' | 'down' = 'across'
   return asSpill(
     deferValue('text', [text], (scope) => {
       assertValid(isCell(resolveField(text, scope).area), 'a split of several cells');
+      assertNoSerial(text, scope);
+
       const parts =
         way === 'across'
           ? computeText`TEXTSPLIT(${text},${marker})`
