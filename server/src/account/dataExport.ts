@@ -71,24 +71,32 @@ async function getAccountData(pool: pg.Pool, userId: string): Promise<AccountDat
   return rows[0];
 }
 
+interface ExportRow extends Pick<StoredConversion, 'id' | 'createdAt'> {
+  /** Serialized by PostgreSQL, so that the event loop neither decodes nor encodes it. */
+  json: string;
+}
+
 /** One query for each batch, instead of a cursor: a slow reader holds no database connection. */
 async function* readConversionBatches(
   pool: pg.Pool,
   userId: string,
   publicUrl: string,
-): AsyncGenerator<StoredConversion[]> {
-  let lastConversion: StoredConversion | undefined;
+): AsyncGenerator<ExportRow[]> {
+  let lastRow: ExportRow | undefined;
   for (;;) {
-    const { rows } = await pool.query<StoredConversion>(
-      `SELECT ${CONVERSION_COLUMNS}, explanation, $2 || share_slug AS "shareUrl" FROM conversions
-       WHERE user_id = $1 AND deleted_at IS NULL
-         AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4::uuid))
-       ORDER BY created_at DESC, id DESC LIMIT $5`,
-      [userId, `${publicUrl}/s/`, lastConversion?.createdAt, lastConversion?.id, BATCH_SIZE],
+    const { rows } = await pool.query<ExportRow>(
+      `SELECT id, "createdAt", row_to_json(exported)::text AS json FROM (
+         SELECT ${CONVERSION_COLUMNS}, explanation, $2 || share_slug AS "shareUrl" FROM conversions
+         WHERE user_id = $1 AND deleted_at IS NULL
+           AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4::uuid))
+         ORDER BY created_at DESC, id DESC LIMIT $5
+       ) AS exported
+       ORDER BY "createdAt" DESC, id DESC`,
+      [userId, `${publicUrl}/s/`, lastRow?.createdAt, lastRow?.id, BATCH_SIZE],
     );
     if (rows.length === 0) return;
     yield rows;
-    lastConversion = rows.at(-1);
+    lastRow = rows.at(-1);
   }
 }
 
@@ -107,7 +115,7 @@ export async function createExportStream(
 
     let separator = '';
     for await (const batch of readConversionBatches(pool, userId, publicUrl)) {
-      yield separator + batch.map((conversion) => `\n    ${JSON.stringify(conversion)}`).join(',');
+      yield separator + batch.map(({ json }) => `\n    ${json}`).join(',');
       separator = ',';
     }
     // A deletion during the export must abort it: a closed document would pass for a complete one.
