@@ -51,5 +51,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e/specs' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'e2e/benchmark' },
   ],
 });
