@@ -8,7 +8,7 @@ import { callApi, createUser } from './users';
 export const PASSWORD = 'violet-ledger-42';
 
 export function createEmail() {
-  return `maria.${randomUUID().slice(0, 6)}@example.com`;
+  return `name.${randomUUID().slice(0, 6)}@example.com`;
 }
 
 /** A new member on the real server, with one conversion for each description. */

@@ -32,7 +32,7 @@ describe('password reset', () => {
     const app = await requestCode();
 
     expect(getBodies(app, 'POST /auth/password-reset')).toEqual([{ email: EMAIL }]);
-    expect(screen.getByText(/^If maria@example.com has an account/)).toBeOnTheScreen();
+    expect(screen.getByText(/^If name@example.com has an account/)).toBeOnTheScreen();
   });
 
   test('saves the new password and returns to sign-in', async () => {

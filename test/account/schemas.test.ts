@@ -7,7 +7,7 @@ test.each([
   ['128 letters', 'a'.repeat(128), true],
   ['129 letters', 'a'.repeat(129), false],
 ])('counts a password of %s as the server does', (_name, password, isValid) => {
-  expect(signUpSchema.safeParse({ email: 'maria@example.com', password }).success).toBe(isValid);
+  expect(signUpSchema.safeParse({ email: 'name@example.com', password }).success).toBe(isValid);
 });
 
 test.each(['4815 1623', ' 48151623\n', '4815-1623', '４８１５１６２３'])(

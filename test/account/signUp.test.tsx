@@ -60,7 +60,7 @@ test('reveals the password on request', async () => {
 test('refuses a malformed email without a request', async () => {
   const app = await renderSignUp();
 
-  await submitCredentials(app, 'Create account', { email: 'maria@example' });
+  await submitCredentials(app, 'Create account', { email: 'name@example' });
 
   expect(screen.getByText('Enter an email like name@example.com')).toBeOnTheScreen();
   expect(getBodies(app, ROUTE)).toEqual([]);

@@ -5,7 +5,7 @@ import { createFakeServer, type FakeAccount, type FakeServer } from './fakeServe
 import { createConversion, createConversions } from './fixtures';
 import { advanceTime, renderApp, type RenderedApp } from './renderApp';
 
-export const EMAIL = 'maria@example.com';
+export const EMAIL = 'name@example.com';
 export const PASSWORD = 'violet-ledger-42';
 export const MEMBER_DESCRIPTION = 'a formula of the member';
 
