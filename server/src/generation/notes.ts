@@ -11,7 +11,6 @@ export const NOTE_CODES = [
   'counts_filled_rows', // column
   'fixed_cell', // cell
   'read_as_text', // text
-  'background_ignored', // text
   'includes_both_ends',
   'period_includes_both_ends',
   'week_starts_on_monday',

@@ -10,7 +10,6 @@ import { toSingular } from '../../vocabulary/wordSet.ts';
 import { freeLabel } from '../labels.ts';
 import { condition, remark, request, rowFilter, step } from '../nonterminals.ts';
 import { rowNoun } from '../rowFilters.ts';
-import { leadingBackground, purpose } from './background.ts';
 import { heading } from './headings.ts';
 
 const GREETING =
@@ -77,14 +76,9 @@ const closingTitle = wrapped`${OPENING} [new|final|total] ${freeLabel} [for each
   )
   .withFacts((name) => ({ kind: 'title', label: name }));
 
-/** Skipping words costs more than any rule that gives them a role. */
-const BACKGROUND_COST = 9;
-
-const remarkClause = choice<unknown>(
-  remark,
-  phrase(GREETING),
-  purpose.withCost(BACKGROUND_COST),
-).map((): Clause => ({ kind: 'remark' }));
+const remarkClause = choice<unknown>(remark, phrase(GREETING)).map((): Clause => ({
+  kind: 'remark',
+}));
 
 function toFilterClause(parser: Parser<Condition>): Parser<Clause> {
   return parser
@@ -139,10 +133,9 @@ function addClause({ value }: Progress, next: Clause): Progress | null {
   return result ? { value: result } : null;
 }
 
-const preamble = choice<unknown>(
-  wrapped`${choice<unknown>(titleClause, introduction)} (,|.)`,
-  leadingBackground.withCost(BACKGROUND_COST),
-).map((): Clause => ({ kind: 'remark' }));
+const preamble = wrapped`${choice<unknown>(titleClause, introduction)} (,|.)`.map((): Clause => ({
+  kind: 'remark',
+}));
 
 export const clauses = chain(
   choice(clause, leadingFilter, preamble).map((first) => addClause({}, first)),

@@ -13,7 +13,7 @@ const GOAL_WORDS = toWordSet(`
 `);
 
 /** What follows one of these can select rows. */
-export const PREPOSITIONS = toWordSet('for from in on by at with');
+const PREPOSITIONS = toWordSet('for from in on by at with');
 
 /** True if dropping `words` loses nothing that the request after them does not say again. */
 function isRestated(words: Token[], request: Token[]): boolean {
