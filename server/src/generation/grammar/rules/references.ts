@@ -150,6 +150,8 @@ export const area = choice(
   ),
   // In "the price for B2 from the Prices sheet", the price is on that sheet and B2 is not.
   pattern`${cell} (of|on|in|from|over (on|in)) ${sheetName}`
+    // In "A2 and B2 of Table 2", the table can hold both cells.
+    .filter((_, { description }) => !/\b[a-z]\d+ and [a-z]\d+ (of|on|in|from) /i.test(description))
     .map(([local, name]) => onSheet(local, name))
     .withCost(4),
   pattern`${sheetName} ['s|,|:|in] ${localArea}`.map(([name, local]) => onSheet(local, name)),

@@ -11,8 +11,9 @@ import {
   type Test,
   type TextMatch,
 } from './conditions.ts';
-import { assertValid } from './Reading.ts';
+import { assertUnambiguous, assertValid } from './Reading.ts';
 import { getValueType, resolveField, resolveImplicit } from './resolveField.ts';
+import { getLabelText } from './roles.ts';
 import type { Scope } from './scope.ts';
 import { isField, type Value } from './values.ts';
 
@@ -75,6 +76,17 @@ function assertComparable(comparison: Comparison, scope: Scope): void {
   assertValid(!isSameSubject(subject, operand, scope), 'a field compared with itself');
   if (operand.kind === 'text' && operand.value !== '' && subject.kind === 'calculation') {
     assertValid(subjectType !== 'number', 'a computed number compared with text');
+  }
+  if (
+    operand.kind === 'calculation' &&
+    operand.type === 'date' &&
+    operand.position?.origin !== 'epoch'
+  ) {
+    // "A birthday this month" ignores the year that the cell holds.
+    assertUnambiguous(
+      !/\b(birthday|anniversary)$/.test(getLabelText(subject, scope)),
+      'a recurring date compared with the current date',
+    );
   }
   if (operand.kind === 'number') {
     assertValid(subjectType !== 'date' && subjectType !== 'time', 'a date compared with a number');

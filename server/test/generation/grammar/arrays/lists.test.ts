@@ -99,6 +99,7 @@ describe('lists with two meanings', () => {
     'latest 5 entries in B',
     'sort the names in A by last name',
     'rank A by B',
+    'list names in A2:A12 whose birthday in B is this month',
     'top 3 in A2:A12, scores in B',
     'the 3 biggest losses, names in A2:A12, profit in B',
     'top 3 finishers in A2:A12 by time in B',

@@ -68,6 +68,7 @@ describe('unclear ends and units', () => {
 
   testRefusals([
     'hours since A2',
+    'days between A2 and B2 in the Orders tab',
     'days between C2 and D2, use today if D2 is empty',
     'days until the birthday in A2',
     'hours worked from A2 to B2 minus the break in C2',

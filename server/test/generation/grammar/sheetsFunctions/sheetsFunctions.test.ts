@@ -99,6 +99,10 @@ describe('sorted summaries and omitted clauses', () => {
         'Total of C for each value in A, largest first',
         '=QUERY(A:C,"select A, sum(C) where A is not null group by A order by sum(C) desc",1)',
       ],
+      [
+        'query A1:F12 where D is before H1',
+        '=QUERY(A1:F12,"select * where D < date \'"&TEXT(H1,"yyyy-mm-dd")&"\'",1)',
+      ],
     ],
     { target: 'sheets' },
   );

@@ -3,6 +3,7 @@ import type { ComparisonOperator, FormulaNode } from '../../../../formula/syntax
 import { choice, list, lookahead, optional, tokenRuns } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
+import { isCell } from '../../semantics/areas.ts';
 import {
   compare,
   type Condition,
@@ -148,7 +149,13 @@ const dateSuffix = phraseTable({
   '>=': 'or (after|later)|onwards|onward|and later',
 });
 
-const dateValue = value.filter(({ kind }) => kind !== 'number');
+/** QUERY needs to know that the bare cell of "before H1" holds a date. */
+function asDate(found: Value): Value {
+  const isBareCell = found.kind === 'field' && !found.label && found.area && isCell(found.area);
+  return isBareCell ? { ...found, type: 'date' } : found;
+}
+
+const dateValue = value.filter(({ kind }) => kind !== 'number').map(asDate);
 
 const ageOperator = phraseTable({
   '>': 'more than|over|>',
