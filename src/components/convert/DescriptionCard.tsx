@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useReplaceDescription } from '../../hooks/useReplaceDescription';
 import { useTranslate } from '../../hooks/useTranslate';
 import { selectWasTooShort } from '../../redux/convertSlice';
@@ -17,8 +17,6 @@ import { DescriptionOptions } from './DescriptionOptions';
 
 const SHORT_DESCRIPTION_LENGTH = 100;
 const TALL_INPUT_HEIGHT = 144;
-/** Above this font scale, the toolbar's items wrap instead of shrinking. */
-const LARGE_FONT_SCALE = 1.2;
 
 /** The only component that subscribes to the description. */
 export function DescriptionCard(): ReactElement {
@@ -28,7 +26,6 @@ export function DescriptionCard(): ReactElement {
   const replaceDescription = useReplaceDescription();
   const description = useAppSelector(selectDescription);
   const wasTooShort = useAppSelector(selectWasTooShort);
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   const [isFocused, setIsFocused] = useState(false);
 
   // There is no `maxLength`: it would silently cut off the end of a pasted formula.
@@ -63,7 +60,7 @@ export function DescriptionCard(): ReactElement {
             style={styles.clearButton}
           />
         )}
-        <View style={[styles.toolbar, hasLargeText && styles.wrappingToolbar]}>
+        <View style={styles.toolbar}>
           <DescriptionOptions />
           <Text
             variant="caption"
@@ -102,11 +99,11 @@ const useStyles = createStyles((colors) => ({
   clearButton: { position: 'absolute', top: 6, right: 2 },
   toolbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 12,
     paddingHorizontal: 16,
     paddingBottom: 2,
   },
-  wrappingToolbar: { flexWrap: 'wrap', paddingBottom: 8 },
-  counter: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+  counter: { marginLeft: 'auto', paddingVertical: 8, fontVariant: ['tabular-nums'] },
 }));
