@@ -97,3 +97,42 @@ describe('conditionals with two meanings', () => {
     'sum B where A is North, or None if there is no match',
   ]);
 });
+
+describe('a blank test after a list', () => {
+  testFormulas([
+    [
+      'tenants in B2:B9 with pets (H is Y) and more than 3 beds (G), show No one if its empty',
+      '=FILTER(B2:B9,(H2:H9="Y")*(G2:G9>3),"No one")',
+    ],
+    ['list names in A2:A9 where B is over 3, if blank say None', '=FILTER(A2:A9,B2:B9>3,"None")'],
+  ]);
+  testRefusals([
+    'list names in A2:A9 where B is over 3 in capitals, None if its empty',
+    'names in A2:A9 where B is over 3 joined with commas, None if its empty',
+    'unique names in A2:A9, None if its empty',
+    'list amounts in C2:C9 where B is North, 0 if its negative',
+  ]);
+});
+
+describe('outcomes that depend on the other branches', () => {
+  testFormulas([
+    ['bonus of 500 if B2 is over 10000, otherwise no bonus', '=IF(B2>10000,500,0)'],
+    ['if B2 is over 100 say Bonus, otherwise no bonus', '=IF(B2>100,"Bonus","no bonus")'],
+    ['if B2 is more than C2 show the difference, otherwise 0', '=IF(B2>C2,B2-C2,0)'],
+    ['Goalie when H2 is Keeper, otherwise just repeat H2', '=IF(H2="Keeper","Goalie",H2)'],
+    ['use B2 unless its blank, then use C2', '=IF(B2="",C2,B2)'],
+  ]);
+  testRefusals([
+    'if B2 is over 100 give a 10% discount on it, otherwise no discount',
+    'if B2 is less than C2 show the difference, otherwise 0',
+  ]);
+});
+
+describe('other orders of condition and outcome', () => {
+  testFormulas([
+    ['everyone gets 5 except Gold in C2 who get 10', '=IF(C2="Gold",10,5)'],
+    ['flag rows where C2 is over 100 with Check', '=IF(C2>100,"Check","")'],
+    ['show Yes when B2 and C2 match and No when they dont', '=IF(B2=C2,"Yes","No")'],
+    ['if C2 is Yes then B2 times 0.9 otherwise B2 as it is', '=IF(C2="Yes",B2*0.9,B2)'],
+  ]);
+});

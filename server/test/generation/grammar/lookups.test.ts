@@ -117,3 +117,29 @@ describe('lookups that cannot be done as asked', () => {
     'fuel cost in F for Leeds or Hull in C',
   ]);
 });
+
+describe('lookups worded as questions', () => {
+  testFormulas([
+    ['who is the manager for Sales? departments in A, managers in B', '=XLOOKUP("Sales",A:A,B:B)'],
+    ['which customer placed order 1004? orders in A, customers in B', '=XLOOKUP(1004,A:A,B:B)'],
+    ['who was hired first? names in A, hire dates in C', '=XLOOKUP(MIN(C:C),C:C,A:A)'],
+    ['when was the biggest sale? dates in A and sales in C', '=XLOOKUP(MAX(C:C),C:C,A:A)'],
+    ['who has the highest score in C? give me the name from A', '=XLOOKUP(MAX(C:C),C:C,A:A)'],
+  ]);
+  testRefusals([
+    'tenant in B whose lease ends soonest, start dates in F',
+    'who was paid last? names in A, amounts in C',
+  ]);
+});
+
+describe('a search and a separate clause for the result', () => {
+  testFormulas([
+    ['find H1 in column A and give me the price next to it in C', '=XLOOKUP(H1,A:A,C:C)'],
+    ['find the highest score in C and return the name from A', '=XLOOKUP(MAX(C:C),C:C,A:A)'],
+    [
+      'is H1 in column A? if so give me column C, otherwise say Not found',
+      '=XLOOKUP(H1,A:A,C:C,"Not found")',
+    ],
+    ['look up H1 in A and return C, "none" if no name is found', '=XLOOKUP(H1,A:A,C:C,"none")'],
+  ]);
+});

@@ -1,8 +1,10 @@
-import { choice } from '../parser/combinators.ts';
+import { choice, lookahead } from '../parser/combinators.ts';
 import type { ParseInput, Parser } from '../parser/Parser.ts';
-import { pattern, wrapped } from '../parser/pattern.ts';
+import { after, pattern, wrapped } from '../parser/pattern.ts';
+import { phraseTable } from '../parser/phrase.ts';
 import { type Area, isCell } from '../semantics/areas.ts';
-import { createAreaField, type Field, type Label } from '../semantics/values.ts';
+import { createLabel } from '../semantics/labels.ts';
+import { createAreaField, createNamedField, type Field, type Label } from '../semantics/values.ts';
 import { areSynonyms, isKnownLabelWord } from '../vocabulary/nouns.ts';
 import { isQualifierWord } from '../vocabulary/reservedWords.ts';
 import { toSingular } from '../vocabulary/wordSet.ts';
@@ -27,8 +29,10 @@ export function toField([fieldLabel, fieldArea]: [Label, Area]): Field {
   return { kind: 'field', label: fieldLabel, area: fieldArea };
 }
 
-/** Directly before a reference, an unknown word or "total" is as likely a verb: "protect column C". */
-function canPrecedeReference({ words, text }: Label): boolean {
+/** Directly before a reference, an unknown singular or "total" is as likely a verb: "protect column C". */
+function canPrecedeReference({ words, text, isPlural }: Label): boolean {
+  if (isPlural && words.length === 1) return true;
+
   return (
     text.toLowerCase() !== 'total' &&
     words.every((word) => isKnownLabelWord(word) || isQualifierWord(word))
@@ -47,6 +51,9 @@ function createLabelledField(noun: Parser<Label>, location: Parser<Area>): Parse
 const cellArea = area.filter(isCell);
 const rangeArea = area.filter((found) => !isCell(found));
 
+const afterArticle = lookahead((next) => next?.omittedWord === 'the' && !next.isCapitalized);
+const beforeColumnWord = lookahead((next) => next?.key === 'column' && next.omittedWord === null);
+
 /** A field whose location is stated. It attaches no mention. */
 const locatedField = choice(
   area.map(createAreaField),
@@ -56,12 +63,19 @@ const locatedField = choice(
     rangeArea,
   ),
   pattern`${label.filter(({ words }) => words.length > 1)} ${rangeArea}`.map(toField).withCost(2),
-  pattern`${label} [no|#] from ${area}`.map(toField).withCost(1),
+  pattern`[its|their] ${label} [no|#] from [its] ${area}`.map(toField).withCost(1),
   pattern`${area} ${label.filter(({ words }) => words.every(isKnownLabelWord))}`
     .map(([found, name]) => toField([name, found]))
     .withCost(4),
   createLabelledField(wrapped`[whatever|whichever] ${freeLabel}`, cellArea),
   pattern`(whatever|whichever) ${freeLabel} is (in|typed in|selected in) ${cellArea}`.map(toField),
+  // In "the homework column G", the whole name is the column's.
+  pattern`${after(
+    afterArticle,
+    freeLabel.filter(({ words }) => words.length === 1),
+  )} ${after(beforeColumnWord, rangeArea)}`
+    .map(toField)
+    .withCost(3),
   pattern`${freeLabel} column \( ${rangeArea} \)`.map(toField).withCost(2),
   // Brackets after a name show that the whole name is the column's.
   pattern`${freeLabel.filter(({ text }) => !/\p{Lu}\p{Ll}/u.test(text))} \( ${rangeArea} \)`
@@ -99,6 +113,11 @@ const namedField = wrapped`[all [of]|their|its] ${placedLabel} [column]`.map((na
 
 export function withMention(parser: Parser<Field>): Parser<Field> {
   return parser.withFacts((found) => ({ kind: 'mention', label: found.label, area: found.area }));
+}
+
+/** Words that imply the noun of their column. `phrases` maps each noun to a phrase source. */
+export function impliedField(phrases: Record<string, string>): Parser<Field> {
+  return withMention(phraseTable(phrases).map((noun) => createNamedField(createLabel(noun))));
 }
 
 /** "B2", "the salaries in D", or a noun that a declaration or the header row places. */

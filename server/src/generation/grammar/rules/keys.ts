@@ -43,7 +43,7 @@ export const key = choice<Key>(
   phrase('it|that|this|that (value|number|name|code)')
     .map(() => DECLARED_KEY)
     .withCost(2),
-  literal.map((value) => ({ value, label: null })).withCost(1),
+  wrapped`[a|an] ${literal}`.map((value) => ({ value, label: null })).withCost(1),
   pattern`${label} [number|called|named|no .|#] ${literal}`
     .withFacts(([name]) => ({ kind: 'mention', label: name, area: null }))
     .map(([name, value]) => ({ value, label: name }))

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createBoolean, createCall } from '../../../formula/syntax/builders.ts';
 import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
+import { findNodes } from '../../../formula/syntax/traverse.ts';
 import { compileCondition } from './compileCondition.ts';
 import { compileValue } from './compileValue.ts';
 import {
@@ -123,6 +124,14 @@ function createDecision(
   }, finalResult);
 }
 
+/** Without a match, FILTER gives an error and not empty text, also inside TEXTJOIN. */
+function testsFilterForBlank(condition: Condition, test: FormulaNode): boolean {
+  return (
+    getTests(condition).some(({ kind }) => kind === 'blank') &&
+    findNodes(test, 'call').some(({ name }) => name === 'FILTER')
+  );
+}
+
 function compileTiers(tiers: Tier[], otherwise: Value | undefined, scope: Scope): FormulaNode {
   const finalTier = tiers.find(({ condition }) => condition === null);
   assertValid(!finalTier || finalTier === tiers.at(-1), 'a tier that no value reaches');
@@ -132,15 +141,23 @@ function compileTiers(tiers: Tier[], otherwise: Value | undefined, scope: Scope)
     if (!condition) return [];
 
     const resultScope = withSubject(scope, findSharedSubject([condition], scope));
-    return { test: compileCondition(condition, scope), result: compileValue(result, resultScope) };
+    const test = compileCondition(condition, scope);
+    assertValid(!testsFilterForBlank(condition, test), 'a blank test on a FILTER that can fail');
+    return { test, result: compileValue(result, resultScope) };
   });
   return createDecision(compiledTiers, compileValue(finalResult, scope), scope);
+}
+
+function containsList(value: Value): boolean {
+  return 'list' in value || (value.kind === 'calculation' && value.operands.some(containsList));
 }
 
 function compileConditional(conditional: Conditional, outerScope: Scope): FormulaNode {
   const headerScope = withSubject(outerScope, conditional.subject ?? null);
   const conditions = resolveConditions(conditional, headerScope);
   const scope = withSubject(headerScope, findSharedSubject(conditions, headerScope));
+  // IF would test each element, and would fail on a list without matches.
+  assertValid(!conditions.flatMap(getConditionValues).some(containsList), 'a test on a list');
 
   const results = resolveOutcomes(getOutcomes(conditional), conditions, scope);
   const statedTiers = conditions.map((condition, index) => ({

@@ -203,7 +203,7 @@ export function createLookup(lookup: Lookup): Calculation {
 
   return {
     ...createScalar(type, (scope) => compileLookup(lookup, scope)),
-    withFallback: (fallback) => createLookup({ ...lookup, fallback }),
+    withFallback: (fallback) => (lookup.fallback ? null : createLookup({ ...lookup, fallback })),
   };
 }
 

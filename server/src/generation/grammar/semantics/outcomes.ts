@@ -11,6 +11,7 @@ import { findField } from './resolveField.ts';
 import type { Scope } from './scope.ts';
 import {
   createAreaField,
+  createNumberLiteral,
   createTextLiteral,
   EMPTY_TEXT,
   isField,
@@ -24,10 +25,14 @@ export type Outcome =
   | { kind: 'value'; value: Value }
   /** Words that are text only if the other branches yield text too. */
   | { kind: 'words'; value: TextLiteral }
+  /** "no bonus": 0 beside amounts, and text beside texts. */
+  | { kind: 'noAmount'; text: string }
   /** A grade or a column. */
   | { kind: 'letter'; letter: string }
   /** "add 10", applied to the subject of the condition. */
   | { kind: 'step'; apply: Step }
+  /** "the difference", after a test that one value is above another. */
+  | { kind: 'excess' }
   /** "leave it as it is". */
   | { kind: 'unchanged' };
 
@@ -49,6 +54,7 @@ function getFields(value: Value): Value[] {
 function isText(outcome: Outcome): boolean {
   return (
     outcome.kind === 'words' ||
+    outcome.kind === 'noAmount' ||
     outcome.kind === 'letter' ||
     (outcome.kind === 'value' && outcome.value.kind === 'text')
   );
@@ -96,6 +102,40 @@ function findChangedValue(outcomes: Outcome[], subject: Value | null, scope: Sco
   return changedField;
 }
 
+function isAmount(outcome: Outcome): boolean {
+  if (outcome.kind !== 'value') return outcome.kind === 'noAmount';
+  return outcome.value.kind === 'number' || 'percentageBase' in outcome.value;
+}
+
+/** Beside a reduced price, "no discount" can be 0 or the full price. */
+function resolveNoAmount(text: string, outcomes: Outcome[]): Value {
+  if (outcomes.every(isText)) return createTextLiteral(text);
+
+  assertUnambiguous(outcomes.every(isAmount), 'an absent amount beside a calculation');
+  return createNumberLiteral(0);
+}
+
+/** In "Goalie if H2 is Keeper, otherwise H2", the condition shows that H2 holds text. */
+function isTextField(outcome: Outcome, conditions: Condition[], scope: Scope): boolean {
+  return conditions.some(
+    (test) =>
+      outcome.kind === 'value' &&
+      isLiteralEquality(test) &&
+      test.operand.kind === 'text' &&
+      isSameSubject(test.subject, outcome.value, scope),
+  );
+}
+
+/** Only after "above" is the sign of the difference certain. */
+function getExcess(test: Condition | undefined, scope: Scope): Value {
+  assertValid(
+    test?.kind === 'comparison' && ['>', '>='].includes(test.operator),
+    'a difference without a lower bound',
+  );
+  assertValid(!findField(createLabel('difference'), scope), 'the name of a field');
+  return applyOperator('number', '-', test.subject, test.operand);
+}
+
 function isPercentage(value: Value): boolean {
   return value.kind === 'number' && value.isPercent;
 }
@@ -137,9 +177,15 @@ export function resolveOutcomes(
       case 'value':
         return outcome.value;
       case 'words':
-        assertValid(outcomes.length > 1 && outcomes.every(isText), 'words beside a calculation');
+        assertValid(
+          outcomes.length > 1 &&
+            outcomes.every((other) => isText(other) || isTextField(other, conditions, scope)),
+          'words beside a calculation',
+        );
         assertValid(!findField(createLabel(outcome.value.value), scope), 'the name of a field');
         return outcome.value;
+      case 'noAmount':
+        return resolveNoAmount(outcome.text, outcomes);
       case 'letter':
         return areLettersText(outcomes, conditions)
           ? createTextLiteral(outcome.letter)
@@ -152,6 +198,8 @@ export function resolveOutcomes(
         assertValid(result, 'a step that does not apply');
         return result;
       }
+      case 'excess':
+        return getExcess(outcome === outcomes[0] ? conditions[0] : undefined, scope);
       case 'unchanged':
         return findChangedValue(outcomes, subject, scope);
     }

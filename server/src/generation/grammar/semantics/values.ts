@@ -66,8 +66,8 @@ export interface Calculation {
   measuredValue?: Value;
   /** On an aggregate or count: what it reads, and whether a condition follows it. */
   aggregation?: { name: string; values: Value[]; isFiltered: boolean };
-  /** On a lookup or list that has an argument for the case that nothing is found. */
-  withFallback?(fallback: Value): Value;
+  /** On a lookup or list: sets the result for no match. Returns null if one is already set. */
+  withFallback?(fallback: Value): Value | null;
 }
 
 export type Value =

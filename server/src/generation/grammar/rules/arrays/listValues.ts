@@ -41,7 +41,7 @@ export function createListValue(list: List): ListValue {
   return {
     ...calculation,
     list,
-    withFallback: (fallback) => createListValue({ ...list, fallback }),
+    withFallback: (fallback) => (list.fallback ? null : createListValue({ ...list, fallback })),
   };
 }
 

@@ -38,10 +38,12 @@ const limit = wrapped`${number.filter(({ isPercent }) => !isPercent)} ${UNITS}`.
 const SLICE = `[part|portion|bit|amount|anything|everything|whatever is|any] ${UNITS}`;
 
 const boundedPart = choice<Part>(
-  pattern`(first|next) ${limit} ${optional(wrapped`(in|of) ${field}`)}`.map(([size, subject]) => ({
-    size,
-    subject,
-  })),
+  pattern`[only] (first|next) ${limit} ${optional(wrapped`(in|of) ${field}`)}`.map(
+    ([size, subject]) => ({
+      size,
+      subject,
+    }),
+  ),
   pattern`${SLICE} (between|from) ${limit} (and|to|up to) ${limit}`.map(([start, end]) => ({
     start,
     end,

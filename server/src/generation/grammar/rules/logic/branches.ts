@@ -26,14 +26,14 @@ import { outcome } from './outcomes.ts';
 
 export const THEN = '[,] [then] [,]|. then|->|=|:|-';
 
-const ARROW = `->|=|:|-|is|are|gets|get|(is|are) a|means|gives|result is|becomes|equals|[,|.] then|earns|pays|costs|should be|is worth|(count|counts) as|to|as`;
+export const ARROW = `->|=|:|-|is|are|gets|get|(is|are) a|means|gives|result is|becomes|equals|[,|.] then|earns|earn|pays|pay|costs|should be|is worth|(count|counts) as|to|into|as`;
 
-const ELSE = `otherwise|else|or else|if not|if (it is|its|they are|there is|it does|it has|they do) not|if no|failing that|if neither
-  |[for] (anything|everything|everyone|anyone|everybody|anybody|all) else|[for|beside|next to] [all] (rest|others|other (rows|values|cases|ones))
+const ELSE = `otherwise|else|or else|(if|when) not|(if|when) (it is|its|they are|there is|there are|it does|it has|they do) not|if no|failing that|if neither
+  |[for] (anything|everything|everyone|anyone|everybody|anybody|anywhere|everywhere|all) else|[for|beside|next to] [all] (rest|others|other (rows|values|cases|ones))
   |[for] any other (value|case)|in [all|any|every] other (case|cases)|[if|when|for] [anything] in between|default`;
 
 const BEYOND = `[anything|everything] (below|under|above|over|less than|more than|lower than|higher than|after|before|beyond) that
-  |anything (lower|higher|less|more|below|above|under|over|bigger|smaller|heavier|longer)`;
+  |(anything|everything) (lower|higher|less|more|below|above|under|over|bigger|smaller|heavier|longer)`;
 
 export interface StatedBranch extends Branch {
   /** True if "if" or "when" introduces its condition. */
@@ -97,7 +97,7 @@ const AFFIRMS_PREVIOUS: Condition = {
 };
 
 /** Later branches leave out the subject: "..., Silver gets 5%". */
-const branchCondition = choice(
+export const branchCondition = choice(
   condition,
   wrapped`[a|an|at|anything|its|it is] ${choice(bareEquality.withCost(3), complement)}`.map(
     applyToImplicit,
@@ -134,6 +134,10 @@ function isPercentageOf(result: Outcome): boolean {
   );
 }
 
+function hasTextOutcome({ outcome: result }: Branch): boolean {
+  return result.kind === 'value' && result.value.kind === 'text';
+}
+
 function toExplicitBranch([found, result]: [Condition, Outcome]): StatedBranch {
   return { condition: found, outcome: result, isExplicit: true };
 }
@@ -146,7 +150,7 @@ function swap([result, found]: [Outcome, Condition]): [Condition, Outcome] {
   return [found, result];
 }
 
-const literalOutcome = outcome.filter(isLiteral);
+export const literalOutcome = outcome.filter(isLiteral);
 
 const branch = choice(
   pattern`${IF} ${branchCondition} ${THEN} ${outcome}`.map(toExplicitBranch),
@@ -171,6 +175,7 @@ export const branches = list(
   choice(
     wrapped`(,|.|/|[,|.] (and|or)) ${branch}`,
     wrapped`[,|.] (else|otherwise [,]) ${branch.filter(({ isExplicit }) => isExplicit)}`,
+    wrapped`[,|.] (else|otherwise [,]) ${branch.filter(hasTextOutcome)}`.withCost(3),
     branch.withCost(1),
     wrapped`[,|.] (but|except|however [,]) ${branch.filter(({ isExplicit }) => isExplicit)}`.map(
       (found) => ({ ...found, isException: true }),

@@ -13,7 +13,17 @@ import { cellField, field, rangeField } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { type Category, condition, value } from '../nonterminals.ts';
 import { resultText } from '../resultTexts.ts';
-import { branches, canStandAlone, nestedConditional, otherwise, THEN } from './branches.ts';
+import { rowNoun } from '../rowFilters.ts';
+import {
+  ARROW,
+  branchCondition,
+  branches,
+  canStandAlone,
+  literalOutcome,
+  nestedConditional,
+  otherwise,
+  THEN,
+} from './branches.ts';
 import { outcome } from './outcomes.ts';
 
 export function toOutcome(result: Value): Outcome {
@@ -71,8 +81,27 @@ function dropsSubject(found: Conditional): boolean {
   return !found.otherwise && found.branches.every((branch) => hasStatedSubjects(branch.condition));
 }
 
+const FLAG = 'flag|mark|label|tag';
+
+const flaggedRows =
+  pattern`[any|each|every|all] ${rowNoun} (where|with|if|when|that|who|whose) ${condition}`.map(
+    ([, found]) => found,
+  );
+
+/** "flag the rows where C2 is over 100 with Check". */
+const flagging = pattern`(${FLAG}) ${flaggedRows} (with|as) [a|an] ${resultText}`.filter(
+  ([found]) => hasStatedSubjects(found),
+);
+
 export const conditional = choice<Conditional>(
   branchList,
+  pattern`${flagging} ${optional(otherwise)}`.map(([[found, text], rest]) => ({
+    branches: [{ condition: found, outcome: toOutcome(text) }],
+    otherwise: rest,
+  })),
+  pattern`[everyone|everybody|everything] ${literalOutcome} [,] except [for|if|when] ${branchCondition} [,] (which|who|they|those|where it|then it) (${ARROW}) ${literalOutcome}`.map(
+    ([usual, found, exception]) => decide(found, exception, usual),
+  ),
   pattern`${subjectHeader} ${branchList}`.map(([subject, found]) =>
     subject.kind === 'calculation' && dropsSubject(found) ? null : { ...found, subject },
   ),
@@ -88,13 +117,13 @@ export const conditional = choice<Conditional>(
   pattern`${outcome} (next to|beside|for|on|by) ${extremeCell} ${otherwise}`.map(
     ([yes, found, no]) => decide(found, yes, no),
   ),
-  pattern`compare ${value} (with|to|and|against) ${value} [:|,|.|-] ${branchList}`.map(
+  pattern`compare ${value} (with|to|and|against) ${value} [:|,|.|-|and] ${branchList}`.map(
     ([subject, other, found]) => ({ ...found, subject, comparison: compare(subject, '=', other) }),
   ),
   pattern`(map|turn|convert) ${field} (with|using) ${phraseTable({ SWITCH: 'switch', IFS: 'ifs' }).withFacts((name) => ({ kind: 'requiredFunction', name }))} (:|,) ${branchList}`.map(
     ([subject, , found]) => ({ ...found, subject }),
   ),
-  pattern`(flag|mark|label|tag) [any] (duplicates|dupes) in ${rangeField} (with|as) ${resultText}`.map(
+  pattern`(${FLAG}) [any] (duplicates|dupes) in ${rangeField} (with|as) ${resultText}`.map(
     ([range, text]) =>
       decide(isRepeatedIn(undefined).apply(range), toOutcome(text), toOutcome(EMPTY_TEXT)),
   ),
@@ -103,7 +132,11 @@ export const conditional = choice<Conditional>(
     ([found, rest]) => decide(IS_FILLED.apply(found), toOutcome(found), rest),
   ),
   pattern`${outcome} [,] unless ${condition} [,] [then|in which case] ${outcome}`.map(
-    ([usual, found, exception]) => decide(found, exception, usual),
+    ([usual, found, exception]) => ({
+      ...decide(found, exception, usual),
+      // In "B2 unless it is blank", "it" is the usual result.
+      subject: usual.kind === 'value' && usual.value.kind === 'field' ? usual.value : undefined,
+    }),
   ),
 );
 

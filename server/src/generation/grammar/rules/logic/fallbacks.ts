@@ -28,10 +28,11 @@ const ON_ERROR = `(if|when|where|on|for|in case of) [it is|its|there is|it gives
   |if (it|that|this) (errors [out]|fails|breaks|goes wrong)|(instead of|rather than|in place of|not) [showing] ${ERROR}`;
 
 const ABSENT =
-  '(not (found|there|listed|on (list|there)|in (list|there|table|it)|present|matched|available) [at all]|missing)';
+  '(not (found|there|listed|(on|in) [that] (list|there|table|sheet|it)|present|matched|available) [at all]|missing)';
 
 const NO_MATCH = `[there (is|are)] (no (match|matches|result|results)|no one|nobody|none|nothing) [is found|found|matches|match|does|is|qualifies]
-  |there (is|are) not (any|one|a match)|(it|you|i) (can|does) not find (it|one|anything|them|a match)|(it|they) (does|do) not (exist|match)
+  |there (is|are|was|were) not (any|one|a match)|nothing (comes|turns|shows) up
+  |(it|you|i) (can|does) not find (it|one|anything|them|a match)|(it|they) (does|do) not (exist|match)
   |(it|they) can not be found|no rows match`;
 
 const IF = '(if|when|where|for)';
@@ -45,6 +46,8 @@ const whenNotFound = choice<unknown>(
   pattern`${IF} ([it is|its|they are|anything|any|ones] ${ABSENT}|${NO_MATCH})`,
   pattern`${IF} ${subject} ((is|are|'s) ${ABSENT}|(does|do) not exist|can not be found|has no match)`,
   pattern`${IF} there is no such ${freeLabel}`,
+  pattern`${IF} no ${freeLabel} ([is|was] found|matches)`,
+  pattern`for [an] (unknown|unlisted|unmatched) ${freeLabel}`,
 );
 
 function catchErrors(fallback: Value): Step {
@@ -83,6 +86,10 @@ function createOverride([found, result]: [Condition, Value]): Step {
   );
 
   return (input) => {
+    // After a list, "if it is empty" means that no row matches.
+    if (testsInputForBlank && 'list' in input)
+      return found.kind === 'blank' ? catchNotFound(result)(input) : null;
+
     // A computed number is never blank, so "if empty" refers to one of its inputs.
     if (testsInputForBlank && (isComputedNumber(input) || hasTrait(input, 'named'))) return null;
 
@@ -133,7 +140,7 @@ export const fallbacks: Category = {
       ([found, result = EMPTY_TEXT]) => createOverride([found, result]),
     ),
     wrapped`(replace|replacing) ${ERROR} with ${fallbackResult}`.map(catchErrors),
-    pattern`[or|with] ${fallbackResult} [(instead of|rather than|not) ${ERROR}] ${whenNotFound}`.map(
+    pattern`[or|with|(default|defaulting|fall back) to] ${fallbackResult} [(instead of|rather than|not) ${ERROR}] ${whenNotFound}`.map(
       ([fallback]) => catchNotFound(fallback),
     ),
     pattern`${whenNotFound} [,|->|=|:] [then] ${fallbackResult} [instead|(instead of|rather than|not) ${ERROR}]`.map(

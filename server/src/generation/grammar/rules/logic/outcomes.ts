@@ -1,11 +1,12 @@
-import { choice } from '../../parser/combinators.ts';
-import { pattern, wrapped } from '../../parser/pattern.ts';
+import { choice, lookahead } from '../../parser/combinators.ts';
+import { after, pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import type { Outcome } from '../../semantics/outcomes.ts';
 import { createNumberLiteral, EMPTY_TEXT, type Value } from '../../semantics/values.ts';
 import { SHOW } from '../../vocabulary/phrases.ts';
 import { pronoun } from '../arithmetic.ts';
 import { booleanLiteral } from '../equalities.ts';
+import { field } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
 import { calculation, step } from '../nonterminals.ts';
 import { number, UNIT } from '../numbers.ts';
@@ -14,7 +15,7 @@ import { judgementText, letterText, lowerCaseText } from '../texts.ts';
 
 const IT = '[it|them|that|cell|row|result]';
 
-const VERB = `${SHOW}|(mark|flag|label|tag|set|make|class) ${IT} [as|to]|call (it|them)|(it is|its|they are|that is|it should be|should be)
+const VERB = `${SHOW}|(mark|flag|label|tag|highlight|set|make|class) ${IT} [as|to]|call (it|them)|(it is|its|they are|that is|it should be|should be)
   |[they|it|you|i|we] (get|gets|pay|pays|earn|earns)|use|repeat|copy|keep|leave|charge|[answer|result] (is|should be)|i (want|need) [word|text]|do|calculate`;
 
 const blank =
@@ -24,9 +25,9 @@ const blank =
 const bareLetter = (found: Value): boolean =>
   found.kind === 'field' && found.label === null && found.area?.firstRow === null;
 
-const amountName = freeLabel.filter(({ words }) =>
-  /^(fee|bonus|charge|shipping|postage|fine|penalty|deposit|delivery)$/.test(words.at(-1) ?? ''),
-);
+const AMOUNT_NAME = /\b(fee|bonus|charge|shipping|postage|fine|penalty|deposit|delivery)$/;
+
+const amountName = freeLabel.filter(({ words }) => AMOUNT_NAME.test(words.at(-1) ?? ''));
 const fixedAmount = number.filter(({ isPercent }) => !isPercent);
 
 /** Unlike the other results, it needs no other branch to be understood. */
@@ -47,11 +48,16 @@ const plainResult = choice<Value>(
   wrapped`${number} \( (free|nothing|none) \)`,
   pattern`[a] (dash|hyphen) ${resultText}`.map(([text]) => (text.value === '-' ? text : null)),
   phrase('[a] (dash|hyphen) [-]').map(() => ({ kind: 'text', value: '-' })),
+  wrapped`[a|an] (tick|check|cross|star) [mark] ${resultText}`.filter(
+    ({ value }) => !/[\p{L}\p{N}]/u.test(value),
+  ),
+  wrapped`${field.filter((found) => found.area !== null && !bareLetter(found))} (as [it] is|unchanged|in full)`,
   phrase('[a] zero').map(() => createNumberLiteral(0)),
 );
 
 const unchanged =
-  phrase(`(leave|keep) ${IT} [alone|as [it] is|unchanged|same]|(leave|keep|show|return|use) (it|original|same) [value|number|price|text] [as [it] is]
+  phrase(`(leave|keep) ${IT} [alone|as [it] is|unchanged|same]|(leave|keep) (price|value|number|amount) (alone|as [it] is|unchanged|same)
+  |(leave|keep|show|return|use) (it|original|same) [value|number|price|text] [as [it] is]
   |[it] (stays|stay|remains) (same|unchanged|as [it] is)|no change|unchanged|as is|(full|normal|regular|same|original) price|(keep|keeps) (its|their|same) (price|value)`);
 
 const bareOutcome = choice<Outcome>(
@@ -66,11 +72,23 @@ const bareOutcome = choice<Outcome>(
     .map((value) => ({ kind: 'words' as const, value }))
     .withCost(2),
   step.map((apply) => ({ kind: 'step' as const, apply })).withCost(4),
+  phrase('difference|excess|[by] how (much|many|far) [it is|its] over [it is]').map(() => ({
+    kind: 'excess',
+  })),
   unchanged.map(() => ({ kind: 'unchanged' })),
 );
 
+/** With a capital, in quotes or after "say", these words are text. */
+const noAmount = after(
+  lookahead((next) => next?.isCapitalized === false),
+  wrapped`[there is|[they] (get|gets|pay|pays)] no ${freeLabel}`,
+)
+  .filter(({ text }) => AMOUNT_NAME.test(text) || /^(discount|commission|tax)$/.test(text))
+  .map(({ text }): Outcome => ({ kind: 'noAmount', text: `no ${text}` }));
+
 export const outcome = choice(
   bareOutcome,
+  noAmount,
   wrapped`${VERB} [a|an] ${bareOutcome}`,
   wrapped`${SHOW} ${lowerCaseText}`.map((value): Outcome => ({ kind: 'value', value })).withCost(1),
 );

@@ -1,5 +1,5 @@
 import { choice, optional } from '../../parser/combinators.ts';
-import { pattern, wrapped } from '../../parser/pattern.ts';
+import { pattern, startingWith, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { getFieldType } from '../../semantics/bindings.ts';
 import { createLookup } from '../../semantics/compileLookup.ts';
@@ -13,7 +13,8 @@ import { compare, type Condition, join, joinOptional } from '../../semantics/con
 import { createLabel } from '../../semantics/labels.ts';
 import { toColumnScope } from '../../semantics/rangeScope.ts';
 import { assertValid } from '../../semantics/Reading.ts';
-import { findField, getValueType } from '../../semantics/resolveField.ts';
+import { findField, getValueType, resolveField } from '../../semantics/resolveField.ts';
+import type { Scope } from '../../semantics/scope.ts';
 import {
   createImplicitField,
   createNamedField,
@@ -21,19 +22,20 @@ import {
   type Field,
   type Value,
 } from '../../semantics/values.ts';
-import { isEntityLabel, isMoneyLabel, isNameLabel } from '../../vocabulary/nouns.ts';
+import { isEntityLabel, isMoneyLabel, isNameLabel, isPersonLabel } from '../../vocabulary/nouns.ts';
 import { createAggregate, EARLIEST, HIGHEST, LATEST, LOWEST } from '../aggregates.ts';
+import { dateVerb, isDateOf } from '../conditions/datedTests.ts';
 import { applyToImplicit } from '../conditions/predicates.ts';
 import { textEquality } from '../equalities.ts';
 import { rangeField } from '../fields.ts';
 import { key } from '../keys.ts';
-import { label } from '../labels.ts';
+import { freeLabel, label } from '../labels.ts';
 import { type Category, rowFilter } from '../nonterminals.ts';
 import { ordinal, unit } from '../numbers.ts';
 import { rowNoun } from '../rowFilters.ts';
 import { createRanked } from '../statistics.ts';
-import { PERSON } from './lookups.ts';
-import { NO_SUBJECT, singularField } from './resultColumns.ts';
+import { inferDate, PERSON } from './lookups.ts';
+import { MATCHING, NO_SUBJECT, RETURN, singularField } from './resultColumns.ts';
 
 /** The row in which `measure` is highest or lowest. */
 interface Extreme {
@@ -43,11 +45,18 @@ interface Extreme {
   rank?: number;
   /** True for "latest" and "earliest", which say nothing about a column of numbers. */
   needsDates?: boolean;
+  /** The event whose dates `measure` must hold: "hired". */
+  verb?: string;
+}
+
+function holdsDatesOf(verb: string, measure: Value, scope: Scope): boolean {
+  const { label: name } = resolveField(measure, toColumnScope(scope));
+  return name !== null && (isDateOf(verb, name) || name.words.join() === 'date');
 }
 
 function lookUpExtreme(
   result: Value,
-  { name, measure, rank = 1, needsDates }: Extreme,
+  { name, measure, rank = 1, needsDates, verb }: Extreme,
   filter?: Condition,
 ): Value {
   const subject: Value = measure.kind === 'field' ? { ...measure, type: 'number' } : NO_SUBJECT;
@@ -64,6 +73,7 @@ function lookUpExtreme(
       !needsDates || getValueType(measure, toColumnScope(scope)) === 'date',
       'latest without dates',
     );
+    assertValid(!verb || holdsDatesOf(verb, measure, scope), 'dates of another event');
     scope.reading.addNote('first_match');
     return compileValue(lookup, scope);
   });
@@ -126,13 +136,21 @@ const impliedExtreme = choice<Extreme>(
 const anyExtreme = choice(
   statedExtreme,
   impliedExtreme.withCost(1),
-  wrapped`[hired|added|opened|joined|ordered] ${phraseTable({ MAX: 'most recently', MIN: 'earliest' })}`.map(
-    (name): Extreme => ({ name, measure: DATE }),
-  ),
+  phraseTable({ MAX: 'most recently', MIN: 'earliest' }).map((name): Extreme => ({
+    name,
+    measure: DATE,
+  })),
 );
 
+/** "was hired first", "ends soonest". */
+const datedExtreme =
+  pattern`[is|was] ${dateVerb} ${phraseTable({ MAX: 'most recently|latest|last', MIN: 'earliest|soonest|first' })}`.map(
+    ([verb, name]): Extreme => ({ name, measure: inferDate(verb), verb }),
+  );
+
 const HAS = `with|has|had|have|got|having|where|(that|who|which) (has|had|got|is)
-  |is|was|took|scored|sold|made|earns|earned|gave|spent|costs|next to|[sits|is] (above|over)|for|of|on|from`;
+  |is|was|(took|takes|cost|costs) [us|me]|scored|sold|sells|made|earns|earned|gave|spent|brought [in]
+  |next to|[sits|is] (above|over)|for|of|on|from`;
 
 const filter = optional(wrapped`[,] ${rowFilter}`);
 
@@ -179,14 +197,43 @@ function lookUpBetween(
   return before && following ? null : lookUpExtreme(result, found, before ?? following);
 }
 
+const performer = choice(rowNoun, phrase('scorer|earner|seller|spender|performer'));
+
+const namedResult = choice(
+  wrapped`[,|.] [and] [then] (${RETURN}) ${MATCHING} ${singularField} [next to it|(from|in|on) (that|same) row]`,
+  wrapped`[,|.] [and] (tell|show) me (which|what) ${singularField} (it is|that is|has it)`,
+);
+
+/** "I want the name from A, not the number". */
+const restatedPerson =
+  pattern`${startingWith(',|.', namedResult)} ${optional(wrapped`[,] not ${freeLabel}`)}`
+    .map(([result]) => result)
+    .filter(({ label: name }) => name !== null && isPersonLabel(name));
+
 const question = choice(
-  pattern`[which|what] ${resultField} ${rowOwner} ${HAS} ${statedExtreme} ${filter}`.map(
+  pattern`[[on|in] (which|what)] ${resultField} ${rowOwner} ${HAS} ${statedExtreme} ${filter}`.map(
     ([result, , found, condition]) => lookUpExtreme(result, found, condition),
   ),
   pattern`(which|what) ${resultField} ${filter} ${HAS} ${anyExtreme} ${filter}`
     .map((parts) => lookUpBetween(...parts))
     .withCost(1),
-  pattern`who ${filter} ${HAS} ${anyExtreme} ${optional(rowNoun)} ${filter}`.map(
+  pattern`(which|what) ${resultField} did (i|we) (do|score|get|spend|sell) ${anyExtreme} (in|on|at|of)`.map(
+    (parts) => lookUpExtreme(...parts),
+  ),
+  pattern`[which|what] ${resultField} ${optional(wrapped`whose ${freeLabel}`)} [that|who] ${datedExtreme}`
+    .map(([result, , found]) => lookUpExtreme(result, found))
+    .withCost(1),
+  wrapped`who ${datedExtreme}`.map((found) => lookUpExtreme(PERSON, found)),
+  pattern`who ${filter} ${HAS} ${anyExtreme} ${optional(performer)} ${filter} ${restatedPerson}`.map(
+    ([before, found, , following, result]) => lookUpBetween(result, before, found, following),
+  ),
+  pattern`when (is|was) ${statedExtreme} ${filter}`.map((parts) =>
+    lookUpExtreme(createImplicitField('date'), ...parts),
+  ),
+  pattern`(find|look up|locate) ${statedExtreme} ${filter} ${startingWith(',|.|and', namedResult)}`.map(
+    ([found, condition, result]) => lookUpExtreme(result, found, condition),
+  ),
+  pattern`who ${filter} ${HAS} ${anyExtreme} ${optional(performer)} ${filter}`.map(
     ([before, found, , following]) => lookUpBetween(PERSON, before, found, following),
   ),
 );
@@ -203,7 +250,7 @@ const superlative = choice(
   pattern`${resultField} (of|for) ${impliedExtreme} ${extremeNoun} ${filter}`
     .map(([result, found, , condition]) => lookUpExtreme(result, found, condition))
     .withCost(2),
-  pattern`${impliedExtreme} ${kindOfRow} ${namingField} ${filter}`
+  pattern`${impliedExtreme} ${kindOfRow} ${namingField} [called] ${filter}`
     .map(([found, kind, noun, condition]) =>
       describeExtreme([found, noun, joinOptional([kind, condition])]),
     )

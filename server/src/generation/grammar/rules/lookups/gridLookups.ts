@@ -14,10 +14,11 @@ import {
 import { getBindings, getStatedAreas } from '../../semantics/bindings.ts';
 import { compileRange, compileValue } from '../../semantics/compileValue.ts';
 import type { Key } from '../../semantics/keyColumns.ts';
-import { findByLabel } from '../../semantics/labels.ts';
+import { createLabel, findByLabel } from '../../semantics/labels.ts';
 import { assertValid, type Reading } from '../../semantics/Reading.ts';
 import type { Scope } from '../../semantics/scope.ts';
 import { createAreaField, createScalar, type Value } from '../../semantics/values.ts';
+import { MONTH_NAMES } from '../../vocabulary/cellTexts.ts';
 import { functionName } from '../aggregates.ts';
 import { rangeField } from '../fields.ts';
 import { key } from '../keys.ts';
@@ -35,6 +36,8 @@ interface Grid {
   column: Area;
   body: Area;
 }
+
+const MONTH_NAME = new RegExp(`^(${MONTH_NAMES.join('|')})$`, 'i');
 
 function isHorizontal(area: Area): boolean {
   return isSingleRow(area) && !isCell(area);
@@ -81,7 +84,10 @@ function toAxis(area: Area): Axis {
   return isVertical(area) ? 'row' : 'column';
 }
 
-function findAxis({ axis, label }: GridKey, reading: Reading): Axis | undefined {
+function findAxis(found: GridKey, reading: Reading): Axis | undefined {
+  const { axis, value } = found;
+  const isMonth = value.kind === 'text' && MONTH_NAME.test(value.value);
+  const label = found.label ?? (isMonth ? createLabel('month') : null);
   const ranges = getBindings(reading).filter(({ area }) => isVertical(area) || isHorizontal(area));
   const [range] = label ? findByLabel(label, ranges) : [];
   return axis ?? (range && toAxis(range.area));

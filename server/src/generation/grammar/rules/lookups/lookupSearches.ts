@@ -42,9 +42,9 @@ const LOOK_UP =
 export const SEARCH_IN = '[up] (in|against|within|on|from|to|with|along|across|down|among|inside)';
 
 export function requireFunction(name: string): Parser<unknown> {
-  return phrase(`[use|do] [a|an] ${name.toLowerCase()} [of|on|for|to (find|look up)]`).withFacts(
-    () => ({ kind: 'requiredFunction', name }),
-  );
+  return phrase(
+    `[use|do] [a|an] ${name.toLowerCase()} [of|on|for|to (find|look up)|,|:]`,
+  ).withFacts(() => ({ kind: 'requiredFunction', name }));
 }
 
 const lookupVerb = phrase(
@@ -55,7 +55,7 @@ const searchVerb = choice<unknown>(
   lookupVerb,
   requireFunction('VLOOKUP'),
   requireFunction('XLOOKUP'),
-  phrase('index [/|+|and|&] match [for|of|on]').withFacts(() => ({
+  phrase('index [/|+|and|&] match [for|of|on|,|:]').withFacts(() => ({
     kind: 'requiredFunction',
     name: 'INDEX',
   })),
@@ -99,7 +99,7 @@ export const rowSearch = choice<RowSearch>(
   pattern`look ${key} up (in|on|against) ${searchedField}`.map(([found, place]) =>
     matchIn(found, place),
   ),
-  pattern`(search|look (in|through|down|at)|check|scan|search in) ${searchedField} for ${key}`.map(
+  pattern`(search|look (in|through|down|across|along|at)|check|scan|search in) ${searchedField} for ${key}`.map(
     ([place, found]) => matchIn(found, place),
   ),
   pattern`${searchVerb} ${key} ${optional(wrapped`(in|on|from) ${sheetPlace}`)}`

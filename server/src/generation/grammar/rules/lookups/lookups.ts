@@ -7,8 +7,10 @@ import { createLookup } from '../../semantics/compileLookup.ts';
 import { compileValue } from '../../semantics/compileValue.ts';
 import { createOption } from '../../semantics/facts.ts';
 import { matchKey } from '../../semantics/keyColumns.ts';
+import { createLabel } from '../../semantics/labels.ts';
 import {
   createImplicitField,
+  createNamedField,
   createScalar,
   type Field,
   type ImplicitField,
@@ -26,10 +28,11 @@ import { dateVerb, isDateOf } from '../conditions/datedTests.ts';
 import { applyToImplicit } from '../conditions/predicates.ts';
 import { markedEquality, textEquality } from '../equalities.ts';
 import { field, rangeField } from '../fields.ts';
-import { DECLARED_KEY, key } from '../keys.ts';
+import { cellKey, DECLARED_KEY, key } from '../keys.ts';
 import { label } from '../labels.ts';
 import { conditional } from '../logic/conditionals.ts';
-import { type Category, condition, rowFilter } from '../nonterminals.ts';
+import { fallbackResult } from '../logic/outcomes.ts';
+import { type Category, condition, remark, rowFilter } from '../nonterminals.ts';
 import { ordinal } from '../numbers.ts';
 import { rowNoun } from '../rowFilters.ts';
 import {
@@ -116,7 +119,7 @@ const resultThenSearch = choice(
 
 /** "for each ID in J, get the salary from D". */
 const searchThenResult =
-  pattern`for ${key.filter(({ source }) => Boolean(source?.area))} [,] ${after(lookupVerb, resultField)}`.map(
+  pattern`(for|using|based on) ${key.filter(({ source }) => Boolean(source?.area))} [,] ${after(lookupVerb, resultField)}`.map(
     ([found, result]) => lookUp(result, matchKey(found)),
   );
 
@@ -125,10 +128,14 @@ const position = choice<number | 'last'>(
   phrase('[very] last|final|bottom most').map(() => 'last'),
 );
 const entityField = singularField.filter(({ label: name }) => name !== null && isEntityLabel(name));
+const personField = singularField.filter(({ label: name }) => name !== null && isPersonLabel(name));
 const matchNoun = optional(choice<unknown>(rowNoun, phrase('time|match')));
 
 /** "the last amount for Acme", "the date of the second order over 100". */
 const nthMatch = choice(
+  pattern`who (is|was) ${position} ${personField} ${rowFilter}`.map(([occurrence, result, found]) =>
+    lookUp(result, found, { occurrence }),
+  ),
   pattern`${position} ${resultField} ${choice(rowChoice, rowFilter)}`
     .map(([occurrence, result, found]) => lookUp(result, found, { occurrence }))
     .withCost(1),
@@ -145,16 +152,17 @@ const nthMatch = choice(
     .withCost(2),
 );
 
+const OWNS = `has|owns|lives in|sits at|teaches|manages|drives|handles|bought|ordered|placed|made
+  |booked|took|sent|wrote|runs`;
+
 const personCondition = choice(
   wrapped`(who|whose) ${condition}`,
   wrapped`who (drove|worked|works|sold|ordered|booked|lives|went|sits|was|is) ${rowFilter}`,
   wrapped`who does ${keyedSearch} belong to`,
-  wrapped`who (is|has|owns|lives in|sits at|teaches|manages|drives|handles|bought|ordered|placed|made|booked|took|sent|wrote|runs) ${keyedSearch}`.withCost(
-    1,
-  ),
+  wrapped`who (is|${OWNS}) ${keyedSearch}`.withCost(1),
 );
 
-function inferDate(verb: string | undefined): Value {
+export function inferDate(verb: string | undefined): Value {
   return {
     ...createImplicitField('date'),
     isPreferred: (name) => verb !== undefined && isDateOf(verb, name),
@@ -174,6 +182,16 @@ const question = choice(
   ),
   pattern`(which|what) ${singularField} (they|he|she|it) [is|are] (${RELATION})`.map(([result]) =>
     lookUp(result, matchKey(DECLARED_KEY)),
+  ),
+  pattern`(which|what) ${singularField.filter(isUnlikelyTotal)} (did|do) (i|we) (get|have|use|give) ${rowChoice}`.map(
+    (parts) => lookUp(...parts),
+  ),
+  pattern`(which|what) ${entityField} (${OWNS}) ${keyedSearch}`
+    .map((parts) => lookUp(...parts))
+    .withCost(1),
+  pattern`who (is|was) ${personField} ${rowChoice}`.map((parts) => lookUp(...parts)).withCost(-1),
+  wrapped`how old is ${keyedSearch}`.map((found) =>
+    lookUp(createNamedField(createLabel('age')), found),
   ),
   personCondition.map((found) => lookUp(PERSON, found)),
   pattern`when (is|was|does|did) ${keyedSearch} ${optional(dateVerb)}`.map(([found, verb]) =>
@@ -195,12 +213,33 @@ function decideOnFoundRow([search, stated]: [RowSearch, Conditional]): Value {
   });
 }
 
+const presentKey = choice(
+  pattern`if ${cellKey} (is [found|listed|anywhere]|exists|appears) in ${searchedField} [,] [then]`,
+  pattern`(is|does) ${cellKey} [exist|appear|anywhere] in ${searchedField} (.|,) if (so|yes|it is|it does) [,] [then]`,
+).map((parts) => matchIn(...parts));
+
+/** In "if H1 is in column A, return column C", C is read in the found row, not the current one. */
+const guardedLookup =
+  pattern`${presentKey} ${returnClause} [,|.] (otherwise|else|if not) [,] ${fallbackResult}`
+    .map(([search, column, fallback]) =>
+      'field' in column && column.field.area
+        ? lookUp(column.field, search.condition, { fallback })
+        : null,
+    )
+    .withCost(-3);
+
 export const lookups: Category = {
   operands: [
     pattern`${rowSearch} ${returnClause}`.map(completeLookup),
+    pattern`${rowSearch} (,|.) ${remark} ${startingWith(',|.|and', returnClause)}`
+      .map(([search, , column]) => completeLookup([search, column]))
+      .withCost(2),
     choice(resultThenSearch, searchThenResult, nthMatch, question).withCost(2),
   ],
-  decisions: [pattern`${rowSearch} [,|.] [and|then] ${conditional}`.map(decideOnFoundRow)],
+  decisions: [
+    pattern`${rowSearch} [,|.] [and|then] ${conditional}`.map(decideOnFoundRow),
+    guardedLookup,
+  ],
   remarks: [
     phraseTable({
       uniqueMatch: `[there is|there will be] (only|exactly) (one|1) [row|person] [match|matches|will match|matching row|such row]

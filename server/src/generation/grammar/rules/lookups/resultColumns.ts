@@ -1,6 +1,6 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { isSingleRow } from '../../semantics/areas.ts';
+import { isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
 import { createLookup, type Lookup } from '../../semantics/compileLookup.ts';
 import { type Condition, getTests } from '../../semantics/conditions.ts';
 import {
@@ -16,7 +16,7 @@ import type { RowSearch } from './lookupSearches.ts';
 
 // "... and return column C": the second half of a lookup.
 
-const RETURN = `return|returns|returning|give|gives|giving|get|gets|(bring|brings) [back|over|in|across]
+export const RETURN = `return|returns|returning|give|gives|giving|get|gets|(bring|brings) [back|over|in|across]
   |pull [back|in|out|over|through|across]|pulls|show|shows|fetch|grab|output|display|tell|copy [over]
   |retrieve|fill in|[i] (want|need)|take|spit out|read|result [is]`;
 
@@ -24,6 +24,8 @@ export const MATCHING = `[me] [back] [its|their|that [person 's|row 's]|his|her]
   [matching|corresponding|associated]`;
 
 const FROM = '[value|what is|whatever is] [in|from]';
+
+const BESIDE = '(next to|beside) it|(from|in|on) (that|same) (row|line)';
 
 const FROM_THAT_ROW = `[(from|in|on|for|of) (that|same|matching) (row|line)|next to it|beside it|for it
   |there|back|(under|below) it]`;
@@ -46,7 +48,7 @@ export function lookUp(
 export const singularField = rangeField.filter(
   ({ label: name }) =>
     !name?.isPlural ||
-    /^(hours|points|miles|minutes|days|terms|credits|calories)$/i.test(name.text),
+    /\b(hours|points|miles|minutes|days|terms|credits|calories)$/i.test(name.text),
 );
 
 export const columnNumber = choice(
@@ -83,10 +85,23 @@ function getResultField(search: RowSearch, column: ResultColumn): Field | null {
 
 export function completeLookup([search, column]: [RowSearch, ResultColumn]): Value | null {
   const result = getResultField(search, column);
-  return result && lookUp(result, search.condition, { occurrence: search.occurrence });
+  if (!result) return null;
+
+  const { area } = result;
+  const returnsRow = !search.table && area !== null && !isSingleColumn(area) && !isSingleRow(area);
+  return lookUp(result, search.condition, { occurrence: search.occurrence, returnsRow });
 }
 
+const bareColumn = rangeField.filter(({ area, label: name }) => area !== null && name === null);
+
+/** "the price next to it in C", "the phone number, which is over in C". */
+const distantField =
+  pattern`${label} (${BESIDE}|[,] (which|that) is [over|back]|over|back) (in|from) ${bareColumn}`
+    .map(([name, found]): Field => ({ ...found, label: name }))
+    .withCost(1);
+
 const resultColumn = choice<ResultColumn>(
+  distantField.map((found) => ({ field: found })),
   wrapped`${FROM} ${rangeField}`.map((found) => ({ field: found })),
   pattern`${optional(label)} [,] ${FROM} [\(] ${columnNumber} [\)]`.map(([, position]) => ({
     columnNumber: position,

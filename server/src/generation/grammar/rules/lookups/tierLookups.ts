@@ -1,8 +1,9 @@
 import { choice, optional, requireKey } from '../../parser/combinators.ts';
 import { after, pattern, wrapped } from '../../parser/pattern.ts';
 import { phraseTable } from '../../parser/phrase.ts';
-import { isSingleColumn } from '../../semantics/areas.ts';
+import { isSingleColumn, isVertical } from '../../semantics/areas.ts';
 import { createOption } from '../../semantics/facts.ts';
+import { createLabel } from '../../semantics/labels.ts';
 import { lookUpTier } from '../../semantics/tierTables.ts';
 import type { Field, Value } from '../../semantics/values.ts';
 import { isEntityLabel } from '../../vocabulary/nouns.ts';
@@ -95,6 +96,9 @@ export const tierLookups: Category = {
     ),
   ],
   remarks: [
+    wrapped`(each|every) (${TIER}) (starts|begins) (at|from) [number|value|amount] in ${area.filter(isVertical)}`.withFacts(
+      (found) => ({ kind: 'declaration', label: createLabel('threshold'), area: found }),
+    ),
     wrapped`${matchMode} [(if|when) [there is] (no|not an) exact match]`.withFacts(createOption),
   ],
 };
