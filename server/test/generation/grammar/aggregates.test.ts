@@ -105,3 +105,33 @@ describe('aggregates that cannot be read safely', () => {
     'sum the overdue amounts in C',
   ]);
 });
+
+describe('aggregates asked as questions', () => {
+  testFormulas([
+    ['what do all the fees in column C add up to', '=SUM(C:C)'],
+    ['what did I spend on Food? category B, amount C', '=SUMIF(B:B,"Food",C:C)'],
+    [
+      'what did the York trips cost in total? destination in C, cost in F',
+      '=SUMIF(C:C,"York",F:F)',
+    ],
+    ['hours Raj has logged. owner is B, hours are G', '=SUMIF(B:B,"Raj",G:G)'],
+    ['how long does Ann take on average, agent in A, minutes in B', '=AVERAGEIF(A:A,"Ann",B:B)'],
+    ['how many names are in column A', '=COUNTA(A2:A1048576)'],
+    ['how many cells in B2:B20 have a number in them', '=COUNT(B2:B20)'],
+  ]);
+  testRefusals([
+    'what did Ann order, customer in A, qty in B',
+    'how long does Ann take on average, agent in A, cost in B',
+    'how many orders does Ann place on average, customer in A, orders in B',
+  ]);
+});
+
+describe('nouns for measures', () => {
+  testFormulas([
+    ['fastest time in D', '=MIN(D:D)'],
+    ['4th smallest of the times in F2:F11', '=SMALL(F2:F11,4)'],
+    ['sum subs G', '=SUM(G:G)'],
+    ['sum the homework column G', '=SUM(G:G)'],
+  ]);
+  testRefusals(['fastest runner in A', 'sum the unpaid invoices column G']);
+});

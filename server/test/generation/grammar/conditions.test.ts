@@ -93,3 +93,36 @@ describe('conditions that cannot be read safely', () => {
     'count B where the date in A is over 30',
   ]);
 });
+
+describe('conditions on implied and paired columns', () => {
+  testFormulas([
+    ['average F for people earning under 60k, salary is column D', '=AVERAGEIF(D:D,"<60000",F:F)'],
+    ['count rows with more wins (B2:B9) than losses (C2:C9)', '=SUMPRODUCT(--(B2:B9>C2:C9))'],
+    ['count rows 2-9 with both an email in C and a phone in D', '=COUNTIFS(C2:C9,"<>",D2:D9,"<>")'],
+    [
+      'how many in rows 2-9 are neither Reds in B nor Forward in H',
+      '=COUNTIFS(B2:B9,"<>Reds",H2:H9,"<>Forward")',
+    ],
+    ['sum E for every client in B whose name begins with Acme', '=SUMIF(B:B,"Acme*",E:E)'],
+  ]);
+  testRefusals([
+    'average rating in F for people earning under 60k, age in D',
+    'count rows with email in C',
+  ]);
+});
+
+describe('a word that describes the rows instead of their cells', () => {
+  testFormulas([
+    ['count the cells in B that are apple', '=COUNTIF(B:B,"apple")'],
+    ['count the tenants in B that say noisy', '=COUNTIF(B:B,"noisy")'],
+    ['count the regions in A that are north', '=COUNTIF(A:A,"north")'],
+    ['sum C where the tenant in B is smith', '=SUMIF(B:B,"smith",C:C)'],
+  ]);
+  testRefusals([
+    'count the tenants in B who are noisy',
+    'count each tenant in B who is noisy',
+    'how many tenants are noisy, tenants in B',
+    'sum C for the tenants in B that are not noisy',
+    'sum C for noisy tenants in B',
+  ]);
+});

@@ -18,7 +18,7 @@ import {
   type Value,
   type ValueType,
 } from '../semantics/values.ts';
-import { getLabelType } from '../vocabulary/nouns.ts';
+import { getLabelType, isDurationLabel } from '../vocabulary/nouns.ts';
 import { applyToImplicit } from './conditions/predicates.ts';
 import { createList, textEquality } from './equalities.ts';
 import { isCellField } from './fields.ts';
@@ -181,7 +181,15 @@ const sizeExtreme = phraseTable({
 });
 const statedQuery = query.filter(({ values }) => values[0]?.kind === 'field');
 
+const durationExtreme = phraseTable({ MAX: 'longest|slowest', MIN: 'shortest|fastest|quickest' });
+
+const durationQuery = query.filter(
+  ({ values: [measure] }) =>
+    measure?.kind === 'field' && measure.label !== null && isDurationLabel(measure.label),
+);
+
 const typedExtreme = choice(
+  pattern`${durationExtreme} ${durationQuery}`.map(toAggregate),
   pattern`${dateExtreme} ${query}`.map((parts) => aggregateOnly('date', parts)),
   pattern`${sizeExtreme} ${statedQuery}`.map((parts) => aggregateOnly('number', parts)),
 );

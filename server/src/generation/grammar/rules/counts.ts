@@ -7,18 +7,19 @@ import { isSingleColumn } from '../semantics/areas.ts';
 import { compileCount, compileDistinctCount } from '../semantics/compileCount.ts';
 import { calculate, compileRange, compileValue } from '../semantics/compileValue.ts';
 import { type Condition, getTests, joinOptional, type Predicate } from '../semantics/conditions.ts';
+import { MATCHES_DECLARED_CELL } from '../semantics/keyColumns.ts';
 import { assertUnambiguous } from '../semantics/Reading.ts';
 import { isSameSubject } from '../semantics/resolveCondition.ts';
 import { resolveField } from '../semantics/resolveField.ts';
 import { type RowQuery, selectRows } from '../semantics/rowSet.ts';
 import type { Scope } from '../semantics/scope.ts';
 import { createImplicitField, createScalar, type Field, type Value } from '../semantics/values.ts';
-import { isKnownNoun, isUnitLabel } from '../vocabulary/nouns.ts';
+import { isIdentifierLabel, isKnownNoun, isNameLabel, isUnitLabel } from '../vocabulary/nouns.ts';
 import { createAggregate } from './aggregates.ts';
 import { compareWithZero, countRowsSoFar, IS_BLANK, IS_FILLED } from './complements.ts';
 import { explicitTest } from './conditions/conditions.ts';
 import { applyToImplicit } from './conditions/predicates.ts';
-import { bareEquality, textEquality } from './equalities.ts';
+import { bareEquality, modifierEquality, textEquality } from './equalities.ts';
 import { field, rangeField } from './fields.ts';
 import { label } from './labels.ts';
 import { trailingFilter } from './measures.ts';
@@ -69,7 +70,14 @@ const countFilter = choice(
   wrapped`(did|does|do|was|were|is|are) ${condition}`.withCost(1),
 );
 
-const countedNoun = choice<unknown>(rowNoun, phrase('times|time|nights'));
+const countedNoun = choice<unknown>(rowNoun, phrase('times|time|nights|them|these'));
+
+/** Unlike "refunds", these nouns cannot be the text of the cells to count. */
+const listedNoun = choice<unknown>(
+  rowNoun,
+  label.filter((name) => name.isPlural && (isNameLabel(name) || isIdentifierLabel(name))),
+  phrase('dates'),
+);
 
 const kindOfCell = choice<Predicate>(
   complement,
@@ -95,8 +103,11 @@ function countRows(...conditions: (Condition | undefined)[]): RowQuery {
 }
 
 const leadingCondition = choice(
-  textEquality.map(applyToImplicit).withCost(2),
+  modifierEquality.map(applyToImplicit).withCost(2),
   explicitTest.withCost(2),
+  phrase('their|its')
+    .map(() => MATCHES_DECLARED_CELL)
+    .withCost(2),
 );
 const optionalFilter = optional(countFilter);
 
@@ -117,7 +128,7 @@ export const countQuery = choice<RowQuery>(
   pattern`${label.filter(isUnitLabel)} (are [there]|do i have) in ${rangeField} ${trailingFilter}`.map(
     ([name, counted, filter]) => ({ values: [{ ...counted, label: name }], condition: filter }),
   ),
-  pattern`${rowNoun} (are [there|listed]|do i have) in ${rangeField} ${trailingFilter}`.map(
+  pattern`${listedNoun} (are [there|listed]|do i have) in ${rangeField} ${trailingFilter}`.map(
     ([, counted, filter]) => ({ values: [counted], condition: filter }),
   ),
   pattern`${optional(countedNoun)} ${optional(statedRows)} ${ARE_THERE} [:] ${countFilter} ${ARE_THERE}`
@@ -150,10 +161,15 @@ const DISTINCT = 'unique|distinct|different|separate';
 
 const distinctField = choice<Value>(
   wrapped`[of|in] ${rangeField}`,
-  pattern`${rangeField.filter(({ area }) => area === null)} (are [there]|appear|do (i|we) have|(i|we) have) in ${rangeField}`.map(
+  pattern`${rangeField.filter(({ area }) => area === null)} (are [there|listed]|appear|do (i|we) have|(i|we) have|(were|have been) (picked|chosen|entered|used)) in ${rangeField}`.map(
     ([{ label }, column]): Field => ({ ...column, label }),
   ),
   phrase('ones|values').map(() => createImplicitField('unknown')),
+);
+
+const numericCells = choice(
+  wrapped`${COUNT} (numbers|numeric (values|cells|entries)) ${IN} ${rangeField}`,
+  wrapped`${COUNT} cells in ${rangeField} [that] [actually] (have|hold) (a number|numbers) [in [them]]`,
 );
 
 export const counts: Category = {
@@ -167,7 +183,7 @@ export const counts: Category = {
     pattern`${rowNoun} ${choice(rowFilter, condition)} [,|.] (count [them]|how many)`
       .map(([, filter]) => createCount(countRows(filter)))
       .withCost(2),
-    wrapped`${COUNT} (numbers|numeric (values|cells|entries)) ${IN} ${rangeField}`
+    numericCells
       .map((counted) =>
         createScalar('number', (scope) =>
           createCall('COUNT', [compileRange(counted, scope, 'wholeColumn')]),

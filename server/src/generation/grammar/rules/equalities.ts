@@ -14,6 +14,7 @@ import {
 import { createNoteFact } from '../semantics/facts.ts';
 import { assertValid } from '../semantics/Reading.ts';
 import { resolveField, resolveImplicit } from '../semantics/resolveField.ts';
+import { assertModifierSubject, assertPredicateSubject } from '../semantics/rowDescriptions.ts';
 import type { Scope } from '../semantics/scope.ts';
 import {
   createTextLiteral,
@@ -39,6 +40,8 @@ interface Alternative {
   operand: Value;
   /** Whether the words are this operand can depend on the subject. */
   isPlausible?: (subject: Field | null, origin: SubjectOrigin) => boolean;
+  /** A further check of the subject as it was typed. It runs only with `isPlausible`. */
+  assertSubject?: (subject: Value, scope: Scope) => void;
 }
 
 export function getLiteralType(operand: Value): ValueType {
@@ -152,10 +155,13 @@ function isLetterText(letter: TextLiteral, subject: Field | null): boolean {
   return isCellSubject || isGrade || /[N-Z]/i.test(letter.value);
 }
 
-function compareAlternative(subject: Value, { operand, isPlausible }: Alternative): Condition {
+function compareAlternative(subject: Value, found: Alternative): Condition {
+  const { operand, isPlausible, assertSubject } = found;
   if (!isPlausible) return compare(subject, '=', operand);
 
   const resolve = (scope: Scope): Condition => {
+    assertSubject?.(subject, scope);
+
     const resolved = resolveImplicit(subject, scope);
     const implicitOrigin = resolved === scope.subject ? 'context' : 'declaration';
     assertValid(
@@ -210,7 +216,20 @@ function createEquality(item: Parser<Alternative>): Parser<Predicate> {
   );
 }
 
-export const equalityAfterIs = createEquality(alternative);
+/** Attaches `assertSubject` to the unquoted words that are not known cell texts. */
+function checkUnknownWords(
+  parser: Parser<Alternative>,
+  assertSubject: Alternative['assertSubject'],
+): Parser<Alternative> {
+  return parser.map((found) => {
+    const isKnown = found.operand.kind !== 'text' || findTypicalColumn(found.operand.value);
+    return isKnown ? found : { ...found, assertSubject };
+  });
+}
+
+export const equalityAfterIs = createEquality(
+  checkUnknownWords(alternative, assertPredicateSubject),
+);
 export const equalityAfterSays = createEquality(spokenAlternative);
 export const equalityAfterOperator = createEquality(operatorAlternative);
 
@@ -236,9 +255,16 @@ const textAlternative = choice(
 export const bareEquality =
   wrapped`[either|both] ${createList(literalAlternative, 'or|and|/')}`.map(equalsAny);
 
+function createTextEquality(item: Parser<Alternative>): Parser<Predicate> {
+  return wrapped`[either|both] ${createList(item, 'or|and|/|+')}`.map(equalsAny);
+}
+
 /** Text only, so that a value can start with it: "North total". */
-export const textEquality = wrapped`[either|both] ${createList(textAlternative, 'or|and|/|+')}`.map(
-  equalsAny,
+export const textEquality = createTextEquality(textAlternative);
+
+/** Text before a noun for the rows: "North orders". */
+export const modifierEquality = createTextEquality(
+  checkUnknownWords(textAlternative, assertModifierSubject),
 );
 
 /** "Without cheaters" names no text, while "without Void" does. */

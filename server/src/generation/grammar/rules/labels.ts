@@ -1,5 +1,6 @@
-import { choice, type TokenRun, tokenRuns, typedAs } from '../parser/combinators.ts';
+import { choice, lookahead, type TokenRun, tokenRuns, typedAs } from '../parser/combinators.ts';
 import type { Parser } from '../parser/Parser.ts';
+import { after } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { createLabel } from '../semantics/labels.ts';
 import type { Label } from '../semantics/values.ts';
@@ -18,6 +19,7 @@ const UNKNOWN_WORD_COST = 3;
 const compoundName = phrase(`
   (first|last|middle) (name|names)|(order|invoice|line|bill) (total|totals)|date of birth
   |(net|gross) (pay|amount|amounts|sales|profit|price|salary)|(stock|units|quantity) (on hand|in stock)
+  |(lap|race|finish|response|handling|wait|waiting|delivery) (time|times)|time (spent|taken)
   |(time|clock|check|money) (in|out)|(price|cost|rate|pay) per (unit|item|hour|night|day|kg|mile|km|person)
   |(look up|search) (value|key|term)|(lower|upper) (limit|limits|bound|bounds|threshold|thresholds)
 `);
@@ -25,6 +27,14 @@ const compoundName = phrase(`
 const compoundLabel = typedAs(compoundName)
   .map(createLabel)
   .withCost(2 * KNOWN_WORD_COST);
+
+/** After "the", "times" is not a multiplication. */
+const timesLabel = after(
+  lookahead((next) => next?.omittedWord !== null),
+  typedAs(phrase('times')),
+)
+  .map(createLabel)
+  .withCost(UNKNOWN_WORD_COST);
 
 function isKnown({ key }: Token): boolean {
   return isKnownLabelWord(key) || isKnownLabelWord(toSingular(key));
@@ -110,7 +120,12 @@ const headerLabel = tokenRuns(({ tokens, description, headerColumns }, index) =>
 });
 
 /** A noun that stands for a column inside a request. */
-export const label = choice(createLabelParser(isColumnLabel), compoundLabel, headerLabel);
+export const label = choice(
+  createLabelParser(isColumnLabel),
+  compoundLabel,
+  timesLabel,
+  headerLabel,
+);
 
 /** Any name. It is safe where nothing can be selected: for a cell, or in a declaration. */
 export const freeLabel = choice(

@@ -10,7 +10,7 @@ import { compareWithZero } from './complements.ts';
 import { isWithin } from './conditions/dateComplements.ts';
 import { period } from './conditions/periods.ts';
 import { applyToImplicit } from './conditions/predicates.ts';
-import { textEquality } from './equalities.ts';
+import { modifierEquality } from './equalities.ts';
 import { rangeField } from './fields.ts';
 import { rowFilter } from './nonterminals.ts';
 import { rowNoun, statedRows } from './rowFilters.ts';
@@ -43,7 +43,7 @@ export const combinedColumns = choice(
   pattern`\( ${rangeField} ${columnOperator} ${rangeField} \)`,
 ).map(([left, operator, right]) => applyOperator('number', operator, left, right));
 
-const leadingCondition = choice(textEquality, period.map(isWithin)).map(applyToImplicit);
+const leadingCondition = choice(modifierEquality, period.map(isWithin)).map(applyToImplicit);
 
 export const selection = choice<Selection>(
   wrapped`[only] ${rangeField}`.map((measure) => ({ measure })),

@@ -1,16 +1,17 @@
-import { chain, choice, lookahead } from '../parser/combinators.ts';
+import { chain, choice, lookahead, lookbehind } from '../parser/combinators.ts';
 import { after, pattern, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
 import { inCurrentRow } from '../semantics/compileValue.ts';
 import { compare, type Condition, join, negate } from '../semantics/conditions.ts';
 import { MATCHES_DECLARED_CELL, matchKey } from '../semantics/keyColumns.ts';
+import { createLabel } from '../semantics/labels.ts';
 import { isEntityLabel, isKnownNoun } from '../vocabulary/nouns.ts';
 import { ACTION, EXCLUDING, ROWS } from '../vocabulary/phrases.ts';
 import { toSingular } from '../vocabulary/wordSet.ts';
 import { compareWithZero, IS_BLANK } from './complements.ts';
 import { explicitTest } from './conditions/conditions.ts';
 import { applyToImplicit, verbalPredicate, withMorePredicates } from './conditions/predicates.ts';
-import { createList, markedEquality, textEquality } from './equalities.ts';
+import { createList, markedEquality, modifierEquality, textEquality } from './equalities.ts';
 import { field } from './fields.ts';
 import { cellKey } from './keys.ts';
 import { label } from './labels.ts';
@@ -22,6 +23,8 @@ const WHERE =
   'where|were|when|whenever|wherever|if|whose|(for|in) which|as long as|provided|that|which|who|[all] what';
 
 const PASSIVE = '(paid|made|sold|done|handled) (by|with|in|to)';
+
+const BY_AGENT = '(made|done|handled|sold|placed|owned|played) by';
 
 /** A noun for the rows themselves, which needs no column: "the orders that ...". */
 export const rowNoun = choice<unknown>(
@@ -49,25 +52,48 @@ const beforeContent = lookahead(
   (next) => !next || next.isCapitalized || !isKnownNoun(toSingular(next.key)),
 );
 
+const afterOtherWord = lookbehind(
+  (previous) => !previous || !isEntityLabel(createLabel(previous.key)),
+);
+
+const beforeOtherWord = lookahead(
+  (next) => next?.kind !== 'reference' && !/^(column|[a-z])$/.test(next?.key ?? ''),
+);
+
+/** In "the tenants in B who ...", the noun names the column, so "in B" starts no condition. */
+const inTest = choice(
+  after(afterOtherWord, wrapped`in ${explicitTest}`),
+  wrapped`in ${after(beforeOtherWord, explicitTest)}`,
+);
+
+/** Who the rows belong to: "Ann", "the customer in H1". */
+export const namedActor = choice(
+  explicitTest,
+  textEquality.map(applyToImplicit).withCost(2),
+  wrapped`(anyone|anybody|someone|everyone) (in|on|from) ${choice(explicitTest, markedEquality.map(applyToImplicit))}`,
+);
+
 const selection = choice(
+  inTest.withCost(1),
   wrapped`${WHERE} ${condition}`,
   wrapped`(with|having) ${condition}`.withCost(1),
   after(
     phrase('by'),
     after(beforeContent, choice(explicitTest, textEquality.map(applyToImplicit).withCost(1))),
   ).withCost(1),
-  wrapped`(for|from|in|on|of|at|to|among|(attributable|related|charged|paid|sold|going|went|sent) to|(made|done|handled|sold|placed|owned|played) by|[that] [i|we] paid (in|by|with)) ${explicitTest}`.withCost(
+  wrapped`(for [every|any]|from|on|of|at|to|among|(attributable|related|charged|paid|sold|going|went|sent) to|${BY_AGENT}|[that] [i|we] paid (in|by|with)) ${explicitTest}`.withCost(
     1,
   ),
   explicitTest.withCost(3),
-  wrapped`[that] [did|does|has|have] ${choice(explicitTest, textEquality.map(applyToImplicit).withCost(2))} (${ACTION})`.withCost(
-    3,
-  ),
+  wrapped`[that] [did|does|has|have] ${namedActor} [has|have] [ever] (${ACTION})`.withCost(3),
+  wrapped`(${BY_AGENT}) (anyone|anybody|someone) (other than|except|but) ${markedEquality}`
+    .map((found) => negate(applyToImplicit(found)))
+    .withCost(2),
   bareSelection,
   wrapped`(for|from|in|on|at|to|${PASSIVE}|(paid|went|going) to|marked [as]|labelled|labeled|tagged|(belonging|assigned) to) ${textEquality}`
     .map(applyToImplicit)
     .withCost(2),
-  pattern`(for|from|of|on) ${choice(textEquality, complement)} ['s] ${rowNoun}`
+  pattern`(for|from|of|on|among) [(any|all) [of]] ${choice(modifierEquality, complement)} ['s] ${rowNoun}`
     .map(([found]) => applyToImplicit(found))
     .withCost(3),
   pattern`(for|from|of|on) ${textEquality} ${rowNoun} only \( ${field} \)`.map(

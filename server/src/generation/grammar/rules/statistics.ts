@@ -155,7 +155,7 @@ const rankStatistic = choice(
 );
 
 const BOTH_ENDS = `(${HIGHEST}) [value] and (${LOWEST})|(${LOWEST}) [value] and (${HIGHEST})`;
-const HIGH_MINUS_LOW = `(${HIGHEST}) (minus|-) (${LOWEST})`;
+const HIGH_MINUS_LOW = `(${HIGHEST}) [one] (minus|-) (${LOWEST}|bottom) [one]`;
 
 const spread = choice(
   wrapped`((difference|gap|range|spread) between ${BOTH_ENDS}|${HIGH_MINUS_LOW}) ${query}`,

@@ -5,18 +5,20 @@ import type { Value } from '../semantics/values.ts';
 import { isAdditiveLabel, isUnitLabel } from '../vocabulary/nouns.ts';
 import { ACTION } from '../vocabulary/phrases.ts';
 import { createAggregate, restrict } from './aggregates.ts';
-import { explicitTest } from './conditions/conditions.ts';
 import { applyToImplicit } from './conditions/predicates.ts';
-import { textEquality } from './equalities.ts';
+import { markedEquality, textEquality } from './equalities.ts';
+import { impliedField } from './fields.ts';
 import {
   combinedColumns,
   IMPLICIT_MEASURE,
   query,
+  type Selection,
   selection,
   toQuery,
   trailingFilter,
 } from './measures.ts';
 import { type Category, condition, rowFilter } from './nonterminals.ts';
+import { namedActor, rowNoun } from './rowFilters.ts';
 
 // The ways to ask for a sum without starting with "sum" or "total".
 
@@ -32,6 +34,7 @@ const addition = choice(
   pattern`${selection} ${rowFilter} [,] (added (up|together)|summed|totalled|in total|total|sum)`
     .map((parts) => toQuery(...parts))
     .withCost(2),
+  wrapped`what (do|does) ${query} [all] (come|add up) to`,
   phrase(`add (them|those|these|it) [all] (up|together)|(them|those) [all] (added up|totalled|summed)
     |what do (they|those|these) (come|add up) to`)
     .map(() => toQuery({ measure: IMPLICIT_MEASURE }))
@@ -50,16 +53,21 @@ const additiveNoun = choice(
   pattern`${additiveSelection} ${startingWith(PREPOSITION, rowFilter)}`
     .map((parts) => toQuery(...parts))
     .withCost(1),
+  pattern`${additiveSelection} [that] ${namedActor} [has|have] ${ACTION} ${trailingFilter}`
+    .map(([found, restriction, filter]) => restrict(toQuery(found, filter), restriction))
+    .withCost(2),
   pattern`${textEquality} 's ${additiveSelection} ${trailingFilter}`
     .map(([found, measure, filter]) => restrict(toQuery(measure, filter), applyToImplicit(found)))
     .withCost(2),
 );
 
-const namedActor = choice(explicitTest, textEquality.map(applyToImplicit));
 const actor = choice(
   phrase('i|we').map(() => undefined),
-  namedActor,
+  namedActor.withCost(-1),
+  pattern`${markedEquality} ['s] ${rowNoun}`.map(([found]) => applyToImplicit(found)).withCost(1),
 );
+
+const IN_TOTAL = '(in total|altogether)';
 
 const CAME_IN = `is [there]|was|went|came in|has come in|(was|has been|is) (${ACTION})`;
 
@@ -75,9 +83,35 @@ const howMuch = choice(
         ? restrict(toQuery(found, filter), restriction)
         : null,
   ),
+  // Without "in total", "what did X cost" is a lookup.
+  pattern`what (did|has|have) ${actor} (cost ${IN_TOTAL}|(spend|spent|earn|earned) [${IN_TOTAL}]) ${trailingFilter}`.map(
+    ([restriction, filter]) =>
+      restrict(toQuery({ measure: IMPLICIT_MEASURE }, filter), restriction),
+  ),
   wrapped`how much [money] ${CAME_IN} ${choice(rowFilter, namedActor)}`
     .map((filter) => toQuery({ measure: IMPLICIT_MEASURE }, filter))
     .withCost(4),
+);
+
+const averagedActor = choice(
+  actor,
+  wrapped`(a|an|each) ${rowNoun}`.map(() => undefined),
+);
+
+const averagedMeasure = choice(
+  wrapped`how (much|many) ${additiveSelection}`,
+  phrase('how much').map((): Selection => ({ measure: IMPLICIT_MEASURE })),
+  impliedField({ duration: 'how long', distance: 'how far' }).map((measure) => ({ measure })),
+);
+
+const AVERAGED_ACTION = `(${ACTION}|last)`;
+
+/** "how long does Ann take on average". */
+const howMuchOnAverage = choice(
+  pattern`on average [,] ${averagedMeasure} (did|do|does) ${averagedActor} ${AVERAGED_ACTION} ${trailingFilter}`,
+  pattern`${averagedMeasure} (did|do|does) ${averagedActor} ${AVERAGED_ACTION} ${trailingFilter} on average`,
+).map(([found, restriction, filter]) =>
+  createAggregate('AVERAGE', restrict(toQuery(found, filter), restriction)),
 );
 
 /** "multiply B by C and add it all up". */
@@ -87,7 +121,10 @@ function sumRows(input: Value): Value | null {
 }
 
 export const sums: Category = {
-  operands: [choice(addition, additiveNoun, howMuch).map((found) => createAggregate('SUM', found))],
+  operands: [
+    choice(addition, additiveNoun, howMuch).map((found) => createAggregate('SUM', found)),
+    howMuchOnAverage,
+  ],
   steps: [
     phrase(`(add|sum|total) (it|them|those|results|everything) [all] [up|together]
       |[all] (added up|summed|totalled)`).map(() => sumRows),

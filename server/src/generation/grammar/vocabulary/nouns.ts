@@ -59,6 +59,7 @@ const CATEGORY_NOUNS = toWordSet(`
   course role title position shift kind plan currency language platform campaign label tag flag
   outcome size area venue room section segment industry sector carrier courier mode reason quarter
   house form species purpose side breed flavour flavor variety condition membership meal activity sport service
+  semester
 `);
 
 const TEXT_NOUNS = toWordSet(`
@@ -94,7 +95,7 @@ const MODIFIER_WORDS = toWordSet(`
   reorder final full home work contact billing tracking math maths english science history
   homework midterm fuel food grocery travel labour labor material electricity water gas ad
   marketing sign-up check-in check-out estimated planned scheduled promised required logged
-  billed earned owed scored raised driven used made taken
+  billed earned owed scored raised driven used made taken satisfaction performance
 `);
 
 /** Nouns of one group can stand for each other: "clients are in B" places "customer". */
@@ -105,6 +106,11 @@ const SYNONYM_GROUPS = [
   'salary pay wage earning',
   'score mark grade result point',
   'quantity unit stock inventory',
+  'distance km kilometre kilometer',
+  'distance mile mileage',
+  'duration time',
+  'duration hour',
+  'duration minute min',
   'client customer',
   'supplier vendor',
   'product item',
@@ -193,6 +199,11 @@ export function isProseLabel(label: Label): boolean {
   );
 }
 
+/** True for a column of elapsed times, in which the fastest is the smallest. */
+export function isDurationLabel(label: Label): boolean {
+  return /^(time|duration|hour|minute|min|second)$/.test(getHeadNoun(label));
+}
+
 export function isCalendarLabel(label: Label): boolean {
   return /^(day|week|month|year)$/.test(getHeadNoun(label));
 }
@@ -207,6 +218,16 @@ export function isPersonLabel(label: Label): boolean {
 
 export function isCategoryLabel(label: Label): boolean {
   return CATEGORY_NOUNS.has(getHeadNoun(label));
+}
+
+/** True if `label` names the content of cells ("the statuses"), not what rows stand for. */
+export function isPropertyLabel(label: Label): boolean {
+  return (
+    isGenericLabel(label) ||
+    /^(status|category|type|tag|label|method|priority|severity|colou?r|word|text)$/.test(
+      getHeadNoun(label),
+    )
+  );
 }
 
 export function isMoneyLabel(label: Label): boolean {

@@ -20,7 +20,7 @@ const rangeArea = area.filter((found) => !isCell(found));
 const tableArea = area.filter((found) => !isSingleColumn(found));
 
 const unlabelledColumn = choice(
-  wrapped`(they are|those are|these are|it is|its|that is|which (is|are)) [all] [in] ${area}`,
+  wrapped`(they are|those are|these are|it is|its|that is|which (is|are)) [all] [listed] [in] ${area}`,
   after(atClauseStart, wrapped`[in|from] ${rangeArea}`).withCost(3),
 );
 

@@ -39,7 +39,7 @@ function createTitleFact([title]: [Label, Value]): Fact {
 /** "commission = ...": a name for the result. */
 const titledRequest = choice(
   pattern`${OPENING} ${freeLabel} [column|formula|per row|for each row] (:|=|-) ${OPENING} ${request}`,
-  pattern`${heading} ${OPENING} ${request}`.withCost(6),
+  pattern`${heading} ${OPENING} ${request.filter(({ kind }) => kind !== 'field')}`.withCost(6),
   pattern`${freeLabel} (is|are|should be|equals|costs|cost|pays) ${request}`.withCost(2),
 )
   .withFacts(createTitleFact)

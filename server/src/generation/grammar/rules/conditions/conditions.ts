@@ -4,13 +4,21 @@ import { phrase } from '../../parser/phrase.ts';
 import { type Condition, join, negate, type Predicate } from '../../semantics/conditions.ts';
 import { createNoteFact } from '../../semantics/facts.ts';
 import type { Value } from '../../semantics/values.ts';
+import { isEntityLabel } from '../../vocabulary/nouns.ts';
 import { IS_BLANK, IS_FILLED } from '../complements.ts';
 import { createList, textEquality } from '../equalities.ts';
 import { condition } from '../nonterminals.ts';
 import { datedTest } from './datedTests.ts';
 import { glossedTest } from './glosses.ts';
 import { gapTest, groupTest, subject } from './groupTests.ts';
-import { invertedTest, presenceTest, presentValue } from './invertedTests.ts';
+import {
+  ambiguousDetail,
+  invertedTest,
+  presenceTest,
+  presentDetail,
+  presentValue,
+} from './invertedTests.ts';
+import { columnComparison, measureVerbTest } from './measureTests.ts';
 import { applyToImplicit, content, predicate } from './predicates.ts';
 
 /** Verbs that link a row to the value in one of its columns: "scored over 60 in C". */
@@ -29,15 +37,27 @@ function applyToSubject([tested, found]: [Value, Predicate]): Condition {
   return found.apply(tested);
 }
 
+/** Before a relative clause, "each tenant in B" names all the rows, as "the tenants" does. */
+function toPlural(tested: Value): Value {
+  if (tested.kind !== 'field' || !tested.label || !isEntityLabel(tested.label)) return tested;
+  return { ...tested, label: { ...tested.label, isPlural: true } };
+}
+
 /** One test with its subject. */
 export const explicitTest = choice(
-  pattern`[its|their|a|an] ${subject} [that|which|who] ${predicate}`.map(applyToSubject),
+  pattern`[its|their|a|an] ${subject} [whose (name|text)] ${predicate}`.map(applyToSubject),
+  pattern`[its|their|a|an] ${subject.map(toPlural)} (that|which|who) ${predicate}`.map(
+    applyToSubject,
+  ),
   pattern`${HAVE} [a|an] ${subject} ${predicate}`.map(applyToSubject),
   wrapped`[${LINK}] [a|an|at] ${choice(invertedTest, presenceTest, gapTest)}`,
   wrapped`(has|have|having|with|there is|it has|they have) ${presentValue}`,
   wrapped`${NEGATED_LINK} ${choice(invertedTest, presentValue)}`.map(negate),
   datedTest,
   groupTest,
+  ambiguousDetail,
+  measureVerbTest,
+  columnComparison,
   glossedTest,
   wrapped`\( ${condition} \)`,
 );
@@ -51,7 +71,11 @@ const implicitTest = choice(
   predicate.withCost(3),
 ).map(applyToImplicit);
 
-const test = choice(explicitTest, implicitTest);
+const neitherTest = pattern`[is|are] neither ${explicitTest} nor ${explicitTest}`
+  .map((members) => join('and', members.map(negate)))
+  .withCost(1);
+
+const test = choice(explicitTest, implicitTest, neitherTest, presentDetail);
 
 const AND = 'and [also]|but [also|only]|while|&|as well as';
 const REPEATED_IF = '[if|when|where|whose]';

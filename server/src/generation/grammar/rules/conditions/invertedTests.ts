@@ -11,13 +11,19 @@ import {
   type Predicate,
 } from '../../semantics/conditions.ts';
 import { dependsOnRows } from '../../semantics/rangeScope.ts';
-import { assertValid } from '../../semantics/Reading.ts';
+import { AmbiguousReadingError, assertValid } from '../../semantics/Reading.ts';
 import { isLiteralEquality, resolveCondition } from '../../semantics/resolveCondition.ts';
 import { resolveField } from '../../semantics/resolveField.ts';
 import type { Field, Label } from '../../semantics/values.ts';
 import { isNameLabel, isProseLabel } from '../../vocabulary/nouns.ts';
 import { compareWith, IS_BLANK, IS_FILLED, isListedIn, listField } from '../complements.ts';
-import { bareEquality, createList, markedEquality, textEquality } from '../equalities.ts';
+import {
+  bareEquality,
+  createList,
+  markedEquality,
+  modifierEquality,
+  textEquality,
+} from '../equalities.ts';
 import { cellField, field, toField, withMention } from '../fields.ts';
 import { freeLabel, label } from '../labels.ts';
 import { number } from '../numbers.ts';
@@ -125,7 +131,7 @@ const locatedContent = locate(
     pattern`${number} ${label.filter(({ isPlural }) => isPlural)} ${location}`
       .map(([count, name, place]): Located => [name, compareWith('=', count), place])
       .withCost(2),
-    pattern`${textContent} ${columnNoun} ${optional(location)}`
+    pattern`${choice(modifierEquality, content)} ${columnNoun} ${optional(location)}`
       .map(([found, name, place]): Located => [name, found, place])
       .withCost(1),
   ),
@@ -171,3 +177,20 @@ export const presentValue = wrapped`(a|an|any) ${namedField} [entered|filled in]
     /^(number|text|space)$/.test(column.label?.text ?? '') ? null : IS_FILLED.apply(column),
   )
   .withCost(1);
+
+const detailField = field.filter(
+  ({ label: name, area: place }) =>
+    place !== null && /^(email|phone|address|date|name|note|comment)$/.test(name?.text ?? ''),
+);
+
+/** In "with an email in C and a phone in D", the second test has no verb of its own. */
+export const presentDetail = wrapped`(a|an) ${detailField}`.map(IS_FILLED.apply).withCost(1);
+
+/** Without an article, "with email in C" can be a filled cell or the text "email". */
+export const ambiguousDetail = wrapped`(with|has|have|having) ${detailField}`
+  .map((column) =>
+    defer(column, () => {
+      throw new AmbiguousReadingError('a filled cell or its text');
+    }),
+  )
+  .withCost(2);
