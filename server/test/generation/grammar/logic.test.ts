@@ -136,3 +136,12 @@ describe('other orders of condition and outcome', () => {
     ['if C2 is Yes then B2 times 0.9 otherwise B2 as it is', '=IF(C2="Yes",B2*0.9,B2)'],
   ]);
 });
+
+describe('an instruction to change a cell in some rows', () => {
+  testFormulas([
+    ['add 5 to C2 when G2 is yes', '=IF(G2="yes",C2+5,C2)'],
+    ['take 10% off B2 if C2 is Gold', '=IF(C2="Gold",B2*(1-10%),B2)'],
+    ['add 5 to C2 when G2 is yes, otherwise 0', '=IF(G2="yes",C2+5,0)'],
+  ]);
+  testRefusals(['take 10% of B2 if C2 is Gold', 'add B2 to C2 if G2 is yes']);
+});

@@ -143,3 +143,19 @@ describe('a search and a separate clause for the result', () => {
     ['look up H1 in A and return C, "none" if no name is found', '=XLOOKUP(H1,A:A,C:C,"none")'],
   ]);
 });
+
+describe('rows, blocks and positions as results', () => {
+  testFormulas([
+    ['xlookup the ID in J1 in A2:A12 and return B2:C12', '=XLOOKUP(J1,A2:A12,B2:C12)'],
+    [
+      'months go across B1:E1, i want the row 3 number for the month in G1',
+      '=INDEX(B3:E3,MATCH(G1,B1:E1,0))',
+    ],
+    ['which row has the highest value in C5:C20', '=MATCH(MAX(C5:C20),C5:C20,0)+4'],
+    ['if A2 is in column F show Y, otherwise blank', '=IF(COUNTIF(F:F,A2)>0,"Y","")'],
+  ]);
+  testRefusals([
+    'look up B2 in Prices column A and return B to D, copy down',
+    'price for H1, not the first. products in A, prices in C',
+  ]);
+});

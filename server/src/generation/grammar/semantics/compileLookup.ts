@@ -179,10 +179,15 @@ function compileLookup(stated: Lookup, scope: Scope): FormulaNode {
   );
 
   const occurrence = reading.takeOption('lastMatch') ? 'last' : stated.occurrence;
+  if (occurrence !== undefined && occurrence !== 1) reading.takeOption('laterMatch');
+
   const lookup = { ...stated, occurrence, result, condition: rowSet.condition, rowSet };
   assertMatchingShapes(lookup);
   assertAsksForOneRow(lookup, reading);
-  if (lookup.returnsRow) reading.isSpill = true;
+  if (lookup.returnsRow) {
+    assertValid(reading.getFacts('fillDown').length === 0, 'a spill in each row');
+    reading.isSpill = true;
+  }
 
   const fallback = lookup.fallback && compileValue(lookup.fallback, toRowScope(scope));
   if (typeof occurrence === 'number' && occurrence > 1) {

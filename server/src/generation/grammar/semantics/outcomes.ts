@@ -46,7 +46,7 @@ export function findSharedSubject(conditions: Condition[], scope: Scope): Value 
   return first && others.every((other) => isSameSubject(other, first, scope)) ? first : null;
 }
 
-function getFields(value: Value): Value[] {
+export function getFields(value: Value): Value[] {
   if (isField(value)) return [value];
   return value.kind === 'calculation' ? value.operands.flatMap(getFields) : [];
 }

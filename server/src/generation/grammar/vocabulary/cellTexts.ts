@@ -43,7 +43,7 @@ export const KEYWORD_TEXTS = toWordSet('blank empty true false today tomorrow ye
 
 /** Reserved words that can start an unquoted result at the start of a sentence: "Needs work". */
 export const RESULT_OPENERS = toWordSet(
-  'longer shorter higher lower bigger smaller later earlier older same needs top too not no everyone',
+  'longer shorter higher lower bigger smaller later earlier older same needs need top too not no everyone',
 );
 
 /** Results that a number or letter completes: "Tier 2". */
@@ -53,7 +53,8 @@ export const NUMBERED_RESULTS = toWordSet(
 
 /** Reserved words that can still continue an unquoted result: "Sign up", "Keep going". */
 export const RESULT_PARTICLES = toWordSet(
-  'up out off of now yet more going found missing listed needed match',
+  `up out off of now yet more going found missing listed needed match few many much bigger smaller
+  longer shorter today tomorrow soon enough`,
 );
 
 /** Words about a result that are not part of it: "Late text", "Fail red". */

@@ -67,10 +67,12 @@ const rate = choice<Value>(
 const PER_UNIT = '[each|(per|a|an) (unit|mile|km|hour|kwh|item|minute|day)]';
 
 const bracket = choice<Bracket>(
-  pattern`${rate} ${PER_UNIT} (on|for|of) ${part}`.map(([found, span]) => ({
-    ...span,
-    rate: found,
-  })),
+  pattern`${rate} ${PER_UNIT} (on|for|of) [(each|every) [one] [of]] ${part}`.map(
+    ([found, span]) => ({
+      ...span,
+      rate: found,
+    }),
+  ),
   pattern`${part} [is|are] [paid|taxed|charged|billed] [at|costs|cost|=|:] ${rate} ${PER_UNIT}`.map(
     ([span, found]) => ({ ...span, rate: found }),
   ),

@@ -167,7 +167,9 @@ const branch = choice(
     .map(toTerseBranch)
     .withCost(3),
   pattern`[for|where] ${branchCondition} ${ARROW} ${outcome}`.map(toTerseBranch).withCost(2),
-  pattern`[for|where] ${branchCondition} [,] ${literalOutcome}`.map(toTerseBranch).withCost(3),
+  pattern`[for|where] ${branchCondition} [,] [a|an] ${literalOutcome}`
+    .map(toTerseBranch)
+    .withCost(3),
 );
 
 export const branches = list(
@@ -184,7 +186,7 @@ export const branches = list(
 );
 
 export const otherwise = choice(
-  wrapped`[,|.|/] [and|but] (${ELSE}|${BEYOND}) [${ARROW}|,] ${outcome}`,
+  wrapped`[,|.|/] [and|but] (${ELSE}|${BEYOND}) [${ARROW}|,|a|an] ${outcome}`,
   wrapped`[,|.|/] [and|or] ${outcome} [for] (${ELSE}|${BEYOND})`,
   choice(
     pattern`[,|.] [and] [for] (all|any|every) other ${label} [${ARROW}] ${outcome}`.map(

@@ -1,17 +1,18 @@
-import { choice, optional } from '../../parser/combinators.ts';
+import { choice, optional, peek } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { phraseTable } from '../../parser/phrase.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { type Conditional, createConditional } from '../../semantics/compileConditional.ts';
 import { compare, type Condition, hasStatedSubjects } from '../../semantics/conditions.ts';
 import { createOption } from '../../semantics/facts.ts';
-import type { Outcome } from '../../semantics/outcomes.ts';
+import { getFields, type Outcome } from '../../semantics/outcomes.ts';
 import { EMPTY_TEXT, type Value } from '../../semantics/values.ts';
 import { IF, SHOW } from '../../vocabulary/phrases.ts';
 import { createAggregate, HIGHEST, LOWEST } from '../aggregates.ts';
 import { IS_FILLED, isRepeatedIn } from '../complements.ts';
-import { cellField, field, rangeField } from '../fields.ts';
+import { cellField, field, isCellField, rangeField } from '../fields.ts';
 import { freeLabel } from '../labels.ts';
-import { type Category, condition, value } from '../nonterminals.ts';
+import { calculation, type Category, condition, value } from '../nonterminals.ts';
+import { number, UNIT } from '../numbers.ts';
 import { resultText } from '../resultTexts.ts';
 import { rowNoun } from '../rowFilters.ts';
 import {
@@ -93,8 +94,26 @@ const flagging = pattern`(${FLAG}) ${flaggedRows} (with|as) [a|an] ${resultText}
   ([found]) => hasStatedSubjects(found),
 );
 
+const adjustmentVerb = choice<unknown>(
+  phrase('add|subtract|deduct|increase|raise|reduce|decrease|lower'),
+  pattern`(take|knock) ${number} [${UNIT}] off`,
+);
+
+/** "add 5 to C2 if G2 is Yes": an instruction to change a cell leaves it as it is in other rows. */
+const adjustment = pattern`${peek(adjustmentVerb)} ${calculation} [,] [but] ${IF} ${condition}`.map(
+  ([, result, found]): Conditional | null => {
+    const [subject, ...others] = getFields(result);
+    const changesOneCell = subject?.kind === 'field' && isCellField(subject) && others.length === 0;
+    if (!changesOneCell || result.kind !== 'calculation' || !result.operands.includes(subject))
+      return null;
+
+    return { ...decide(found, toOutcome(result), toOutcome(subject)), subject };
+  },
+);
+
 export const conditional = choice<Conditional>(
   branchList,
+  adjustment.withCost(6),
   pattern`${flagging} ${optional(otherwise)}`.map(([[found, text], rest]) => ({
     branches: [{ condition: found, outcome: toOutcome(text) }],
     otherwise: rest,

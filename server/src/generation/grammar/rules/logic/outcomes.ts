@@ -58,7 +58,7 @@ const plainResult = choice<Value>(
 const unchanged =
   phrase(`(leave|keep) ${IT} [alone|as [it] is|unchanged|same]|(leave|keep) (price|value|number|amount) (alone|as [it] is|unchanged|same)
   |(leave|keep|show|return|use) (it|original|same) [value|number|price|text] [as [it] is]
-  |[it] (stays|stay|remains) (same|unchanged|as [it] is)|no change|unchanged|as is|(full|normal|regular|same|original) price|(keep|keeps) (its|their|same) (price|value)`);
+  |[it] (stays|stay|remains) (same|unchanged|as [it] is)|no change|(pay|pays) [it] in full|unchanged|as is|(full|normal|regular|same|original) price|(keep|keeps) (its|their|same) (price|value)`);
 
 const bareOutcome = choice<Outcome>(
   plainResult.map((value) => ({ kind: 'value', value })),

@@ -211,7 +211,7 @@ const restatedPerson =
     .filter(({ label: name }) => name !== null && isPersonLabel(name));
 
 const question = choice(
-  pattern`[[on|in] (which|what)] ${resultField} ${rowOwner} ${HAS} ${statedExtreme} ${filter}`.map(
+  pattern`[[on|in] (which|what)|who (is|was)] ${resultField} ${rowOwner} ${HAS} ${statedExtreme} ${filter}`.map(
     ([result, , found, condition]) => lookUpExtreme(result, found, condition),
   ),
   pattern`(which|what) ${resultField} ${filter} ${HAS} ${anyExtreme} ${filter}`

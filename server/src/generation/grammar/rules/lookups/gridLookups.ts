@@ -23,6 +23,7 @@ import { functionName } from '../aggregates.ts';
 import { rangeField } from '../fields.ts';
 import { key } from '../keys.ts';
 import type { Category } from '../nonterminals.ts';
+import { RETURN, rowNumber } from './resultColumns.ts';
 
 type Axis = 'row' | 'column';
 
@@ -201,6 +202,23 @@ function aggregateHeadedColumn([name, header]: [string, Key]): Value {
   });
 }
 
+/** "the figure in row 5 for the month in G1", with the months declared as a row of headers. */
+function lookUpInRow([rowIndex, header]: [number, Key]): Value {
+  return createScalar('unknown', (scope) => {
+    const areas = getStatedAreas(scope.reading);
+    const headers = findOnlyArea(areas, isHorizontal);
+    assertValid(headers && !areas.some(isBlock), 'a row number that can count from a block');
+
+    const row = { ...headers, firstRow: rowIndex, lastRow: rowIndex };
+    return createCall('INDEX', [compileArea(row, scope), compilePosition(header, headers, scope)]);
+  });
+}
+
+const rowResult = choice(
+  wrapped`(value|number|figure|amount|what is) (in|from|on) ${rowNumber}`,
+  wrapped`${rowNumber} (value|number|figure|amount)`,
+);
+
 /** Without a row of headers, these wordings would only crowd out the parses of other lookups. */
 const withHeaderRange = requireToken(
   (current) => current.kind === 'reference' && isHorizontal(current.area),
@@ -219,6 +237,10 @@ export const gridLookups: Category = {
       .withCost(2),
     phrase(`${TWO_WAY}|(value|number|cell) where they (meet|cross|intersect)`).map(() =>
       lookUpInGrid(),
+    ),
+    pattern`${rowResult} (for|under) ${key}`.map(lookUpInRow),
+    pattern`for ${key} [,] (${RETURN}) [me] ${rowResult}`.map(([header, rowIndex]) =>
+      lookUpInRow([rowIndex, header]),
     ),
     pattern`${functionName} [number|value] [of|in] ${headedColumn}`.map(aggregateHeadedColumn),
     pattern`(${TWO_WAY}) [over|on|of|in] ${rangeField} [:|,|.|-] ${gridKeys}`.map(([, keys]) =>

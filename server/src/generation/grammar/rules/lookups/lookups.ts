@@ -1,3 +1,4 @@
+import { toColumnIndex } from '../../../../formula/syntax/columnLetters.ts';
 import type { FormulaNode } from '../../../../formula/syntax/nodes.ts';
 import { choice, optional } from '../../parser/combinators.ts';
 import { after, pattern, startingWith, wrapped } from '../../parser/pattern.ts';
@@ -9,6 +10,7 @@ import { createOption } from '../../semantics/facts.ts';
 import { matchKey } from '../../semantics/keyColumns.ts';
 import { createLabel } from '../../semantics/labels.ts';
 import {
+  createAreaField,
   createImplicitField,
   createNamedField,
   createScalar,
@@ -34,6 +36,7 @@ import { conditional } from '../logic/conditionals.ts';
 import { fallbackResult } from '../logic/outcomes.ts';
 import { type Category, condition, remark, rowFilter } from '../nonterminals.ts';
 import { ordinal } from '../numbers.ts';
+import { areaOnBareSheet, area as statedArea } from '../references.ts';
 import { rowNoun } from '../rowFilters.ts';
 import {
   matchIn,
@@ -117,6 +120,20 @@ const resultThenSearch = choice(
   ),
 );
 
+const areaOnSheet = choice(
+  areaOnBareSheet,
+  statedArea.filter(({ sheetName }) => sheetName !== null),
+);
+
+/** "the email from Contacts column C where Contacts column A matches A2". */
+const lookupOnSheet =
+  pattern`${optional(lookupVerb)} ${optional(label)} [from|in] ${areaOnSheet} [,] (where|when|if) ${areaOnSheet} (matches|equals|=|is [same as|equal to]) ${cellKey}`.map(
+    ([, name, result, keys, found]) =>
+      result.sheetName === keys.sheetName && !name?.isPlural
+        ? lookUp(createAreaField(result), matchIn(found, createAreaField(keys)).condition)
+        : null,
+  );
+
 /** "for each ID in J, get the salary from D". */
 const searchThenResult =
   pattern`(for|using|based on) ${key.filter(({ source }) => Boolean(source?.area))} [,] ${after(lookupVerb, resultField)}`.map(
@@ -190,6 +207,10 @@ const question = choice(
     .map((parts) => lookUp(...parts))
     .withCost(1),
   pattern`who (is|was) ${personField} ${rowChoice}`.map((parts) => lookUp(...parts)).withCost(-1),
+  choice(
+    wrapped`what did (i|we) (get|score) (in|for|on) ${keyedSearch}`,
+    wrapped`what did ${keyedSearch} (get|score)`,
+  ).map((found) => lookUp(createImplicitField('number'), found)),
   wrapped`how old is ${keyedSearch}`.map((found) =>
     lookUp(createNamedField(createLabel('age')), found),
   ),
@@ -218,11 +239,16 @@ const presentKey = choice(
   pattern`(is|does) ${cellKey} [exist|appear|anywhere] in ${searchedField} (.|,) if (so|yes|it is|it does) [,] [then]`,
 ).map((parts) => matchIn(...parts));
 
+/** A bare letter from N to Z is more likely a text, such as Y or X. */
+function isCertainColumn({ area, label: name }: Field): boolean {
+  return area !== null && (name !== null || area.firstColumn < toColumnIndex('N'));
+}
+
 /** In "if H1 is in column A, return column C", C is read in the found row, not the current one. */
 const guardedLookup =
   pattern`${presentKey} ${returnClause} [,|.] (otherwise|else|if not) [,] ${fallbackResult}`
     .map(([search, column, fallback]) =>
-      'field' in column && column.field.area
+      'field' in column && isCertainColumn(column.field)
         ? lookUp(column.field, search.condition, { fallback })
         : null,
     )
@@ -234,7 +260,7 @@ export const lookups: Category = {
     pattern`${rowSearch} (,|.) ${remark} ${startingWith(',|.|and', returnClause)}`
       .map(([search, , column]) => completeLookup([search, column]))
       .withCost(2),
-    choice(resultThenSearch, searchThenResult, nthMatch, question).withCost(2),
+    choice(resultThenSearch, lookupOnSheet, searchThenResult, nthMatch, question).withCost(2),
   ],
   decisions: [
     pattern`${rowSearch} [,|.] [and|then] ${conditional}`.map(decideOnFoundRow),
@@ -244,6 +270,7 @@ export const lookups: Category = {
     phraseTable({
       uniqueMatch: `[there is|there will be] (only|exactly) (one|1) [row|person] [match|matches|will match|matching row|such row]
         |[they are|each is|(ids|names|codes) are] unique|first (match|one) [only|is fine]`,
+      laterMatch: 'not first [one|match]',
       partialMatch: '[use|with] [a] (partial|wildcard) match|with wildcards',
       lastMatch: `[i (want|need)|use|take] [as in|their|his|her|its] (last|bottom|bottom most|lowest)
         (match|one|occurrence|row [that matches]|matching row) [not first [one]]|(search|searching) from bottom [up]`,

@@ -1,7 +1,7 @@
 import { createBinary, createCall, createNumber } from '../../../../formula/syntax/builders.ts';
 import { choice } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { phrase } from '../../parser/phrase.ts';
+import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
 import { getFieldType } from '../../semantics/bindings.ts';
 import { createLookup } from '../../semantics/compileLookup.ts';
@@ -10,6 +10,7 @@ import type { Predicate } from '../../semantics/conditions.ts';
 import type { Key } from '../../semantics/keyColumns.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { createScalar, type Field, type Value } from '../../semantics/values.ts';
+import { createAggregate, HIGHEST, LOWEST } from '../aggregates.ts';
 import { compareWithZero, IS_FILLED } from '../complements.ts';
 import { predicate } from '../conditions/predicates.ts';
 import { rangeField } from '../fields.ts';
@@ -20,7 +21,7 @@ import { columnNumber, rowNumber } from './resultColumns.ts';
 
 // Where a value is in a list, and which value is at a position.
 
-const line = rangeField.filter(
+const line = wrapped`[list] ${rangeField}`.filter(
   ({ area }) => area !== null && (isSingleColumn(area) || isSingleRow(area)),
 );
 const boundedField = rangeField.filter(({ area }) => area !== null && area.firstRow !== null);
@@ -53,7 +54,21 @@ const columnOfKey =
     ([, { area }]) => area?.firstColumn === 1 && isSingleRow(area),
   );
 
+function findExtremeRow([name, range]: ['MAX' | 'MIN', Field]): Value {
+  const value = createAggregate(name, { values: [range], condition: undefined });
+  return findPosition([{ value, label: null }, range], 'sheet');
+}
+
+const rowOfExtreme =
+  pattern`(row number of|(what|which) row [number] (is|has)) ${phraseTable({ MAX: HIGHEST, MIN: LOWEST })} [value|number] [in] ${line} [on|in]`
+    .filter(([, { area }]) => area !== null && isSingleColumn(area))
+    .map(findExtremeRow);
+
 const positionOfKey = choice(
+  rowOfExtreme,
+  pattern`how far down ${line} is ${key}`.map(([range, found]) =>
+    findPosition([found, range], 'range'),
+  ),
   rowOfKey.map((parts) => findPosition(parts, 'sheet')),
   choice(columnOfKey, wrapped`(position of|what position is) ${keyInLine}`).map((parts) =>
     findPosition(parts, 'range'),
@@ -99,7 +114,7 @@ function readAt(range: Field, indexes: number[]): Value {
 }
 
 const entryAt = choice(
-  pattern`${ordinal} ${ENTRY} ${line}`
+  pattern`${ordinal} (${ENTRY}|(name|value|entry|item|one) [down] (in|on) list) ${line}`
     .map(([index, range]) => (range.area?.firstRow ? readAt(range, [index]) : null))
     .withCost(3),
   pattern`[value|cell|number] (in|at) ${rowNumber} [,|and] ${columnNumber} (of|in) ${boundedField}`.map(

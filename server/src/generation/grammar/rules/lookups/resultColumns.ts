@@ -106,7 +106,9 @@ const resultColumn = choice<ResultColumn>(
   pattern`${optional(label)} [,] ${FROM} [\(] ${columnNumber} [\)]`.map(([, position]) => ({
     columnNumber: position,
   })),
-  pattern`${optional(label)} ${FROM} ${rowNumber}`.map(([, position]) => ({ rowNumber: position })),
+  pattern`${optional(label)} ${FROM} [of] ${rowNumber}`.map(([, position]) => ({
+    rowNumber: position,
+  })),
 );
 
 export const returnClause = wrapped`[,|.|->] [and|then|and then|to] [${RETURN}] ${MATCHING} ${resultColumn} ${FROM_THAT_ROW}`;
