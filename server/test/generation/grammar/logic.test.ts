@@ -131,6 +131,10 @@ describe('outcomes that depend on the other branches', () => {
 describe('other orders of condition and outcome', () => {
   testFormulas([
     ['everyone gets 5 except Gold in C2 who get 10', '=IF(C2="Gold",10,5)'],
+    [
+      'label B2 as Small (under 10), Medium (10 to 50) or Large (over 50)',
+      '=IF(B2<10,"Small",IF(B2<=50,"Medium","Large"))',
+    ],
     ['flag rows where C2 is over 100 with Check', '=IF(C2>100,"Check","")'],
     ['show Yes when B2 and C2 match and No when they dont', '=IF(B2=C2,"Yes","No")'],
     ['if C2 is Yes then B2 times 0.9 otherwise B2 as it is', '=IF(C2="Yes",B2*0.9,B2)'],
@@ -139,6 +143,7 @@ describe('other orders of condition and outcome', () => {
 
 describe('an instruction to change a cell in some rows', () => {
   testFormulas([
+    ['if C2 is Gold take 10% off B2', '=IF(C2="Gold",B2*(1-10%),B2)'],
     ['add 5 to C2 when G2 is yes', '=IF(G2="yes",C2+5,C2)'],
     ['take 10% off B2 if C2 is Gold', '=IF(C2="Gold",B2*(1-10%),B2)'],
     ['add 5 to C2 when G2 is yes, otherwise 0', '=IF(G2="yes",C2+5,0)'],

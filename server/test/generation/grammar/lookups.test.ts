@@ -122,6 +122,7 @@ describe('lookups worded as questions', () => {
   testFormulas([
     ['who is the manager for Sales? departments in A, managers in B', '=XLOOKUP("Sales",A:A,B:B)'],
     ['which customer placed order 1004? orders in A, customers in B', '=XLOOKUP(1004,A:A,B:B)'],
+    ['what is the status for ticket T-1? tickets in A, status in C', '=XLOOKUP("T-1",A:A,C:C)'],
     ['who was hired first? names in A, hire dates in C', '=XLOOKUP(MIN(C:C),C:C,A:A)'],
     ['when was the biggest sale? dates in A and sales in C', '=XLOOKUP(MAX(C:C),C:C,A:A)'],
     ['who has the highest score in C? give me the name from A', '=XLOOKUP(MAX(C:C),C:C,A:A)'],
@@ -134,6 +135,10 @@ describe('lookups worded as questions', () => {
 
 describe('a search and a separate clause for the result', () => {
   testFormulas([
+    [
+      'bring over the email from Contacts column C where Contacts column A matches A2',
+      '=XLOOKUP(A2,Contacts!A:A,Contacts!C:C)',
+    ],
     ['find H1 in column A and give me the price next to it in C', '=XLOOKUP(H1,A:A,C:C)'],
     ['find the highest score in C and return the name from A', '=XLOOKUP(MAX(C:C),C:C,A:A)'],
     [
@@ -151,11 +156,16 @@ describe('rows, blocks and positions as results', () => {
       'months go across B1:E1, i want the row 3 number for the month in G1',
       '=INDEX(B3:E3,MATCH(G1,B1:E1,0))',
     ],
+    [
+      'look up H1 in column A and give me the value two columns to the right',
+      '=XLOOKUP(H1,A:A,C:C)',
+    ],
     ['which row has the highest value in C5:C20', '=MATCH(MAX(C5:C20),C5:C20,0)+4'],
     ['if A2 is in column F show Y, otherwise blank', '=IF(COUNTIF(F:F,A2)>0,"Y","")'],
   ]);
   testRefusals([
     'look up B2 in Prices column A and return B to D, copy down',
+    'look up H1 in column A and give me the value to its left',
     'price for H1, not the first. products in A, prices in C',
   ]);
 });

@@ -156,7 +156,7 @@ export const LEXERS: Lexer[] = [
   ),
   createLexer(String.raw`['’]s${WORD_END}`, () => ({ kind: 'word' })),
   createLexer(
-    String.raw`(?<word>(?:R&D|[\p{L}\p{N}_]+)(?:(?:(?<=[\p{L}\p{N}]{2})-(?![a-z]\d+${WORD_END})|-(?=\p{L}{2}|\d{3})|['’](?=\p{L}{2}))[\p{L}\p{N}_]+)*)`,
+    String.raw`(?<word>(?:R&D|[\p{L}\p{N}_]+)(?:(?:(?<=[\p{L}\p{N}]{2})-(?![a-z]\d+${WORD_END})|-(?=\p{L}{2}|\d{3})|(?<=\p{L})-(?=\d)|['’](?=\p{L}{2}))[\p{L}\p{N}_]+)*)`,
     ({ word = '' }) => ({ kind: /\d/.test(word) ? 'code' : 'word' }),
   ),
   createLexer(String.raw`-->|->|=>|[<>!=]=|=<|<>|[^ ]`, () => ({ kind: 'symbol' })),

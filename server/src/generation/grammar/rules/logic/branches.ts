@@ -30,7 +30,7 @@ export const ARROW = `->|=|:|-|is|are|gets|get|(is|are) a|means|gives|result is|
 
 const ELSE = `otherwise|else|or else|(if|when) not|(if|when) (it is|its|they are|there is|there are|it does|it has|they do) not|if no|failing that|if neither
   |[for] (anything|everything|everyone|anyone|everybody|anybody|anywhere|everywhere|all) else|[for|beside|next to] [all] (rest|others|other (rows|values|cases|ones))
-  |[for] any other (value|case)|in [all|any|every] other (case|cases)|[if|when|for] [anything] in between|default`;
+  |[for] any other (value|case|time)|in [all|any|every] other (case|cases)|[if|when|for] [anything] in between|default`;
 
 const BEYOND = `[anything|everything] (below|under|above|over|less than|more than|lower than|higher than|after|before|beyond) that
   |(anything|everything) (lower|higher|less|more|below|above|under|over|bigger|smaller|heavier|longer)`;
@@ -43,7 +43,7 @@ export interface StatedBranch extends Branch {
 export const nestedConditional = new Nonterminal<Value>();
 
 const relativeOperator = phraseTable({
-  '=': '[exactly] (equal|same)|match|tied|a tie|level',
+  '=': '[exactly] (equal|same)|match|tied|a tie|a draw|level',
   '<>': 'different|not (equal|same)|differ|do not match',
   '<': 'less|lower|smaller|below|under|earlier|before',
   '>': 'more|higher|bigger|greater|above|over|later|after',
@@ -166,6 +166,10 @@ const branch = choice(
     .map(swap)
     .map(toTerseBranch)
     .withCost(3),
+  pattern`${literalOutcome} \( ${complement.map(applyToImplicit)} \)`
+    .map(swap)
+    .map(toTerseBranch)
+    .withCost(2),
   pattern`[for|where] ${branchCondition} ${ARROW} ${outcome}`.map(toTerseBranch).withCost(2),
   pattern`[for|where] ${branchCondition} [,] [a|an] ${literalOutcome}`
     .map(toTerseBranch)

@@ -1,5 +1,5 @@
 import { choice, optional, peek } from '../../parser/combinators.ts';
-import { pattern, wrapped } from '../../parser/pattern.ts';
+import { after, pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { type Conditional, createConditional } from '../../semantics/compileConditional.ts';
 import { compare, type Condition, hasStatedSubjects } from '../../semantics/conditions.ts';
@@ -53,6 +53,7 @@ const subjectHeader = choice(
   ),
   wrapped`(${CLASSIFY}|based on|depending on|for|from|using) [each] ${value} [for me] [as|into|:|,|.|-]`,
   wrapped`${value} (:|,|-|.)`.withCost(1),
+  wrapped`(sort|split) ${cellField} into`,
   wrapped`(turn|convert|map|change) ${field} (so [that]|where|:)`,
 ).filter(isVariable);
 
@@ -85,7 +86,7 @@ function dropsSubject(found: Conditional): boolean {
 const FLAG = 'flag|mark|label|tag';
 
 const flaggedRows =
-  pattern`[any|each|every|all] ${rowNoun} (where|with|if|when|that|who|whose) ${condition}`.map(
+  pattern`[any|each|every|all] ${rowNoun} [where|with|if|when|that|who|whose] ${condition}`.map(
     ([, found]) => found,
   );
 
@@ -99,16 +100,23 @@ const adjustmentVerb = choice<unknown>(
   pattern`(take|knock) ${number} [${UNIT}] off`,
 );
 
-/** "add 5 to C2 if G2 is Yes": an instruction to change a cell leaves it as it is in other rows. */
-const adjustment = pattern`${peek(adjustmentVerb)} ${calculation} [,] [but] ${IF} ${condition}`.map(
-  ([, result, found]): Conditional | null => {
-    const [subject, ...others] = getFields(result);
-    const changesOneCell = subject?.kind === 'field' && isCellField(subject) && others.length === 0;
-    if (!changesOneCell || result.kind !== 'calculation' || !result.operands.includes(subject))
-      return null;
+const adjustedValue = after(peek(adjustmentVerb), calculation);
 
-    return { ...decide(found, toOutcome(result), toOutcome(subject)), subject };
-  },
+/** An instruction to change a cell leaves it as it is in the rows that fail `found`. */
+function adjustCell(result: Value, found: Condition): Conditional | null {
+  const [subject, ...others] = getFields(result);
+  const changesOneCell = subject?.kind === 'field' && isCellField(subject) && others.length === 0;
+  return changesOneCell && result.kind === 'calculation' && result.operands.includes(subject)
+    ? { ...decide(found, toOutcome(result), toOutcome(subject)), subject }
+    : null;
+}
+
+/** "add 5 to C2 if G2 is Yes". */
+const adjustment = choice(
+  pattern`${adjustedValue} [,] [but] ${IF} ${condition}`.map((parts) => adjustCell(...parts)),
+  pattern`${IF} ${condition} ${THEN} ${adjustedValue}`.map(([found, result]) =>
+    adjustCell(result, found),
+  ),
 );
 
 export const conditional = choice<Conditional>(

@@ -133,7 +133,7 @@ export const fallbacks: Category = {
     override.withCost(6),
     wrapped`[or|with] ${fallbackResult} ${ON_ERROR}`.map(catchErrors),
     wrapped`${ON_ERROR} [,] [then] ${fallbackResult} [instead]`.map(catchErrors),
-    wrapped`(no|without|avoid|avoiding|hide) ${ERROR} [,|-|:] ${fallbackResult} [instead]`.map(
+    wrapped`(no|without|avoid|avoiding|hide|[i] do not want [to see]) ${ERROR} [,|.|-|:] ${fallbackResult} [instead]`.map(
       catchErrors,
     ),
     pattern`(shows|gives|throws|returns|is giving) [me] ${ERROR} (when|if|whenever) ${condition} ${optional(wrapped`(,|.) ${fallbackResult} [instead|then|in that case]`)}`.map(

@@ -81,7 +81,7 @@ function lookUpExtreme(
 
 const rank = optional(ordinal);
 const direction = phraseTable({
-  MAX: `${HIGHEST}|most|longest`,
+  MAX: `${HIGHEST}|most|longest|furthest|farthest`,
   MIN: `${LOWEST}|least|fewest|shortest`,
 });
 const dateDirection = phraseTable({ MAX: LATEST, MIN: EARLIEST });
@@ -150,6 +150,7 @@ const datedExtreme =
 
 const HAS = `with|has|had|have|got|having|where|(that|who|which) (has|had|got|is)
   |is|was|(took|takes|cost|costs) [us|me]|scored|sold|sells|made|earns|earned|gave|spent|brought [in]
+  |paid|owes|worked|drove|ran|won|raised|donated|ordered|bought|logged|billed
   |next to|[sits|is] (above|over)|for|of|on|from`;
 
 const filter = optional(wrapped`[,] ${rowFilter}`);

@@ -12,6 +12,7 @@ import { rangeField } from '../fields.ts';
 import { key } from '../keys.ts';
 import { condition } from '../nonterminals.ts';
 import { areaOnBareSheet } from '../references.ts';
+import { MATCHING } from './resultColumns.ts';
 
 /** Which row a lookup finds. */
 export interface RowSearch {
@@ -41,7 +42,7 @@ const LOOK_UP =
 
 export const SEARCH_IN = '[up] (in|against|within|on|from|to|with|along|across|down|among|inside)';
 
-export function requireFunction(name: string): Parser<unknown> {
+function requireFunction(name: string): Parser<unknown> {
   return phrase(
     `[use|do] [a|an] ${name.toLowerCase()} [of|on|for|to (find|look up)|,|:]`,
   ).withFacts(() => ({ kind: 'requiredFunction', name }));
@@ -49,6 +50,14 @@ export function requireFunction(name: string): Parser<unknown> {
 
 const lookupVerb = phrase(
   `[exact|reverse|left] (${LOOK_UP})|look up (of|for|on)|exact match [of|for|on]`,
+);
+
+/** The verb before a result column. */
+export const fetchVerb = choice<unknown>(
+  phrase(`(look up|looks up|find|fetch|pull [in|over|through|up]|bring [back|in|over]|retrieve|grab
+    |fill in|return|get) ${MATCHING}`),
+  requireFunction('VLOOKUP'),
+  requireFunction('XLOOKUP'),
 );
 
 const searchVerb = choice<unknown>(

@@ -1,4 +1,3 @@
-import { toColumnIndex } from '../../../../formula/syntax/columnLetters.ts';
 import type { FormulaNode } from '../../../../formula/syntax/nodes.ts';
 import { choice, optional } from '../../parser/combinators.ts';
 import { after, pattern, startingWith, wrapped } from '../../parser/pattern.ts';
@@ -10,7 +9,6 @@ import { createOption } from '../../semantics/facts.ts';
 import { matchKey } from '../../semantics/keyColumns.ts';
 import { createLabel } from '../../semantics/labels.ts';
 import {
-  createAreaField,
   createImplicitField,
   createNamedField,
   createScalar,
@@ -30,23 +28,22 @@ import { dateVerb, isDateOf } from '../conditions/datedTests.ts';
 import { applyToImplicit } from '../conditions/predicates.ts';
 import { markedEquality, textEquality } from '../equalities.ts';
 import { field, rangeField } from '../fields.ts';
-import { cellKey, DECLARED_KEY, key } from '../keys.ts';
+import { DECLARED_KEY, key } from '../keys.ts';
 import { label } from '../labels.ts';
 import { conditional } from '../logic/conditionals.ts';
-import { fallbackResult } from '../logic/outcomes.ts';
 import { type Category, condition, remark, rowFilter } from '../nonterminals.ts';
 import { ordinal } from '../numbers.ts';
-import { areaOnBareSheet, area as statedArea } from '../references.ts';
 import { rowNoun } from '../rowFilters.ts';
+import { guardedLookup, lookupOnSheet } from './keyedLookups.ts';
 import {
   matchIn,
-  requireFunction,
+  fetchVerb,
   type RowSearch,
   rowSearch,
   SEARCH_IN,
   searchedField,
 } from './lookupSearches.ts';
-import { completeLookup, lookUp, MATCHING, returnClause, singularField } from './resultColumns.ts';
+import { completeLookup, lookUp, returnClause, singularField } from './resultColumns.ts';
 
 /** What "who" asks for. */
 export const PERSON: ImplicitField = { ...createImplicitField('text'), isPreferred: isPersonLabel };
@@ -82,13 +79,6 @@ const rowChoice = choice(
   wrapped`(on|in|from) (row|line) ${filterAfterNoun}`.withFacts(() => createOption('uniqueMatch')),
 );
 
-const lookupVerb = choice<unknown>(
-  phrase(`(look up|looks up|find|fetch|pull [in|over|through|up]|bring [back|in|over]|retrieve|grab
-    |fill in|return|get) ${MATCHING}`),
-  requireFunction('VLOOKUP'),
-  requireFunction('XLOOKUP'),
-);
-
 function isUnlikelyTotal({ label: name }: Field): boolean {
   return (
     name !== null && !isAdditiveLabel(name) && !/^(total|value|expense)$/.test(getHeadNoun(name))
@@ -105,14 +95,14 @@ const sourcedField =
 
 /** "the price for B2". */
 const resultThenSearch = choice(
-  pattern`${after(lookupVerb, resultField)} ${rowChoice}`.map((parts) => lookUp(...parts)),
+  pattern`${after(fetchVerb, resultField)} ${rowChoice}`.map((parts) => lookUp(...parts)),
   pattern`${choice(resultField.filter(isUnlikelyTotal), sourcedField)} ${rowChoice}`
     .map((parts) => lookUp(...parts))
     .withCost(2),
   pattern`${resultField} ${rowChoice}`
     .map((parts) => lookUp(...parts, { needsUniqueMatch: true }))
     .withCost(3),
-  pattern`${optional(lookupVerb)} (whole|entire|full) (row|record) [from|of|in] ${rangeField} (for|of) ${keyedSearch}`
+  pattern`${optional(fetchVerb)} (whole|entire|full) (row|record) [from|of|in] ${rangeField} (for|of) ${keyedSearch}`
     .map(([, result, found]) => lookUp(result, found, { returnsRow: true }))
     .withCost(-3),
   pattern`${label} looked up for ${key} in ${searchedField} ${returnClause} [,]`.map(
@@ -120,23 +110,9 @@ const resultThenSearch = choice(
   ),
 );
 
-const areaOnSheet = choice(
-  areaOnBareSheet,
-  statedArea.filter(({ sheetName }) => sheetName !== null),
-);
-
-/** "the email from Contacts column C where Contacts column A matches A2". */
-const lookupOnSheet =
-  pattern`${optional(lookupVerb)} ${optional(label)} [from|in] ${areaOnSheet} [,] (where|when|if) ${areaOnSheet} (matches|equals|=|is [same as|equal to]) ${cellKey}`.map(
-    ([, name, result, keys, found]) =>
-      result.sheetName === keys.sheetName && !name?.isPlural
-        ? lookUp(createAreaField(result), matchIn(found, createAreaField(keys)).condition)
-        : null,
-  );
-
 /** "for each ID in J, get the salary from D". */
 const searchThenResult =
-  pattern`(for|using|based on) ${key.filter(({ source }) => Boolean(source?.area))} [,] ${after(lookupVerb, resultField)}`.map(
+  pattern`(for|using|based on) ${key.filter(({ source }) => Boolean(source?.area))} [,] ${after(fetchVerb, resultField)}`.map(
     ([found, result]) => lookUp(result, matchKey(found)),
   );
 
@@ -162,6 +138,9 @@ const nthMatch = choice(
   pattern`${resultField} (for|of|from|on|in) ${position} ${matchNoun} ${choice(rowFilter, explicitTest, markedEquality.map(applyToImplicit).withCost(2))}`.map(
     ([result, occurrence, , found]) => lookUp(result, found, { occurrence }),
   ),
+  pattern`${resultField} (for|of|from|on) ${textEquality} 's ${position} ${rowNoun}`.map(
+    ([result, owner, occurrence]) => lookUp(result, applyToImplicit(owner), { occurrence }),
+  ),
   pattern`${resultField} (for|of|from|on) ${position} ${field} ${rowFilter}`
     .map(([result, occurrence, subject, found]) =>
       createLookup({ query: { values: [result], condition: found, subject }, occurrence }),
@@ -175,7 +154,7 @@ const OWNS = `has|owns|lives in|sits at|teaches|manages|drives|handles|bought|or
 const personCondition = choice(
   wrapped`(who|whose) ${condition}`,
   wrapped`who (drove|worked|works|sold|ordered|booked|lives|went|sits|was|is) ${rowFilter}`,
-  wrapped`who does ${keyedSearch} belong to`,
+  wrapped`who (does|is) ${keyedSearch} (belong|assigned) to`,
   wrapped`who (is|${OWNS}) ${keyedSearch}`.withCost(1),
 );
 
@@ -187,7 +166,7 @@ export function inferDate(verb: string | undefined): Value {
 }
 
 const RELATION = `pay|pays|get|gets|earn|earns|have|has|cost|costs|charge|live in|work in|belong to|drive
-  |teach|manage|on|in|at|from`;
+  |teach|manage|(play|work) for|(sit|sitting|seated) at|assigned to|on|in|at|from`;
 
 /** In "the worker in B2's rate", the possessive would belong to the cell. */
 const possessor = key.filter(({ source }) => !source?.area || source.label === null);
@@ -233,26 +212,6 @@ function decideOnFoundRow([search, stated]: [RowSearch, Conditional]): Value {
     return compileValue(decision, { ...scope, readFoundRow });
   });
 }
-
-const presentKey = choice(
-  pattern`if ${cellKey} (is [found|listed|anywhere]|exists|appears) in ${searchedField} [,] [then]`,
-  pattern`(is|does) ${cellKey} [exist|appear|anywhere] in ${searchedField} (.|,) if (so|yes|it is|it does) [,] [then]`,
-).map((parts) => matchIn(...parts));
-
-/** A bare letter from N to Z is more likely a text, such as Y or X. */
-function isCertainColumn({ area, label: name }: Field): boolean {
-  return area !== null && (name !== null || area.firstColumn < toColumnIndex('N'));
-}
-
-/** In "if H1 is in column A, return column C", C is read in the found row, not the current one. */
-const guardedLookup =
-  pattern`${presentKey} ${returnClause} [,|.] (otherwise|else|if not) [,] ${fallbackResult}`
-    .map(([search, column, fallback]) =>
-      'field' in column && isCertainColumn(column.field)
-        ? lookUp(column.field, search.condition, { fallback })
-        : null,
-    )
-    .withCost(-3);
 
 export const lookups: Category = {
   operands: [

@@ -1,6 +1,7 @@
 import { choice, optional } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
-import { isSingleColumn, isSingleRow } from '../../semantics/areas.ts';
+import { phraseTable } from '../../parser/phrase.ts';
+import { isSingleColumn, isSingleRow, isVertical } from '../../semantics/areas.ts';
 import { createLookup, type Lookup } from '../../semantics/compileLookup.ts';
 import { type Condition, getTests } from '../../semantics/conditions.ts';
 import {
@@ -57,7 +58,8 @@ export const columnNumber = choice(
 );
 export const rowNumber = choice(wrapped`row ${integer}`, wrapped`${ordinal} row`);
 
-export type ResultColumn = { field: Field } | { columnNumber: number } | { rowNumber: number };
+export type ResultColumn =
+  { field: Field } | { columnNumber: number } | { rowNumber: number } | { columnOffset: number };
 
 function getTableColumn({ table }: RowSearch, position: number): Field | null {
   const columnIndex = (table?.firstColumn ?? 0) + position - 1;
@@ -76,8 +78,18 @@ function getRowBelow({ condition: found, table }: RowSearch, rowIndex: number): 
   return isUnambiguous ? createAreaField({ ...area, firstRow: rowIndex, lastRow: rowIndex }) : null;
 }
 
+/** The column that lies `offset` columns to the right of the only searched one. */
+function getOffsetColumn({ condition: found }: RowSearch, offset: number): Field | null {
+  const area = found.kind === 'comparison' && found.subject.kind === 'field' && found.subject.area;
+  if (!area || !isVertical(area) || area.firstColumn + offset < 1) return null;
+
+  const columnIndex = area.firstColumn + offset;
+  return createAreaField({ ...area, firstColumn: columnIndex, lastColumn: columnIndex });
+}
+
 function getResultField(search: RowSearch, column: ResultColumn): Field | null {
   if ('field' in column) return column.field;
+  if ('columnOffset' in column) return getOffsetColumn(search, column.columnOffset);
   return 'columnNumber' in column
     ? getTableColumn(search, column.columnNumber)
     : getRowBelow(search, column.rowNumber);
@@ -100,7 +112,13 @@ const distantField =
     .map(([name, found]): Field => ({ ...found, label: name }))
     .withCost(1);
 
+const columnOffset =
+  pattern`(value|cell|number|what is|whatever is) ${optional(wrapped`${integer} (column|columns|cell|cells)`)} (to|on) [its] ${phraseTable({ right: 'right', left: 'left' })} [of it]`.map(
+    ([count = 1, side]) => ({ columnOffset: side === 'right' ? count : -count }),
+  );
+
 const resultColumn = choice<ResultColumn>(
+  columnOffset,
   distantField.map((found) => ({ field: found })),
   wrapped`${FROM} ${rangeField}`.map((found) => ({ field: found })),
   pattern`${optional(label)} [,] ${FROM} [\(] ${columnNumber} [\)]`.map(([, position]) => ({
