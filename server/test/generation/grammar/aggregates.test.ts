@@ -116,6 +116,12 @@ describe('aggregates asked as questions', () => {
     ],
     ['hours Raj has logged. owner is B, hours are G', '=SUMIF(B:B,"Raj",G:G)'],
     ['how long does Ann take on average, agent in A, minutes in B', '=AVERAGEIF(A:A,"Ann",B:B)'],
+    ['what did Sam get on average? names A, scores B', '=AVERAGEIF(A:A,"Sam",B:B)'],
+    [
+      'products in E, units in F. How many units of Gadget did we sell?',
+      '=SUMIF(E:E,"Gadget",F:F)',
+    ],
+    ['how much is still Unpaid? status F amounts E', '=SUMIF(F:F,"Unpaid",E:E)'],
     ['how many names are in column A', '=COUNTA(A2:A1048576)'],
     ['how many cells in B2:B20 have a number in them', '=COUNT(B2:B20)'],
   ]);
@@ -130,8 +136,15 @@ describe('nouns for measures', () => {
   testFormulas([
     ['fastest time in D', '=MIN(D:D)'],
     ['4th smallest of the times in F2:F11', '=SMALL(F2:F11,4)'],
+    ['middle value (median) of B', '=MEDIAN(B:B)'],
+    ['on every row I want that donors total. donor in A, amount in C', '=SUMIF(A:A,A2,C:C)'],
     ['sum subs G', '=SUM(G:G)'],
     ['sum the homework column G', '=SUM(G:G)'],
   ]);
   testRefusals(['fastest runner in A', 'sum the unpaid invoices column G']);
+});
+
+describe('an addition that can be a range', () => {
+  testFormulas([['add up B2 to B10', '=SUM(B2:B10)']]);
+  testRefusals(['add B2 to B10']);
 });

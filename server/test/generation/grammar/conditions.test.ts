@@ -103,6 +103,8 @@ describe('conditions on implied and paired columns', () => {
       'how many in rows 2-9 are neither Reds in B nor Forward in H',
       '=COUNTIFS(B2:B9,"<>Reds",H2:H9,"<>Forward")',
     ],
+    ['how many of C2:C12 are above average', '=COUNTIF(C2:C12,">"&AVERAGE(C2:C12))'],
+    ['count rows 2-9 with a closed date, closed D2:D9', '=COUNTA(D2:D9)'],
     ['sum E for every client in B whose name begins with Acme', '=SUMIF(B:B,"Acme*",E:E)'],
   ]);
   testRefusals([

@@ -18,7 +18,7 @@ import {
   type Value,
   type ValueType,
 } from '../semantics/values.ts';
-import { getLabelType, isDurationLabel } from '../vocabulary/nouns.ts';
+import { getLabelType, isDurationLabel, isEntityLabel } from '../vocabulary/nouns.ts';
 import { applyToImplicit } from './conditions/predicates.ts';
 import { createList, textEquality } from './equalities.ts';
 import { isCellField } from './fields.ts';
@@ -34,12 +34,12 @@ export const LATEST = 'latest|most recent|newest';
 export const EARLIEST = 'earliest|oldest';
 
 export const functionName = phraseTable<NumericFunction>({
-  SUM: `[grand|overall|combined] (sum|total) [up|total]|add (up|together|all)|tot up|adding up
+  SUM: `[grand|overall|combined|lifetime] (sum|total) [up|total]|add (up|together|all)|tot up|tally up|adding up
     |summing|adds up|sums|totals [up]`,
   AVERAGE: '[overall|class] (average|mean) [out]|averages',
-  MAX: `[single] (${HIGHEST})|maxifs`,
-  MIN: `[single] (${LOWEST})|minifs`,
-  MEDIAN: 'median',
+  MAX: `[single] (${HIGHEST}) [single]|maxifs`,
+  MIN: `[single] (${LOWEST}) [single]|minifs`,
+  MEDIAN: 'median|(middle [value]|typical) \\( median \\)',
   MODE: 'mode',
   STDEV: '[sample] (standard deviation|std dev|std deviation)',
   STDEVP: 'population (standard deviation|std dev)',
@@ -115,6 +115,10 @@ const owner = choice(
   wrapped`${textEquality} ['s]`.map(applyToImplicit).withCost(4),
   phrase('its|their').map(() => MATCHES_DECLARED_CELL),
   wrapped`that ${label} 's`.map(matchCurrentRow),
+  // After "that", a plural is a possessive without its apostrophe.
+  wrapped`that ${label.filter((name) => name.isPlural && isEntityLabel(name))}`.map(
+    matchCurrentRow,
+  ),
 );
 
 const owned = pattern`${owner} ${functionName} ${optionalQuery}`.map(([restriction, name, found]) =>

@@ -203,6 +203,15 @@ function toStep(operator: ArithmeticOperator): (right: Value) => Step {
 
 const IT = '[it|that|this|result|total|answer]';
 
+/** "Add B2 to B10" can also be the sum of B2:B10. */
+function canSpanColumn(first: Value, last: Value): boolean {
+  const [start, end] = [first, last].map((found) =>
+    found.kind === 'field' && !found.label ? found.area : null,
+  );
+  if (!start?.firstRow || !end?.firstRow) return false;
+  return start.firstColumn === end.firstColumn && end.firstRow - start.firstRow > 1;
+}
+
 const operationStep = choice(
   wrapped`((multiply|multiplied|times) ${IT} by|times|x|*) ${operand}`.map(toStep('*')),
   wrapped`(divide|divided) ${IT} by ${operand}`.map(toStep('/')),
@@ -247,7 +256,7 @@ export const arithmetic: Category = {
       applyArithmetic('-', left, right),
     ),
     pattern`add ${value} (to|onto) ${value}`.map(([right, left]) =>
-      applyArithmetic('+', left, right),
+      canSpanColumn(right, left) ? null : applyArithmetic('+', left, right),
     ),
   ],
   steps: [separatedStep.withCost(2)],

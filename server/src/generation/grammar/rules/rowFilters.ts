@@ -90,7 +90,7 @@ const selection = choice(
     .map((found) => negate(applyToImplicit(found)))
     .withCost(2),
   bareSelection,
-  wrapped`(for|from|in|on|at|to|${PASSIVE}|(paid|went|going) to|marked [as]|labelled|labeled|tagged|(belonging|assigned) to) ${textEquality}`
+  wrapped`(for|[came|come] from|in|on|at|to|${PASSIVE}|(paid|went|going) to|marked [as]|labelled|labeled|tagged|(belonging|assigned) to) ${textEquality}`
     .map(applyToImplicit)
     .withCost(2),
   pattern`(for|from|of|on|among) [(any|all) [of]] ${choice(modifierEquality, complement)} ['s] ${rowNoun}`

@@ -1,5 +1,5 @@
 import { createBinary, createCall, createNumber } from '../../../formula/syntax/builders.ts';
-import type { FormulaNode } from '../../../formula/syntax/nodes.ts';
+import type { ComparisonOperator, FormulaNode } from '../../../formula/syntax/nodes.ts';
 import { choice, optional } from '../parser/combinators.ts';
 import { pattern, wrapped } from '../parser/pattern.ts';
 import { phrase, phraseTable } from '../parser/phrase.ts';
@@ -11,10 +11,16 @@ import {
   compileRange,
   compileValue,
 } from '../semantics/compileValue.ts';
-import type { Condition } from '../semantics/conditions.ts';
+import {
+  compare,
+  type Condition,
+  deferPredicate,
+  type Predicate,
+} from '../semantics/conditions.ts';
 import { createLabel } from '../semantics/labels.ts';
 import { createRangeScope, dependsOnRows } from '../semantics/rangeScope.ts';
 import { assertValid } from '../semantics/Reading.ts';
+import { resolveField } from '../semantics/resolveField.ts';
 import { type RowQuery, selectRows } from '../semantics/rowSet.ts';
 import { createScalar, type Field, type Label, type Value } from '../semantics/values.ts';
 import { getLabelType, isMoneyLabel, isUnitLabel } from '../vocabulary/nouns.ts';
@@ -155,7 +161,7 @@ const rankStatistic = choice(
 );
 
 const BOTH_ENDS = `(${HIGHEST}) [value] and (${LOWEST})|(${LOWEST}) [value] and (${HIGHEST})`;
-const HIGH_MINUS_LOW = `(${HIGHEST}) [one] (minus|-) (${LOWEST}|bottom) [one]`;
+const HIGH_MINUS_LOW = `(${HIGHEST}) [one] (minus|-|take away) (${LOWEST}|bottom) [one]`;
 
 const spread = choice(
   wrapped`((difference|gap|range|spread) between ${BOTH_ENDS}|${HIGH_MINUS_LOW}) ${query}`,
@@ -212,7 +218,24 @@ const mostCommon = choice(
   pattern`(which|what) ${optional(label)} ${MOST_OFTEN} in ${rangeField}`.map(([, range]) => range),
 ).map(createMostCommon);
 
+/** "The scores in C that are above average" are compared with the average of their own column. */
+function compareWithAverage(operator: ComparisonOperator): Predicate {
+  return deferPredicate('number', (subject, scope) => {
+    assertValid(scope.rows, 'an average of one value');
+
+    const measure = resolveField(subject, scope);
+    return compare(subject, operator, createAggregate('AVERAGE', toQuery({ measure })));
+  });
+}
+
+const side = phraseTable({ '>': 'above|over|higher than', '<': 'below|under|lower than' });
+
+const averageComparison = wrapped`${side} [overall] (average|mean) [(of|for) [that] column]`
+  .map(compareWithAverage)
+  .withCost(3);
+
 export const statistics: Category = {
+  complements: [averageComparison],
   operands: [
     rankStatistic,
     spread,

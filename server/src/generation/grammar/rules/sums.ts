@@ -1,6 +1,7 @@
 import { choice, optional } from '../parser/combinators.ts';
 import { pattern, startingWith, wrapped } from '../parser/pattern.ts';
 import { phrase } from '../parser/phrase.ts';
+import { joinOptional } from '../semantics/conditions.ts';
 import type { Value } from '../semantics/values.ts';
 import { isAdditiveLabel, isUnitLabel } from '../vocabulary/nouns.ts';
 import { ACTION } from '../vocabulary/phrases.ts';
@@ -46,7 +47,7 @@ const additiveSelection = selection.filter(
     measure.kind === 'field' && measure.label !== null && isAdditiveLabel(measure.label),
 );
 
-const PREPOSITION = 'for|from|in|by|on|up|since|before|after|between|this|last';
+const PREPOSITION = 'for|from|in|by|on|attributable|up|since|before|after|between|this|last';
 
 /** "sales for North". With one matching row, the sum is also what a lookup would return. */
 const additiveNoun = choice(
@@ -67,9 +68,22 @@ const actor = choice(
   pattern`${markedEquality} ['s] ${rowNoun}`.map(([found]) => applyToImplicit(found)).withCost(1),
 );
 
+const units = additiveSelection.filter(
+  ({ measure }) => measure.kind === 'field' && measure.label !== null && isUnitLabel(measure.label),
+);
+
+/** "units", or "units of Gadget". */
+const unitSelection = choice(
+  units,
+  pattern`${units} of ${markedEquality}`.map(([{ measure, condition: stated }, item]) => ({
+    measure,
+    condition: joinOptional([stated, applyToImplicit(item)]),
+  })),
+);
+
 const IN_TOTAL = '(in total|altogether)';
 
-const CAME_IN = `is [there]|was|went|came in|has come in|(was|has been|is) (${ACTION})`;
+const CAME_IN = `is [there|still]|was|went|came in|has come in|(was|has been|is) (${ACTION})`;
 
 /** "how much did Ann spend in March". */
 const howMuch = choice(
@@ -77,11 +91,8 @@ const howMuch = choice(
     ([found = { measure: IMPLICIT_MEASURE }, restriction, filter]) =>
       restrict(toQuery(found, filter), restriction),
   ),
-  pattern`how many ${additiveSelection} (did|do|does|have|has) ${actor} ${ACTION} [in total|altogether|so far|between them] ${trailingFilter}`.map(
-    ([found, restriction, filter]) =>
-      found.measure.kind === 'field' && found.measure.label && isUnitLabel(found.measure.label)
-        ? restrict(toQuery(found, filter), restriction)
-        : null,
+  pattern`how many ${unitSelection} (did|do|does|have|has) ${actor} ${ACTION} [in total|altogether|so far|between them] ${trailingFilter}`.map(
+    ([found, restriction, filter]) => restrict(toQuery(found, filter), restriction),
   ),
   // Without "in total", "what did X cost" is a lookup.
   pattern`what (did|has|have) ${actor} (cost ${IN_TOTAL}|(spend|spent|earn|earned) [${IN_TOTAL}]) ${trailingFilter}`.map(
@@ -100,7 +111,7 @@ const averagedActor = choice(
 
 const averagedMeasure = choice(
   wrapped`how (much|many) ${additiveSelection}`,
-  phrase('how much').map((): Selection => ({ measure: IMPLICIT_MEASURE })),
+  phrase('how much|what').map((): Selection => ({ measure: IMPLICIT_MEASURE })),
   impliedField({ duration: 'how long', distance: 'how far' }).map((measure) => ({ measure })),
 );
 

@@ -1,5 +1,11 @@
 import { getWordKeys } from '../tokens/spelling.ts';
-import { areSynonyms, getHeadNoun, isEntityLabel, isGenericLabel } from '../vocabulary/nouns.ts';
+import {
+  areSynonyms,
+  DATE_VERBS,
+  getHeadNoun,
+  isEntityLabel,
+  isGenericLabel,
+} from '../vocabulary/nouns.ts';
 import { toSingular } from '../vocabulary/wordSet.ts';
 import type { Label } from './values.ts';
 
@@ -28,6 +34,11 @@ const LABEL_MATCHERS: ((mention: Label, candidate: Label) => boolean)[] = [
       ['name', 'id', 'code', 'number'].includes(getHeadNoun(label)),
     ) &&
     (isSubset(mention, candidate) || isSubset(candidate, mention)),
+  // "closed date" and "closed" are one column.
+  (mention, candidate) =>
+    getHeadNoun(mention) === 'date' &&
+    DATE_VERBS.has(candidate.words.join()) &&
+    isSubset(candidate, mention),
   (mention, candidate) =>
     !isGenericLabel(mention) &&
     [mention, candidate].some((label) => label.words.length === 1) &&

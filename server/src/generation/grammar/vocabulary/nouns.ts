@@ -23,7 +23,7 @@ const QUANTITY_NOUNS = toWordSet(`
   estimate actual forecast duration tenure experience signup attendance absence headcount count view click
   visit like follower vote win seat page reading usage kwh litre liter gallon rainfall bmi gpa gram
   overtime rank sold worked ordered copy piece area footage pressure rep lap population download
-  impression conversion yield output pound lb metre meter dose bedroom cutoff minimum maximum grade term
+  impression conversion yield output pound lb metre meter dose bed bedroom cutoff minimum maximum grade term
 `);
 
 const UNIT_NOUNS = toWordSet(`
@@ -111,6 +111,7 @@ const SYNONYM_GROUPS = [
   'duration time',
   'duration hour',
   'duration minute min',
+  'bed bedroom',
   'client customer',
   'supplier vendor',
   'product item',

@@ -30,6 +30,7 @@ import { value } from '../nonterminals.ts';
 import { createMonths, type Period, period } from './periods.ts';
 
 const FRIDAY = 5;
+const WORKING_WEEK = '((monday|mon) (to|-|through) (friday|fri)|mon-fri|monday-friday)';
 
 function createDatePredicate(apply: Predicate['apply']): Predicate {
   return { type: 'date', apply };
@@ -262,7 +263,9 @@ export const dateComplement = choice(
     )
     .withCost(1),
   phrase('[on|at] [a] (weekend|weekends) [day]').map(() => testWeekday('>', FRIDAY)),
-  phrase('[on] [a] (weekday|weekdays)').map(() => testWeekday('<=', FRIDAY)),
+  phrase(`[on] [a] (weekday|weekdays) [[only] (, ${WORKING_WEEK}|\\( ${WORKING_WEEK} \\))]`).map(
+    () => testWeekday('<=', FRIDAY),
+  ),
   relativeToToday,
   dateSpan,
 );

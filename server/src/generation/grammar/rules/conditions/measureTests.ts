@@ -1,7 +1,9 @@
+import type { ComparisonOperator } from '../../../../formula/syntax/nodes.ts';
 import { choice } from '../../parser/combinators.ts';
 import { pattern } from '../../parser/pattern.ts';
 import { phraseTable } from '../../parser/phrase.ts';
 import { compare } from '../../semantics/conditions.ts';
+import type { Field } from '../../semantics/values.ts';
 import { field, impliedField } from '../fields.ts';
 import { content } from './predicates.ts';
 
@@ -25,7 +27,7 @@ export const measureVerbTest =
 const namedField = field.filter(({ label }) => label !== null);
 
 /** "more goals (D) than games (E)". */
-export const columnComparison = choice(
+export const columnComparison = choice<[ComparisonOperator, Field, Field]>(
   pattern`[has|have|had] ${phraseTable({ '>': 'more|[a] higher', '<': 'fewer|less|[a] lower' })} ${namedField} than ${namedField}`,
   pattern`[has|have|had] ${phraseTable({ '>=': 'at least as (many|much)' })} ${namedField} as ${namedField}`,
 ).map(([operator, left, right]) => compare(left, operator, right));
