@@ -8,7 +8,7 @@ import { explanationStepSchema, formulaDetailsSchema } from '../generation/verif
 import { targetSchema } from '../http/schemas.ts';
 import { createDeletedAccountError, lockProfile } from './profileRepository.ts';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 100;
 
 const timestampSchema = z.iso.datetime({ offset: true });
 
