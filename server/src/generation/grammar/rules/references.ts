@@ -1,5 +1,6 @@
 import { toColumnIndex } from '../../../formula/syntax/columnLetters.ts';
 import { choice, lookahead, token, tokenRuns } from '../parser/combinators.ts';
+import type { ParseInput } from '../parser/Parser.ts';
 import { after, pattern, wrapped } from '../parser/pattern.ts';
 import {
   type Area,
@@ -137,6 +138,24 @@ const localArea = choice(
 
 export const OWN_SHEET = '(this|current|same|main) (sheet|table)';
 
+/** In "A2 and B2 of Table 2" and "A2 plus B2 from Table 2", the table can hold both cells. */
+const CELL_PAIR_ON_SHEET =
+  /\b[a-z]\d+( (and|or|plus|minus|less|times|x|over|to|from|with|(divided |multiplied )?by) | ?[-+*/×&,] ?)[a-z]\d+ (over )?(of|on|in|from) /i;
+
+/** Also true for "the price in B2 plus the tax in C2 from Table 2", whose cells share a row. */
+function maySheetCoverOtherCell(local: Area, { description, tokens }: ParseInput): boolean {
+  const hasCellInSameRow = tokens.some(
+    (current, index) =>
+      current.kind === 'reference' &&
+      isCell(current.area) &&
+      current.area.sheetName === null &&
+      current.area.firstRow === local.firstRow &&
+      current.area.firstColumn !== local.firstColumn &&
+      !/^(here|of|on|in|from)$/.test(tokens[index + 1]?.key ?? ''),
+  );
+  return hasCellInSameRow || CELL_PAIR_ON_SHEET.test(description);
+}
+
 function onSheet(area: Area, name: string): Area | null {
   return area.sheetName === null ? { ...area, sheetName: name } : null;
 }
@@ -150,8 +169,7 @@ export const area = choice(
   ),
   // In "the price for B2 from the Prices sheet", the price is on that sheet and B2 is not.
   pattern`${cell} (of|on|in|from|over (on|in)) ${sheetName}`
-    // In "A2 and B2 of Table 2", the table can hold both cells.
-    .filter((_, { description }) => !/\b[a-z]\d+ and [a-z]\d+ (of|on|in|from) /i.test(description))
+    .filter(([local], input) => !maySheetCoverOtherCell(local, input))
     .map(([local, name]) => onSheet(local, name))
     .withCost(4),
   pattern`${sheetName} ['s|,|:|in] ${localArea}`.map(([name, local]) => onSheet(local, name)),

@@ -9,6 +9,7 @@ import { compileValue } from './compileValue.ts';
 import { assertNothingDropped } from './completeness.ts';
 import type { Fact } from './facts.ts';
 import { importRanges } from './imports.ts';
+import { assertMeritDirection } from './merit.ts';
 import { assertValid, Reading } from './Reading.ts';
 import { getValueType } from './resolveField.ts';
 import type { Scope } from './scope.ts';
@@ -47,7 +48,12 @@ function applySpellings(tree: FormulaNode, reading: Reading): FormulaNode {
 export function compileReading(
   request: Value,
   facts: readonly Fact[],
-  settings: { dialect: Dialect; notation: Notation; headerColumns: NamedColumn[] },
+  settings: {
+    description: string;
+    dialect: Dialect;
+    notation: Notation;
+    headerColumns: NamedColumn[];
+  },
 ): CompiledReading {
   const reading = new Reading(
     facts,
@@ -68,6 +74,7 @@ export function compileReading(
   const placed = spillRows(anchorReferences(tree, reading), reading);
   assertNothingDropped(tree, reading);
   assertExamplesHold(tree, reading);
+  assertMeritDirection(tree, settings.description, reading);
   reading.getFacts('note').forEach(({ note }) => reading.addNote(note.code, note.parameters));
   return { ...placed, reading, resultType: getValueType(request, scope) };
 }

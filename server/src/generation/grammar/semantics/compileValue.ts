@@ -14,6 +14,7 @@ import {
   type Extent,
   FIRST_DATA_ROW,
   getStatedSpan,
+  omitHeader,
 } from './rangeScope.ts';
 import { assertValid } from './Reading.ts';
 import { resolveField, resolveImplicit } from './resolveField.ts';
@@ -47,7 +48,7 @@ function placeArea(area: Area, scope: Scope): Area {
   if (scope.rows) return { ...area, ...scope.rows };
 
   assertValid(isVertical(area) && area.sheetName === null, 'a range where one value is needed');
-  const row = area.firstRow ?? getCurrentRow(scope);
+  const row = omitHeader(area, scope.reading).firstRow ?? getCurrentRow(scope);
   const cell = { ...area, firstRow: row, lastRow: row };
   scope.reading.rowColumns.push(cell);
   return cell;
@@ -78,7 +79,8 @@ export function compileValue(value: Value, scope: Scope): FormulaNode {
         !scope.rows || resolved.supportsArrays || !dependsOnRows(resolved, scope),
         'a calculation that does not work on ranges',
       );
-      return resolved.compile(scope);
+      // An implicit field inside the subject would otherwise resolve to the subject recursively.
+      return resolved.compile(resolved === scope.subject ? { ...scope, subject: null } : scope);
   }
 }
 

@@ -19,6 +19,8 @@ export type Fact =
   | ({ kind: 'rows' } & RowSpan)
   /** The sheet that holds the columns for which none is named. */
   | { kind: 'sheet'; name: string }
+  /** "row 1 is the header". */
+  | { kind: 'headerRow' }
   | { kind: 'fillDown' }
   | { kind: 'fixedCell'; area: Area }
   /** The cell that will hold the formula. */

@@ -127,7 +127,7 @@ function resolveSelection(list: List, scope: Scope): Selection {
 
   const { area } = columns[0];
   assertValid(
-    sortKeys.length === 0 || isSingleColumn(area) || area.firstRow !== 1,
+    sortKeys.length === 0 || isSingleColumn(area) || rangeScope.rows?.firstRow !== 1,
     'a header row that may be sorted',
   );
   // "The latest 5 entries in B" can be its last five rows.

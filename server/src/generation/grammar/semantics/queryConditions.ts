@@ -66,8 +66,9 @@ function compileOperand(test: Comparison | TextMatch, context: QueryContext): Qu
 
   const isOrdering = test.kind === 'comparison' && test.operator !== '=' && test.operator !== '<>';
   const isNumeric =
-    test.kind === 'comparison' &&
-    (isOrdering || types.includes('number') || types.includes('percent'));
+    test.kind === 'comparison' && (types.includes('number') || types.includes('percent'));
+  // QUERY matches no row if a date column is compared with a serial number.
+  assertValid(isNumeric || !isOrdering, 'a bound that can be a number or a date');
   return isNumeric ? [node] : ["'", node, "'"];
 }
 

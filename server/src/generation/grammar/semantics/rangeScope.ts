@@ -89,11 +89,19 @@ export function findSpan(scope: Scope, values: Value[]): RowSpan | undefined {
   return span ?? getStatedSpan(scope.reading, getSharedSheetName(areas, scope.reading));
 }
 
+/** Starts `span` in row 2 if the description says that row 1 is the header. */
+export function omitHeader(span: RowSpan, reading: Reading): RowSpan {
+  const includesHeader =
+    span.firstRow === 1 && span.lastRow !== 1 && reading.getFacts('headerRow').length > 0;
+  return includesHeader ? { ...span, firstRow: FIRST_DATA_ROW } : span;
+}
+
 /** A scope in which the columns of `values` are ranges over the same rows of the same sheet. */
 export function createRangeScope(scope: Scope, values: Value[], extent: Extent): Scope {
   const areas = values.flatMap((value) => getRangeAreas(value, scope));
   const sheetName = getSharedSheetName(areas, scope.reading);
-  const { firstRow, lastRow } = findSpan(scope, values) ?? getDefaultSpan(extent, scope.reading);
+  const span = findSpan(scope, values) ?? getDefaultSpan(extent, scope.reading);
+  const { firstRow, lastRow } = extent === 'wholeColumn' ? span : omitHeader(span, scope.reading);
   return { ...scope, rows: { sheetName, firstRow, lastRow } };
 }
 

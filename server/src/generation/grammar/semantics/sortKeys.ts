@@ -1,14 +1,15 @@
 import { isCell, isSingleColumn } from './areas.ts';
 import { getFieldType, isCompatibleType, type ResolvedField } from './bindings.ts';
 import { type Condition, getTests } from './conditions.ts';
+import { isHigherBetter, UNORDERED_LABELS } from './merit.ts';
 import { toColumnScope } from './rangeScope.ts';
 import { assertUnambiguous, assertValid } from './Reading.ts';
 import { resolveField } from './resolveField.ts';
 import { type Scope, withSubject } from './scope.ts';
 import { createImplicitField, type Value } from './values.ts';
 
-/** What the words of a direction describe: "highest" a number, "oldest" a date, "best" merit. */
-export type Scale = 'number' | 'date' | 'text' | 'merit' | 'length' | 'speed' | 'unknown';
+/** What the words of a direction describe: "highest" a number, "oldest" a date, "best" merit, "top" rank. */
+export type Scale = 'number' | 'date' | 'text' | 'merit' | 'rank' | 'length' | 'speed' | 'unknown';
 
 export interface SortKey {
   /** Null if only a direction is stated. */
@@ -21,10 +22,6 @@ export interface ResolvedSortKey {
   key: ResolvedField;
   isDescending: boolean;
 }
-
-/** For these, the better value can be the lower or the higher one. */
-export const UNORDERED_LABELS =
-  /\b(time|price|cost|date|golf|error|duration|lap|age|rank|position|delay|wait|stroke|complaint|defect|mistake|penalty|absence|pace|minute|second)\b/;
 
 const NAME_PART_LABELS = /\b(first|last) name|surname/i;
 const DURATION_LABELS = /\b(time|minute|second|duration|pace)$/;
@@ -87,7 +84,7 @@ export function resolveSortKey(
   assertValid(!isNamePart || NAME_PART_LABELS.test(label), 'an order by a part of a name');
   assertValid(isSingleColumn(key.area) && !isCell(key.area), 'a sort key that is no column');
   assertValid(
-    (scale !== 'number' && scale !== 'merit') ||
+    (scale !== 'number' && scale !== 'rank') ||
       !/\b(priority|name|status|grade|size|rank)$/.test(label),
     'the highest of texts',
   );
@@ -99,7 +96,8 @@ export function resolveSortKey(
     scale !== 'speed' || DURATION_LABELS.test(label),
     'the fastest by something other than time',
   );
-  assertUnambiguous(scale !== 'merit' || !UNORDERED_LABELS.test(label), 'no order of merit');
+  assertUnambiguous(scale !== 'merit' || isHigherBetter(label), 'no order of merit');
+  assertUnambiguous(scale !== 'rank' || !UNORDERED_LABELS.test(label), 'no order of rank');
 
   // The oldest has the earliest date, but the highest age.
   const isAge = scale === 'date' && /\bage$/.test(label);

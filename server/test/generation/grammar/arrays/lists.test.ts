@@ -107,3 +107,34 @@ describe('lists with two meanings', () => {
     'remove duplicates from A2:C20 based on A',
   ]);
 });
+
+describe('a stated header row', () => {
+  testFormulas([
+    ['unique A1:A12, row 1 is the header', '=UNIQUE(A2:A12)'],
+    ['B1:B12 times C1:C12, row 1 is the header', '=B2*C2'],
+    ['unique A1:A12, no header row', '=UNIQUE(A1:A12)'],
+    ['sort A1:C12 by B, row 1 is the header', '=SORT(A2:C12,2,1)'],
+    ['count the non blank cells in A1:A12, row 1 is the header', '=COUNTA(A2:A12)'],
+  ]);
+});
+
+describe('best and worst', () => {
+  testFormulas([
+    ['3 worst months in A2:A13 by sales in B2:B13', '=TAKE(SORTBY(A2:A13,B2:B13,1),3)'],
+    ['best score in E2:E12', '=MAX(E2:E12)'],
+  ]);
+
+  testRefusals([
+    '3 worst months in A by expenses in B',
+    'month in A with the worst expenses in B',
+    'best time in C',
+    'rank the expenses in C2:C12, best is 1',
+  ]);
+});
+
+describe('combined refinements', () => {
+  testFormulas([
+    ['list F2:F11 without repeats or blanks', '=UNIQUE(FILTER(F2:F11,F2:F11<>""))'],
+    ['sort A2:C9 so the soonest renewal date (B) is first', '=SORT(A2:C9,2,1)'],
+  ]);
+});

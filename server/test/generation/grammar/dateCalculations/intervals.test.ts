@@ -75,3 +75,27 @@ describe('unclear ends and units', () => {
     'hours taken, departure in A2 and arrival in B2',
   ]);
 });
+
+describe('an end time before the start time', () => {
+  testFormulas([['hours from 22:00 to 6:00', '=MOD((TIME(6,0,0)-TIME(22,0,0))*24,24)']]);
+
+  testRefusals(['hours from 9:00 to 5:00']);
+});
+
+describe('a time unit beside a cell that can hold a duration', () => {
+  testFormulas(
+    [['if the hours in B2 are over 8 hours say Long otherwise Short', '=IF(B2>8,"Long","Short")']],
+    { target: 'numbers' },
+  );
+
+  testRefusals(
+    [
+      'if duration in B2 is over 8 hours say Long otherwise Short',
+      'if B2 is over 8 hours say Long otherwise Short',
+      'C2 plus B2 hours',
+    ],
+    { target: 'numbers' },
+  );
+
+  testRefusals(['if duration in B2 is over 8 hours say Long otherwise Short']);
+});

@@ -69,3 +69,10 @@ describe('unclear arguments, units and orders', () => {
     'running total of B for each date in A',
   ]);
 });
+
+describe('ranks and running totals with a stated start or order', () => {
+  testFormulas([
+    ['cumulative total of C going down from C2', '=SUM($C$2:C2)'],
+    ['where does D2 rank in D2:D10, most goals = 1', '=RANK(D2,$D$2:$D$10,0)'],
+  ]);
+});

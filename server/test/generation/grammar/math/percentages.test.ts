@@ -49,13 +49,16 @@ describe('the direction of a change', () => {
   testFormulas([
     ['percent change of the old price in A2 vs the new price in B2', '=(B2-A2)/A2'],
     ['percent change between the current price in A2 and the new price in B2', '=(B2-A2)/A2'],
+    [
+      'take 10% off E2 when F2 is Member, then round to 2 decimals',
+      '=ROUND(IF(F2="Member",E2*(1-10%),E2),2)',
+    ],
   ]);
 
   testRefusals([
     'percent change between B2 and A2',
     'CAGR from A2 to B2 over the months in C2',
     'A2 after 10% waste',
-    'take 10% off E2 when F2 is Member, then round to 2 decimals',
     'B2 plus the percentage in C2',
     'total interest on 5000 invested at 4% for 3 years',
     'margin, cost price D2 and sale price E2, after 20% VAT',
@@ -63,4 +66,8 @@ describe('the direction of a change', () => {
     'A2 includes 20% VAT, what is the full price',
     'mark up A2 by 1.5',
   ]);
+});
+
+describe('a quotient that is named as a rate', () => {
+  testFormulas([['cost per litre, F2 divided by E2, rounded to 3 places', '=ROUND(F2/E2,3)']]);
 });

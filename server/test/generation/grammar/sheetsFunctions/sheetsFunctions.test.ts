@@ -29,6 +29,10 @@ describe('QUERY', () => {
         '=QUERY(A1:G10,"select * where C < 100 order by C",1)',
       ],
       [
+        'QUERY that sums C for each type in B, data in A1:G10',
+        '=QUERY(A1:G10,"select B, sum(C) group by B",1)',
+      ],
+      [
         'QUERY A1:F12: sum of B by A, pivoted on E',
         '=QUERY(A1:F12,"select A, sum(B) group by A pivot E",1)',
       ],
@@ -66,6 +70,10 @@ describe('IMPORTRANGE', () => {
 describe('one formula for all rows', () => {
   testFormulas(
     [
+      [
+        'E times F for rows 2 to 10 from a single formula, dont want to drag',
+        '=ARRAYFORMULA(E2:E10*F2:F10)',
+      ],
       ['arrayformula for B times C', '=ARRAYFORMULA(IF(B2:B="","",B2:B*C2:C))'],
       [
         'One formula that fills rows 2 to 12 with Pass when C is 60+ and F is 80%+, else Fail',
@@ -90,6 +98,15 @@ describe('other tables', () => {
     ],
     { target: 'numbers' },
   );
+
+  testRefusals(
+    [
+      'B2 plus C2 from my Budget table',
+      'B2*C2 in Table 2',
+      'price in B2 plus tax in C2 from my Budget table',
+    ],
+    { target: 'numbers' },
+  );
 });
 
 describe('sorted summaries and omitted clauses', () => {
@@ -110,6 +127,7 @@ describe('sorted summaries and omitted clauses', () => {
   testRefusals(
     [
       'query total C by A, newest first',
+      'query A1:F20 where D is between H1 and H2',
       'query A1:F12, number of units per C',
       'query A1:F12 where the time in D is after 9am',
       'query A1:E20 where C is over 5, without the header row',

@@ -73,3 +73,25 @@ describe('texts that are described instead of typed', () => {
     'trim and capitalize A2',
   ]);
 });
+
+describe('repeated symbols at one end', () => {
+  testFormulas([
+    ['remove trailing commas from A2', '=REGEXREPLACE(A2,",+$","")'],
+    ['remove leading full stops from A2', '=REGEXREPLACE(A2,"^\\.+","")'],
+    ['remove the trailing comma from A2', '=IF(RIGHT(A2,1)=",",LEFT(A2,LEN(A2)-1),A2)'],
+  ]);
+});
+
+describe('edits that resemble a calculation', () => {
+  testFormulas([['replace USD with EUR in A2', '=SUBSTITUTE(A2,"USD","EUR")']]);
+
+  testRefusals([
+    'change USD to EUR in A2',
+    'change GBP in A2 to USD',
+    'remove the decimal point from A2',
+  ]);
+});
+
+describe('a width that an example shows', () => {
+  testFormulas([['pad E2 with leading zeros, 3 should come out as 0003', '=TEXT(E2,"0000")']]);
+});

@@ -90,6 +90,9 @@ const sortedList = choice<List>(
   wrapped`(sorted|alphabetical) [list of] ${distinctList}`.map(sortBy(DEFAULT_ORDER)).withCost(4),
 );
 
+const removeDuplicates: Refinement = (found) =>
+  found.limit ? null : { ...found, isDistinct: true };
+
 const refinement = choice<Refinement>(
   wrapped`[only] [show|keep|take] [only] top ${limit} [rows|results] [only]`.map(
     (count): Refinement =>
@@ -116,7 +119,7 @@ const refinement = choice<Refinement>(
     .withCost(4),
   phrase(
     `[with] (no|without [any]|remove|removing|minus) (${DUPLICATES})|[with] (${DUPLICATES}) removed|[${LIST}|show] each [one|name|value|item] [listed|mentioned|shown|appearing] [only] (once|one time) [only]|[only] once each|[only] one of each|(${DISTINCT}) [ones|values] only|deduped|deduplicated|[with] (nobody|no one|nothing|none) [listed|appearing] twice`,
-  ).map((): Refinement => (found) => (found.limit ? null : { ...found, isDistinct: true })),
+  ).map(() => removeDuplicates),
   wrapped`([only] [show|keep|take] [only] first|limit [it] [to]|limited to|max) ${limit} [rows|results] [only]`.map(
     (count): Refinement =>
       (found) =>
@@ -149,6 +152,12 @@ const columnChoice =
 const BLANKS = 'blanks|empties|gaps|(blank|empty) (cells|ones|rows|values)';
 const WITHOUT_BLANKS = `(${EXCLUDING}|no|with no|remove|drop|minus|close [up]|get rid of) [any] (${BLANKS})|[with] (${BLANKS}) (skipped|removed|left out|ignored|taken out|closed up)`;
 
+const withoutDuplicatesOrBlanks = phrase(
+  `([with] no|without [any]|remove|removing) ((${DUPLICATES}) (or|and [no]) (${BLANKS})|(${BLANKS}) (or|and [no]) (${DUPLICATES}))`,
+)
+  .withFacts(() => createOption('skipsBlanks'))
+  .map(() => toListStep(removeDuplicates));
+
 const compactedList = choice(
   wrapped`${rangeField} [,] [but] (${WITHOUT_BLANKS})`,
   wrapped`(${WITHOUT_BLANKS}) (from|in|out of) ${rangeField}`,
@@ -168,14 +177,18 @@ export const lists = mergeCategories(
         wrapped`[${LIST}|${FETCH}] ${topList}`,
       ).map(createListValue),
     ],
-    steps: [refinement.map(toListStep), columnChoice.map(toListStep).withCost(1)],
+    steps: [
+      refinement.map(toListStep),
+      withoutDuplicatesOrBlanks,
+      columnChoice.map(toListStep).withCost(1),
+    ],
   },
   defineOptions({
     listed: `[listed|going|spilled|spilling] (down [a|one] column|downwards|downward|vertically|vertical)|(listed|going|spilling) down|[as|in] a (list|column)|one (under|below) (another|other)|[(it|that) [should]] (spill|spills) [down]
       |side by side|[keep them] [in|as] (two|2|three|3) columns|[i] [want|need] all of them|(that|which|it should) (updates|update) (automatically|itself)|(with|using|by) [a] formula`,
     originalOrder:
       '[keep|keeping|in] [their] (same|original|sheet) order [[as] they [first] (appear|come|are [now|in])|as (sheet|list|now)]|in order [that] they [first] (appear|come up|show up|occur)|in order of [first] appearance|no sorting|(do not|no need to) sort [them|it]|unsorted',
-    keepsDuplicates: `(${DUPLICATES}) are (fine|ok|okay)|(keep|keeping|including) (${DUPLICATES})`,
+    keepsDuplicates: `(${DUPLICATES}) [are] (fine|ok|okay|allowed)|(keep|keeping|including) (${DUPLICATES})`,
     skipsBlanks: WITHOUT_BLANKS,
   }),
 );

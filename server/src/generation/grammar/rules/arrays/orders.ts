@@ -28,7 +28,8 @@ export const extreme = choice(
   ),
   createDirections('length', 'longest', 'shortest'),
   createDirections('speed', 'slowest', 'fastest|quickest'),
-  createDirections('merit', 'best|top', 'worst|bottom'),
+  createDirections('merit', 'best', 'worst'),
+  createDirections('rank', 'top', 'bottom'),
   createDirections('date', 'newest|latest|most recent|new|youngest', 'oldest|earliest|soonest|old'),
 );
 
@@ -88,6 +89,9 @@ function isUnambiguous(keys: SortKey[], { tokens }: ParseInput): boolean {
 
 /** What follows "sort": "by B, biggest first", "A to Z". */
 export const ordering = choice(
+  pattern`so [that] ${extreme} ${rangeField} (is|are|comes|come) (${FIRST})`.map(([found, key]) => [
+    toSortKey([key, found]),
+  ]),
   wrapped`(${BY}) ${list(sortKey, nextKey)}`.filter(isUnambiguous),
   singleKey.map((key) => [key]),
 );

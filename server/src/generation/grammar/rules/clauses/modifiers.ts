@@ -66,13 +66,18 @@ const option = phraseTable({
     |exact case|including (case|capitals|caps)`,
 }).withFacts(createOption);
 
+const headerRow =
+  phrase(`(headers|header|headings) [is|are] (in|on) row 1|row 1 (is|has) (headers|header [row]|headings)
+    |[with|has|there is|it has] [a] header row|(with|has) (headers|a header)|first row is [a] (header|headers)
+    |(skip|ignore|not|excluding|without|do not count|not counting) header [row]`).withFacts(() => ({
+    kind: 'headerRow',
+  }));
+
 /** Wishes and circumstances that every formula of the grammar allows for, by subject. */
 const alreadyMet = phraseTable({
   letterCase: `[it is|its] (not case sensitive|case insensitive)|(ignore|ignoring|any|regardless of) case
     |(case|capitals|caps) (does|do) not matter|upper or lower case`,
-  headers: `(headers|header|headings) [is|are] (in|on) row 1|row 1 (is|has) (headers|header [row]|headings)
-    |[with|has|there is|it has] [a] header row|(with|has) headers|first row is [a] (header|headers)
-    |(skip|ignore|not|excluding|without|no|do not count|not counting) header [row]`,
+  headers: 'no header [row]',
   blanks: `[${BLANKS}] (should|do|must) not (count|treat) [it|them|those|${BLANKS}] ${AS_ZERO}
     |(some|a few|one|a couple) [cells|rows|of them] (are|is|may be|might be) (blank|empty|missing)
     |[with|there are|it has] [some|a few] (gaps|blanks)`,
@@ -112,5 +117,14 @@ const spelling = choice(
 ).withFacts((texts) => texts.map(({ value }) => ({ kind: 'spelling', text: value })));
 
 export const modifiers: Category = {
-  remarks: [fillDown, fixedReference, fixedRange, destination, option, alreadyMet, spelling],
+  remarks: [
+    fillDown,
+    fixedReference,
+    fixedRange,
+    destination,
+    option,
+    headerRow,
+    alreadyMet,
+    spelling,
+  ],
 };

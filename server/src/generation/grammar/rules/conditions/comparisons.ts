@@ -50,7 +50,17 @@ const orderSuffix = phraseTable({
   '<=': `(or|and|&) (${LESS}|under|below|younger|shorter|lighter|worse)`,
 });
 
-const anyUnit = choice(unit, phrase('hours|hour|hrs|days|day|years [old]|minutes|mins'));
+/** "The hours in B2" or "duration (minutes)", but not "8 hours". */
+const STATED_TIME_UNIT = /(?<!\d ?)\b(hours|hrs|minutes|mins|days)\b/i;
+
+/** A duration is stored in days, or in Numbers as a type of its own, so its unit cannot be dropped. */
+function allowsPlainTimeUnit(_: unknown, { description, dialect }: ParseInput): boolean {
+  const mayBeDuration = dialect.target === 'numbers' || /\b(durations?|h+:mm)\b/i.test(description);
+  return !mayBeDuration || STATED_TIME_UNIT.test(description);
+}
+
+const timeUnit = phrase('hours|hour|hrs|days|day|minutes|mins').filter(allowsPlainTimeUnit);
+const anyUnit = choice(unit, timeUnit, phrase('years [old]'));
 
 const quantity = choice(value, wrapped`${number} ${anyUnit}`.withCost(1));
 const constant = quantity.filter(({ kind }) => kind === 'number');
@@ -72,7 +82,7 @@ const bound = choice(
   pattern`${orderOperator.filter((operator) => operator.endsWith('='))} ${constant} inclusive`,
   pattern`${phraseTable({ '>': 'older than' })} ${constant}`.withCost(2),
   pattern`${phraseTable({ '<': 'younger than' })} ${constant}`,
-  pattern`${phraseTable({ '>': 'longer than' })} ${number} (hours|hrs|minutes|mins|days|miles|km)`,
+  pattern`${phraseTable({ '>': 'longer than' })} ${wrapped`${number} ${choice(timeUnit, phrase('miles|km'))}`}`,
   pattern`${phraseTable({ '>=': 'from' })} ${constant}`.withCost(3),
 ).map(([operator, operand]) => compareWith(operator, operand));
 

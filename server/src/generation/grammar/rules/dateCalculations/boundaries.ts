@@ -204,6 +204,9 @@ export const boundaries = mergeCategories(
       pattern`(month end|month-end|end of month) [date] [,] ${integer} (months|month) (after|from) ${moment}`.map(
         ([monthCount, date]) => toMonthStep(['end', monthCount])(date),
       ),
+      pattern`${pattern`${edge} of ${currentMonth}`.map(toMonthStep)} [,] (counting from|relative to) ${moment}`.map(
+        applyStep,
+      ),
       pattern`${nearestWeekday} ${moment}`.map(applyStep),
       pattern`${edge} of ${currentMonth}`.map((found) => toMonthStep(found)(TODAY)).withCost(4),
     ],

@@ -80,7 +80,23 @@ function countWorkdays({ start, end }: Interval, scope: Scope): Value {
   return callWithHolidays('NETWORKDAYS', [start, end], scope);
 }
 
-function countTime(unit: TimeUnit, { start, end }: Interval, scope: Scope): Value {
+/** The minutes since midnight of a time literal, or NaN for any other value. */
+function getMinuteOfDay(time: Value): number {
+  const [hour, minute] = time.kind === 'calculation' && time.type === 'time' ? time.operands : [];
+  return hour?.kind === 'number' && minute?.kind === 'number'
+    ? hour.value * 60 + minute.value
+    : NaN;
+}
+
+function crossesMidnight({ start, end }: Interval): boolean {
+  const isReversed = getMinuteOfDay(end) < getMinuteOfDay(start);
+  // "9:00 to 5:00" can end in the afternoon.
+  assertValid(!isReversed || getMinuteOfDay(start) >= 13 * 60, 'an end on a 12-hour clock');
+  return isReversed;
+}
+
+function countTime(unit: TimeUnit, interval: Interval, scope: Scope): Value {
+  const { start, end } = interval;
   assertValid(start !== TODAY && end !== TODAY, 'TODAY has no time of day');
 
   // A break can be in minutes, in hours or a time, so only the breakMinutes role may read it.
@@ -91,7 +107,7 @@ function countTime(unit: TimeUnit, { start, end }: Interval, scope: Scope): Valu
 
   const unitsPerDay = UNITS_PER_DAY[unit];
   const elapsed = computeNumber`(${end}-${start})*${unitsPerDay}`;
-  const isOvernight = scope.reading.takeOption('overnight');
+  const isOvernight = scope.reading.takeOption('overnight') || crossesMidnight(interval);
   if (!isOvernight) scope.reading.takeOption('sameDay');
 
   const total = isOvernight ? computeNumber`MOD(${elapsed},${unitsPerDay})` : elapsed;

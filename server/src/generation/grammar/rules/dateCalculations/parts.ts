@@ -107,7 +107,7 @@ function createPartParser(type: ValueType, table: Record<string, Part>): Parser<
 
 const SHORT = 'short|abbreviated|(3|three) [-] letter|3-letter|three-letter';
 const WEEKDAY = 'day of week|weekday|week day';
-const QUARTER = '[calendar] quarter [number|of year]';
+const QUARTER = '[calendar] quarter [number|of [calendar] year]';
 const HOW_MANY = 'number of|how many';
 
 const numericPart = createPartParser('number', {
@@ -233,8 +233,8 @@ export const dateParts = mergeCategories(
     fullName:
       '(spelled|spelt|written) (out [in full]|in full)|in (full|words)|as a (word|name)|(full|complete|whole) (name|word)|not [a] number',
     shortName: 'abbreviated|shortened|short [form|version|name]|[as] [first] (3|three) letters',
-    quarterLabel: `(${LIKE}|as|[shown|written|formatted] (as|like)) (q1|q2|q3|q4) [(,|/|or) q2 [[,|/] q3 [[,|/|or] q4]]|(to|-) q4] [etc]|with [a] q in front`,
-    quarterNumber: '[as] [a number] [from] 1 (to|-|through) 4',
+    quarterLabel: `(${LIKE}|as|[shown|written|formatted] (as|like)) (q1|q2|q3|q4) [[,|/|or] q2 [[,|/] q3 [[,|/|or] q4]]|(to|-) q4] [etc]|with [a] q in front`,
+    quarterNumber: '[as] [[a] number] [from] 1 (to|-|through) 4',
     yearStartsAtOne: '[so] ((1|1st) (jan|january)|(jan|january) (1|1st)) (=|is) [day] 1',
     fullDayClock: '[on|in|using] [a] 24 (hour|hr|h) (clock|time|format)|0 (to|-) 23',
   }),

@@ -99,7 +99,7 @@ function toStep([found, sign]: readonly [Offset, Sign]): Step {
 
     // "B2 plus 8 hours" may add to a number of hours.
     const isKnownTime = date.kind !== 'field' || date.label !== null;
-    assertValid(
+    assertUnambiguous(
       !isTime || isKnownTime || found.unit === 'minute',
       'hours added to a field of unknown type',
     );

@@ -3,12 +3,12 @@ import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { isSameColumn } from '../../semantics/areas.ts';
 import { callFunction, compileValue } from '../../semantics/compileValue.ts';
+import { isHigherBetter, UNORDERED_LABELS } from '../../semantics/merit.ts';
 import { createRangeScope } from '../../semantics/rangeScope.ts';
 import { assertValid } from '../../semantics/Reading.ts';
 import { resolveField } from '../../semantics/resolveField.ts';
 import { getLabelText } from '../../semantics/roles.ts';
 import type { Scope } from '../../semantics/scope.ts';
-import { UNORDERED_LABELS } from '../../semantics/sortKeys.ts';
 import { computeNumber, computePercent, deferValue } from '../../semantics/templates.ts';
 import { createImplicitField, createScalar, type Value } from '../../semantics/values.ts';
 import { HIGHEST, LOWEST } from '../aggregates.ts';
@@ -31,9 +31,10 @@ function computeRank({ ranked, range: stated, group }: Ranking, scope: Scope): V
   const isDescending = reading.takeOption('highestFirst');
   assertValid(!(isAscending && isDescending), 'two orders of rank');
   // "Best is 1" does not tell whether the best time is the highest or the lowest.
-  reading.takeOption('bestFirst');
+  const isByMerit = reading.takeOption('bestFirst');
   const labelText = getLabelText(ranked, scope);
-  assertValid(isAscending || isDescending || !UNORDERED_LABELS.test(labelText), 'no order of rank');
+  const isHighestFirst = isByMerit ? isHigherBetter(labelText) : !UNORDERED_LABELS.test(labelText);
+  assertValid(isAscending || isDescending || isHighestFirst, 'no order of rank');
   assertValid(!labelText.endsWith('name'), 'a rank of names');
 
   const current = asNumber(resolveField(ranked, scope));
@@ -61,7 +62,8 @@ function computeRank({ ranked, range: stated, group }: Ranking, scope: Scope): V
     : rank;
 }
 
-const RANK = '(rank|ranking|ranks|(finishing|league|class) position) [of|for|by|on|based on]';
+const RANK =
+  '(rank|ranking|ranks|(finishing|league|class|table) (position|place)) [of|for|by|on|based on]';
 const AMONG = 'in|within|among|amongst|against|out of|across|compared (to|with)|relative to|vs';
 const OTHERS =
   '[all] (others|rest|other (values|rows|scores))|everyone [else]|whole column|its column';
@@ -99,7 +101,7 @@ const percentile = choice(
 
 const FIRST = '[rank|ranked|number|#|no .|position] (1|first|1st) [place]';
 const MEASURE =
-  '[score|value|number|one|time|price|sales|mark|total|amount|paid|seller|salary|points] [in that (group|department|team|class|region)]';
+  '[score|value|number|one|time|price|sales|mark|total|amount|paid|seller|salary|points|goals|wins|votes|units|revenue|profit|hours] [in that (group|department|team|class|region)]';
 
 function listOrderPhrases(extreme: string, opposite: string): string {
   return `[with|where] ((${extreme}) ${MEASURE} [is|=|gets|being|as|should be|ranks|comes] (${FIRST}|on top|wins)

@@ -23,8 +23,9 @@ import {
   type Value,
 } from '../../semantics/values.ts';
 import { createAggregate } from '../aggregates.ts';
+import { applyArithmetic } from '../arithmetic.ts';
 import { field, rangeField } from '../fields.ts';
-import { label } from '../labels.ts';
+import { freeLabel, label } from '../labels.ts';
 import { type Category, operand, value } from '../nonterminals.ts';
 import { number, percentage } from '../numbers.ts';
 import { cellField, CONVERT, forbidWord } from '../operations.ts';
@@ -216,10 +217,16 @@ function retype(type: 'number' | 'percent'): Step {
 
 const FORMAT_LATER = `(i|we) (can|will) format [it|cell] (as [a] (${PERCENT})|myself|later) [myself|later]|to format as [a] (${PERCENT})`;
 
+/** In "cost per litre, F2 divided by E2", "per" names the result and groups no rows. */
+const namedQuotient =
+  pattern`${freeLabel} per ${freeLabel} (,|:|=|-|is) ${cellField} (divided by|over|/) ${cellField}`.map(
+    ([, , dividend, divisor]) => applyArithmetic('/', dividend, divisor),
+  );
+
 export const ratios: Category = {
   operands: [percentChange, shareOfTotal],
   requests: [ratio.withCost(1), growthRate],
-  decisions: [declaredChange, weightedSum],
+  decisions: [declaredChange, weightedSum, namedQuotient],
   remarks: [oldAndNew],
   steps: [
     // "Just the tip" rules out the total, which "18% tip on F2" does not include anyway.

@@ -1,4 +1,4 @@
-import { choice, optional, token } from '../../parser/combinators.ts';
+import { choice, lookahead, optional, token } from '../../parser/combinators.ts';
 import { pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
@@ -157,6 +157,11 @@ const manner = choice(
 const FRACTION =
   '(decimal|decimals|decimal (places|part)|digits after [decimal] point|cents|pence|fraction)';
 
+/** "The decimal point" and "the cents sign" are characters, not the fraction. */
+const beforeNoSymbol = lookahead(
+  (next) => !/^(point|separator|comma|dot|mark|sign|symbol|bar|slash)s?$/.test(next?.key ?? ''),
+);
+
 export const rounding = mergeCategories(
   {
     requests: [
@@ -180,8 +185,8 @@ export const rounding = mergeCategories(
   },
   defineStep(wrapped`[always] (round|rounded|rounding) [${IT}|total] ${manner}`),
   defineCommand(
-    phrase(`(drop|remove|chop off|cut off|get rid of|lose|strip [off]) ${FRACTION}`).map(() =>
-      toStep('down'),
+    pattern`(drop|remove|chop off|cut off|get rid of|lose|strip [off]) ${FRACTION} ${beforeNoSymbol}`.map(
+      () => toStep('down'),
     ),
     'from|of|off|in|on',
   ),

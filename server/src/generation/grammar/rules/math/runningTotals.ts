@@ -80,7 +80,7 @@ const AS_FILLED = '[down column|going down|as (i|it|you) (go|goes) down|so far]'
 
 const runningAggregate = choice<readonly [string, Value]>(
   pattern`${runningFunction} [of|for|on|in|down|${START}] ${field} ${AS_FILLED}`,
-  pattern`${runningFunction} (of|for|on|in) ${field} [,] (${START}) ${cell}`.map(
+  pattern`${runningFunction} (of|for|on|in) ${field} [,] ${AS_FILLED} (${START}|first (one|value) is in) ${cell}`.map(
     ([name, column, start]) =>
       column.area && column.area.firstColumn !== start.firstColumn
         ? null

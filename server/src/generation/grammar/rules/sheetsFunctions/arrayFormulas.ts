@@ -13,12 +13,13 @@ const SPILL: Fact = { kind: 'spill' };
 const ARRAY_FORMULA =
   '[use|using|with|as|in|[i] (need|want)|give me] [a|an|one] [single] (arrayformula|array formula)';
 const ONE_FORMULA =
-  '[with|using|in|as|[i] (need|want)|give me] [only] (one|a single|single|1) [spilling|spill] formula [at top]';
+  '[with|using|in|as|from|[i] (need|want)|give me] [only] (one|a single|single|1) [spilling|spill] formula [at top]';
 const FILLS =
   '(that|which|to) [will] (fills|fill|covers|cover|does|do|spills|spill|handles|works for) [down|in]';
 const ALL_ROWS =
   '(whole|entire) (column|lot|range)|(all|every) (rows|row)|all way down|all of them';
 const DRAGGING = '(drag|dragging|fill|filling|copy|copying) [it|anything|formula|formulas] [down]';
+const NO_DRAGGING = `(no|without [having to]|[i] do not (want|have) to|so i do not (have|need) to|instead of|rather than) ${DRAGGING}`;
 
 const spillRemark = choice<unknown>(
   phrase('all (at once|in one go)|(whole|entire) column (at once|in one go)'),
@@ -32,10 +33,9 @@ const spillRemark = choice<unknown>(
   phrase(
     `${ONE_FORMULA} ((for|down) (${ALL_ROWS})|${FILLS} (${ALL_ROWS})|that spills [down]) [with]`,
   ),
-  pattern`(${ARRAY_FORMULA}|${ONE_FORMULA}) [${FILLS}] ${statedRows} [with]`,
-  phrase(
-    `(no|without [having to]|[i] do not (want|have) to|so i do not (have|need) to|instead of|rather than) ${DRAGGING}`,
-  ),
+  pattern`(${ARRAY_FORMULA}|${ONE_FORMULA}) [${FILLS}|down|(for|down) all [of]] ${statedRows} [with]`,
+  phrase(`${ONE_FORMULA} [,] ${NO_DRAGGING}`),
+  phrase(NO_DRAGGING),
   phrase(
     `[so] [it] [should] (auto-fills|autofills|fills itself [down]|(applies|apply|extends|expands) [automatically] to new rows [automatically])`,
   ),

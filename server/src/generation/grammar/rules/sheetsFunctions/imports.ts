@@ -74,5 +74,11 @@ const importedRange = requireWord(
 
 export const imports: Category = {
   decisions: [importedRange.filter((_, { dialect }) => dialect.target === 'sheets').withCost(-1)],
-  remarks: [link, requireWord(/^(link|url|https:.*)$/, phrase(`(from|of|in) ${FILE}`))],
+  remarks: [
+    link,
+    requireWord(
+      /^(link|url|https:.*)$/,
+      phrase(`(from|of|in) ${FILE}|(into|to) this (sheet|one|file|spreadsheet)`),
+    ),
+  ],
 };

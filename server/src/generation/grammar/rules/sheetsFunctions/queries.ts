@@ -19,11 +19,11 @@ import { sheetName } from '../sheetNames.ts';
 const REQUIRES_QUERY: Fact = { kind: 'requiredFunction', name: 'QUERY' };
 
 const summaryName = phraseTable<Summary['name']>({
-  sum: 'sum|total|add up|summing|totalling|totals',
-  avg: 'average|mean',
+  sum: 'sum|total|add up|summing|totalling|totals|sums|adds up',
+  avg: 'average|averages|mean',
   max: 'max|maximum|highest|biggest|largest|latest',
   min: 'min|minimum|lowest|smallest|earliest',
-  count: 'count',
+  count: 'count|counts',
 });
 
 /** The number of units is their sum. */
@@ -34,7 +34,7 @@ const summary = choice<Summary>(
     name,
     measure,
   })),
-  pattern`[a] (count [of|how many]|how many|number of) ${optional(choice<unknown>(countedNoun, phrase('times')))} [there are|are there]`.map(
+  pattern`[a] ((count|counts) [of|how many]|how many|number of) ${optional(choice<unknown>(countedNoun, phrase('times')))} [there are|are there]`.map(
     () => ({ name: 'count', measure: null }),
   ),
   wrapped`[its|their] ${summaryName.filter((name) => name !== 'count')}`

@@ -28,7 +28,8 @@ import { CHARACTER, createTextStep } from './textSteps.ts';
 // Between numbers and text: padding, masking and conversion.
 
 const MAX_WIDTH = 15;
-const ZEROS = "[leading] (zeros|zeroes|0s|0 's) [in front|at (front|start|beginning)|on left]";
+const ZEROS =
+  "([leading] (zeros|zeroes|0s|0 's)|a leading (zero|0)) [in front|at (front|start|beginning)|on left]";
 
 const width = wrapped`${integer.filter((found) => found > 1 && found <= MAX_WIDTH)} (${CHARACTER}) [long|wide|in total]`;
 const targetWidth = wrapped`([out|up] to|so [that] (its|it is|it has|they are) [all|always]|until (its|it is)|to make (it|them) [all]) ${width}`;
@@ -74,7 +75,7 @@ function toPaddedCode(sample: string, expectedNumber?: number): Step | null {
 
 /** "42 becomes INV-00042" shows a prefix and a width. The leading zero proves the padding. */
 const paddedCode =
-  pattern`[${LIKE}|so [that]] ${integer} [should] (becomes|become|gives|turns into|->|shows as|is) ${rawText}`.map(
+  pattern`[${LIKE}|so [that]] ${integer} [should] (becomes|become|gives|turns into|->|(show|shows|come out|comes out) as|is) ${rawText}`.map(
     ([digits, output]) => toPaddedCode(output, digits),
   );
 
@@ -157,7 +158,9 @@ export const numberFormats = mergeCategories(
       pattern`[make|create|build|generate] [a|an] ${freeLabel} from ${field} [,] ${choice(paddedCode, paddedSample)}`.map(
         ([, input, apply]) => apply(input),
       ),
-      pattern`(${CONVERT}) ${source} [,] ${paddedCode}`.map(([input, apply]) => apply(input)),
+      pattern`(${CONVERT}|pad) ${source} [with ${ZEROS}] [,] ${paddedCode}`.map(([input, apply]) =>
+        apply(input),
+      ),
       pattern`(mask|hide|replace) ${visibleCount} (of|in) ${source} ${mask}`.map(
         ([visible, text, character]) => maskText(text, visible, character),
       ),

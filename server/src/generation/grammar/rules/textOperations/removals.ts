@@ -1,5 +1,5 @@
-import { choice } from '../../parser/combinators.ts';
-import { pattern, wrapped } from '../../parser/pattern.ts';
+import { choice, tokenRuns } from '../../parser/combinators.ts';
+import { after, pattern, wrapped } from '../../parser/pattern.ts';
 import { phrase, phraseTable } from '../../parser/phrase.ts';
 import { callFunction } from '../../semantics/compileValue.ts';
 import { computeNumber, computeText } from '../../semantics/templates.ts';
@@ -64,7 +64,35 @@ function removeAffix([found, name]: readonly [TextLiteral, End]): Step {
   });
 }
 
-const affix = choice(symbol, fragment).filter(({ value }) => value !== ' ');
+function removeRepeatedAffix([{ value }, name]: readonly [TextLiteral, End]): Step | null {
+  if (value.length > 1) return null;
+
+  const run = `${value.replace(/[\\.|*+$?()]/, '\\$&')}+`;
+  const expression = name === 'LEFT' ? `^${run}` : `${run}$`;
+  return createTextStep((text) => computeText`REGEXREPLACE(${text},${expression},"")`);
+}
+
+/** Consumes no token. True before "commas" or "full stops". */
+const isPluralAhead = tokenRuns(({ tokens }, index) => {
+  const [first = '', second = ''] = tokens.slice(index, index + 2).map(({ key }) => key);
+  const isPlural =
+    /^(?!plus|equals|ellipsis)[a-z]+s$/.test(first) ||
+    /^(signs|marks|stops|bars|quotes|slashes|colons)$/.test(second);
+  return [{ result: isPlural, tokenCount: 0 }];
+});
+
+const affix = choice(
+  after(
+    isPluralAhead.filter((isPlural) => !isPlural),
+    symbol,
+  ),
+  fragment,
+).filter(({ value }) => value !== ' ');
+const repeatedAffix = after(isPluralAhead.filter(Boolean), symbol).filter(
+  ({ value }) => value !== ' ',
+);
+
+const outerEnd = phraseTable({ LEFT: 'leading', RIGHT: 'trailing' });
 
 const atEnd = phraseTable({
   LEFT: '(from|off|at|on) (front|start|beginning|left)',
@@ -90,8 +118,10 @@ const removable = choice<Step>(
   pattern`${affix} ${choice(atEnd, phraseTable({ LEFT: 'prefix', RIGHT: 'suffix' }))}`.map(
     removeAffix,
   ),
-  pattern`${phraseTable({ LEFT: 'leading', RIGHT: 'trailing' })} ${affix}`.map(([name, text]) =>
-    removeAffix([text, name]),
+  pattern`${outerEnd} ${affix}`.map(([name, text]) => removeAffix([text, name])),
+  pattern`${ALL} ${repeatedAffix} ${atEnd}`.map(removeRepeatedAffix),
+  pattern`${ALL} ${outerEnd} ${repeatedAffix}`.map(([name, text]) =>
+    removeRepeatedAffix([text, name]),
   ),
   choice(
     // A delimiter is removed with the text beside it, but a word may be meant to stay.

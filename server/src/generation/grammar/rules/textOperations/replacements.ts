@@ -47,6 +47,18 @@ export function replaceAll([found, text]: readonly [Value[], Value]): Step | nul
   return combineSteps(longestFirst.map((item) => substitute(item, text)));
 }
 
+const UNIT_NAME =
+  /^(usd|eur|gbp|jpy|chf|cad|aud|nzd|cny|inr|pln|sek|nok|dkk|mxn|brl|zar|[$€£¥]|dollars?|euros?|pounds?|yen|[kmc]?m|mi|miles?|ft|feet|inch(es)?|[km]?g|lbs?|oz|m?l|°?[cf]|celsius|fahrenheit|mph|kph|[kmgt]b|utc|gmt|[ecmp][sd]?t)$/i;
+
+/** "Change USD to EUR" can ask for a conversion; "replace USD with EUR" cannot. */
+function replaceUnlessConversion(
+  pair: readonly [Value[], Value],
+  { description }: ParseInput,
+): Step | null {
+  const areUnits = pair.flat().every((item) => item.kind === 'text' && UNIT_NAME.test(item.value));
+  return areUnits && !/\b(replac|substitut)/i.test(description) ? null : replaceAll(pair);
+}
+
 /** SUBSTITUTE always compares letter case. */
 function allowsCaseMatching(_: Value, { description }: ParseInput): boolean {
   return !/not case.sensitive|insensitive|(ignor\w+|any|regardless of|or lower) case|(case|caps|capitals) do/i.test(
@@ -101,7 +113,7 @@ const insertion =
   );
 
 export const replaceCommand = choice(
-  pattern`(${REPLACE}) ${replaced} (${WITH}) ${replacement}`.map(replaceAll),
+  pattern`(${REPLACE}) ${replaced} (${WITH}) ${replacement}`.map(replaceUnlessConversion),
   pattern`(${REPLACE}) [only] ${ordinal} ${target} [only] (${WITH}) ${replacement}`.map(
     ([instance, found, text]) => substitute(found, text, instance),
   ),
@@ -111,7 +123,8 @@ export const replaceCommand = choice(
 export const replacements = mergeCategories(defineCommand(replaceCommand, 'in|for|on'), {
   requests: [
     pattern`(${REPLACE}) ${replaced} in ${source} (${WITH}) ${replacement}`.map(
-      ([found, input, text]) => replaceAll([found, text])?.(input) ?? null,
+      ([found, input, text], parseInput) =>
+        replaceUnlessConversion([found, text], parseInput)?.(input) ?? null,
     ),
     pattern`(${REPLACE}) [only] ${ordinal} ${target} in ${source} (${WITH}) ${replacement}`.map(
       ([instance, found, input, text]) => substitute(found, text, instance)(input),
@@ -122,7 +135,7 @@ export const replacements = mergeCategories(defineCommand(replaceCommand, 'in|fo
   ],
   steps: [
     pattern`[with] ${targets} (replaced|swapped|changed|turned) (${WITH}) ${replacement}`.map(
-      replaceAll,
+      replaceUnlessConversion,
     ),
     pattern`[with] ${delimiter} (instead of|in place of|for) ${targets}`.map(([text, found]) =>
       replaceAll([found, text]),
