@@ -128,3 +128,10 @@ describe('a word that describes the rows instead of their cells', () => {
     'sum C for noisy tenants in B',
   ]);
 });
+
+describe('a column in brackets belongs to the words before it', () => {
+  testFormulas([
+    ['how many High priority tasks (H) are not Done (E)', '=COUNTIFS(H:H,"High",E:E,"<>Done")'],
+  ]);
+  testRefusals(['sum North sales (B) that are not Void (E)']);
+});

@@ -137,9 +137,11 @@ export function token<Result>(readToken: (current: Token) => Result | null): Par
 }
 
 /** Consumes nothing; matches if `isAccepted` holds for the next token, undefined at the end. */
-export function lookahead(isAccepted: (next: Token | undefined) => boolean): Parser<true> {
+export function lookahead(
+  isAccepted: (next: Token | undefined, afterNext: Token | undefined) => boolean,
+): Parser<true> {
   return tokenRuns(({ tokens }, index) =>
-    isAccepted(tokens[index]) ? [{ result: true, tokenCount: 0 }] : [],
+    isAccepted(tokens[index], tokens[index + 1]) ? [{ result: true, tokenCount: 0 }] : [],
   );
 }
 

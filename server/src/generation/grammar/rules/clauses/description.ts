@@ -1,6 +1,6 @@
 import { chain, choice, lookahead, optional } from '../../parser/combinators.ts';
 import type { Parser } from '../../parser/Parser.ts';
-import { pattern, startingWith, wrapped } from '../../parser/pattern.ts';
+import { after, pattern, startingWith, wrapped } from '../../parser/pattern.ts';
 import { phrase } from '../../parser/phrase.ts';
 import type { Condition } from '../../semantics/conditions.ts';
 import type { Fact } from '../../semantics/facts.ts';
@@ -113,11 +113,16 @@ const clause = choice<Clause>(
 
 const CONJUNCTION = '[and|but|so] [then|also|now]';
 
+/** In "not Void (E)", the column belongs to the words before it and declares nothing for others. */
+const notLoneColumn = lookahead(
+  (next, afterNext) => !(/^[a-z]$/.test(next?.key ?? '') && afterNext?.key === ')'),
+);
+
 const nextClause = choice(
   wrapped`(,|.|:|-) [.] [.] ${CONJUNCTION} ${choice(clause, trailingFilter)}`,
   wrapped`(and|but|so|then|and then) ${clause}`.withCost(1),
   clause.withCost(2),
-  wrapped`\( ${clause} \)`,
+  wrapped`\( ${after(notLoneColumn, clause)} \)`,
 );
 
 interface Progress {
