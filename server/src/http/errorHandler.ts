@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createDeletedAccountError } from '../account/profileRepository.ts';
 import { GenerationError } from '../generation/GenerationError.ts';
 import { describeError } from '../logging.ts';
 import { ApiError, ERROR_STATUSES, errorBodySchema } from './ApiError.ts';
@@ -22,7 +23,7 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   }
   // Every foreign key references a profile, so the account was deleted during the request.
   if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
-    return new ApiError('unauthorized', 'The account of the bearer token was deleted');
+    return createDeletedAccountError();
   }
   const clientErrorStatus = getClientErrorStatus(error);
   if (clientErrorStatus === ERROR_STATUSES.payload_too_large) {
